@@ -1,0 +1,44 @@
+import { z } from 'zod'
+
+import { latLonSchema } from './geo'
+import { placeSchema } from './network'
+
+export const MAX_SEARCH_LENGTH = 200
+
+export const placeKindSchema = z.enum([
+  'landmark',
+  'station',
+  'tram_stop',
+  'stop',
+  'suburb',
+  'venue',
+  'street',
+  'address',
+  'point',
+])
+export type PlaceKind = z.infer<typeof placeKindSchema>
+
+/** A `Place` with what a list needs to tell it from its namesakes. */
+export const foundPlaceSchema = placeSchema.extend({
+  kind: placeKindSchema,
+  /** The second line of a row, such as "Cafe · Norwood" or "Stop code 13279 · Adelaide". May be empty. */
+  detail: z.string(),
+})
+export type FoundPlace = z.infer<typeof foundPlaceSchema>
+
+/** `POST /places/search`. Places nearer to `near`, or else to the city centre, come first. */
+export const placeSearchRequestSchema = z.object({
+  text: z.string().max(MAX_SEARCH_LENGTH, `Search for at most ${MAX_SEARCH_LENGTH} characters.`),
+  near: latLonSchema.nullish(),
+})
+export type PlaceSearchRequest = z.infer<typeof placeSearchRequestSchema>
+
+export const placeSearchReplySchema = z.object({ places: z.array(foundPlaceSchema) })
+export type PlaceSearchReply = z.infer<typeof placeSearchReplySchema>
+
+/** `POST /places/name`: a name for a point picked on the map. The place keeps the point's coordinates. */
+export const placeNameRequestSchema = z.object({ point: latLonSchema })
+export type PlaceNameRequest = z.infer<typeof placeNameRequestSchema>
+
+export const placeNameReplySchema = z.object({ place: foundPlaceSchema })
+export type PlaceNameReply = z.infer<typeof placeNameReplySchema>
