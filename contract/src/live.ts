@@ -1,0 +1,197 @@
+import { z } from 'zod'
+
+import { routeBadgeSchema, stopSchema } from './network'
+import { statusSchema } from './status'
+
+const instant = z.iso.datetime({ offset: true })
+const id = z.string().trim().min(1).max(200)
+
+/** What every live reply starts with. */
+export const liveStampSchema = z.object({
+  /** When the live state was worked out. */
+  asOf: instant,
+  /** False when the feeds are dead or frozen, so that every time is the timetable's. */
+  liveAvailable: z.boolean(),
+})
+export type LiveStamp = z.infer<typeof liveStampSchema>
+
+export const serviceAlertSchema = z.object({
+  /** Made from the alert's text, so it stays the same from one poll to the next. */
+  id: z.string(),
+  routeIds: z.array(z.string()),
+  stopIds: z.array(z.string()),
+  header: z.string(),
+  /** Plain text, with line breaks between paragraphs. */
+  body: z.string(),
+  activeFrom: instant,
+  activeTo: instant.nullable(),
+  /** False for works that have not started. */
+  active: z.boolean(),
+  kind: z.enum(['stop_closed', 'stop_moved', 'detour', 'closure', 'notice']),
+  links: z.array(z.object({ text: z.string(), url: z.string() })),
+})
+export type ServiceAlert = z.infer<typeof serviceAlertSchema>
+
+export const departureSchema = z.object({
+  tripId: z.string(),
+  serviceDate: z.iso.date(),
+  /** Index into the trip's stops, which tells the two calls of a loop apart. */
+  call: z.int(),
+  routeId: z.string(),
+  route: routeBadgeSchema,
+  stopId: z.string(),
+  /** Where to stand at a bus interchange, such as "Zone B". */
+  zone: z.string().nullable(),
+  headsign: z.string(),
+  /** The heading that a station's board groups trains and trams under. Null for buses. */
+  direction: z.string().nullable(),
+  scheduledAt: instant,
+  expectedAt: instant.nullable(),
+  status: statusSchema,
+  delaySec: z.int(),
+  realtime: z.boolean(),
+  /** The service runs but skips this stop. Its status is `cancelled`. */
+  notStopping: z.boolean(),
+  /** Set when not everybody can simply turn up and ride. */
+  restriction: z.enum(['school', 'industrial', 'booking']).nullable(),
+  waitingForIncoming: z.boolean(),
+})
+export type Departure = z.infer<typeof departureSchema>
+
+export const connectingStopSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  meters: z.int(),
+  routes: z.array(routeBadgeSchema),
+})
+export type ConnectingStop = z.infer<typeof connectingStopSchema>
+
+export const departuresQuerySchema = z.object({ stopId: id })
+
+export const departuresReplySchema = liveStampSchema.extend({
+  stop: stopSchema,
+  departures: z.array(departureSchema),
+  /** Alerts that name this stop. */
+  alerts: z.array(serviceAlertSchema),
+  /** The other alerts on its routes, to be folded away. */
+  routeAlerts: z.array(serviceAlertSchema),
+  /** Bus and tram stops near a railway station, nearest first. Empty elsewhere. */
+  connections: z.array(connectingStopSchema),
+})
+export type DeparturesReply = z.infer<typeof departuresReplySchema>
+
+export const occupancySchema = z.enum(['many_seats', 'few_seats', 'standing', 'full'])
+export type Occupancy = z.infer<typeof occupancySchema>
+
+export const vehiclePositionSchema = z.object({
+  tripId: z.string(),
+  serviceDate: z.iso.date(),
+  routeId: z.string(),
+  route: routeBadgeSchema,
+  headsign: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  bearing: z.number().nullable(),
+  updatedAt: instant,
+  /** At the next stop. */
+  status: statusSchema,
+  delaySec: z.int(),
+})
+export type VehiclePosition = z.infer<typeof vehiclePositionSchema>
+
+export const vehiclesReplySchema = liveStampSchema.extend({
+  vehicles: z.array(vehiclePositionSchema),
+})
+export type VehiclesReply = z.infer<typeof vehiclesReplySchema>
+
+export const alertsReplySchema = z.object({ alerts: z.array(serviceAlertSchema) })
+export type AlertsReply = z.infer<typeof alertsReplySchema>
+
+export const tripStopSchema = z.object({
+  stopId: z.string(),
+  /** The station or interchange that holds the stop, or else the stop's own id. */
+  stationId: z.string(),
+  name: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  /** The departure, as the stop's board shows it. At the last stop, the arrival. */
+  scheduledAt: instant,
+  expectedAt: instant.nullable(),
+  status: statusSchema,
+  delaySec: z.int(),
+  scheduledArrivalAt: instant,
+  expectedArrivalAt: instant.nullable(),
+  /** The range of the arrival. Null for a passed stop and without live data. */
+  likely: z.object({ from: instant, to: instant }).nullable(),
+  passed: z.boolean(),
+  skipped: z.boolean(),
+  /** An active alert closes or moves this stop. */
+  disrupted: z.boolean(),
+  canBoard: z.boolean(),
+  canAlight: z.boolean(),
+})
+export type TripStop = z.infer<typeof tripStopSchema>
+
+/** What an estimate chiefly rests on: the vehicle's position, the agency, or its previous run. */
+export const estimateSourceSchema = z.enum(['position', 'prediction', 'incoming'])
+export type EstimateSource = z.infer<typeof estimateSourceSchema>
+
+/** Where a fresh position puts the vehicle among its stops. */
+export const progressSchema = z.object({
+  /** Index of the first stop not yet left. */
+  nextCall: z.int(),
+  /** It stands at that stop. */
+  atStop: z.boolean(),
+  /** The share of the way from the previous stop: 0 has just left it, 1 has arrived. */
+  fraction: z.number(),
+  metersToNext: z.int(),
+})
+export type Progress = z.infer<typeof progressSchema>
+
+export const tripParamsSchema = z.object({ id })
+export const tripQuerySchema = z.object({ date: z.iso.date().optional() })
+
+export const tripReplySchema = liveStampSchema.extend({
+  tripId: z.string(),
+  serviceDate: z.iso.date(),
+  route: routeBadgeSchema,
+  headsign: z.string(),
+  cancelled: z.boolean(),
+  stops: z.array(tripStopSchema),
+  /** Null when every time is the timetable's. */
+  estimate: z.object({ source: estimateSourceSchema, updatedAt: instant }).nullable(),
+  progress: progressSchema.nullable(),
+  /** It will leave late because the vehicle is still on its previous run. */
+  waitingForIncoming: z.boolean(),
+  /** The three extra fields are null unless the vehicle itself reports them. */
+  vehicle: vehiclePositionSchema
+    .extend({
+      wheelchair: z.boolean().nullable(),
+      airConditioned: z.boolean().nullable(),
+      occupancy: occupancySchema.nullable(),
+    })
+    .nullable(),
+  /** The trip's shape, encoded. */
+  polyline: z.string(),
+  /** Alerts about the whole route, or about a stop of this trip. */
+  alerts: z.array(serviceAlertSchema),
+})
+export type TripReply = z.infer<typeof tripReplySchema>
+
+/** For `GET /trips/:id/onward`. `call` indexes the trip's stops. */
+export const onwardQuerySchema = tripQuerySchema.extend({
+  call: z.coerce.number().int().min(0),
+})
+
+export const onwardServiceSchema = departureSchema.extend({
+  stopName: z.string(),
+  walkMeters: z.int(),
+  /** Time left over after arriving and walking there. */
+  spareSec: z.int(),
+})
+export type OnwardService = z.infer<typeof onwardServiceSchema>
+
+export const onwardReplySchema = liveStampSchema.extend({
+  services: z.array(onwardServiceSchema),
+})
+export type OnwardReply = z.infer<typeof onwardReplySchema>
