@@ -1,0 +1,165 @@
+import { z } from 'zod'
+
+import { modeSchema, routeBadgeSchema } from './network'
+import { statusSchema } from './status'
+import { walkSchema } from './walk'
+
+const instantSchema = z.iso.datetime({ offset: true })
+
+/** `both` is every mode, trams included; `train` is heavy rail only. */
+export const modeFilterSchema = z.enum(['both', 'train', 'bus'])
+export type ModeFilter = z.infer<typeof modeFilterSchema>
+
+export const prioritySchema = z.enum(['fastest', 'less_walking', 'fewer_transfers'])
+export type Priority = z.infer<typeof prioritySchema>
+
+/** A `Place`, of which only the coordinates are required. */
+const journeyEndSchema = z.object({
+  name: z.string().max(300).optional(),
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+  stopId: z.string().max(100).nullish(),
+})
+export type JourneyEnd = z.infer<typeof journeyEndSchema>
+
+/** With neither `departAt` nor `arriveBy`, the journey starts now. */
+export const planRequestSchema = z
+  .object({
+    origin: journeyEndSchema,
+    destination: journeyEndSchema,
+    departAt: instantSchema.nullish(),
+    arriveBy: instantSchema.nullish(),
+    modeFilter: modeFilterSchema.default('both'),
+    priority: prioritySchema.default('fastest'),
+  })
+  .refine(({ departAt, arriveBy }) => !(departAt && arriveBy), {
+    message: 'Give departAt or arriveBy, not both.',
+  })
+export type PlanRequest = z.input<typeof planRequestSchema>
+
+export const legEndSchema = z.object({
+  name: z.string(),
+  /** The code on the stop's sign; null where the end is not a stop. */
+  code: z.string().nullable(),
+  lat: z.number(),
+  lon: z.number(),
+})
+export type LegEnd = z.infer<typeof legEndSchema>
+
+const legFields = {
+  from: legEndSchema,
+  to: legEndSchema,
+  /** The live time where there is one, else the timetable's. */
+  startAt: instantSchema,
+  endAt: instantSchema,
+}
+
+export const walkLegSchema = z.object({
+  kind: z.literal('walk'),
+  fromStopId: z.string().nullable(),
+  toStopId: z.string().nullable(),
+  routeId: z.null(),
+  tripId: z.null(),
+  ...legFields,
+  ...walkSchema.shape,
+})
+export type WalkLeg = z.infer<typeof walkLegSchema>
+
+/** When a ride is at one of its ends, in the terms of a `Departure`. */
+export const rideTimeSchema = z.object({
+  scheduledAt: instantSchema,
+  expectedAt: instantSchema.nullable(),
+  status: statusSchema,
+  delaySec: z.int(),
+})
+export type RideTime = z.infer<typeof rideTimeSchema>
+
+/** A service alert that closes or moves the stop where the rider gets on or off. */
+export const stopWarningSchema = z.object({
+  alertId: z.string(),
+  stopId: z.string(),
+  header: z.string(),
+})
+export type StopWarning = z.infer<typeof stopWarningSchema>
+
+export const tightChangeSchema = z.object({
+  /** From reaching the stop until the ride leaves. */
+  spareSec: z.int(),
+  /** When a rider who misses this ride reaches the destination; null when nothing follows soon. */
+  arriveAtIfMissed: instantSchema.nullable(),
+})
+export type TightChange = z.infer<typeof tightChangeSchema>
+
+export const rideLegSchema = z.object({
+  kind: modeSchema,
+  fromStopId: z.string(),
+  toStopId: z.string(),
+  routeId: z.string(),
+  tripId: z.string(),
+  serviceDate: z.iso.date(),
+  ...legFields,
+  departure: rideTimeSchema,
+  arrival: rideTimeSchema,
+  /** The vehicle of the previous ride carries on as this one, so this is not a transfer. */
+  stayAboard: z.boolean(),
+  /** Set on the ride that a tight change leads to. */
+  tightChange: tightChangeSchema.nullable(),
+  warnings: z.array(stopWarningSchema),
+  route: routeBadgeSchema,
+  headsign: z.string(),
+  polyline: z.string(),
+  /** Where the ride calls between `from` and `to`. */
+  stopsBetween: z.array(z.object({ stopId: z.string(), name: z.string(), at: instantSchema })),
+})
+export type RideLeg = z.infer<typeof rideLegSchema>
+
+export const legSchema = z.discriminatedUnion('kind', [walkLegSchema, rideLegSchema])
+export type Leg = z.infer<typeof legSchema>
+
+export const isRide = (leg: Leg): leg is RideLeg => leg.kind !== 'walk'
+
+export const itinerarySchema = z.object({
+  /** The same for the same runs between the same stops, so it outlasts a refresh. */
+  id: z.string(),
+  /** When the rider must start walking. */
+  departAt: instantSchema,
+  arriveAt: instantSchema,
+  durationMin: z.int(),
+  walkMeters: z.int(),
+  transfers: z.int(),
+  /** The filters under which it is worth showing: the best bus may be a poor choice beside a train. */
+  offeredUnder: z.array(modeFilterSchema),
+  legs: z.array(legSchema),
+})
+export type Itinerary = z.infer<typeof itinerarySchema>
+
+export const emptyReasonSchema = z.enum([
+  'no_stop_near_origin',
+  'no_stop_near_destination',
+  /** The filter leaves nothing, but `alternatives` holds journeys by other modes. */
+  'other_modes_only',
+  'no_service',
+])
+export type EmptyReason = z.infer<typeof emptyReasonSchema>
+
+export const planReplySchema = z.object({
+  asOf: instantSchema,
+  /** False when the plan rests on the timetable alone because live data is unavailable. */
+  liveAvailable: z.boolean(),
+  /** Why `itineraries` is empty; null when it is not. */
+  emptyReason: emptyReasonSchema.nullable(),
+  /** At most five, ranked for the request's priority and filter. */
+  itineraries: z.array(itinerarySchema),
+  /** The rest of what the other priorities and filters show. */
+  alternatives: z.array(itinerarySchema),
+})
+export type PlanReply = z.infer<typeof planReplySchema>
+
+/** The `error.code` of a refused plan: 503 for `planner_busy`, else 422. */
+export const planErrorCodeSchema = z.enum([
+  'outside_region',
+  'same_place',
+  'beyond_timetable',
+  'planner_busy',
+])
+export type PlanErrorCode = z.infer<typeof planErrorCodeSchema>
