@@ -1,0 +1,105 @@
+import * as Linking from 'expo-linking'
+import * as Notifications from 'expo-notifications'
+import { t } from 'i18next'
+import { Platform } from 'react-native'
+import { z } from 'zod'
+
+import type { NotificationPermission, Notifier } from '../notifier'
+
+const CHANNEL_ID = 'departures'
+
+/** iOS drops pending notifications beyond this many, and not necessarily the latest ones. */
+const IOS_CAPACITY = 64
+
+/** Android refuses an app's 501st alarm, and the background check needs room too. */
+const ANDROID_CAPACITY = 400
+
+/** iOS turns a date into whole seconds from now, and refuses anything under one. */
+const SOONEST_TIMER_MS = 2000
+
+// A pending request's trigger reads back differently on each platform, so the time rides along.
+const dataSchema = z.object({ path: z.string(), fireAt: z.number() })
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+})
+
+// Android shows its permission prompt only once the app has a channel.
+const createChannel = async () => {
+  if (Platform.OS !== 'android') return
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: t('reminders.channel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  })
+}
+
+const permissionOf = ({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission => {
+  if (granted) return 'granted'
+  return canAskAgain ? 'undetermined' : 'denied'
+}
+
+export const phoneNotifier: Notifier = {
+  capacity: Platform.OS === 'ios' ? IOS_CAPACITY : ANDROID_CAPACITY,
+
+  permission: async () => {
+    await createChannel()
+    return permissionOf(await Notifications.getPermissionsAsync())
+  },
+
+  requestPermission: async () => {
+    await createChannel()
+    const { granted } = await Notifications.requestPermissionsAsync()
+    return granted ? 'granted' : 'denied'
+  },
+
+  openSettings: () => Linking.openSettings(),
+
+  pending: async () => {
+    const requests = await Notifications.getAllScheduledNotificationsAsync()
+    return requests.map(({ identifier, content }) => ({
+      id: identifier,
+      title: content.title ?? '',
+      body: content.body ?? '',
+      ...dataSchema.catch({ path: '/', fireAt: 0 }).parse(content.data),
+    }))
+  },
+
+  schedule: async ({ id, title, body, path }, fireAt) => {
+    const isDue = fireAt < Date.now() + SOONEST_TIMER_MS
+    // Showing a notification at once leaves a pending one with the same id in place on Android.
+    if (isDue) await Notifications.cancelScheduledNotificationAsync(id)
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: true, data: { path, fireAt } },
+      trigger: isDue
+        ? { channelId: CHANNEL_ID }
+        : {
+            type: Notifications.SchedulableTriggerInputTypes.DATE,
+            date: fireAt,
+            channelId: CHANNEL_ID,
+          },
+    })
+  },
+
+  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+
+  onOpen: (listener) => {
+    const open = (response: Notifications.NotificationResponse | null) => {
+      const data = dataSchema.safeParse(response?.notification.request.content.data)
+      if (!data.success) return
+      Notifications.clearLastNotificationResponse()
+      listener(data.data.path)
+    }
+    open(Notifications.getLastNotificationResponse())
+    const subscription = Notifications.addNotificationResponseReceivedListener(open)
+    return () => subscription.remove()
+  },
+}

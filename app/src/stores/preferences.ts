@@ -1,0 +1,25 @@
+import { z } from 'zod'
+
+import { createPersistedStore } from './persisted'
+
+const unitsSchema = z.enum(['metric', 'imperial'])
+
+export type Units = z.infer<typeof unitsSchema>
+
+export const usePreferences = createPersistedStore({
+  name: 'preferences',
+  schema: z.object({
+    voice: z.boolean().default(true),
+    units: unitsSchema.default('metric'),
+  }),
+})
+
+export const setVoice = (voice: boolean) =>
+  usePreferences.change((preferences) => {
+    preferences.voice = voice
+  })
+
+export const setUnits = (units: Units) =>
+  usePreferences.change((preferences) => {
+    preferences.units = units
+  })
