@@ -1,0 +1,61 @@
+import type { EstimateSource, Occupancy, Progress, ServiceAlert } from '@halfpast/contract/live'
+
+/** A trip on one service date. `trip` is the trip's index in the timetable. */
+export type Run = { trip: number; serviceDate: string }
+
+export const runKey = (run: Run): string => `${run.trip}@${run.serviceDate}`
+
+/** A vehicle's last report. */
+export type Vehicle = {
+  lat: number
+  lon: number
+  bearing: number | null
+  metersPerSec: number | null
+  atSec: number
+  wheelchair: boolean | null
+  airConditioned: boolean | null
+  occupancy: Occupancy | null
+}
+
+/**
+ * All that is known of one run. The arrays hold epoch seconds, one for each call of the trip.
+ * Expected times never run backwards, and equal the scheduled ones while `estimate` is null.
+ */
+export type RunTimes = Run & {
+  scheduledArrivals: readonly number[]
+  scheduledDepartures: readonly number[]
+  arrivals: readonly number[]
+  departures: readonly number[]
+  /** Null for a run with no live times, which is `scheduled` or `cancelled`. */
+  estimate: { source: EstimateSource; updatedSec: number } | null
+  cancelled: boolean
+  /** Calls at which the vehicle will not stop. */
+  skippedCalls: readonly number[]
+  /** Null unless a position under 2 minutes old lies on the trip's shape. */
+  progress: Progress | null
+  /** Null once the position is over 10 minutes old. */
+  vehicle: Vehicle | null
+  /** It will leave late because its vehicle is still on the previous run. */
+  waitingForIncoming: boolean
+}
+
+/** The live state at one moment. It is never changed, and survives `structuredClone`. */
+export type LiveSnapshot = {
+  /** Counts up with every new snapshot, so it can key whatever is derived from one. */
+  revision: number
+  asOfSec: number
+  /** False when both the predictions and the positions are missing or too old to use. */
+  liveAvailable: boolean
+  /** Every run that the feeds say anything about, by `runKey`. Look one up with `runTimes`. */
+  runs: ReadonlyMap<string, RunTimes>
+  /** Current and coming alerts. */
+  alerts: readonly ServiceAlert[]
+}
+
+export const emptySnapshot = (asOfSec: number): LiveSnapshot => ({
+  revision: 0,
+  asOfSec,
+  liveAvailable: false,
+  runs: new Map(),
+  alerts: [],
+})
