@@ -1,0 +1,46 @@
+import { memoize } from '@halfpast/contract/memoize'
+import { addDays, adelaideDate, serviceDayStartSec, weekdayOf } from '@halfpast/contract/time'
+
+import { derived } from './derived'
+import type { Timetable } from './timetable'
+
+export type ServiceDay = {
+  date: string
+  /** The epoch seconds that the day's times count from. */
+  startSec: number
+  /** 1 for each service that runs on the day. */
+  services: Uint8Array
+}
+
+const REMEMBERED_DAYS = 64
+/** A service day starts up to this far from midnight when clocks change. */
+const CLOCK_CHANGE_SEC = 3600
+
+const daysOf = derived(({ services }: Timetable) =>
+  memoize((date: string): ServiceDay => {
+    const weekday = weekdayOf(date)
+    const running = services.map(
+      ({ exceptions, weekdays, from, to }) =>
+        exceptions.get(date) ?? (weekdays[weekday] === true && date >= from && date <= to),
+    )
+    return { date, startSec: serviceDayStartSec(date), services: Uint8Array.from(running, Number) }
+  }, REMEMBERED_DAYS),
+)
+
+export const serviceDay = (timetable: Timetable, date: string) => daysOf(timetable)(date)
+
+export const runsOn = ({ trips }: Timetable, trip: number, day: ServiceDay) =>
+  day.services[trips.service[trip]!] === 1
+
+/** The service days, in order, whose trips can be scheduled between two instants. */
+export const serviceDaysBetween = (timetable: Timetable, fromSec: number, toSec: number) => {
+  const { latestSec } = timetable.times
+  const first = adelaideDate((fromSec - latestSec - CLOCK_CHANGE_SEC) * 1000)
+  const last = adelaideDate((toSec + CLOCK_CHANGE_SEC) * 1000)
+  const days: ServiceDay[] = []
+  for (let date = first; date <= last; date = addDays(date, 1)) {
+    const day = serviceDay(timetable, date)
+    if (day.startSec <= toSec && day.startSec + latestSec >= fromSec) days.push(day)
+  }
+  return days
+}

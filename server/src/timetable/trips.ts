@@ -1,0 +1,46 @@
+import { isCityAhead, routeOfPattern } from './patterns'
+import { runsOn, type ServiceDay } from './serviceDays'
+import { NONE, type Timetable } from './timetable'
+
+/** "City", "City Loop" and a coach's "Adelaide (via Coast)", but not "Adelaide Airport". */
+const NAMES_THE_CITY =
+  /^City\b|\b(?:to|via|and) (?:the )?City\b|^Adelaide(?: Railway Station)?(?: \(|$)/i
+
+export const patternOfTrip = ({ trips }: Timetable, trip: number) => trips.pattern[trip]!
+
+export const routeOfTrip = (timetable: Timetable, trip: number) =>
+  routeOfPattern(timetable, patternOfTrip(timetable, trip))
+
+/** Seconds after the start of the service day. Add a `ServiceDay`'s `startSec` for an instant. */
+export const arrivalSec = ({ times, trips }: Timetable, trip: number, position: number) =>
+  times.arrival[trips.firstTime[trip]! + position]!
+
+/** Seconds after the start of the service day. */
+export const departureSec = ({ times, trips }: Timetable, trip: number, position: number) =>
+  times.departure[trips.firstTime[trip]! + position]!
+
+export const headsignOf = ({ headsigns, trips }: Timetable, trip: number) =>
+  headsigns[trips.headsign[trip]!]!
+
+/** The headsign for a rider at one call, with "via City" where the city lies ahead and the sign hides it. */
+export const headsignAt = (timetable: Timetable, trip: number, position: number) => {
+  const headsign = headsignOf(timetable, trip)
+  const hidesCity =
+    isCityAhead(timetable, patternOfTrip(timetable, trip), position) &&
+    !NAMES_THE_CITY.test(headsign)
+  return hidesCity ? `${headsign} via City` : headsign
+}
+
+const neighbourOnDay = (timetable: Timetable, links: Int32Array, trip: number, day: ServiceDay) => {
+  let neighbour = links[trip]!
+  while (neighbour !== NONE && !runsOn(timetable, neighbour, day)) neighbour = links[neighbour]!
+  return neighbour
+}
+
+/** The trip that the same vehicle runs before this one on a day, or `NONE`. */
+export const previousTripInBlock = (timetable: Timetable, trip: number, day: ServiceDay) =>
+  neighbourOnDay(timetable, timetable.trips.previousInBlock, trip, day)
+
+/** The trip that the same vehicle runs after this one on a day, or `NONE`. */
+export const nextTripInBlock = (timetable: Timetable, trip: number, day: ServiceDay) =>
+  neighbourOnDay(timetable, timetable.trips.nextInBlock, trip, day)
