@@ -1,7 +1,22 @@
 import type { LatLon } from '@halfpast/contract/geo'
 
+import { type SharedStrings, stringAt } from './sharedStrings'
+
 /** Coordinates are stored as whole millionths of a degree, about 11 cm. */
 export const UNITS_PER_DEGREE = 1e6
+
+/** The ground covered by one unit of latitude, and of longitude at the region's southern edge, where it is least. */
+export const DM_PER_LAT_UNIT = 1.11
+export const DM_PER_LON_UNIT = 0.9
+
+export type EdgeShapes = {
+  /** The shape of edge e is the points `[edgeFirstPoint[e], edgeFirstPoint[e + 1])`. */
+  edgeFirstPoint: Uint32Array
+  pointLat: Int32Array
+  pointLon: Int32Array
+  /** A Flatbush index of the edges' bounding boxes. */
+  edgeIndex: ArrayBufferLike
+}
 
 /**
  * The walkable streets: junctions ("nodes") joined by two-way stretches ("edges").
@@ -10,37 +25,28 @@ export const UNITS_PER_DEGREE = 1e6
  * An "arc" is an edge in one direction: arc `2 * edge` runs along its points and `2 * edge + 1`
  * against them. Lengths are whole decimetres, so a walk measures the same whichever way it is found.
  */
-export type StreetGraph = {
+export type StreetGraph = EdgeShapes & {
   /** The arcs that leave node n are `nodeArcs[nodeFirstArc[n] .. nodeFirstArc[n + 1])`. */
   nodeFirstArc: Uint32Array
   nodeArcs: Uint32Array
+  /** A point at each node. */
+  nodePoint: Uint32Array
   /** The node at which each arc starts. It ends at `arcStart[arc ^ 1]`. */
   arcStart: Uint32Array
   edgeLengthDm: Uint32Array
+  /** Edges with the same number here can be reached from one another. */
+  edgePatch: Uint32Array
   /** 1 for a flight of steps. */
   edgeStairs: Uint8Array
-  /** An index into `nameStart`. Name 0 is empty. */
+  /** An index into `names`. A path with no name has the empty one. */
   edgeName: Uint32Array
-  /** The shape of edge e is the points `[edgeFirstPoint[e], edgeFirstPoint[e + 1])`. */
-  edgeFirstPoint: Uint32Array
-  pointLat: Int32Array
-  pointLon: Int32Array
-  /** A Flatbush index of the edges' bounding boxes. */
-  edgeIndex: SharedArrayBuffer
-  /** Name i is the UTF-8 in `nameBytes[nameStart[i] .. nameStart[i + 1])`. */
-  nameStart: Uint32Array
-  nameBytes: Uint8Array
+  names: SharedStrings
 }
 
-export const pointAt = (graph: StreetGraph, point: number): LatLon => ({
+export const pointAt = (graph: EdgeShapes, point: number): LatLon => ({
   lat: graph.pointLat[point]! / UNITS_PER_DEGREE,
   lon: graph.pointLon[point]! / UNITS_PER_DEGREE,
 })
 
-const utf8 = new TextDecoder()
-
-export const streetNameOf = (graph: StreetGraph, edge: number): string | null => {
-  const name = graph.edgeName[edge]!
-  if (name === 0) return null
-  return utf8.decode(graph.nameBytes.subarray(graph.nameStart[name], graph.nameStart[name + 1]))
-}
+export const streetNameOf = (graph: StreetGraph, edge: number): string | null =>
+  stringAt(graph.names, graph.edgeName[edge]!) || null

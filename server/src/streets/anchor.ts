@@ -1,0 +1,108 @@
+import { type LatLon, metersBetween, pointBetween } from '@halfpast/contract/geo'
+import Flatbush from 'flatbush'
+
+import {
+  DM_PER_LAT_UNIT,
+  DM_PER_LON_UNIT,
+  type EdgeShapes,
+  pointAt,
+  type StreetGraph,
+  UNITS_PER_DEGREE,
+} from './graph'
+
+/** Streets cover a point when one passes this near it. */
+const COVER_METERS = 300
+/** Nearly every point is this near a street, and a small box is much quicker to search. */
+const USUAL_METERS = 40
+
+/** The nearest spot on a street: `fraction` of the way from the point `segment` to the next one. */
+export type StreetSpot = { edge: number; segment: number; fraction: number }
+
+/** Where a point joins the streets. */
+export type Anchor = {
+  edge: number
+  /** From the start of the edge. */
+  alongDm: number
+  /** Between the point and the street. */
+  offsetDm: number
+}
+
+export type LocatedAnchor = Anchor & { segment: number; at: LatLon }
+
+const indexes = new WeakMap<ArrayBufferLike, Flatbush>()
+
+/** Opens a Flatbush index that lies on a shared buffer, once per thread. */
+const openIndex = (buffer: ArrayBufferLike): Flatbush => {
+  const index = indexes.get(buffer) ?? Flatbush.from(buffer)
+  indexes.set(buffer, index)
+  return index
+}
+
+/** The items of an index in graph units whose boxes come within `meters` of a point, and a few more. */
+export const itemsAround = (buffer: ArrayBufferLike, point: LatLon, meters: number): number[] => {
+  const x = point.lon * UNITS_PER_DEGREE
+  const y = point.lat * UNITS_PER_DEGREE
+  const halfWidth = (meters * 10) / DM_PER_LON_UNIT
+  const halfHeight = (meters * 10) / DM_PER_LAT_UNIT
+  return openIndex(buffer).search(x - halfWidth, y - halfHeight, x + halfWidth, y + halfHeight)
+}
+
+export const nearestSpot = (
+  shapes: EdgeShapes,
+  point: LatLon,
+  maxMeters: number,
+  accepts?: (edge: number, segment: number) => boolean,
+): StreetSpot | null => {
+  const { edgeFirstPoint, pointLat, pointLon } = shapes
+  const lon = point.lon * UNITS_PER_DEGREE
+  const lat = point.lat * UNITS_PER_DEGREE
+  let nearest: StreetSpot | null = null
+  let leastSquared = (maxMeters * 10) ** 2
+
+  for (const edge of itemsAround(shapes.edgeIndex, point, maxMeters)) {
+    const last = edgeFirstPoint[edge + 1]! - 1
+    for (let segment = edgeFirstPoint[edge]!; segment < last; segment++) {
+      const x = (pointLon[segment]! - lon) * DM_PER_LON_UNIT
+      const y = (pointLat[segment]! - lat) * DM_PER_LAT_UNIT
+      const dx = (pointLon[segment + 1]! - pointLon[segment]!) * DM_PER_LON_UNIT
+      const dy = (pointLat[segment + 1]! - pointLat[segment]!) * DM_PER_LAT_UNIT
+      const fraction = Math.max(0, Math.min(1, -(x * dx + y * dy) / (dx * dx + dy * dy || 1)))
+      const squared = (x + fraction * dx) ** 2 + (y + fraction * dy) ** 2
+      if (squared < leastSquared && (!accepts || accepts(edge, segment))) {
+        leastSquared = squared
+        nearest = { edge, segment, fraction }
+      }
+    }
+  }
+  return nearest
+}
+
+/** The length of an edge's shape between two of its points, on the graph's flat map. */
+const flatLength = ({ pointLat, pointLon }: EdgeShapes, from: number, to: number): number => {
+  let length = 0
+  for (let point = from; point < to; point++) {
+    const dx = (pointLon[point + 1]! - pointLon[point]!) * DM_PER_LON_UNIT
+    const dy = (pointLat[point + 1]! - pointLat[point]!) * DM_PER_LAT_UNIT
+    length += Math.sqrt(dx * dx + dy * dy)
+  }
+  return length
+}
+
+/** Joins a point to the nearest street, or gives null where no street covers it. */
+export const anchorOf = (graph: StreetGraph, point: LatLon): LocatedAnchor | null => {
+  const spot = nearestSpot(graph, point, USUAL_METERS) ?? nearestSpot(graph, point, COVER_METERS)
+  if (!spot) return null
+
+  const { edge, segment, fraction } = spot
+  const at = pointBetween(pointAt(graph, segment), pointAt(graph, segment + 1), fraction)
+  const before = flatLength(graph, graph.edgeFirstPoint[edge]!, segment)
+  const whole = before + flatLength(graph, segment, graph.edgeFirstPoint[edge + 1]! - 1)
+  const share = (before + fraction * flatLength(graph, segment, segment + 1)) / (whole || 1)
+  return {
+    edge,
+    segment,
+    at,
+    alongDm: Math.round(share * graph.edgeLengthDm[edge]!),
+    offsetDm: Math.round(10 * metersBetween(point, at)),
+  }
+}
