@@ -1,0 +1,26 @@
+import { Stack, ThemeProvider } from 'expo-router'
+import { StatusBar } from 'expo-status-bar'
+
+import { useAppFonts } from '@/hooks/shell/useAppFonts'
+import { useNavigationTheme } from '@/hooks/shell/useNavigationTheme'
+import { useQueryWakeUps } from '@/hooks/shell/useQueryWakeUps'
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen'
+
+export const unstable_settings = { anchor: '(tabs)' }
+
+const AppLayout = () => {
+  const theme = useNavigationTheme()
+  const fontsReady = useAppFonts()
+  useQueryWakeUps()
+
+  if (!fontsReady) return null
+  return (
+    <ThemeProvider value={theme}>
+      <StatusBar />
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  )
+}
+
+export default AppLayout

@@ -1,0 +1,49 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs'
+import { use, type ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+interface Props {
+  header?: ReactNode
+  /** Stays at the foot, above the home bar and the keyboard. */
+  footer?: ReactNode
+  /** An advert's place, below everything else. */
+  advert?: ReactNode
+  /** False for content that brings its own list or map, and its own gutter. */
+  scroll?: boolean
+  children: ReactNode
+}
+
+export const Screen = ({ advert, children, footer, header, scroll = true }: Props) => {
+  const { bottom, top } = useSafeAreaInsets()
+  const aboveTabs = use(BottomTabBarHeightContext) !== undefined
+
+  return (
+    <View
+      className="bg-canvas flex-1"
+      style={{ paddingBottom: aboveTabs ? 0 : bottom, paddingTop: top }}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{ flex: 1 }}
+      >
+        {header}
+        {scroll ? (
+          <ScrollView
+            className="flex-1"
+            contentContainerClassName="gap-3 px-4 pt-1 pb-6"
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {footer ? <View className="gap-2 px-4 pt-2 pb-3">{footer}</View> : null}
+        {advert}
+      </KeyboardAvoidingView>
+    </View>
+  )
+}

@@ -1,0 +1,55 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { cn } from 'tailwind-variants'
+
+import { Icon } from '@/components/kit/Icon'
+import { Text } from '@/components/kit/Text'
+import { Touchable } from '@/components/kit/Touchable'
+import { TABS } from '@/constants/tabs'
+
+export const TabBar = ({ insets, navigation, state }: BottomTabBarProps) => {
+  const { t } = useTranslation()
+
+  return (
+    <View
+      className="border-line bg-canvas flex-row border-t"
+      role="tablist"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {TABS.map(({ icon, name }) => {
+        const active = state.routes[state.index]?.name === name
+        const tone = active ? 'accent' : 'faint'
+        return (
+          <Touchable
+            key={name}
+            aria-selected={active}
+            className="flex-1 items-center gap-0.5 pt-2 pb-1.5"
+            onPress={() => navigation.navigate(name)}
+            role="tab"
+          >
+            <View
+              className={cn(
+                'h-8 w-14 items-center justify-center rounded-full',
+                active ? 'bg-accent-soft' : 'bg-canvas',
+              )}
+            >
+              <Icon
+                name={icon}
+                tone={tone}
+              />
+            </View>
+            <Text
+              maxFontSizeMultiplier={1.3}
+              size="caption"
+              tone={tone}
+              weight={active ? 'semibold' : 'regular'}
+            >
+              {t(`tabs.${name}`)}
+            </Text>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}

@@ -1,0 +1,28 @@
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query'
+import { useIsFocused } from 'expo-router'
+
+import { LIVE_POLL_MS, SECOND_MS } from '@/constants/time'
+import { useClock } from '@/hooks/useNow'
+
+const OUTDATED_AFTER_MS = 3 * LIVE_POLL_MS
+
+/**
+ * A query that polls while its screen is in front and the app is active.
+ * `outdated` means that the data is a leftover and must not be shown as live.
+ */
+export const useLiveQuery = <Data>(options: UseQueryOptions<Data>) => {
+  const focused = useIsFocused()
+  const { data, dataUpdatedAt, error, failureCount, isPlaceholderData, refetch } = useQuery({
+    refetchInterval: LIVE_POLL_MS,
+    staleTime: 5 * SECOND_MS,
+    subscribed: focused,
+    ...options,
+  })
+  const old = useClock((now) => now - dataUpdatedAt > OUTDATED_AFTER_MS)
+  const failed = error !== null || failureCount > 0
+  const outdated = data !== undefined && !isPlaceholderData && (old || failed)
+
+  return { data, dataUpdatedAt, error, outdated, refetch }
+}
+
+export type LiveQuery<Data> = ReturnType<typeof useLiveQuery<Data>>

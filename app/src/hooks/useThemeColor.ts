@@ -1,0 +1,19 @@
+import { useCSSVariable, useUniwind } from 'uniwind'
+
+export type ColorToken =
+  | 'canvas'
+  | 'surface'
+  | 'raised'
+  | 'line'
+  | 'ink'
+  | 'faint'
+  | 'accent'
+  | 'accent-soft'
+  | 'good'
+  | 'warn'
+  | 'bad'
+
+/** A token's value, for what a class name cannot reach: maps, SVG and native props. */
+export const useThemeColor = (token: ColorToken) => String(useCSSVariable(`--color-${token}`))
+
+export const useIsDark = () => useUniwind().theme === 'dark'

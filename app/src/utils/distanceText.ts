@@ -1,0 +1,26 @@
+import { t } from 'i18next'
+
+import type { Units } from '@/stores/preferences'
+
+const METERS_PER_FOOT = 0.3048
+const METERS_PER_MILE = 1609.344
+
+const toTens = (value: number) => (value < 10 ? Math.round(value) : Math.round(value / 10) * 10)
+const toTenths = (value: number) => Math.round(value * 10) / 10
+
+const measure = (meters: number, units: Units) => {
+  if (units === 'metric') {
+    return meters < 2000
+      ? ({ count: toTens(meters), unit: 'm' } as const)
+      : ({ count: toTenths(meters / 1000), unit: 'km' } as const)
+  }
+  const feet = meters / METERS_PER_FOOT
+  return feet < 1000
+    ? ({ count: toTens(feet), unit: 'ft' } as const)
+    : ({ count: toTenths(meters / METERS_PER_MILE), unit: 'mi' } as const)
+}
+
+export const distanceText = (meters: number, units: Units, form: 'short' | 'spoken' = 'short') => {
+  const { count, unit } = measure(meters, units)
+  return t(`distance.${form}.${unit}`, { count })
+}

@@ -1,0 +1,35 @@
+import { MINUTE_MS, TIME_ZONE } from '@halfpast/contract/time'
+import { t } from 'i18next'
+
+import { SECOND_MS } from '@/constants/time'
+
+export const durationText = (totalMinutes: number) => {
+  const parts = { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 }
+  if (parts.hours === 0) return t('time.minutes', parts)
+  return parts.minutes === 0 ? t('time.hours', parts) : t('time.hoursMinutes', parts)
+}
+
+/** Rounds down, so that nobody is told they have more time than they do. */
+export const countdownText = (atMs: number, nowMs: number) => {
+  const minutes = Math.floor((atMs - nowMs) / MINUTE_MS)
+  return minutes < 1 ? t('time.now') : durationText(minutes)
+}
+
+export const ageText = (atMs: number, nowMs: number) => {
+  const ageMs = Math.max(0, nowMs - atMs)
+  const age =
+    ageMs < MINUTE_MS
+      ? t('time.seconds', { seconds: Math.floor(ageMs / SECOND_MS) })
+      : durationText(Math.floor(ageMs / MINUTE_MS))
+  return t('time.ago', { age })
+}
+
+const dayFormat = new Intl.DateTimeFormat('en-AU', {
+  day: 'numeric',
+  month: 'short',
+  timeZone: TIME_ZONE,
+  weekday: 'short',
+})
+
+/** The Adelaide day of an instant, as in "Tue 2 Mar". */
+export const dayText = (atMs: number) => dayFormat.format(atMs).replace(',', '')
