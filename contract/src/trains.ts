@@ -1,0 +1,203 @@
+import { z } from 'zod'
+
+import { liveStampSchema, serviceAlertSchema } from './live'
+import { feedIdSchema, routeBadgeSchema } from './network'
+import { statusSchema } from './status'
+import { dateSchema, instantSchema } from './time'
+
+/** "Mawson Lakes" for "Mawson Lakes Railway Station", where it is plain that stations are meant. */
+export const shortStationName = (name: string) =>
+  name.replace(/ (?:Railway Station|Tram Stop)$/i, '')
+
+const lineModeSchema = z.enum(['train', 'tram'])
+
+const lineBadgeSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  mode: lineModeSchema,
+  color: z.string(),
+})
+export type LineBadge = z.infer<typeof lineBadgeSchema>
+
+export const stationSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+})
+export type Station = z.infer<typeof stationSchema>
+
+const listedStationSchema = stationSchema.extend({
+  mode: lineModeSchema,
+  lineIds: z.array(z.string()),
+})
+export type ListedStation = z.infer<typeof listedStationSchema>
+
+/** `GET /trains/stations`: railway stations and tram stops, by name. */
+export const stationsReplySchema = z.object({
+  lines: z.array(lineBadgeSchema),
+  stations: z.array(listedStationSchema),
+})
+export type StationsReply = z.infer<typeof stationsReplySchema>
+
+export const lineStateSchema = z.enum([
+  'on_time',
+  'minor_delays',
+  'major_delays',
+  'part_closed',
+  'closed',
+  'not_running',
+  'no_data',
+])
+export type LineState = z.infer<typeof lineStateSchema>
+
+/** The names of the stations at each end of a stretch of line. */
+const sectionSchema = z.object({ from: z.string(), to: z.string() })
+export type Section = z.infer<typeof sectionSchema>
+
+/** Buses in place of trains, as the timetable has them. */
+const replacementSchema = z.object({
+  buses: z.array(z.string()),
+  /** Null for the whole line. */
+  section: sectionSchema.nullable(),
+  /** When the first bus leaves. */
+  from: instantSchema,
+  /** The service date of the last bus. */
+  lastDate: dateSchema,
+})
+export type Replacement = z.infer<typeof replacementSchema>
+
+const lineReasonSchema = z.discriminatedUnion('kind', [
+  replacementSchema.extend({ kind: z.literal('replaced') }),
+  z.object({ kind: z.literal('cut_short'), section: sectionSchema }),
+  z.object({ kind: z.literal('all_cancelled') }),
+  z.object({ kind: z.literal('cancelled'), count: z.int() }),
+  z.object({
+    kind: z.literal('late'),
+    count: z.int(),
+    leastSec: z.int(),
+    mostSec: z.int(),
+    /** Set when all the late trains end at one station. */
+    towards: z.string().nullable(),
+  }),
+  /** Nothing is running. `at` is the next departure, or null when the timetable has none. */
+  z.object({ kind: z.literal('next_train'), at: instantSchema.nullable() }),
+  z.object({ kind: z.literal('untracked') }),
+  z.object({ kind: z.literal('none_late') }),
+])
+export type LineReason = z.infer<typeof lineReasonSchema>
+
+const lineStatusSchema = lineBadgeSchema.extend({
+  routeIds: z.array(z.string()),
+  state: lineStateSchema,
+  reason: lineReasonSchema,
+  /** The title of an alert that explains the state. */
+  cause: z.string().nullable(),
+  running: z.int(),
+  /** How many of those running have live times. */
+  tracked: z.int(),
+  /** Closures in the timetable that do not decide the state now. */
+  comingReplacements: z.array(replacementSchema),
+  /** The titles of alerts about closures that do not decide the state now. */
+  announcedWorks: z.array(z.string()),
+})
+export type LineStatus = z.infer<typeof lineStatusSchema>
+
+/** `GET /trains/lines` */
+export const linesReplySchema = liveStampSchema.extend({ lines: z.array(lineStatusSchema) })
+export type LinesReply = z.infer<typeof linesReplySchema>
+
+/** A place on a diagram. Rows count stations from the top; lane 0 is the main line. Both can be fractions. */
+const diagramPointSchema = z.object({ row: z.number(), lane: z.number() })
+export type DiagramPoint = z.infer<typeof diagramPointSchema>
+
+/** Where a train is, in terms of one station. */
+const whereaboutsSchema = z.object({
+  kind: z.enum([
+    'starts',
+    'awaiting_incoming',
+    'at',
+    'just_left',
+    'approaching',
+    'near',
+    'stopped_near',
+  ]),
+  station: z.string(),
+})
+export type Whereabouts = z.infer<typeof whereaboutsSchema>
+
+const runStatusSchema = z.object({
+  tripId: z.string(),
+  serviceDate: dateSchema,
+  status: statusSchema,
+  delaySec: z.int(),
+  /** Null when nothing live says where it is. */
+  whereabouts: whereaboutsSchema.nullable(),
+})
+
+const diagramTrainSchema = runStatusSchema.extend({
+  destination: z.string(),
+  heading: z.enum(['down', 'up']),
+  at: diagramPointSchema,
+  /** Where it should be `GLIDE_SEC` from now. */
+  soon: diagramPointSchema,
+})
+export type DiagramTrain = z.infer<typeof diagramTrainSchema>
+
+export const GLIDE_SEC = 15
+
+export const lineParamsSchema = z.object({ id: feedIdSchema })
+
+/** `GET /trains/lines/:id` */
+export const diagramReplySchema = liveStampSchema.extend({
+  line: lineStatusSchema,
+  /** One for each row. The city end is at the bottom. */
+  stations: z.array(z.object({ id: z.string(), name: z.string(), lane: z.int() })),
+  /** The track, as pairs of rows with the upper first. */
+  links: z.array(z.tuple([z.int(), z.int()])),
+  trains: z.array(diagramTrainSchema),
+  alerts: z.array(serviceAlertSchema),
+})
+export type DiagramReply = z.infer<typeof diagramReplySchema>
+
+/** One run from one stop to another. Its status is that of the departure. */
+const rideSchema = runStatusSchema.extend({
+  route: routeBadgeSchema,
+  /** Expected times, which are the timetable's when the status is `scheduled`. */
+  departAt: instantSchema,
+  arriveAt: instantSchema,
+  stopsBetween: z.int(),
+  /** The agency calls it one. Many trains skip stations without being expresses. */
+  express: z.boolean(),
+  /** It runs, but today misses this end of the ride. Its status is `cancelled`. */
+  skips: z.enum(['from', 'to']).nullable(),
+})
+export type Ride = z.infer<typeof rideSchema>
+
+/** `meters` is the straight line from the station that the stop stands in for. */
+const substituteStopSchema = z.object({ id: z.string(), name: z.string(), meters: z.int() })
+
+const substituteRideSchema = rideSchema.extend({
+  board: substituteStopSchema,
+  alight: substituteStopSchema,
+})
+export type SubstituteRide = z.infer<typeof substituteRideSchema>
+
+export const betweenQuerySchema = z.object({ from: feedIdSchema, to: feedIdSchema })
+
+/** `GET /trains/between` */
+export const betweenReplySchema = liveStampSchema.extend({
+  from: stationSchema,
+  to: stationSchema,
+  /** The lines that run from one to the other. Empty when there is no direct train on any day. */
+  lines: z.array(lineBadgeSchema),
+  /** With no direct train: a station that has one from `from` and one to `to`. */
+  changeAt: z.string().nullable(),
+  /** The next few within 2 hours, by expected departure. */
+  trains: z.array(rideSchema),
+  /** The first train that runs after those, when there are none or the last is cancelled. */
+  later: rideSchema.nullable(),
+  /** Set when buses replace trains on the way. `rides` are those that serve both stations. */
+  substitute: replacementSchema.extend({ rides: z.array(substituteRideSchema) }).nullable(),
+})
+export type BetweenReply = z.infer<typeof betweenReplySchema>
