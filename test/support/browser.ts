@@ -1,0 +1,122 @@
+import { createRequire } from 'node:module'
+import { fileURLToPath } from 'node:url'
+
+import type { LatLon } from '@halfpast/contract/geo'
+import type { AxeResults } from 'axe-core'
+import type { Browser } from 'playwright-core'
+import { afterAll, expect, inject, onTestFinished } from 'vitest'
+
+import { APP_ORIGIN, installApp, launchChromium } from './chromium'
+import type { Stack } from './stack'
+
+type Options = {
+  path?: string
+  colorScheme?: 'light' | 'dark'
+  size?: { width: number; height: number }
+  /** Null denies the permission. */
+  location?: LatLon | null
+  notifications?: boolean
+  /** What AsyncStorage holds before the first start. */
+  storage?: Record<string, string>
+}
+
+const VICTORIA_SQUARE = { lat: -34.9285, lon: 138.6 }
+const SCREENS_DIR = fileURLToPath(new URL('../../.cache/screens/', import.meta.url))
+const AXE = createRequire(import.meta.url).resolve('axe-core/axe.min.js')
+const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'] as const
+
+let launching: Promise<Browser> | undefined
+afterAll(async () => (await launching)?.close())
+
+const geolocationOf = ({ lat, lon }: LatLon) => ({ latitude: lat, longitude: lon, accuracy: 5 })
+
+/**
+ * Opens the app on a phone-sized page for the length of one test, which fails on a page error or a
+ * request beyond loopback. The page's clock runs on from the server's, and `advance` moves both.
+ */
+export const openApp = async (
+  stack: Pick<Stack, 'url' | 'basemapUrl' | 'clock' | 'advance'>,
+  options: Options = {},
+) => {
+  const { location = VICTORIA_SQUARE, notifications = true, storage = {} } = options
+  const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }))
+  launching ??= launchChromium()
+  const context = await (
+    await launching
+  ).newContext({
+    baseURL: APP_ORIGIN,
+    viewport: options.size ?? { width: 390, height: 844 },
+    colorScheme: options.colorScheme ?? 'light',
+    hasTouch: true,
+    locale: 'en-AU',
+    // Not Adelaide, so that a time read from the phone's own zone shows up as wrong.
+    timezoneId: 'Australia/Perth',
+    geolocation: location ? geolocationOf(location) : undefined,
+    permissions: [
+      'local-network-access',
+      ...(location ? ['geolocation'] : []),
+      ...(notifications ? ['notifications'] : []),
+    ],
+    storageState: {
+      cookies: [],
+      origins: localStorage.length > 0 ? [{ origin: APP_ORIGIN, localStorage }] : [],
+    },
+  })
+  context.setDefaultTimeout(30_000)
+  await context.clock.install({ time: stack.clock.now() })
+  const { requests, strays } = await installApp(context, inject('webBuildDir'), {
+    apiUrl: stack.url,
+    basemapUrl: stack.basemapUrl,
+  })
+  const pageErrors: string[] = []
+  context.on('weberror', (event) => pageErrors.push(event.error().stack || event.error().message))
+  const page = await context.newPage()
+  const screenshot = (name: string) => page.screenshot({ path: `${SCREENS_DIR}${name}.png` })
+
+  onTestFinished(async ({ task }) => {
+    if (task.result?.state === 'fail')
+      await screenshot(`failed-${task.name.replaceAll(/\W+/g, '-')}`)
+    await context.close()
+    expect({ pageErrors, strays }).toEqual({ pageErrors: [], strays: [] })
+  })
+
+  const visible = (text: string | RegExp) => page.getByText(text).filter({ visible: true }).first()
+  const goto = (path = '/') => page.goto(path)
+  await goto(options.path)
+
+  return {
+    page,
+    requests,
+    screenshot,
+    goto,
+    /** Starts the app afresh, with only what it has stored. */
+    restart: goto,
+    see: (text: string | RegExp) => visible(text).waitFor(),
+    gone: (text: string | RegExp) => visible(text).waitFor({ state: 'hidden' }),
+    /** Taps the first control that has exactly this accessible name, or matches this pattern. */
+    tap: (name: string | RegExp) =>
+      CONTROLS.map((role) => page.getByRole(role, { name, exact: true }))
+        .reduce((either, or) => either.or(or))
+        .first()
+        .click(),
+    setOffline: (offline: boolean) => context.setOffline(offline),
+    moveTo: (point: LatLon) => context.setGeolocation(geolocationOf(point)),
+    advance: async (ms: number) => {
+      await stack.advance(ms)
+      await context.clock.setSystemTime(stack.clock.now() - ms)
+      await context.clock.fastForward(ms)
+    },
+    checkAccess: async () => {
+      await page.addScriptTag({ path: AXE })
+      const { violations } = await page.evaluate<AxeResults>(
+        `axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] })`,
+      )
+      const found = violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
+      )
+      expect(found).toEqual([])
+    },
+  }
+}
+
+export type App = Awaited<ReturnType<typeof openApp>>
