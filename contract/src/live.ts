@@ -1,15 +1,13 @@
 import { z } from 'zod'
 
-import { routeBadgeSchema, stopSchema } from './network'
+import { feedIdSchema, restrictionSchema, routeBadgeSchema, stopDetailSchema } from './network'
 import { statusSchema } from './status'
-
-const instant = z.iso.datetime({ offset: true })
-const id = z.string().trim().min(1).max(200)
+import { dateSchema, instantSchema } from './time'
 
 /** What every live reply starts with. */
 export const liveStampSchema = z.object({
   /** When the live state was worked out. */
-  asOf: instant,
+  asOf: instantSchema,
   /** False when the feeds are dead or frozen, so that every time is the timetable's. */
   liveAvailable: z.boolean(),
 })
@@ -23,8 +21,8 @@ export const serviceAlertSchema = z.object({
   header: z.string(),
   /** Plain text, with line breaks between paragraphs. */
   body: z.string(),
-  activeFrom: instant,
-  activeTo: instant.nullable(),
+  activeFrom: instantSchema,
+  activeTo: instantSchema.nullable(),
   /** False for works that have not started. */
   active: z.boolean(),
   kind: z.enum(['stop_closed', 'stop_moved', 'detour', 'closure', 'notice']),
@@ -34,7 +32,7 @@ export type ServiceAlert = z.infer<typeof serviceAlertSchema>
 
 export const departureSchema = z.object({
   tripId: z.string(),
-  serviceDate: z.iso.date(),
+  serviceDate: dateSchema,
   /** Index into the trip's stops, which tells the two calls of a loop apart. */
   call: z.int(),
   routeId: z.string(),
@@ -45,15 +43,15 @@ export const departureSchema = z.object({
   headsign: z.string(),
   /** The heading that a station's board groups trains and trams under. Null for buses. */
   direction: z.string().nullable(),
-  scheduledAt: instant,
-  expectedAt: instant.nullable(),
+  scheduledAt: instantSchema,
+  expectedAt: instantSchema.nullable(),
   status: statusSchema,
   delaySec: z.int(),
   realtime: z.boolean(),
   /** The service runs but skips this stop. Its status is `cancelled`. */
   notStopping: z.boolean(),
   /** Set when not everybody can simply turn up and ride. */
-  restriction: z.enum(['school', 'industrial', 'booking']).nullable(),
+  restriction: restrictionSchema.nullable(),
   waitingForIncoming: z.boolean(),
 })
 export type Departure = z.infer<typeof departureSchema>
@@ -66,10 +64,10 @@ export const connectingStopSchema = z.object({
 })
 export type ConnectingStop = z.infer<typeof connectingStopSchema>
 
-export const departuresQuerySchema = z.object({ stopId: id })
+export const departuresQuerySchema = z.object({ stopId: feedIdSchema })
 
 export const departuresReplySchema = liveStampSchema.extend({
-  stop: stopSchema,
+  stop: stopDetailSchema,
   departures: z.array(departureSchema),
   /** Alerts that name this stop. */
   alerts: z.array(serviceAlertSchema),
@@ -85,14 +83,14 @@ export type Occupancy = z.infer<typeof occupancySchema>
 
 export const vehiclePositionSchema = z.object({
   tripId: z.string(),
-  serviceDate: z.iso.date(),
+  serviceDate: dateSchema,
   routeId: z.string(),
   route: routeBadgeSchema,
   headsign: z.string(),
   lat: z.number(),
   lon: z.number(),
   bearing: z.number().nullable(),
-  updatedAt: instant,
+  updatedAt: instantSchema,
   /** At the next stop. */
   status: statusSchema,
   delaySec: z.int(),
@@ -115,14 +113,14 @@ export const tripStopSchema = z.object({
   lat: z.number(),
   lon: z.number(),
   /** The departure, as the stop's board shows it. At the last stop, the arrival. */
-  scheduledAt: instant,
-  expectedAt: instant.nullable(),
+  scheduledAt: instantSchema,
+  expectedAt: instantSchema.nullable(),
   status: statusSchema,
   delaySec: z.int(),
-  scheduledArrivalAt: instant,
-  expectedArrivalAt: instant.nullable(),
+  scheduledArrivalAt: instantSchema,
+  expectedArrivalAt: instantSchema.nullable(),
   /** The range of the arrival. Null for a passed stop and without live data. */
-  likely: z.object({ from: instant, to: instant }).nullable(),
+  likely: z.object({ from: instantSchema, to: instantSchema }).nullable(),
   passed: z.boolean(),
   skipped: z.boolean(),
   /** An active alert closes or moves this stop. */
@@ -145,21 +143,23 @@ export const progressSchema = z.object({
   /** The share of the way from the previous stop: 0 has just left it, 1 has arrived. */
   fraction: z.number(),
   metersToNext: z.int(),
+  /** Fresh positions show it standing for much longer than a stop takes. */
+  held: z.boolean(),
 })
 export type Progress = z.infer<typeof progressSchema>
 
-export const tripParamsSchema = z.object({ id })
-export const tripQuerySchema = z.object({ date: z.iso.date().optional() })
+export const tripParamsSchema = z.object({ id: feedIdSchema })
+export const tripQuerySchema = z.object({ date: dateSchema.optional() })
 
 export const tripReplySchema = liveStampSchema.extend({
   tripId: z.string(),
-  serviceDate: z.iso.date(),
+  serviceDate: dateSchema,
   route: routeBadgeSchema,
   headsign: z.string(),
   cancelled: z.boolean(),
   stops: z.array(tripStopSchema),
   /** Null when every time is the timetable's. */
-  estimate: z.object({ source: estimateSourceSchema, updatedAt: instant }).nullable(),
+  estimate: z.object({ source: estimateSourceSchema, updatedAt: instantSchema }).nullable(),
   progress: progressSchema.nullable(),
   /** It will leave late because the vehicle is still on its previous run. */
   waitingForIncoming: z.boolean(),

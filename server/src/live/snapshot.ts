@@ -1,5 +1,7 @@
 import type { EstimateSource, Occupancy, Progress, ServiceAlert } from '@halfpast/contract/live'
 
+import type { Timetable } from '../timetable/timetable'
+
 /** A trip on one service date. `trip` is the trip's index in the timetable. */
 export type Run = { trip: number; serviceDate: string }
 
@@ -17,6 +19,16 @@ export type Vehicle = {
   occupancy: Occupancy | null
 }
 
+export type Estimate = {
+  source: EstimateSource
+  updatedSec: number
+  /** Calls before this one have no live time. It is 0 unless an update leaves out coming stops. */
+  fromCall: number
+}
+
+/** Epoch seconds, one for each call of a trip. They never run backwards. */
+export type CallTimes = { arrivals: readonly number[]; departures: readonly number[] }
+
 /**
  * All that is known of one run. The arrays hold epoch seconds, one for each call of the trip.
  * Expected times never run backwards, and equal the scheduled ones while `estimate` is null.
@@ -27,12 +39,12 @@ export type RunTimes = Run & {
   arrivals: readonly number[]
   departures: readonly number[]
   /** Null for a run with no live times, which is `scheduled` or `cancelled`. */
-  estimate: { source: EstimateSource; updatedSec: number } | null
+  estimate: Estimate | null
   cancelled: boolean
   /** Calls at which the vehicle will not stop. */
   skippedCalls: readonly number[]
   /** Null unless a position under 2 minutes old lies on the trip's shape. */
-  progress: Progress | null
+  progress: (Progress & { atSec: number }) | null
   /** Null once the position is over 10 minutes old. */
   vehicle: Vehicle | null
   /** It will leave late because its vehicle is still on the previous run. */
@@ -51,6 +63,9 @@ export type LiveSnapshot = {
   /** Current and coming alerts. */
   alerts: readonly ServiceAlert[]
 }
+
+/** A snapshot with the timetable whose indexes it uses. */
+export type LiveView = { timetable: Timetable; snapshot: LiveSnapshot }
 
 export const emptySnapshot = (asOfSec: number): LiveSnapshot => ({
   revision: 0,

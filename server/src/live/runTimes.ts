@@ -1,0 +1,76 @@
+import { positionFreshness, statusOf, type Status } from '@halfpast/contract/status'
+import { serviceDayStartSec } from '@halfpast/contract/time'
+
+import { callCount } from '../timetable/patterns'
+import type { Timetable } from '../timetable/timetable'
+import { arrivalSec, departureSec, patternOfTrip } from '../timetable/trips'
+import { runKey, type LiveSnapshot, type Run, type RunTimes } from './snapshot'
+
+/** A run as the timetable alone has it. */
+export const scheduledTimes = (timetable: Timetable, { trip, serviceDate }: Run): RunTimes => {
+  const startSec = serviceDayStartSec(serviceDate)
+  const count = callCount(timetable, patternOfTrip(timetable, trip))
+  const arrivals: number[] = []
+  const departures: number[] = []
+  for (let call = 0; call < count; call++) {
+    arrivals.push(startSec + arrivalSec(timetable, trip, call))
+    departures.push(startSec + departureSec(timetable, trip, call))
+  }
+  return {
+    trip,
+    serviceDate,
+    scheduledArrivals: arrivals,
+    scheduledDepartures: departures,
+    arrivals,
+    departures,
+    estimate: null,
+    cancelled: false,
+    skippedCalls: [],
+    progress: null,
+    vehicle: null,
+    waitingForIncoming: false,
+  }
+}
+
+/** A run's scheduled and expected times. Everything that shows or plans with a time asks here. */
+export const runTimes = (timetable: Timetable, snapshot: LiveSnapshot, run: Run): RunTimes =>
+  snapshot.runs.get(runKey(run)) ?? scheduledTimes(timetable, run)
+
+/** False when the run is cancelled or skips the call. */
+export const stopsAt = (times: RunTimes, call: number) =>
+  !times.cancelled && !times.skippedCalls.includes(call)
+
+const isLive = (times: RunTimes, call: number) =>
+  times.estimate !== null && call >= times.estimate.fromCall && stopsAt(times, call)
+
+/** In seconds, or null where the call has no live time. */
+export const arrivalDelay = (times: RunTimes, call: number) =>
+  isLive(times, call) ? times.arrivals[call]! - times.scheduledArrivals[call]! : null
+
+/** In seconds, or null where the call has no live time. */
+export const departureDelay = (times: RunTimes, call: number) =>
+  isLive(times, call) ? times.departures[call]! - times.scheduledDepartures[call]! : null
+
+/** The delay that riders are shown: the departure's, or at the last stop the arrival's. */
+export const callDelay = (times: RunTimes, call: number) =>
+  call === times.arrivals.length - 1 ? arrivalDelay(times, call) : departureDelay(times, call)
+
+export const callStatus = (times: RunTimes, call: number): Status =>
+  statusOf(callDelay(times, call), !stopsAt(times, call))
+
+/** A position under 2 minutes old decides, and otherwise the expected time. */
+export const hasPassed = ({ progress, departures }: RunTimes, call: number, nowSec: number) => {
+  if (progress) {
+    const hasEnded = progress.atStop && progress.nextCall === departures.length - 1
+    if (hasEnded || call < progress.nextCall) return true
+    if (positionFreshness(nowSec - progress.atSec) === 'fresh') return false
+  }
+  return departures[call]! < nowSec
+}
+
+/** The first call not yet passed, or the number of calls once the run has ended. */
+export const nextCall = (times: RunTimes, nowSec: number) => {
+  let call = 0
+  while (call < times.departures.length && hasPassed(times, call, nowSec)) call++
+  return call
+}
