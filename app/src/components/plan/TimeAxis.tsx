@@ -1,0 +1,32 @@
+import { clockTime } from '@halfpast/contract/time'
+import { useWindowDimensions, View } from 'react-native'
+
+import { Text } from '@/components/kit/Text'
+import { TICK_LABEL_WIDTH } from '@/hooks/plan/useAxis'
+import type { Axis } from '@/utils/plan/axis'
+
+const LINE_HEIGHT = 16
+
+export const TimeAxis = ({ axis }: { axis: Axis }) => {
+  const { fontScale } = useWindowDimensions()
+  const width = TICK_LABEL_WIDTH * fontScale
+  return (
+    <View
+      aria-hidden
+      className="mx-4"
+      style={{ height: LINE_HEIGHT * fontScale }}
+    >
+      {axis.ticks.map(({ atMs, x }, index) => (
+        <Text
+          key={index}
+          className="absolute text-center"
+          size="caption"
+          style={{ left: x - width / 2, width }}
+          tone="faint"
+        >
+          {clockTime(atMs)}
+        </Text>
+      ))}
+    </View>
+  )
+}

@@ -1,0 +1,5 @@
+import { adelaideDate } from '@halfpast/contract/time'
+
+import { useClock } from '@/hooks/useNow'
+
+export const useToday = () => useClock(adelaideDate)
