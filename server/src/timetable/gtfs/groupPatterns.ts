@@ -1,0 +1,81 @@
+import type { TimetableStop } from '../timetable'
+import type { StopTimeRows } from './readStopTimes'
+import type { TripRow } from './readTrips'
+import { gtfsError } from './table'
+import { settleTripCalls } from './tripCalls'
+import { formatTime } from './values'
+
+/** A trip whose times are those of its `rows` of stop_times.txt, moved so that it leaves at `startSec`. */
+export type TripDraft = Pick<TripRow, 'id' | 'service' | 'headsign' | 'direction' | 'blockId'> & {
+  rows: Int32Array
+  startSec: number
+}
+
+/** `rows` are those of any one of its trips. */
+export type PatternDraft = { route: number; shapeId: string; rows: Int32Array; trips: TripDraft[] }
+
+/** A few trips with no stop times are left out. More than this means that the file was cut off. */
+const MAX_EMPTY_TRIP_SHARE = 0.01
+
+/** Each run of a trip in frequencies.txt becomes a trip of its own. `startTime` is "HH:MM:SS". */
+export const repeatedTripId = (tripId: string, startTime: string) => `${tripId}_${startTime}`
+
+const runsOf = (trip: TripDraft, repeatsAt: number[] | null) =>
+  repeatsAt === null
+    ? [trip]
+    : Array.from(new Set(repeatsAt), (startSec) => ({
+        ...trip,
+        id: repeatedTripId(trip.id, formatTime(startSec)),
+        blockId: '',
+        startSec,
+      }))
+
+const hasSameCalls = ({ stop, flags }: StopTimeRows, rows: Int32Array, others: Int32Array) => {
+  if (rows.length !== others.length) return false
+  for (let at = 0; at < rows.length; at++) {
+    if (stop[rows[at]!] !== stop[others[at]!] || flags[rows[at]!] !== flags[others[at]!])
+      return false
+  }
+  return true
+}
+
+export const groupPatterns = (
+  tripRows: TripRow[],
+  stopTimes: StopTimeRows,
+  stops: TimetableStop[],
+) => {
+  const patterns: PatternDraft[] = []
+  const byRouteAndShape = new Map<string, PatternDraft[]>()
+  const emptyTripIds: string[] = []
+
+  for (const [
+    tripRow,
+    { id, route, service, headsign, direction, blockId, shapeId, repeatsAt },
+  ] of tripRows.entries()) {
+    const rows = settleTripCalls(stopTimes, stops, tripRow)
+    if (!rows) {
+      emptyTripIds.push(id)
+      continue
+    }
+    const key = `${route} ${shapeId}`
+    const candidates = byRouteAndShape.get(key) ?? []
+    let pattern = candidates.find((candidate) => hasSameCalls(stopTimes, rows, candidate.rows))
+    if (!pattern) {
+      pattern = { route, shapeId, rows, trips: [] }
+      patterns.push(pattern)
+      byRouteAndShape.set(key, [...candidates, pattern])
+    }
+    const sign = headsign || stops[stopTimes.stop[rows.at(-1)!]!]!.name
+    const startSec = stopTimes.departure[rows[0]!]!
+    pattern.trips.push(
+      ...runsOf({ id, service, headsign: sign, direction, blockId, rows, startSec }, repeatsAt),
+    )
+  }
+
+  if (emptyTripIds.length > tripRows.length * MAX_EMPTY_TRIP_SHARE) {
+    const cause = `${emptyTripIds.length} of ${tripRows.length} trips have fewer than two stops, the first being "${emptyTripIds[0]}"`
+    throw gtfsError('stop_times.txt', null, cause)
+  }
+  for (const { trips } of patterns) trips.sort((a, b) => a.startSec - b.startSec)
+  return patterns.filter(({ trips }) => trips.length > 0)
+}

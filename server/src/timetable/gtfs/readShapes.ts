@@ -1,0 +1,57 @@
+import type { LatLon } from '@halfpast/contract/geo'
+
+import { GrowingArray, groupRows, rowsInSequence } from './columns'
+import { readTable, type GtfsFiles } from './table'
+import { parseDistance, parseLat, parseLon, parseWhole } from './values'
+
+/** `distance` is the feed's `shape_dist_traveled`, or NaN. */
+export type MeasuredPoint = LatLon & { distance: number }
+
+/** A path whose points are made only when they are asked for, since all of them together would fill the heap. */
+export type Path = { length: number; points: () => MeasuredPoint[] }
+
+/** The feed's shapes that have at least two points, by id. */
+export const readShapes = (files: GtfsFiles) => {
+  const indexById = new Map<string, number>()
+  const shapes = new GrowingArray(Int32Array)
+  const sequences = new GrowingArray(Int32Array)
+  const lats = new GrowingArray(Float64Array)
+  const lons = new GrowingArray(Float64Array)
+  const distances = new GrowingArray(Float32Array)
+
+  readTable(files, 'shapes.txt', ({ required, optional }) => {
+    const shapeId = required('shape_id')
+    const lat = required('shape_pt_lat')
+    const lon = required('shape_pt_lon')
+    const sequence = required('shape_pt_sequence')
+    const distance = optional('shape_dist_traveled')
+    return (row) => {
+      const id = shapeId(row)
+      let shape = indexById.get(id)
+      if (shape === undefined) indexById.set(id, (shape = indexById.size))
+      shapes.push(shape)
+      sequences.push(parseWhole(sequence(row)))
+      lats.push(parseLat(lat(row)))
+      lons.push(parseLon(lon(row)))
+      distances.push(parseDistance(distance(row)))
+    }
+  })
+
+  const byShape = groupRows(shapes.filled(), indexById.size)
+  const pointsOf = (rows: Int32Array) => {
+    const points: MeasuredPoint[] = []
+    for (const row of rows)
+      points.push({
+        lat: lats.values[row]!,
+        lon: lons.values[row]!,
+        distance: distances.values[row]!,
+      })
+    return points
+  }
+  const paths = new Map<string, Path>()
+  for (const [id, shape] of indexById) {
+    const rows = rowsInSequence(byShape, shape, sequences.values)
+    if (rows.length > 1) paths.set(id, { length: rows.length, points: () => pointsOf(rows) })
+  }
+  return paths
+}

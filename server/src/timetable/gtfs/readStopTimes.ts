@@ -1,0 +1,85 @@
+import { CallFlag, NONE, type Timetable } from '../timetable'
+import { GrowingArray, groupRows, type Groups } from './columns'
+import { readTable, type GtfsFiles } from './table'
+import { lookUp, parseDistance, parseTime, parseWhole } from './values'
+
+/** stop_times.txt as columns, in the file's order. A time that the feed leaves out is `NONE`. */
+export type StopTimeRows = {
+  byTrip: Groups
+  line: Int32Array
+  sequence: Int32Array
+  stop: Int32Array
+  arrival: Int32Array
+  departure: Int32Array
+  flags: Uint8Array
+  distance: Float32Array
+}
+
+type Known = Pick<Timetable, 'stops' | 'stopIndexById'> & { tripRowById: Map<string, number> }
+
+const NOT_AVAILABLE = '1'
+const PHONE_AHEAD = '2'
+
+export const readStopTimes = (files: GtfsFiles, known: Known): StopTimeRows => {
+  const trips = new GrowingArray(Int32Array)
+  const lines = new GrowingArray(Int32Array)
+  const sequences = new GrowingArray(Int32Array)
+  const stops = new GrowingArray(Int32Array)
+  const arrivals = new GrowingArray(Int32Array)
+  const departures = new GrowingArray(Int32Array)
+  const flags = new GrowingArray(Uint8Array)
+  const distances = new GrowingArray(Float32Array)
+  const platforms = new Map(
+    [...known.stopIndexById].filter(([, stop]) => known.stops[stop]!.members[0] === stop),
+  )
+
+  readTable(files, 'stop_times.txt', ({ required, optional }) => {
+    const trip = required('trip_id')
+    const stop = required('stop_id')
+    const sequence = required('stop_sequence')
+    const arrival = optional('arrival_time')
+    const departure = optional('departure_time')
+    const pickUp = optional('pickup_type')
+    const dropOff = optional('drop_off_type')
+    const pickUpBooking = optional('pickup_booking_rule_id')
+    const dropOffBooking = optional('drop_off_booking_rule_id')
+    const distance = optional('shape_dist_traveled')
+    return (row, line) => {
+      trips.push(lookUp(known.tripRowById, trip(row), 'trip'))
+      stops.push(lookUp(platforms, stop(row), 'stop'))
+      lines.push(line)
+      sequences.push(parseWhole(sequence(row)))
+      distances.push(parseDistance(distance(row)))
+
+      const arrives = arrival(row) || departure(row)
+      const leaves = departure(row) || arrives
+      const arrivalSec = arrives === '' ? NONE : parseTime(arrives)
+      arrivals.push(arrivalSec)
+      departures.push(leaves === arrives ? arrivalSec : parseTime(leaves))
+
+      const on = pickUp(row)
+      const off = dropOff(row)
+      const booked =
+        on === PHONE_AHEAD ||
+        off === PHONE_AHEAD ||
+        pickUpBooking(row) !== '' ||
+        dropOffBooking(row) !== ''
+      flags.push(
+        (on === NOT_AVAILABLE ? 0 : CallFlag.board) |
+          (off === NOT_AVAILABLE ? 0 : CallFlag.alight) |
+          (booked ? CallFlag.booking : 0),
+      )
+    }
+  })
+
+  return {
+    byTrip: groupRows(trips.filled(), known.tripRowById.size),
+    line: lines.values,
+    sequence: sequences.values,
+    stop: stops.values,
+    arrival: arrivals.values,
+    departure: departures.values,
+    flags: flags.values,
+    distance: distances.values,
+  }
+}
