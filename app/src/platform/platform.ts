@@ -1,5 +1,6 @@
 import { createContext, use, type ComponentType } from 'react'
 
+import type { WatchFixes } from '@/platform/fixes'
 import type { MapViewProps } from '@/platform/map'
 import type { Notifier } from '@/platform/notifier'
 import type { Passkeys } from '@/platform/passkeys'
@@ -24,6 +25,7 @@ export interface Platform {
   notifier: Notifier
   passkeys: Passkeys
   secureStorage: SecureStorage
+  watchFixes: WatchFixes
   reportCrash: (error: unknown) => void
   pushGateway?: PushGateway
   AdSlot?: ComponentType<AdSlotProps>

@@ -19,7 +19,7 @@ export const IconButton = ({ className, floating, icon, label, tone, ...props }:
     aria-label={label}
     className={cn(
       'size-11 items-center justify-center rounded-xl',
-      floating && 'bg-raised shadow-md',
+      floating && 'border-line bg-raised border shadow-md',
       className,
     )}
     {...props}

@@ -2,7 +2,6 @@ import { Text as NativeText, type TextProps } from 'react-native'
 import { tv, type VariantProps } from 'tailwind-variants'
 
 const text = tv({
-  base: 'tabular-nums',
   defaultVariants: { size: 'body', tone: 'ink', weight: 'regular' },
   variants: {
     size: {

@@ -1,0 +1,23 @@
+import type { Departure } from '@halfpast/contract/live'
+import { View } from 'react-native'
+
+import { Divider } from '@/components/kit/Divider'
+import { DepartureRow } from '@/components/stop/DepartureRow'
+import { departureKey } from '@/utils/stop/board'
+
+interface Props {
+  departures: Departure[]
+  outdated: boolean
+  brief?: boolean
+}
+
+export const DepartureList = ({ departures, ...row }: Props) =>
+  departures.map((departure) => (
+    <View key={departureKey(departure)}>
+      <Divider />
+      <DepartureRow
+        departure={departure}
+        {...row}
+      />
+    </View>
+  ))
