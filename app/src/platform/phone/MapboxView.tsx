@@ -1,0 +1,149 @@
+import {
+  Camera,
+  CircleLayer,
+  FillExtrusionLayer,
+  Images,
+  LineLayer,
+  MapView,
+  ShapeSource,
+  SymbolLayer,
+  type CameraStop,
+} from '@rnmapbox/maps'
+import { useEffect, useEffectEvent, useRef, useState, type ComponentType } from 'react'
+import { StyleSheet } from 'react-native'
+
+import badge from '@/assets/badge.png'
+import {
+  BADGE_IMAGE,
+  CAMERA_MOVE_MS,
+  cameraPadding,
+  type MapLayer,
+  type MapSource,
+  type MapViewProps,
+} from '@/platform/map'
+import { lonLat } from '@/utils/map/features'
+
+type LayerProps = { id: string; minZoomLevel?: number; style: object }
+
+const LAYERS: Record<MapLayer['type'], ComponentType<LayerProps>> = {
+  circle: CircleLayer,
+  line: LineLayer,
+  symbol: SymbolLayer,
+}
+const IMAGES = { [BADGE_IMAGE]: { image: badge, sdf: true } }
+
+/** @rnmapbox/maps takes layout and paint as one object, in camel case. */
+const styleOf = ({ layout, paint }: MapLayer) =>
+  Object.fromEntries(
+    Object.entries({ ...layout, ...paint }).map(([name, value]) => [
+      name.replace(/-(.)/g, (_, letter: string) => letter.toUpperCase()),
+      value,
+    ]),
+  )
+
+const stopOf = (view: Pick<MapViewProps, 'camera' | 'covered'>): CameraStop => {
+  const { camera } = view
+  const { bottom, left, right, top } = cameraPadding(view)
+  const padding = { paddingBottom: bottom, paddingLeft: left, paddingRight: right, paddingTop: top }
+
+  return 'center' in camera
+    ? {
+        centerCoordinate: lonLat(camera.center),
+        heading: camera.heading ?? 0,
+        padding,
+        pitch: camera.pitch ?? 0,
+        zoomLevel: camera.zoom,
+      }
+    : { bounds: { ne: lonLat(camera.northEast), sw: lonLat(camera.southWest) }, padding }
+}
+
+const Source = ({ source: { data, id, layers, onPress } }: { source: MapSource }) => (
+  <ShapeSource
+    id={id}
+    onPress={
+      onPress &&
+      (({ features: [feature] }) => {
+        if (feature?.properties) onPress(feature.properties)
+      })
+    }
+    shape={data}
+  >
+    {layers.map((layer) => {
+      const Layer = LAYERS[layer.type]
+      return (
+        <Layer
+          key={layer.id}
+          id={layer.id}
+          minZoomLevel={layer.minzoom}
+          style={styleOf(layer)}
+        />
+      )
+    })}
+  </ShapeSource>
+)
+
+const Buildings = ({ dark }: { dark: boolean }) => (
+  <FillExtrusionLayer
+    id="buildings-3d"
+    maxZoomLevel={24}
+    minZoomLevel={15}
+    sourceID="composite"
+    sourceLayerID="building"
+    style={{
+      fillExtrusionBase: ['get', 'min_height'],
+      fillExtrusionColor: dark ? '#3a3a3f' : '#d8d6d0',
+      fillExtrusionHeight: ['get', 'height'],
+      fillExtrusionOpacity: 0.6,
+    }}
+  />
+)
+
+export const MapboxView = ({
+  buildings,
+  camera,
+  covered,
+  dark,
+  onSettle,
+  sources,
+}: MapViewProps) => {
+  const lens = useRef<Camera>(null)
+  const [opening] = useState(() => stopOf({ camera, covered }))
+  const creditsBottom = (covered?.bottom ?? 0) + 8
+
+  const move = useEffectEvent((to: typeof camera) =>
+    lens.current?.setCamera({
+      ...stopOf({ camera: to, covered }),
+      animationDuration: CAMERA_MOVE_MS,
+      animationMode: 'easeTo',
+    }),
+  )
+  useEffect(() => move(camera), [camera])
+
+  return (
+    <MapView
+      attributionPosition={{ bottom: creditsBottom, right: 8 }}
+      logoPosition={{ bottom: creditsBottom, right: 48 }}
+      onMapIdle={({
+        properties: {
+          center: [lon = 0, lat = 0],
+        },
+      }) => onSettle?.({ lat, lon })}
+      scaleBarEnabled={false}
+      style={StyleSheet.absoluteFill}
+      styleURL={`mapbox://styles/mapbox/${dark ? 'dark-v11' : 'light-v11'}`}
+    >
+      <Camera
+        ref={lens}
+        defaultSettings={opening}
+      />
+      <Images images={IMAGES} />
+      {buildings && <Buildings dark={dark} />}
+      {sources.map((source) => (
+        <Source
+          key={source.id}
+          source={source}
+        />
+      ))}
+    </MapView>
+  )
+}

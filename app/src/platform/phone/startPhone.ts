@@ -1,0 +1,36 @@
+import Mapbox from '@rnmapbox/maps'
+import { captureException, init } from '@sentry/react-native'
+
+import { connectApi } from '@/api/client'
+import { crashReportOptions } from '@/platform/phone/crashReportOptions'
+import { watchPhoneFixes } from '@/platform/phone/fixes'
+import { MapboxView } from '@/platform/phone/MapboxView'
+import { phoneNotifier } from '@/platform/phone/notifier'
+import { phonePasskeys } from '@/platform/phone/passkeys'
+import { PhoneTimePicker } from '@/platform/phone/PhoneTimePicker'
+import { phoneSecureStorage } from '@/platform/phone/secureStorage'
+import type { Platform } from '@/platform/platform'
+
+/** Starts the phone's services. `app.config.ts` has already refused a build without the settings. */
+export const startPhone = (extras?: Pick<Platform, 'AdSlot' | 'pushGateway'>): Platform => {
+  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN
+  if (dsn) init({ ...crashReportOptions, dsn })
+
+  connectApi(process.env.EXPO_PUBLIC_API_URL ?? '')
+  // On Android the telemetry switch opens a map, which needs the token.
+  void Mapbox.setAccessToken(process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? '').then(() =>
+    Mapbox.setTelemetryEnabled(false),
+  )
+
+  const platform = {
+    MapView: MapboxView,
+    notifier: phoneNotifier,
+    passkeys: phonePasskeys,
+    reportCrash: captureException,
+    secureStorage: phoneSecureStorage,
+    TimePicker: PhoneTimePicker,
+    watchFixes: watchPhoneFixes,
+    ...extras,
+  }
+  return platform
+}

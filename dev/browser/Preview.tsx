@@ -1,0 +1,36 @@
+import { use } from 'react'
+
+import type { Platform } from '@/platform/platform'
+import { Root } from '@/Root'
+
+import { PlaceholderAd } from '../phone/PlaceholderAd'
+import { BrowserMap } from './BrowserMap'
+import { BrowserTimePicker } from './BrowserTimePicker'
+import { watchBrowserFixes } from './fixes'
+import { browserNotifier } from './notifier'
+import { browserPasskeys } from './passkeys'
+
+import './preview.css'
+import { browserSecureStorage } from './secureStorage'
+import { previewSettings } from './settings'
+
+const platform: Platform = {
+  AdSlot: PlaceholderAd,
+  MapView: BrowserMap,
+  notifier: browserNotifier,
+  passkeys: browserPasskeys,
+  reportCrash: (error) => reportError(error),
+  secureStorage: browserSecureStorage,
+  TimePicker: BrowserTimePicker,
+  watchFixes: watchBrowserFixes,
+}
+
+export const Preview = () => {
+  const { simulated } = use(previewSettings)
+  return (
+    <>
+      <Root platform={platform} />
+      {simulated && <aside className="simulated-label">Simulated data</aside>}
+    </>
+  )
+}
