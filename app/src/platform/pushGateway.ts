@@ -1,4 +1,4 @@
-import type { AlertMessage } from './notifier'
+import type { AlertMessage } from '@/platform/notifier'
 
 /**
  * A service that delivers alerts. Without one, or when it gives no token or fails, the app falls

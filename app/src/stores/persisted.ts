@@ -4,7 +4,7 @@ import type { z } from 'zod'
 import { create } from 'zustand'
 import { persist, type PersistStorage } from 'zustand/middleware'
 
-import { type Migration, openStoredState, type SetAside } from './storedState'
+import { type Migration, openStoredState, type SetAside } from '@/stores/storedState'
 
 const KEY_PREFIX = 'halfpast.store.'
 

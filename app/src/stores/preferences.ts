@@ -1,8 +1,8 @@
 import { z } from 'zod'
 
-import { createPersistedStore } from './persisted'
+import { createPersistedStore } from '@/stores/persisted'
 
-const unitsSchema = z.enum(['metric', 'imperial'])
+export const unitsSchema = z.enum(['metric', 'imperial'])
 
 export type Units = z.infer<typeof unitsSchema>
 

@@ -4,7 +4,7 @@ import { t } from 'i18next'
 import { Platform } from 'react-native'
 import { z } from 'zod'
 
-import type { NotificationPermission, Notifier } from '../notifier'
+import type { NotificationPermission, Notifier } from '@/platform/notifier'
 
 const CHANNEL_ID = 'departures'
 
@@ -33,7 +33,7 @@ Notifications.setNotificationHandler({
 const createChannel = async () => {
   if (Platform.OS !== 'android') return
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: t('reminders.channel'),
+    name: t('notification.channel', { ns: 'saved' }),
     importance: Notifications.AndroidImportance.HIGH,
   })
 }

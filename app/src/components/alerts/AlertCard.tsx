@@ -1,0 +1,38 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import { NextReminder } from '@/components/alerts/NextReminder'
+import { RideSummary } from '@/components/alerts/RideSummary'
+import { Card } from '@/components/kit/Card'
+import { Switch } from '@/components/kit/Switch'
+import { Text } from '@/components/kit/Text'
+import { Touchable } from '@/components/kit/Touchable'
+import { rideText, timingText } from '@/reminders/alertText'
+import type { DepartureAlert } from '@/reminders/departureAlert'
+import { patchAlert } from '@/stores/alerts'
+
+export const AlertCard = ({ alert }: { alert: DepartureAlert }) => {
+  const { t } = useTranslation('saved')
+  const { id } = alert
+
+  return (
+    <Card className="mb-3 flex-row items-start gap-2 py-1">
+      <Touchable
+        className="flex-1 gap-1 py-2.5"
+        onPress={() => router.push({ params: { id }, pathname: '/alert' })}
+      >
+        <RideSummary
+          ride={alert}
+          savedRouteId={alert.savedRouteId}
+        />
+        <Text size="detail">{timingText(alert)}</Text>
+        {alert.enabled && <NextReminder alert={alert} />}
+      </Touchable>
+      <Switch
+        label={t('alerts.toggle', { ride: rideText(alert) })}
+        onChange={(enabled) => patchAlert(id, { enabled })}
+        value={alert.enabled}
+      />
+    </Card>
+  )
+}

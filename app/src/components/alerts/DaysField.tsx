@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Chip } from '@/components/kit/Chip'
+import { Segmented } from '@/components/kit/Segmented'
+import { Text } from '@/components/kit/Text'
+import { DAY_PRESETS, dayPresetOf, WEEK } from '@/reminders/departureAlert'
+
+interface Props {
+  days: number[]
+  isWrong: boolean
+  onChange: (days: number[]) => void
+}
+
+export const DaysField = ({ days, isWrong, onChange }: Props) => {
+  const { t } = useTranslation('saved')
+  const toggle = (tapped: number) =>
+    onChange(WEEK.filter((day) => days.includes(day) !== (day === tapped)))
+
+  return (
+    <View className="gap-2">
+      <Text
+        size="detail"
+        weight="medium"
+      >
+        {t('editor.days')}
+      </Text>
+      <Segmented
+        label={t('editor.days')}
+        onChange={(chosen) =>
+          onChange(DAY_PRESETS.find(({ name }) => name === chosen)?.days ?? days)
+        }
+        options={DAY_PRESETS.map(({ name }) => ({ value: name, label: t(`days.${name}`) }))}
+        value={dayPresetOf(days) ?? 'custom'}
+      />
+      <View className="flex-row flex-wrap gap-1">
+        {WEEK.map((day) => (
+          <Chip
+            key={day}
+            aria-label={t('days.long', { returnObjects: true })[day]}
+            checked={days.includes(day)}
+            className="grow px-1 max-[364px]:basis-1/5"
+            label={t('days.short', { returnObjects: true })[day] ?? ''}
+            onPress={() => toggle(day)}
+          />
+        ))}
+      </View>
+      {isWrong && (
+        <Text
+          role="alert"
+          size="detail"
+          tone="bad"
+        >
+          {t('editor.daysError')}
+        </Text>
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,101 @@
+import { MINUTE_MS } from '@halfpast/contract/time'
+import { router } from 'expo-router'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import { cn } from 'tailwind-variants'
+
+import { Card } from '@/components/kit/Card'
+import { Icon } from '@/components/kit/Icon'
+import { IconButton } from '@/components/kit/IconButton'
+import { Text } from '@/components/kit/Text'
+import { Touchable } from '@/components/kit/Touchable'
+import { NextDeparture } from '@/components/saved/NextDeparture'
+import { RouteSheet } from '@/components/saved/RouteSheet'
+import { SwipeToDelete } from '@/components/saved/SwipeToDelete'
+import { useSavedRoutePlan } from '@/hooks/saved/useSavedRoutePlan'
+import { moveRoute } from '@/stores/savedRoutes'
+import type { SavedRoute } from '@/utils/saved/savedRoute'
+
+interface Props {
+  route: SavedRoute
+  isDragged: boolean
+  onDrag: () => void
+  onDelete: () => void
+}
+
+export const RouteCard = ({ isDragged, onDelete, onDrag, route }: Props) => {
+  const { t } = useTranslation('saved')
+  const [isEditing, setIsEditing] = useState(false)
+  const { destination, firstRide, id, label, origin, sortIndex } = route
+  // The best first ride changes through the day, and planning is what finds it.
+  useSavedRoutePlan(id, MINUTE_MS)
+
+  const actions = [
+    { name: 'rename', run: () => setIsEditing(true) },
+    { name: 'moveUp', run: () => moveRoute(id, sortIndex - 1) },
+    { name: 'moveDown', run: () => moveRoute(id, sortIndex + 1) },
+    { name: 'delete', run: onDelete },
+  ] as const
+
+  return (
+    <View className="pb-3">
+      <SwipeToDelete onDelete={onDelete}>
+        <Card className={cn('flex-row p-0', isDragged && 'bg-accent-soft')}>
+          <Touchable
+            accessibilityActions={actions.map(({ name }) => ({ name, label: t(`routes.${name}`) }))}
+            className="flex-1 gap-0.5 py-3 pl-4"
+            onAccessibilityAction={({ nativeEvent }) =>
+              actions.find(({ name }) => name === nativeEvent.actionName)?.run()
+            }
+            onLongPress={onDrag}
+            onPress={() => router.push({ params: { savedRouteId: id }, pathname: '/itinerary' })}
+          >
+            <Text
+              size="heading"
+              weight="semibold"
+            >
+              {label}
+            </Text>
+            <Text
+              size="detail"
+              tone="faint"
+            >
+              {t('routes.journey', { origin: origin.name, destination: destination.name })}
+            </Text>
+            {firstRide ? (
+              <NextDeparture ride={firstRide} />
+            ) : (
+              <Text size="detail">{t('routes.onFoot')}</Text>
+            )}
+          </Touchable>
+          <View className="justify-between p-1">
+            <IconButton
+              icon="ellipsis"
+              label={t('routes.options', { label })}
+              onPress={() => setIsEditing(true)}
+            />
+            <Pressable
+              aria-hidden
+              className="size-11 items-center justify-center"
+              onPressIn={onDrag}
+              tabIndex={-1}
+              testID="drag-handle"
+            >
+              <Icon
+                name="grip-horizontal"
+                tone="faint"
+              />
+            </Pressable>
+          </View>
+        </Card>
+      </SwipeToDelete>
+      <RouteSheet
+        onClose={() => setIsEditing(false)}
+        onDelete={onDelete}
+        open={isEditing}
+        route={route}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
+
+import { Icon } from '@/components/kit/Icon'
+import { Text } from '@/components/kit/Text'
+
+interface Props {
+  onDelete: () => void
+  children: ReactNode
+}
+
+export const SwipeToDelete = ({ children, onDelete }: Props) => {
+  const { t } = useTranslation('saved')
+  return (
+    <Swipeable
+      onSwipeableOpen={onDelete}
+      overshootRight={false}
+      renderRightActions={() => (
+        <View
+          aria-hidden
+          className="bg-bad-soft flex-1 flex-row items-center justify-end gap-2 rounded-2xl px-5"
+        >
+          <Icon
+            name="trash-2"
+            tone="bad"
+          />
+          <Text
+            tone="bad"
+            weight="semibold"
+          >
+            {t('routes.delete')}
+          </Text>
+        </View>
+      )}
+      rightThreshold={110}
+    >
+      {children}
+    </Swipeable>
+  )
+}

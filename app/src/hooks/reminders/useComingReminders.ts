@@ -1,0 +1,18 @@
+import { useSchedule } from '@/hooks/reminders/useSchedule'
+import { useNow } from '@/hooks/useNow'
+import type { DepartureAlert } from '@/reminders/departureAlert'
+import { comingReminders } from '@/reminders/planReminders'
+import { useIssuedReminders } from '@/stores/issuedReminders'
+
+/** The next reminders of an alert, saved or not. */
+export const useComingReminders = (alert: DepartureAlert, limit: number) => {
+  const query = useSchedule(alert)
+  const now = useNow()
+  const issued = useIssuedReminders((state) => state.issued).filter(
+    ({ alertId }) => alertId === alert.id,
+  )
+  return {
+    ...query,
+    data: query.data && comingReminders(alert, query.data, { now, limit, issued }),
+  }
+}

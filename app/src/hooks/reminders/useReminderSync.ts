@@ -1,0 +1,43 @@
+import { focusManager, onlineManager } from '@tanstack/react-query'
+import { type Href, router } from 'expo-router'
+import { useEffect } from 'react'
+
+import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission'
+import { type Platform, usePlatform } from '@/platform/platform'
+import { dropUnusedReplies, SCHEDULE_POLL_MS } from '@/reminders/schedules'
+import { checkReminders, syncReminders } from '@/reminders/syncReminders'
+import { useAlerts } from '@/stores/alerts'
+import { keptSchedules } from '@/stores/keptReplies'
+import { useSavedRoutes } from '@/stores/savedRoutes'
+
+const watchReminders = (platform: Platform) => {
+  const check = () => {
+    if (focusManager.isFocused()) checkReminders(platform).catch(platform.reportCrash)
+  }
+  const timer = setInterval(check, SCHEDULE_POLL_MS)
+  const subscriptions = [
+    ...[useAlerts, useSavedRoutes, focusManager, onlineManager].map((each) =>
+      each.subscribe(check),
+    ),
+    keptSchedules.store.subscribe(() => void syncReminders(platform).catch(platform.reportCrash)),
+  ]
+  check()
+
+  return () => {
+    clearInterval(timer)
+    for (const unsubscribe of subscriptions) unsubscribe()
+  }
+}
+
+/** Keeps the phone's notifications right while the app is open, and follows a tapped one. */
+export const useReminderSync = () => {
+  const platform = usePlatform()
+  const { permission } = useNotificationPermission()
+
+  useEffect(() => {
+    dropUnusedReplies().catch(platform.reportCrash)
+    return platform.notifier.onOpen((path) => router.navigate(path as Href))
+  }, [platform])
+
+  useEffect(() => (permission ? watchReminders(platform) : undefined), [platform, permission])
+}

@@ -1,0 +1,55 @@
+import { statusOf } from '@halfpast/contract/status'
+import { clockTime } from '@halfpast/contract/time'
+import { t } from 'i18next'
+
+import type { PendingMessage } from '@/platform/notifier'
+import { whenText } from '@/reminders/alertText'
+import type { Reminder, ReminderPlan } from '@/reminders/planReminders'
+import { statusText } from '@/utils/statusText'
+
+const ns = 'saved'
+
+const textOf = ({ alert, service, replacement }: Reminder) => {
+  const { delaySec, disruption, headsign, leavesAt } = service
+  const words = { ns, route: alert.route.name, headsign, time: clockTime(leavesAt) } as const
+  const stop = alert.stopName
+
+  if (disruption) {
+    return {
+      title: t(`notification.${disruption}`, words),
+      body: replacement
+        ? t('notification.next', { ns, stop, time: whenText(replacement.leavesAt, leavesAt) })
+        : t('notification.noNext', { ns, stop }),
+    }
+  }
+  const status = statusText({ status: statusOf(delaySec), delaySec: delaySec ?? 0 })
+  return {
+    title: t('notification.leaves', words),
+    body: t('notification.from', { ns, stop, status }),
+  }
+}
+
+const tripPath = ({ alert: { stopId, toStopId }, service }: Reminder) => {
+  const query = new URLSearchParams({ date: service.serviceDate, from: stopId })
+  if (toStopId) query.append('to', toStopId)
+  return `/trip/${encodeURIComponent(service.tripId)}?${query.toString()}`
+}
+
+export const messagesOf = ({ reminders, topUpAt }: ReminderPlan) => {
+  const messages: PendingMessage[] = reminders.map((reminder) => ({
+    id: reminder.id,
+    ...textOf(reminder),
+    path: tripPath(reminder),
+    fireAt: reminder.fireAt,
+  }))
+  if (topUpAt !== null) {
+    messages.push({
+      id: 'top-up',
+      title: t('notification.topUp', { ns }),
+      body: t('notification.topUpHint', { ns }),
+      path: '/saved?show=alerts',
+      fireAt: topUpAt,
+    })
+  }
+  return messages
+}

@@ -1,0 +1,113 @@
+import type { Schedule } from '@halfpast/contract/schedule'
+import { DAY_MS, MINUTE_MS } from '@halfpast/contract/time'
+
+import { isInWindow, openingAfter } from '@/reminders/alertWindow'
+import type { AlertTiming, DepartureAlert } from '@/reminders/departureAlert'
+import { type Issued, issuedByRun, runKey } from '@/reminders/issued'
+import { firstServiceFrom, type Service, servicesOf } from '@/reminders/services'
+
+/** Longer than any service can be late. */
+const FIRED_REMEMBERED_MS = DAY_MS
+
+export interface Reminder {
+  id: string
+  alert: DepartureAlert
+  service: Service
+  /** What to take in place of a service that is cancelled or not stopping. */
+  replacement: Service | undefined
+  fireAt: number
+}
+
+/** An alert's coming reminders, soonest first. */
+export const comingReminders = (
+  timing: AlertTiming,
+  schedule: Schedule,
+  { now, limit, issued }: { now: number; limit: number; issued: Issued[] },
+) => {
+  const services = servicesOf(schedule)
+  const earlier = issuedByRun(issued, services)
+  const byRun = new Map<string, { service: Service; fireAt: number; id: string | undefined }>()
+
+  for (const service of services) {
+    if (byRun.size === limit) break
+    if (service.leavesAt <= now) continue
+    const dueAt = service.leavesAt - timing.leadMin * MINUTE_MS
+    const fireAt = Math.max(dueAt, now)
+    if (!isInWindow(timing, fireAt)) continue
+
+    const run = runKey(service)
+    const known = earlier.get(run)
+    // Only a reminder that was still pending may fire late. Any other has fired, or was never due.
+    const isPending = (known?.fireAt ?? dueAt) > now
+    if (isPending && !byRun.has(run)) byRun.set(run, { service, fireAt, id: known?.id })
+  }
+  return [...byRun.values()]
+}
+
+export interface Situation {
+  alerts: DepartureAlert[]
+  scheduleOf: (alert: DepartureAlert) => Schedule | undefined
+  issued: Issued[]
+  now: number
+  /** How many notifications the phone holds. */
+  capacity: number
+}
+
+export interface ReminderPlan {
+  /** What should be pending, soonest first. Those whose `fireAt` is now are to be shown at once. */
+  reminders: Reminder[]
+  /** When to ask the rider to open the app, because the slots or the kept timetable have run out. */
+  topUpAt: number | null
+  /** To be left as they are: they have fired, or there is no timetable to check them against. */
+  untouched: Issued[]
+}
+
+/** Works out which notifications a phone should hold. */
+export const planReminders = (situation: Situation): ReminderPlan => {
+  const { alerts, scheduleOf, now, capacity } = situation
+  const wanted: Reminder[] = []
+  const untouched: Issued[] = []
+  const runsOutAt: number[] = []
+
+  for (const alert of alerts) {
+    const issued = situation.issued.filter(
+      ({ alertId, fireAt }) => alertId === alert.id && fireAt > now - FIRED_REMEMBERED_MS,
+    )
+    const schedule = scheduleOf(alert)
+    untouched.push(...issued.filter(({ fireAt }) => fireAt <= now || (alert.enabled && !schedule)))
+
+    const lastDate = schedule?.dates.at(-1)
+    if (!alert.enabled || !schedule || !lastDate) continue
+    runsOutAt.push(openingAfter(alert, lastDate))
+
+    const coming = comingReminders(alert, schedule, { now, limit: capacity, issued })
+    for (const { service, fireAt, id = `${alert.id}/${runKey(service)}` } of coming) {
+      const replacement = service.disruption
+        ? firstServiceFrom(schedule, service.leavesAt)
+        : undefined
+      wanted.push({ id, alert, service, replacement, fireAt })
+    }
+  }
+
+  wanted.sort((a, b) => a.fireAt - b.fireAt)
+  const slots = capacity - 1 - untouched.filter(({ fireAt }) => fireAt > now).length
+  const topUpAt = Math.min(wanted[slots]?.fireAt ?? Infinity, ...runsOutAt.filter((ms) => ms > now))
+  return {
+    reminders: wanted.slice(0, slots),
+    topUpAt: topUpAt === Infinity ? null : topUpAt,
+    untouched,
+  }
+}
+
+/** What to remember of a plan for the next one. */
+export const issuedOf = ({ reminders, untouched }: ReminderPlan): Issued[] => [
+  ...untouched,
+  ...reminders.map(({ id, alert, service: { tripId, serviceDate, scheduledAt }, fireAt }) => ({
+    id,
+    alertId: alert.id,
+    tripId,
+    serviceDate,
+    scheduledAt,
+    fireAt,
+  })),
+]
