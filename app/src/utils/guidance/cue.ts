@@ -1,0 +1,16 @@
+import type { Mode } from '@halfpast/contract/network'
+import type { Turn } from '@halfpast/contract/walk'
+
+import type { ServiceState } from '@/utils/statusText'
+
+/** What guidance shows now, and what it has to say. */
+export interface Cue {
+  sign: Turn | Mode
+  instruction: string
+  detail: string
+  /** The distance or the stops left on this leg. */
+  remaining: string
+  service?: ServiceState
+  /** Said once for each id. */
+  speech: { id: string; text: string }[]
+}

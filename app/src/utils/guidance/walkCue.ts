@@ -1,0 +1,73 @@
+import { bearingBetween, metersBetween, type LatLon } from '@halfpast/contract/geo'
+import type { WalkLeg } from '@halfpast/contract/plan'
+import type { WalkStep } from '@halfpast/contract/walk'
+import { t } from 'i18next'
+
+import type { Units } from '@/stores/preferences'
+import { distanceText } from '@/utils/distanceText'
+import type { Cue } from '@/utils/guidance/cue'
+import { metersAlong, pathOf } from '@/utils/guidance/path'
+
+const SAY_AHEAD_METERS = 40
+const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const
+
+const directionText = (bearing: number) =>
+  t(`guidance:compass.${COMPASS[Math.round(bearing / 45)] ?? 'n'}`)
+
+const stepText = ({ bearing, street, turn }: WalkStep, place: string) => {
+  if (turn === 'arrive') return t('guidance:arriveAt', { place })
+  if (turn === 'depart') {
+    const direction = directionText(bearing)
+    return street ? t('guidance:headOn', { direction, street }) : t('guidance:head', { direction })
+  }
+  const move = t(`guidance:turn.${turn}`)
+  return street ? t('guidance:onto', { move, street }) : move
+}
+
+/** With no streets to follow, all there is to give is a direction and a distance. */
+const beelineCue = ({ to }: WalkLeg, position: LatLon, units: Units): Cue => {
+  const instruction = t('guidance:headTo', {
+    direction: directionText(bearingBetween(position, to)),
+    place: to.name,
+  })
+  return {
+    detail: t('guidance:noStreets'),
+    instruction,
+    remaining: t('guidance:aboutLeft', {
+      distance: distanceText(metersBetween(position, to), units),
+    }),
+    sign: 'depart',
+    speech: [{ id: 'depart', text: instruction }],
+  }
+}
+
+export const walkCue = (leg: WalkLeg, alongMeters: number, position: LatLon, units: Units): Cue => {
+  const marks = metersAlong(
+    leg.polyline,
+    leg.steps.map(({ point }) => point),
+  )
+  const index = marks.findIndex(
+    (mark, at) => at > 0 && (mark > alongMeters || at === marks.length - 1),
+  )
+  const [first, next] = [leg.steps[0], leg.steps[index]]
+  if (leg.approximate || !first || !next) return beelineCue(leg, position, units)
+
+  const toTurn = Math.max(0, (marks[index] ?? 0) - alongMeters)
+  const instruction = stepText(next, leg.to.name)
+  const ahead = t('guidance:spokenAhead', {
+    distance: distanceText(toTurn, units, 'spoken'),
+    instruction,
+  })
+  const shareLeft = 1 - alongMeters / Math.max(1, pathOf(leg.polyline).meters)
+
+  return {
+    detail: t('guidance:inDistance', { distance: distanceText(toTurn, units) }),
+    instruction,
+    remaining: t('guidance:left', { distance: distanceText(leg.meters * shareLeft, units) }),
+    sign: next.turn,
+    speech: [
+      { id: 'depart', text: stepText(first, leg.to.name) },
+      ...(toTurn <= SAY_AHEAD_METERS ? [{ id: `step ${index}`, text: ahead }] : []),
+    ],
+  }
+}
