@@ -1,10 +1,10 @@
 import Flatbush from 'flatbush'
 
 import { sharedCopy } from '../workers/shared'
-import { type Edge, edgesOf, type Street, toUnits } from './edges'
+import { shareStrings } from '../workers/sharedStrings'
+import { type Edge, edgesOf, type Street } from './edges'
 import { edgeNamesOf } from './footpathNames'
-import type { EdgeShapes, StreetGraph } from './graph'
-import { shareStrings } from './sharedStrings'
+import { type EdgeShapes, type StreetGraph, toUnits } from './graph'
 
 const shapesOf = (edges: Edge[]): EdgeShapes => {
   const index = new Flatbush(edges.length, 16, Int32Array, SharedArrayBuffer)

@@ -1,6 +1,6 @@
 import { type LatLon, metersBetween } from '@halfpast/contract/geo'
 
-import { UNITS_PER_DEGREE } from './graph'
+import { toUnits } from './graph'
 
 /** A way that can be walked in both directions. Streets meet only where they share a point. */
 export type Street = {
@@ -25,8 +25,6 @@ export type Edge = {
 
 /** Patches this much smaller than the largest are scraps, such as a platform that no path joins. */
 const SCRAP_SHARE = 0.01
-
-export const toUnits = (degrees: number): number => Math.round(degrees * UNITS_PER_DEGREE)
 
 /** One exact number for a point. It repeats only every 67 degrees of longitude. */
 const keyOf = ({ lat, lon }: LatLon) => toUnits(lat) * 2 ** 26 + (toUnits(lon) & (2 ** 26 - 1))

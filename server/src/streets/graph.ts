@@ -1,9 +1,11 @@
 import type { LatLon } from '@halfpast/contract/geo'
 
-import { type SharedStrings, stringAt } from './sharedStrings'
+import { type SharedStrings, stringAt } from '../workers/sharedStrings'
 
 /** Coordinates are stored as whole millionths of a degree, about 11 cm. */
 export const UNITS_PER_DEGREE = 1e6
+
+export const toUnits = (degrees: number): number => Math.round(degrees * UNITS_PER_DEGREE)
 
 /** The ground covered by one unit of latitude, and of longitude at the region's southern edge, where it is least. */
 export const DM_PER_LAT_UNIT = 1.11

@@ -1,4 +1,4 @@
-import { sharedArray } from '../workers/shared'
+import { sharedArray } from './shared'
 
 /** A list of strings outside the heap. String i is the UTF-8 in `bytes[start[i] .. start[i + 1])`. */
 export type SharedStrings = { start: Uint32Array; bytes: SharedArrayBuffer }

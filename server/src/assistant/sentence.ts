@@ -1,0 +1,64 @@
+import { corrected, isPunctuation, mayBeName } from './vocabulary'
+
+/** Joins the words of a name into one token, in which no other rule finds a word of its own. */
+export const GLUE = '_'
+
+const LONGEST_NAME_WORDS = 6
+const NEVER_IN_A_NAME = new Set(['to', 'from'])
+const NEVER_AT_AN_END = new Set(['the', 'of', 'and', 'at', 'in', 'on'])
+
+const TOKEN = /[\p{L}\p{N}]+(?:(?:['/-]|(?<=\d)[:.](?=\d))[\p{L}\p{N}]+)*|[&@,.;!?()–—-]/gu
+
+/** Before these words, "2" is a number. */
+const BEFORE_A_NUMBER = /^(?:from|to|at|by|in|for|before|after|around|about|stop|zone|with|than)$/
+
+const tokensOf = (text: string) =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replaceAll(/[’‘`]/g, "'")
+    .replaceAll(/<\/?[a-z][^<>]*>/g, ' ')
+    .replaceAll(/[-=]*>|[→➡]/g, ' to ')
+    .replaceAll(/\b([ap])\.m\b\.?/g, '$1m')
+    .replaceAll(/\b(st|mt|pt)\./g, '$1 ')
+    .match(TOKEN) ?? []
+
+/** Reads "2", "too" and a dash as "to", where a place follows and no other "to" leads to one. */
+const withStandInsForTo = (tokens: string[]) => {
+  const leadsToName = (i: number) =>
+    mayBeName(tokens[tokens[i + 1] === 'the' ? i + 2 : i + 1] ?? '')
+  if (tokens.some((token, i) => token === 'to' && leadsToName(i))) return tokens
+
+  const standIn = tokens.findIndex((token, i) => {
+    if (i === 0 || !leadsToName(i)) return false
+    if (/^[–—-]$/.test(token)) return mayBeName(tokens[i - 1]!)
+    return token === 'too' || (token === '2' && !BEFORE_A_NUMBER.test(tokens[i - 1]!))
+  })
+  return standIn < 0 ? tokens : tokens.with(standIn, 'to')
+}
+
+/** Keeps "One Tree Hill" and "May Street" from being read as a number of rides and a month. */
+const withNamesGlued = (tokens: string[], isName: (text: string) => boolean) => {
+  const isWholeName = (words: string[]) =>
+    !NEVER_AT_AN_END.has(words[0]!) &&
+    !NEVER_AT_AN_END.has(words.at(-1)!) &&
+    words.some(mayBeName) &&
+    !words.some((word) => isPunctuation(word) || NEVER_IN_A_NAME.has(word)) &&
+    isName(words.join(' '))
+
+  const glued: string[] = []
+  for (let start = 0; start < tokens.length;) {
+    const words = tokens.slice(start, start + LONGEST_NAME_WORDS)
+    while (words.length > 1 && !isWholeName(words)) words.pop()
+    glued.push(words.join(GLUE))
+    start += words.length
+  }
+  return glued
+}
+
+/** A question as the rules read it: lower-case tokens with one space between them. */
+export const sentenceOf = (text: string, isName: (text: string) => boolean): string =>
+  withNamesGlued(withStandInsForTo(tokensOf(text).map(corrected)), isName)
+    .join(' ')
+    .replaceAll(/\b(bus|train|tram|rail) (station|stn|stop|interchange|terminal)\b/g, `$1${GLUE}$2`)
+    .replaceAll(/(stop|zone) ([a-z]?\d+[a-z]?|[a-z])\b/g, `$1${GLUE}$2`)

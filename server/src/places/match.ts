@@ -1,0 +1,130 @@
+import { type LatLon, metersBetween } from '@halfpast/contract/geo'
+import type { PlaceKind } from '@halfpast/contract/places'
+
+import { Fit, meaningsOf, vocabularyOf } from './spelling'
+import { kindAt, type PlaceTable, pointOf, Role } from './table'
+
+/** An entry in which every typed word found a term of its own. */
+export type Match = {
+  entry: number
+  score: number
+  /** The share of the name that was typed, from 0 to 1. */
+  coverage: number
+  /** The `Fit` of the word that fits worst. */
+  worstFit: number
+}
+
+export type Query = { words: string[]; near: LatLon; kind?: PlaceKind }
+
+/** How much of a name a term makes up, by its `Role`. */
+const ROLE_WEIGHT = [1, 0.3, 0, 0]
+
+// A score is the words' mean fit, plus the place's fame, plus or minus these.
+const COVERAGE_POINTS = 40
+const FIRST_WORD_POINTS = 6
+const OUT_OF_ORDER_POINTS = 8
+const POINTS_PER_DOUBLED_DISTANCE = 3
+
+const MAX_MATCHES = 60
+
+const matchEntry = (table: PlaceTable, entry: number, fits: Uint8Array[]): Match | null => {
+  const { entryTerm, entryRole } = table
+  const first = table.entryFirst[entry]!
+  const end = table.entryFirst[entry + 1]!
+  let taken = 0
+  let previous = -1
+  let score = 0
+  let typedWeight = 0
+  let worstFit: number = Fit.exact
+  let onlyLocality = true
+
+  for (const fitOfTerm of fits) {
+    let best = -1
+    let bestFit = 0
+    for (let at = first; at < end; at++) {
+      const fit = fitOfTerm[entryTerm[at]!]!
+      if (fit > bestFit && !(taken & (1 << (at - first)))) {
+        best = at
+        bestFit = fit
+      }
+    }
+    if (best < 0) return null
+
+    const weight = ROLE_WEIGHT[entryRole[best]!]!
+    if (taken === 0 && best === first) score += FIRST_WORD_POINTS
+    if (weight > 0 && best < previous) score -= OUT_OF_ORDER_POINTS
+    if (entryRole[best] !== Role.sort) previous = best
+    if (entryRole[best] !== Role.locality) onlyLocality = false
+    taken |= 1 << (best - first)
+    score += bestFit / fits.length
+    typedWeight += weight
+    worstFit = Math.min(worstFit, bestFit)
+  }
+  if (onlyLocality) return null
+
+  let wholeWeight = 0
+  for (let at = first; at < end; at++) wholeWeight += ROLE_WEIGHT[entryRole[at]!]!
+  const coverage = Math.round((100 * typedWeight) / (wholeWeight || 1)) / 100
+  return { entry, score: score + COVERAGE_POINTS * coverage, coverage, worstFit }
+}
+
+const entryCountOf = ({ termFirst }: PlaceTable, meanings: Map<number, number>) => {
+  let count = 0
+  for (const term of meanings.keys()) count += termFirst[term + 1]! - termFirst[term]!
+  return count
+}
+
+/** The best matches in one table, best first. */
+export const matchTable = (table: PlaceTable, { words, near, kind }: Query): Match[] => {
+  const meanings = words.map((word, i) => meaningsOf(table, word, i === words.length - 1))
+  const fits = meanings.map((fitByTerm) => {
+    const fitOfTerm = new Uint8Array(table.terms.length)
+    for (const [term, fit] of fitByTerm) fitOfTerm[term] = fit
+    return fitOfTerm
+  })
+  // Every word must match, so only the entries of the rarest need a look.
+  const [rarest] = meanings.toSorted((a, b) => entryCountOf(table, a) - entryCountOf(table, b))
+
+  const best: Match[] = []
+  for (const term of rarest?.keys() ?? []) {
+    for (let i = table.termFirst[term]!; i < table.termFirst[term + 1]!; i++) {
+      const entry = table.termEntry[i]!
+      const place = table.entryPlace[entry]!
+      const match = (!kind || kindAt(table, place) === kind) && matchEntry(table, entry, fits)
+      if (!match) continue
+
+      const toBeat = best[MAX_MATCHES - 1]?.score ?? -Infinity
+      match.score += table.fame[place]!
+      if (match.score <= toBeat) continue
+      const kilometers = metersBetween(near, pointOf(table, place)) / 1000
+      match.score -= POINTS_PER_DOUBLED_DISTANCE * Math.log2(1 + kilometers)
+      if (match.score <= toBeat) continue
+      best.splice(best.findLastIndex(({ score }) => score >= match.score) + 1, 0, match)
+      best.splice(MAX_MATCHES)
+    }
+  }
+  return best
+}
+
+/** The terms of an entry's name, which are the same for two spellings of one name. */
+export const nameKeyOf = (table: PlaceTable, entry: number): string => {
+  const terms: string[] = []
+  for (let at = table.entryFirst[entry]!; at < table.entryFirst[entry + 1]!; at++) {
+    if (table.entryRole[at]! <= Role.minor) terms.push(table.terms[table.entryTerm[at]!]!)
+  }
+  return terms.join(' ')
+}
+
+/** Whether the terms are the whole name of a place. It is far quicker than a search. */
+export const hasName = (table: PlaceTable, terms: string[]): boolean => {
+  const vocabulary = vocabularyOf(table)
+  let fewest: Uint32Array | undefined
+  for (const term of terms) {
+    const id = vocabulary.get(term)
+    if (id === undefined) return false
+    const entries = table.termEntry.subarray(table.termFirst[id], table.termFirst[id + 1])
+    if (!fewest || entries.length < fewest.length) fewest = entries
+  }
+  const key = terms.join(' ')
+  return fewest?.some((entry) => nameKeyOf(table, entry) === key) ?? false
+}

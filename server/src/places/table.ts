@@ -1,0 +1,115 @@
+import type { LatLon } from '@halfpast/contract/geo'
+import { memoize } from '@halfpast/contract/memoize'
+import { type FoundPlace, placeKindSchema } from '@halfpast/contract/places'
+
+import { startsOf } from '../timetable/gtfs/columns'
+import { sharedCopy } from '../workers/shared'
+import { type SharedStrings, shareStrings, stringAt } from '../workers/sharedStrings'
+import { MINOR_WORDS, termsOf } from './words'
+
+export type PlaceRecord = FoundPlace & {
+  /** What it can be found by. Each is matched on its own. */
+  names: readonly string[]
+  /** What sort of place it is, such as "cafe" or "train station". */
+  sort: string
+  locality: string
+  /** Points added to its score for being well known. */
+  fame: number
+}
+
+/** What a term does for its entry. */
+export const Role = { name: 0, minor: 1, sort: 2, locality: 3 } as const
+
+/**
+ * Places and their inverted index, as plain data in shared memory. An "entry" is one name of one
+ * place, with the terms of that name followed by those of its sort and locality.
+ */
+export type PlaceTable = {
+  name: SharedStrings
+  detail: SharedStrings
+  stopId: SharedStrings
+  /** An index into the options of `placeKindSchema`. */
+  kind: Uint8Array
+  fame: Uint8Array
+  lat: Float64Array
+  lon: Float64Array
+  entryPlace: Uint32Array
+  /** Entry e has `entryTerm` and `entryRole` at `[entryFirst[e], entryFirst[e + 1])`. */
+  entryFirst: Uint32Array
+  entryTerm: Uint32Array
+  entryRole: Uint8Array
+  terms: string[]
+  /** The entries that have term t are `termEntry[termFirst[t] .. termFirst[t + 1])`. */
+  termFirst: Int32Array
+  termEntry: Uint32Array
+}
+
+/** Matching marks an entry's terms in the bits of one number. */
+const MAX_ENTRY_TERMS = 30
+
+export const placeTableOf = (records: readonly PlaceRecord[]): PlaceTable => {
+  const terms = new Map<string, { id: number; entries: number[] }>()
+  const entryPlace: number[] = []
+  const entryFirst = [0]
+  const entryTerm: number[] = []
+  const entryRole: number[] = []
+
+  const contextTermsOf = memoize(termsOf, Infinity)
+  const addTerm = (text: string, role: number) => {
+    if (entryTerm.length - entryFirst.at(-1)! === MAX_ENTRY_TERMS) return
+    const term = terms.get(text) ?? { id: terms.size, entries: [] }
+    terms.set(text, term)
+    if (term.entries.at(-1) !== entryPlace.length) term.entries.push(entryPlace.length)
+    entryTerm.push(term.id)
+    entryRole.push(role)
+  }
+
+  records.forEach(({ names, sort, locality }, place) => {
+    for (const name of names) {
+      for (const term of termsOf(name))
+        addTerm(term, MINOR_WORDS.has(term) ? Role.minor : Role.name)
+      for (const term of contextTermsOf(sort)) addTerm(term, Role.sort)
+      for (const term of contextTermsOf(locality)) addTerm(term, Role.locality)
+      entryPlace.push(place)
+      entryFirst.push(entryTerm.length)
+    }
+  })
+
+  const postings = Array.from(terms.values(), ({ entries }) => entries)
+  const kinds = records.map(({ kind }) => placeKindSchema.options.indexOf(kind))
+  const column = <Key extends keyof PlaceRecord>(key: Key) => records.map((record) => record[key])
+  return {
+    name: shareStrings(column('name')),
+    detail: shareStrings(column('detail')),
+    stopId: shareStrings(records.map(({ stopId }) => stopId ?? '')),
+    kind: sharedCopy(Uint8Array, kinds),
+    fame: sharedCopy(Uint8Array, column('fame')),
+    lat: sharedCopy(Float64Array, column('lat')),
+    lon: sharedCopy(Float64Array, column('lon')),
+    entryPlace: sharedCopy(Uint32Array, entryPlace),
+    entryFirst: sharedCopy(Uint32Array, entryFirst),
+    entryTerm: sharedCopy(Uint32Array, entryTerm),
+    entryRole: sharedCopy(Uint8Array, entryRole),
+    terms: [...terms.keys()],
+    termFirst: startsOf(postings.map(({ length }) => length)),
+    termEntry: sharedCopy(Uint32Array, postings.flat()),
+  }
+}
+
+export const kindAt = (table: PlaceTable, place: number) =>
+  placeKindSchema.options[table.kind[place]!]!
+
+export const pointOf = (table: PlaceTable, place: number): LatLon => ({
+  lat: table.lat[place]!,
+  lon: table.lon[place]!,
+})
+
+export const placeAt = (table: PlaceTable, place: number): FoundPlace => ({
+  name: stringAt(table.name, place),
+  ...pointOf(table, place),
+  stopId: stringAt(table.stopId, place) || null,
+  kind: kindAt(table, place),
+  detail: stringAt(table.detail, place),
+})
+
+export const detailOf = (...parts: (string | null)[]) => parts.filter(Boolean).join(' · ')

@@ -1,0 +1,25 @@
+import { ApiError } from '@halfpast/contract/errors'
+import { inRegion, OUTSIDE_REGION_MESSAGE } from '@halfpast/contract/region'
+import { walkReplySchema, walkRequestSchema } from '@halfpast/contract/walk'
+
+import type { Routes } from '../http/routes'
+import { walkBetween } from './walk'
+
+export const streetRoutes: Routes = async (app, { context }) => {
+  app.post(
+    '/walk',
+    {
+      schema: {
+        summary: 'The shortest walk between two points, with directions',
+        body: walkRequestSchema,
+        response: { 200: walkReplySchema },
+      },
+    },
+    ({ body: { from, to } }) => {
+      if (!inRegion(from) || !inRegion(to)) {
+        throw new ApiError(422, 'outside_region', OUTSIDE_REGION_MESSAGE)
+      }
+      return { walk: walkBetween(context.streets, from, to) }
+    },
+  )
+}
