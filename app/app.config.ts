@@ -1,0 +1,100 @@
+import type { ExpoConfig } from 'expo/config'
+import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins'
+import { z } from 'zod'
+
+const APP_ID = 'au.halfpast.app'
+const JACARANDA = '#6B4FD0'
+
+const NEEDS_TOKEN = 'Set it to a public Mapbox access token, which starts with "pk."'
+
+const settingsSchema = z.object({
+  EXPO_PUBLIC_API_URL: z.url({
+    protocol: /^https?$/,
+    error: "Set it to the server's address, such as https://halfpast.example.org",
+  }),
+  // A secret token ("sk.") would be readable in every copy of the app.
+  EXPO_PUBLIC_MAPBOX_TOKEN: z.string(NEEDS_TOKEN).startsWith('pk.', NEEDS_TOKEN),
+  EXPO_PUBLIC_SENTRY_DSN: z.string().optional(),
+})
+
+const readSettings = () => {
+  const { data, error } = settingsSchema.safeParse(process.env)
+  if (error) throw new Error(`Halfpast cannot be built yet.\n${z.prettifyError(error)}`)
+  return data
+}
+
+/** Android's default of 6 MB is too little for the timetables of many saved routes. */
+const withRoomToSave: ConfigPlugin = (config) =>
+  withGradleProperties(config, (gradle) => {
+    const key = 'AsyncStorage_db_size_in_MB'
+    gradle.modResults = [
+      ...gradle.modResults.filter((item) => item.type !== 'property' || item.key !== key),
+      { type: 'property', key, value: '64' },
+    ]
+    return gradle
+  })
+
+/** `assets` leads from the Expo project's root to app/src/assets. */
+export const halfpastConfig = (assets: string): ExpoConfig => {
+  const settings = readSettings()
+
+  return withRoomToSave({
+    name: 'Halfpast',
+    slug: 'halfpast',
+    scheme: 'halfpast',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    primaryColor: JACARANDA,
+    icon: `${assets}/icon.png`,
+    ios: {
+      bundleIdentifier: APP_ID,
+      associatedDomains: [`webcredentials:${new URL(settings.EXPO_PUBLIC_API_URL).hostname}`],
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APP_ID,
+      adaptiveIcon: {
+        backgroundColor: JACARANDA,
+        foregroundImage: `${assets}/adaptiveIcon.png`,
+        monochromeImage: `${assets}/adaptiveIcon.png`,
+      },
+      // Saved routes give away home and work, and are promised to stay on the phone.
+      allowBackup: false,
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    plugins: [
+      'expo-router',
+      'expo-font',
+      'expo-background-task',
+      '@rnmapbox/maps',
+      '@react-native-community/datetimepicker',
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-notifications', { color: JACARANDA, icon: `${assets}/notificationIcon.png` }],
+      [
+        'expo-splash-screen',
+        { backgroundColor: JACARANDA, image: `${assets}/splash.png`, imageWidth: 180 },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission:
+            'Halfpast uses your location to show nearby stops, plan from where you are and guide your walks. It is sent to our server to answer you, and never stored there.',
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      // Its build step uploads source maps, and fails where there is no Sentry project.
+      ...(settings.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
+    ],
+    experiments: { reactCompiler: true, typedRoutes: true },
+  })
+}
+
+export default halfpastConfig('./src/assets')
