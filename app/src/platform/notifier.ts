@@ -21,6 +21,8 @@ export interface Notifier {
   requestPermission: () => Promise<NotificationPermission>
   /** Opens the place where a refused permission can be given. */
   openSettings: () => Promise<void>
+  /** Present where notifications may come late until the rider allows exact alarms. */
+  openAlarmSettings?: () => Promise<void>
   pending: () => Promise<PendingMessage[]>
   /** Replaces a pending message with the same id. One whose time has come is shown at once. */
   schedule: (message: AlertMessage, fireAt: number) => Promise<void>

@@ -11,6 +11,7 @@ export const usePreferences = createPersistedStore({
   schema: z.object({
     voice: z.boolean().default(true),
     units: unitsSchema.default('metric'),
+    hasSeenAlarmSettings: z.boolean().default(false),
   }),
 })
 
@@ -22,4 +23,9 @@ export const setVoice = (voice: boolean) =>
 export const setUnits = (units: Units) =>
   usePreferences.change((preferences) => {
     preferences.units = units
+  })
+
+export const noteAlarmSettingsSeen = () =>
+  usePreferences.change((preferences) => {
+    preferences.hasSeenAlarmSettings = true
   })

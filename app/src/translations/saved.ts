@@ -52,6 +52,7 @@ export const saved = {
     waiting: 'No connection. Reminders start once the timetable has loaded.',
     denied: 'Notifications are off for Halfpast, so alerts cannot reach you.',
     undetermined: 'Alerts reach you as notifications, which need your permission.',
+    inexact: 'Reminders can come late until you allow Halfpast under Alarms & reminders.',
     allow: 'Allow notifications',
   },
   editor: {

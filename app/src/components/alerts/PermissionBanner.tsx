@@ -2,10 +2,14 @@ import { useTranslation } from 'react-i18next'
 
 import { Banner } from '@/components/kit/Banner'
 import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission'
+import { usePlatform } from '@/platform/platform'
+import { noteAlarmSettingsSeen, usePreferences } from '@/stores/preferences'
 
 export const PermissionBanner = () => {
   const { t } = useTranslation(['saved', 'common'])
   const { ask, openSettings, permission } = useNotificationPermission()
+  const { openAlarmSettings } = usePlatform().notifier
+  const { hasSeenAlarmSettings } = usePreferences()
 
   if (permission === 'denied') {
     return (
@@ -23,6 +27,20 @@ export const PermissionBanner = () => {
         action={{ label: t('alerts.allow'), onPress: () => void ask() }}
         icon="bell"
         text={t('alerts.undetermined')}
+      />
+    )
+  }
+  // Whether exact alarms are allowed cannot be read, so this shows until it has been followed.
+  if (openAlarmSettings && !hasSeenAlarmSettings) {
+    return (
+      <Banner
+        action={{
+          label: t('common:openSettings'),
+          onPress: () => void openAlarmSettings().finally(noteAlarmSettingsSeen),
+        }}
+        icon="alarm-clock"
+        text={t('alerts.inexact')}
+        tone="warn"
       />
     )
   }
