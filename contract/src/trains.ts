@@ -9,6 +9,9 @@ import { dateSchema, instantSchema } from './time'
 export const shortStationName = (name: string) =>
   name.replace(/ (?:Railway Station|Tram Stop)$/i, '')
 
+/** Many trains skip stations without being expresses, so only the agency's own word counts. */
+export const isExpress = (headsign: string) => /\bexpress\b/i.test(headsign)
+
 const lineModeSchema = z.enum(['train', 'tram'])
 
 const lineBadgeSchema = z.object({
@@ -155,6 +158,8 @@ export const diagramReplySchema = liveStampSchema.extend({
   stations: z.array(z.object({ id: z.string(), name: z.string(), lane: z.int() })),
   /** The track, as pairs of rows with the upper first. */
   links: z.array(z.tuple([z.int(), z.int()])),
+  /** Indexes into `links` of the track that has no trains. */
+  closedLinks: z.array(z.int()),
   trains: z.array(diagramTrainSchema),
   alerts: z.array(serviceAlertSchema),
 })
@@ -167,7 +172,6 @@ const rideSchema = runStatusSchema.extend({
   departAt: instantSchema,
   arriveAt: instantSchema,
   stopsBetween: z.int(),
-  /** The agency calls it one. Many trains skip stations without being expresses. */
   express: z.boolean(),
   /** It runs, but today misses this end of the ride. Its status is `cancelled`. */
   skips: z.enum(['from', 'to']).nullable(),

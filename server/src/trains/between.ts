@@ -1,0 +1,71 @@
+import { ApiError } from '@halfpast/contract/errors'
+import { metersBetween } from '@halfpast/contract/geo'
+
+import { patternsAt } from '../timetable/calls'
+import { canAlight, canBoard, stopsOfPattern } from '../timetable/patterns'
+import { requireStop } from '../timetable/stops'
+import type { Timetable } from '../timetable/timetable'
+import { railLines, stationName } from './railLines'
+import { canRide, comingRuns, describeRide } from './rides'
+import { HOUR_SEC, searchAhead, type Moment } from './runs'
+import { describeStation } from './stations'
+import { substituteFor } from './substitutes'
+
+const WINDOW_SEC = 2 * HOUR_SEC
+const MOST_TRAINS = 10
+
+/** Every ride that one train or tram offers from a station. */
+const hopsFrom = (timetable: Timetable, from: number) =>
+  patternsAt(timetable, from).flatMap(({ pattern, position: board }) => {
+    const line = railLines(timetable).find(({ courses }) => courses.has(pattern))
+    if (!line || !canBoard(timetable, pattern, board)) return []
+    return Array.from(stopsOfPattern(timetable, pattern), (stop, alight) => ({
+      line,
+      pattern,
+      board,
+      alight,
+      to: timetable.stops[stop]!.station,
+    })).filter(({ alight }) => alight > board && canAlight(timetable, pattern, alight))
+  })
+
+/** The station with a train from one end and to the other that is least out of the way. */
+const changeStation = (timetable: Timetable, from: number, to: number) => {
+  const { stops } = timetable
+  const metersVia = (via: number) =>
+    metersBetween(stops[from]!, stops[via]!) + metersBetween(stops[via]!, stops[to]!)
+  const via = [...new Set(hopsFrom(timetable, from).map((hop) => hop.to))]
+    .toSorted((a, b) => metersVia(a) - metersVia(b))
+    .find((station) => hopsFrom(timetable, station).some((hop) => hop.to === to))
+  return via === undefined ? null : stationName(timetable, via)
+}
+
+export const trainsBetween = (moment: Moment, fromId: string, toId: string) => {
+  const { timetable, nowSec } = moment
+  const from = timetable.stops[requireStop(timetable, fromId)]!.station
+  const to = timetable.stops[requireStop(timetable, toId)]!.station
+  if (from === to) throw new ApiError(400, 'same_station', 'Choose two different stations.')
+
+  const hops = hopsFrom(timetable, from).filter((hop) => hop.to === to)
+  const runs = comingRuns(moment, hops, nowSec + WINDOW_SEC).slice(0, MOST_TRAINS)
+  const last = runs.at(-1)
+  const later =
+    last && canRide(last)
+      ? undefined
+      : searchAhead(nowSec, (untilSec) =>
+          comingRuns(moment, hops, untilSec).slice(runs.length).find(canRide),
+        )
+  // With no train soon, a closure matters if its buses start before the trains do.
+  const closureBySec = runs.some(canRide) ? nowSec + WINDOW_SEC : (later?.departSec ?? Infinity)
+
+  return {
+    from: describeStation(timetable, from),
+    to: describeStation(timetable, to),
+    lines: railLines(timetable)
+      .filter((line) => hops.some((hop) => hop.line === line))
+      .map(({ badge }) => badge),
+    changeAt: hops.length === 0 ? changeStation(timetable, from, to) : null,
+    trains: runs.map((run) => describeRide(moment, run)),
+    later: later ? describeRide(moment, later) : null,
+    substitute: substituteFor(moment, { from, to, hops }, closureBySec),
+  }
+}

@@ -1,0 +1,51 @@
+import { ApiError } from '@halfpast/contract/errors'
+import type { DiagramTrain } from '@halfpast/contract/trains'
+
+import { alertsOfLine, lineStatus } from './lineStatus'
+import { trainsOfLine } from './lineTrains'
+import { railLines, stationName, type RailLine } from './railLines'
+import type { Moment } from './runs'
+import { placeOnDiagram, whereaboutsOf } from './whereabouts'
+
+/** A train seen at its first station is drawn there from this long before it leaves. */
+const BOARDING_SEC = 300
+
+const diagramTrains = (moment: Moment, line: RailLine): DiagramTrain[] =>
+  trainsOfLine(moment, line, moment.nowSec + BOARDING_SEC)
+    .filter(
+      ({ running, cancelled, next, times }) =>
+        running || (!cancelled && next === 0 && times.progress?.atStop),
+    )
+    .map(({ times, next, course, status, delaySec, destination }) => ({
+      tripId: moment.timetable.trips.ids[times.trip]!,
+      serviceDate: times.serviceDate,
+      status,
+      delaySec,
+      whereabouts: whereaboutsOf(moment, line, course, times),
+      destination,
+      heading: course.rows[0]! < course.rows.at(-1)! ? ('down' as const) : ('up' as const),
+      ...placeOnDiagram(moment.nowSec, line, course, times, next),
+    }))
+    .toSorted((a, b) => a.at.row - b.at.row)
+
+export const lineDiagram = (moment: Moment, lineId: string) => {
+  const { timetable } = moment
+  const line = railLines(timetable).find(
+    ({ badge }) => badge.id.toLowerCase() === lineId.toLowerCase(),
+  )
+  if (!line) throw new ApiError(404, 'not_found', 'This line is not in the current timetable.')
+
+  const { status, closedLinks } = lineStatus(moment, line)
+  return {
+    line: status,
+    closedLinks,
+    stations: line.layout.rows.map(({ station, lane }) => ({
+      id: timetable.stops[station]!.id,
+      name: stationName(timetable, station),
+      lane,
+    })),
+    links: line.layout.links,
+    trains: diagramTrains(moment, line),
+    alerts: alertsOfLine(moment, line),
+  }
+}

@@ -1,0 +1,86 @@
+import { GLIDE_SEC, type DiagramPoint, type Whereabouts } from '@halfpast/contract/trains'
+
+import type { RunTimes } from '../live/snapshot'
+import { stationName, type Course, type RailLine } from './railLines'
+import type { Moment } from './runs'
+
+/** A train this close to a station it calls at has just left it, or is approaching it. */
+const CLOSE_METERS = 800
+const STANDING_METERS_PER_SEC = 0.5
+
+const clamp = (share: number) => Math.min(1, Math.max(0, share))
+const isStanding = ({ vehicle }: RunTimes) =>
+  (vehicle?.metersPerSec ?? Infinity) < STANDING_METERS_PER_SEC
+
+/** How far along its course a train is, when it has done a share of the way to its next call. */
+const metersAlong = ({ meters, stepOfCall }: Course, next: number, share: number) => {
+  const from = meters[stepOfCall[Math.max(next - 1, 0)]!]!
+  const to = meters[stepOfCall[next]!]!
+  return { from, to, at: from + (to - from) * clamp(share) }
+}
+
+export const whereaboutsOf = (
+  { timetable, nowSec }: Moment,
+  { layout }: RailLine,
+  course: Course,
+  times: RunTimes,
+): Whereabouts | null => {
+  const near = (kind: Whereabouts['kind'], step: number) => ({
+    kind,
+    station: stationName(timetable, layout.rows[course.rows[step]!]!.station),
+  })
+  const { progress } = times
+  if (times.cancelled) return null
+  if (times.waitingForIncoming) return near('awaiting_incoming', 0)
+  if (!progress) return times.estimate && times.departures[0]! > nowSec ? near('starts', 0) : null
+
+  const next = Math.min(progress.nextCall, course.stepOfCall.length - 1)
+  if (progress.atStop || next === 0) return near('at', course.stepOfCall[next]!)
+
+  const { from, to, at } = metersAlong(course, next, progress.fraction)
+  const gaps = course.meters.map((meters) => Math.abs(meters - at))
+  const nearest = gaps.indexOf(Math.min(...gaps))
+  if (isStanding(times)) return near('stopped_near', nearest)
+  if (Math.min(at - from, to - at) > CLOSE_METERS) return near('near', nearest)
+  return progress.fraction < 0.5
+    ? near('just_left', course.stepOfCall[next - 1]!)
+    : near('approaching', course.stepOfCall[next]!)
+}
+
+const pointAt = ({ layout }: RailLine, { meters, rows }: Course, at: number): DiagramPoint => {
+  const step = Math.max(
+    0,
+    meters.findLastIndex((stepMeters) => stepMeters <= at),
+  )
+  const [upper, lower = upper] = rows.slice(step, step + 2) as [number, number?]
+  const share = lower === upper ? 0 : (at - meters[step]!) / (meters[step + 1]! - meters[step]!)
+  const blend = (a: number, b: number) => Math.round((a + (b - a) * share) * 100) / 100
+  return {
+    row: blend(upper, lower),
+    lane: blend(layout.rows[upper]!.lane, layout.rows[lower]!.lane),
+  }
+}
+
+/**
+ * Where to draw a train: by its position if it has a fresh one, otherwise by its times. It never
+ * glides past its next stop, and not at all while it stands.
+ */
+export const placeOnDiagram = (
+  nowSec: number,
+  line: RailLine,
+  course: Course,
+  times: RunTimes,
+  next: number,
+) => {
+  const { progress, arrivals, departures, scheduledArrivals, scheduledDepartures } = times
+  const previous = Math.max(next - 1, 0)
+  const byTime =
+    (nowSec - departures[previous]!) / Math.max(1, arrivals[next]! - departures[previous]!)
+  const share = progress?.atStop ? 1 : (progress?.fraction ?? byTime)
+  const pace =
+    progress && isStanding(times)
+      ? 0
+      : 1 / Math.max(1, scheduledArrivals[next]! - scheduledDepartures[previous]!)
+  const pointOf = (done: number) => pointAt(line, course, metersAlong(course, next, done).at)
+  return { at: pointOf(share), soon: pointOf(share + pace * GLIDE_SEC) }
+}
