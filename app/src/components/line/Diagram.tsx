@@ -1,0 +1,62 @@
+import type { DiagramReply } from '@halfpast/contract/trains'
+import { View } from 'react-native'
+
+import { Text } from '@/components/kit/Text'
+import { Touchable } from '@/components/kit/Touchable'
+import { Rail } from '@/components/line/Rail'
+import { TrainMarker } from '@/components/line/TrainMarker'
+import { openStop } from '@/utils/links'
+import { MARKER_SIZE, offsetOf, spaceOut, type DiagramScale } from '@/utils/trains/diagram'
+import { runKey } from '@/utils/trains/rideText'
+
+interface Props {
+  diagram: DiagramReply
+  scale: DiagramScale
+  /** The rider's own stations, which stand out. */
+  ownIds: string[]
+  outdated: boolean
+}
+
+export const Diagram = ({ diagram, outdated, ownIds, scale }: Props) => (
+  <View>
+    <Rail
+      diagram={diagram}
+      scale={scale}
+    />
+    <Rail
+      diagram={diagram}
+      mirrored
+      scale={scale}
+    />
+    {diagram.stations.map(({ id, lane, name }, row) => (
+      <Touchable
+        key={id}
+        className="justify-center"
+        onPress={() => openStop(id)}
+        style={{
+          height: scale.rowHeight,
+          marginHorizontal: offsetOf({ lane, row }, scale).x + MARKER_SIZE / 2,
+        }}
+      >
+        <Text
+          adjustsFontSizeToFit
+          className="text-center"
+          maxFontSizeMultiplier={scale.textScale}
+          numberOfLines={2}
+          {...(ownIds.includes(id) && { tone: 'accent', weight: 'semibold' })}
+        >
+          {name}
+        </Text>
+      </Touchable>
+    ))}
+    {spaceOut(diagram.trains).map((train) => (
+      <TrainMarker
+        key={runKey(train)}
+        mode={diagram.line.mode}
+        outdated={outdated}
+        scale={scale}
+        train={train}
+      />
+    ))}
+  </View>
+)

@@ -1,0 +1,85 @@
+import { MINUTE_MS } from '@halfpast/contract/time'
+import type { DiagramReply } from '@halfpast/contract/trains'
+import { useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native'
+
+import { Banner } from '@/components/kit/Banner'
+import { Text } from '@/components/kit/Text'
+import { Diagram } from '@/components/line/Diagram'
+import { LineSummary } from '@/components/line/LineSummary'
+import { ServiceAlerts } from '@/components/transit/ServiceAlerts'
+import { useNow } from '@/hooks/useNow'
+import { useStationPairs } from '@/stores/stationPairs'
+import { diagramScale } from '@/utils/trains/diagram'
+import { replacementText } from '@/utils/trains/lineText'
+
+export const LineView = ({ diagram, outdated }: { diagram: DiagramReply; outdated: boolean }) => {
+  const { t } = useTranslation('trains')
+  const { alerts, line, stations } = diagram
+  const { fontScale, height } = useWindowDimensions()
+  const now = useNow(MINUTE_MS)
+  const scroller = useRef<ScrollView>(null)
+  const hasScrolled = useRef(false)
+  const scale = diagramScale(fontScale)
+  const ownIds = useStationPairs(({ pairs }) => pairs)
+    .map(({ from, to }) => [from.id, to.id])
+    .filter((ends) => ends.every((end) => stations.some(({ id }) => id === end)))
+    .flat()
+
+  const showOwnStation = ({ nativeEvent }: LayoutChangeEvent) => {
+    const y =
+      nativeEvent.layout.y + stations.findIndex(({ id }) => id === ownIds[0]) * scale.rowHeight
+    if (!hasScrolled.current && y > height / 2)
+      scroller.current?.scrollTo({ animated: false, y: y - height / 2.5 })
+    hasScrolled.current = true
+  }
+
+  return (
+    <>
+      <LineSummary
+        line={line}
+        outdated={outdated}
+      />
+      <View className="flex-row justify-between gap-4 pt-3 pb-2">
+        {[...stations.slice(-1), ...stations.slice(0, 1)].map(({ id, name }, side) => (
+          <Text
+            key={id}
+            className={side === 0 ? 'shrink' : 'shrink text-right'}
+            maxFontSizeMultiplier={scale.textScale}
+            size="detail"
+            tone="faint"
+            weight="medium"
+          >
+            {t('diagram.towards', { station: name })}
+          </Text>
+        ))}
+      </View>
+      <ScrollView
+        ref={scroller}
+        className="-mx-4 flex-1"
+        contentContainerClassName="gap-3 px-4 pb-8"
+      >
+        <ServiceAlerts folded={alerts} />
+        <View
+          className="pt-3"
+          onLayout={showOwnStation}
+        >
+          <Diagram
+            diagram={diagram}
+            outdated={outdated}
+            ownIds={ownIds}
+            scale={scale}
+          />
+        </View>
+        {line.comingReplacements.map((works) => (
+          <Banner
+            key={works.from}
+            icon="construction"
+            text={replacementText(works, line.mode, now)}
+          />
+        ))}
+      </ScrollView>
+    </>
+  )
+}

@@ -1,0 +1,84 @@
+import { delayMinutes } from '@halfpast/contract/status'
+import type { DiagramPoint, DiagramTrain, LineBadge } from '@halfpast/contract/trains'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Animated from 'react-native-reanimated'
+import { cn } from 'tailwind-variants'
+
+import { Icon } from '@/components/kit/Icon'
+import { Text } from '@/components/kit/Text'
+import { Touchable } from '@/components/kit/Touchable'
+import { useGlide } from '@/hooks/trains/useGlide'
+import { useThemeColor } from '@/hooks/useThemeColor'
+import { openTrip } from '@/utils/links'
+import { STATUS_TONES, statusText } from '@/utils/statusText'
+import { MARKER_SIZE, offsetOf, type DiagramScale } from '@/utils/trains/diagram'
+import { whereText } from '@/utils/trains/rideText'
+
+interface Props {
+  train: DiagramTrain
+  mode: LineBadge['mode']
+  scale: DiagramScale
+  outdated: boolean
+}
+
+const TARGET_HEIGHT = 44
+
+export const TrainMarker = ({ mode, outdated, scale, train }: Props) => {
+  const { t } = useTranslation(['trains', 'common'])
+  const { at, delaySec, destination, heading, soon, status, whereabouts } = train
+  const down = heading === 'down'
+  const tone = outdated ? 'faint' : STATUS_TONES[status]
+  const backgroundColor = useThemeColor(tone)
+
+  const shiftTo = (point: DiagramPoint) => {
+    const { x, y } = offsetOf(point, scale)
+    return { x: (x - scale.railInset) * (down ? 1 : -1), y: y - TARGET_HEIGHT / 2 }
+  }
+  const glide = useGlide(shiftTo(at), shiftTo(outdated ? at : soon))
+  const label = [
+    t('diagram.train', { destination, vehicle: t(`common:modes.${mode}`) }),
+    statusText(train),
+    whereabouts && whereText(whereabouts, mode),
+  ]
+
+  return (
+    <Animated.View
+      style={[
+        {
+          [down ? 'left' : 'right']: 0,
+          position: 'absolute',
+          top: 0,
+          width: scale.railInset + MARKER_SIZE / 2,
+        },
+        glide,
+      ]}
+    >
+      <Touchable
+        aria-label={label.filter(Boolean).join(', ')}
+        className={cn('items-center gap-1.5', down ? 'flex-row-reverse' : 'flex-row')}
+        onPress={() => openTrip(train)}
+      >
+        <View
+          className="items-center justify-center rounded-[10px]"
+          style={{ backgroundColor, height: MARKER_SIZE, width: MARKER_SIZE }}
+        >
+          <Icon
+            name={down ? 'chevron-down' : 'chevron-up'}
+            size={18}
+            tone="canvas"
+          />
+        </View>
+        <Text
+          maxFontSizeMultiplier={scale.textScale}
+          numberOfLines={1}
+          size="caption"
+          tone={tone}
+          weight="medium"
+        >
+          {t(`diagram.status.${status}`, { minutes: delayMinutes(delaySec) })}
+        </Text>
+      </Touchable>
+    </Animated.View>
+  )
+}

@@ -1,0 +1,26 @@
+import type { LineStatus } from '@halfpast/contract/trains'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Heading } from '@/components/kit/Heading'
+import { ComingWorks } from '@/components/trains/ComingWorks'
+import { LineRow } from '@/components/trains/LineRow'
+
+export const AllLines = ({ lines, outdated }: { lines: LineStatus[]; outdated: boolean }) => {
+  const { t } = useTranslation('trains')
+  return (
+    <>
+      <View className="pt-2">
+        <Heading>{t('allLines')}</Heading>
+        {lines.map((line) => (
+          <LineRow
+            key={line.id}
+            line={line}
+            outdated={outdated}
+          />
+        ))}
+      </View>
+      <ComingWorks lines={lines} />
+    </>
+  )
+}

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Card } from '@/components/kit/Card'
+import { Icon } from '@/components/kit/Icon'
+import { IconButton } from '@/components/kit/IconButton'
+import { Loaded } from '@/components/kit/Loaded'
+import { Skeleton } from '@/components/kit/Skeleton'
+import { Text } from '@/components/kit/Text'
+import { Touchable } from '@/components/kit/Touchable'
+import { PairRides } from '@/components/trains/PairRides'
+import { Freshness } from '@/components/transit/Freshness'
+import { useLineTint } from '@/hooks/trains/useLineTint'
+import { useTrainsBetween } from '@/hooks/trains/useTrainsBetween'
+import { pairKey, swapPair, type StationPair } from '@/stores/stationPairs'
+import { openPairEditor } from '@/utils/trains/links'
+import { sharedLineIds } from '@/utils/trains/stationSearch'
+
+export const PairCard = ({ pair, rows }: { pair: StationPair; rows: number }) => {
+  const { t } = useTranslation('trains')
+  const { from, to } = pair
+  const query = useTrainsBetween(from.id, to.id)
+  const tint = useLineTint(sharedLineIds(from, to))
+  const names = { from: from.name, to: to.name }
+
+  return (
+    <Card
+      className="py-0.5"
+      style={tint}
+    >
+      <View className="flex-row items-center gap-2">
+        <Touchable
+          aria-label={t('pair.edit', names)}
+          className="flex-1 flex-row flex-wrap content-center items-center gap-x-2 py-2"
+          onPress={() => openPairEditor(pairKey(pair))}
+        >
+          <Text weight="semibold">{from.name}</Text>
+          <Icon
+            name="arrow-right"
+            size={16}
+          />
+          <Text weight="semibold">{to.name}</Text>
+          <Icon
+            name="chevron-down"
+            size={16}
+            tone="faint"
+          />
+        </Touchable>
+        <IconButton
+          className="-mr-2.5"
+          icon="arrow-up-down"
+          label={t('pair.swap', names)}
+          onPress={() => swapPair(pair)}
+        />
+      </View>
+      {query.outdated && (
+        <View className="items-start pb-2.5">
+          <Freshness query={query} />
+        </View>
+      )}
+      <Loaded
+        query={query}
+        skeleton={
+          <View className="pb-3.5">
+            <Skeleton
+              height={70}
+              rows={rows}
+            />
+          </View>
+        }
+      >
+        {(reply) => (
+          <PairRides
+            mode={from.mode}
+            outdated={query.outdated}
+            reply={reply}
+            rows={rows}
+          />
+        )}
+      </Loaded>
+    </Card>
+  )
+}

@@ -1,0 +1,20 @@
+import { Skeleton } from '@/components/kit/Skeleton'
+import { FirstPair } from '@/components/trains/FirstPair'
+import { PairCard } from '@/components/trains/PairCard'
+import { useStoresRead } from '@/stores/persisted'
+import { pairKey, useStationPairs } from '@/stores/stationPairs'
+
+export const Pairs = () => {
+  const pairs = useStationPairs((state) => state.pairs)
+  const read = useStoresRead()
+
+  if (!read) return <Skeleton />
+  if (pairs.length === 0) return <FirstPair />
+  return pairs.map((pair) => (
+    <PairCard
+      key={pairKey(pair)}
+      pair={pair}
+      rows={pairs.length === 1 ? 4 : 3}
+    />
+  ))
+}

@@ -1,0 +1,80 @@
+import { adelaideDate, clockTime, HOUR_MS } from '@halfpast/contract/time'
+import type { Ride } from '@halfpast/contract/trains'
+import { View } from 'react-native'
+
+import { Divider } from '@/components/kit/Divider'
+import { Text } from '@/components/kit/Text'
+import { Touchable } from '@/components/kit/Touchable'
+import { RoutePill } from '@/components/transit/RoutePill'
+import { StatusLabel } from '@/components/transit/StatusLabel'
+import { useClock } from '@/hooks/useNow'
+import { openTrip } from '@/utils/links'
+import { countdownText, dayText } from '@/utils/timeText'
+import { rideLabel, rideState } from '@/utils/trains/rideText'
+
+interface Props {
+  ride: Ride
+  detail: string
+  /** The stops or stations at each end. */
+  ends: { from: string; to: string }
+  outdated: boolean
+}
+
+const LONGEST_COUNTDOWN_MS = 3 * HOUR_MS
+
+export const RideRow = ({ detail, ends, outdated, ride }: Props) => {
+  const departMs = Date.parse(ride.departAt)
+  const today = useClock(adelaideDate)
+  const wait = useClock((now) => {
+    if (departMs - now > LONGEST_COUNTDOWN_MS) return dayText(departMs)
+    return outdated ? null : countdownText(departMs, now)
+  })
+  const cancelled = ride.status === 'cancelled'
+  const tone = cancelled || outdated || ride.status === 'scheduled' ? 'faint' : 'ink'
+
+  return (
+    <>
+      <Divider />
+      <Touchable
+        aria-label={rideLabel(ride, detail, outdated, today)}
+        className="gap-0.5 py-2.5"
+        onPress={() => openTrip(ride, ends)}
+      >
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          {ride.route.mode === 'bus' && <RoutePill route={ride.route} />}
+          <Text
+            className="grow tabular-nums"
+            size="heading"
+            struck={cancelled}
+            tone={tone}
+            weight="semibold"
+          >
+            {`${clockTime(departMs)} – ${clockTime(Date.parse(ride.arriveAt))}`}
+          </Text>
+          {wait && !cancelled ? (
+            <Text
+              size="heading"
+              tone={tone}
+              weight="semibold"
+            >
+              {wait}
+            </Text>
+          ) : null}
+        </View>
+        <View className="flex-row items-start gap-3">
+          <Text
+            className="flex-1"
+            size="detail"
+            tone="faint"
+          >
+            {detail}
+          </Text>
+          <StatusLabel
+            outdated={outdated}
+            service={rideState(ride)}
+          />
+        </View>
+      </Touchable>
+    </>
+  )
+}

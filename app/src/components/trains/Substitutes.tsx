@@ -1,0 +1,44 @@
+import { MINUTE_MS } from '@halfpast/contract/time'
+import type { BetweenReply, LineBadge } from '@halfpast/contract/trains'
+import { useTranslation } from 'react-i18next'
+
+import { PairNotice } from '@/components/trains/PairNotice'
+import { RideRow } from '@/components/trains/RideRow'
+import { useDistanceText } from '@/hooks/useDistanceText'
+import { useNow } from '@/hooks/useNow'
+import { replacementText } from '@/utils/trains/lineText'
+import { ridesToCome, runKey } from '@/utils/trains/rideText'
+
+interface Props {
+  substitute: NonNullable<BetweenReply['substitute']>
+  mode: LineBadge['mode']
+  outdated: boolean
+}
+
+export const Substitutes = ({ mode, outdated, substitute }: Props) => {
+  const { t } = useTranslation('trains')
+  const distanceText = useDistanceText()
+  const now = useNow(MINUTE_MS)
+  const notice = replacementText(substitute, mode, now)
+
+  return (
+    <>
+      <PairNotice
+        icon="bus-front"
+        text={substitute.rides.length > 0 ? notice : `${notice} ${t('replacement.noStop')}`}
+      />
+      {ridesToCome(substitute.rides, outdated, now).map((ride) => (
+        <RideRow
+          key={runKey(ride)}
+          detail={t('replacement.stop', {
+            distance: distanceText(ride.board.meters),
+            stop: ride.board.name,
+          })}
+          ends={{ from: ride.board.id, to: ride.alight.id }}
+          outdated={outdated}
+          ride={ride}
+        />
+      ))}
+    </>
+  )
+}

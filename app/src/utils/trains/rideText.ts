@@ -1,0 +1,80 @@
+import type { Mode } from '@halfpast/contract/network'
+import { clockTime, MINUTE_MS } from '@halfpast/contract/time'
+import type { BetweenReply, Ride, Whereabouts } from '@halfpast/contract/trains'
+import { t } from 'i18next'
+
+import { statusText } from '@/utils/statusText'
+import { whenText } from '@/utils/trains/whenText'
+
+const joined = (parts: (string | false | null | undefined)[], separator: string) =>
+  parts.filter(Boolean).join(separator)
+
+export const runKey = ({ serviceDate, tripId }: Pick<Ride, 'serviceDate' | 'tripId'>) =>
+  `${tripId} ${serviceDate}`
+
+export const rideState = ({ delaySec, skips, status }: Ride) => ({
+  delaySec,
+  notStopping: skips !== null,
+  status,
+})
+
+/** The server drops what has left. A list kept offline has to do that by the clock. */
+export const ridesToCome = <Each extends Ride>(rides: Each[], outdated: boolean, nowMs: number) =>
+  rides.filter(({ departAt }) => !outdated || Date.parse(departAt) > nowMs - MINUTE_MS)
+
+export const whereText = ({ kind, station }: Whereabouts, mode: Mode) =>
+  t(`trains:where.${kind}`, { mode, station })
+
+/** The line under a train's times. A cancelled one names the next that runs. */
+export const rideDetail = (ride: Ride, pair: BetweenReply, outdated: boolean, today: string) => {
+  const { express, route, skips, status, stopsBetween, whereabouts } = ride
+
+  if (status === 'cancelled') {
+    const next =
+      pair.trains.slice(pair.trains.indexOf(ride)).find((other) => other.status !== 'cancelled') ??
+      pair.later
+    return joined(
+      [
+        skips && t('trains:ride.skips', { station: pair[skips].name }),
+        next &&
+          t('trains:ride.nextLeaves', { mode: route.mode, when: whenText(next.departAt, today) }),
+      ],
+      ' · ',
+    )
+  }
+
+  const where = whereabouts
+    ? whereText(whereabouts, route.mode)
+    : status === 'scheduled' && t('trains:ride.untracked')
+  return joined(
+    [
+      pair.lines.length > 1 && route.name,
+      express && t('trains:ride.express'),
+      stopsBetween === 0
+        ? t('trains:ride.nonStop')
+        : t('trains:ride.stops', { count: stopsBetween }),
+      !outdated && ride !== pair.later && where,
+    ],
+    ' · ',
+  )
+}
+
+/** A whole row as one sentence for a screen reader, with a cancellation first. */
+export const rideLabel = (ride: Ride, detail: string, outdated: boolean, today: string) => {
+  const status = statusText(rideState(ride))
+  const times = t('trains:ride.spoken', {
+    arrives: clockTime(Date.parse(ride.arriveAt)),
+    departs: whenText(ride.departAt, today),
+  })
+  if (ride.status === 'cancelled') return joined([status, ride.route.name, times, detail], ', ')
+  return joined(
+    [
+      ride.route.name,
+      times,
+      status,
+      ride.status !== 'scheduled' && !outdated && t('trains:ride.live'),
+      detail,
+    ],
+    ', ',
+  )
+}

@@ -1,0 +1,76 @@
+import type { TripReply, TripStop } from '@halfpast/contract/live'
+
+/** The calls at which the rider gets on and off. */
+export interface RideEnds {
+  board: number | null
+  alight: number
+}
+
+/** As a link gives them: the ids of stops or stations, and which call of a loop `from` is. */
+export type RideParams = { from?: string; to?: string; call?: string }
+
+const isStop = (stop: TripStop | undefined, id?: string) =>
+  id !== undefined && (stop?.stopId === id || stop?.stationId === id)
+
+/** Without a destination, the rider goes as far as the service does. */
+export const rideEnds = (stops: TripStop[], { call, from, to }: RideParams): RideEnds => {
+  const board = isStop(stops[Number(call)], from)
+    ? Number(call)
+    : stops.findIndex((stop) => stop.canBoard && isStop(stop, from))
+  const wanted = stops.findIndex((stop, index) => index > board && isStop(stop, to))
+  const furthest = stops.findLastIndex(
+    ({ canAlight, skipped }, index) => index > board && canAlight && !skipped,
+  )
+  return {
+    alight: [wanted, furthest].find((index) => index >= 0) ?? stops.length - 1,
+    board: board < 0 ? null : board,
+  }
+}
+
+export const canGetOff = (
+  { canAlight, passed, skipped }: TripStop,
+  call: number,
+  { board }: RideEnds,
+) => canAlight && !passed && !skipped && call > (board ?? 0)
+
+/** The first call not yet left, or one past the last. */
+export const nextCallOf = (stops: TripStop[]) => stops.findLastIndex(({ passed }) => passed) + 1
+
+/** The calls that stay in view: from the last one passed to the rider's own. A fold never hides just one. */
+export const unfoldedCalls = (stops: TripStop[], { alight }: RideEnds) => {
+  const first = Math.min(nextCallOf(stops) - 1, alight)
+  return {
+    first: first < 2 ? 0 : first,
+    last: stops.length - alight <= 2 ? stops.length - 1 : alight,
+  }
+}
+
+/** An alert stands out when it is in force for the whole route, or at one of the rider's own stops. */
+export const sortAlerts = ({ alerts, stops }: TripReply, { alight, board }: RideEnds) => {
+  const own = stops.filter((_, call) => call === board || call === alight)
+  const pressing = alerts.filter(
+    ({ active, stopIds }) =>
+      active &&
+      (stopIds.length === 0 || stopIds.some((id) => own.some((stop) => isStop(stop, id)))),
+  )
+  return { alerts: pressing, folded: alerts.filter((alert) => !pressing.includes(alert)) }
+}
+
+/** The stops from the vehicle to where the rider next acts: getting on, and after that getting off. */
+export const stretchAhead = (stops: TripStop[], { alight, board }: RideEnds) => {
+  const next = nextCallOf(stops)
+  const stretch = stops.slice(
+    Math.max(next - 1, 0),
+    (board !== null && board >= Math.max(next, 1) ? board : alight) + 1,
+  )
+  return stretch.length > 1 ? stretch : stops
+}
+
+/** What the Alert editor starts with. A rider who named no stop gets the next one on the way. */
+export const alertParams = ({ route, stops }: TripReply, { alight, board }: RideEnds) => {
+  const from =
+    board === null
+      ? stops.slice(0, alight).find(({ canBoard, passed }) => canBoard && !passed)
+      : stops[board]
+  return { routeId: route.id, stopId: (from ?? stops[0])?.stopId, toStopId: stops[alight]?.stopId }
+}

@@ -1,0 +1,63 @@
+import type { TripReply, TripStop } from '@halfpast/contract/live'
+import { statusOf } from '@halfpast/contract/status'
+import { clockTime, secFromIso } from '@halfpast/contract/time'
+import { isExpress, shortStationName } from '@halfpast/contract/trains'
+import { t } from 'i18next'
+
+import { ageText } from '@/utils/timeText'
+
+const timeOf = (iso: string) => clockTime(Date.parse(iso))
+
+/** A bus stop keeps its whole name, side and zone included. */
+export const stopName = ({ route }: TripReply, { name }: TripStop) =>
+  route.lineId ? shortStationName(name) : name
+
+export const tripTitle = (trip: TripReply) => {
+  const [first, last] = [trip.stops[0], trip.stops.at(-1)]
+  if (!first || !last) return trip.headsign
+  return t('trip:title', {
+    destination: trip.route.mode === 'train' ? stopName(trip, last) : trip.headsign,
+    time: timeOf(first.scheduledAt),
+  })
+}
+
+export const tripSubtitle = ({ headsign, route: { mode, name } }: TripReply) => {
+  if (mode === 'tram') return name
+  if (mode !== 'train') return `${t(`modes.${mode}`)} ${name}`
+  return [
+    t('trains:lineName', { name }),
+    ...(isExpress(headsign) ? [t('trains:ride.express')] : []),
+  ].join(' · ')
+}
+
+/** A call's time and status. `was` is the timetable's time, where that reads differently. */
+export const callTimes = (stop: TripStop, event: 'arrival' | 'departure') => {
+  const [scheduledAt, expectedAt] =
+    event === 'arrival'
+      ? [stop.scheduledArrivalAt, stop.expectedArrivalAt]
+      : [stop.scheduledAt, stop.expectedAt]
+  const cancelled = stop.status === 'cancelled'
+  const delaySec = expectedAt === null ? null : secFromIso(expectedAt) - secFromIso(scheduledAt)
+  const time = timeOf(cancelled ? scheduledAt : (expectedAt ?? scheduledAt))
+  return {
+    delaySec: delaySec ?? 0,
+    notStopping: stop.skipped,
+    status: statusOf(delaySec, cancelled),
+    time,
+    was: time === timeOf(scheduledAt) ? null : timeOf(scheduledAt),
+  }
+}
+
+export const likelyText = ({ likely }: TripStop) => {
+  if (!likely) return null
+  const range = { from: timeOf(likely.from), to: timeOf(likely.to) }
+  return range.from === range.to ? t('trip:likelyExact') : t('trip:likely', range)
+}
+
+export const sourceText = ({ estimate, route: { mode } }: TripReply, nowMs: number) =>
+  estimate
+    ? t(`trip:source.${estimate.source}`, {
+        age: ageText(Date.parse(estimate.updatedAt), nowMs),
+        mode,
+      })
+    : t('trip:source.timetable', { mode })
