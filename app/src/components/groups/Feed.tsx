@@ -1,0 +1,78 @@
+import type { Group, Post } from '@halfpast/contract/groups'
+import { LegendList } from '@legendapp/list/react-native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { ActionSheet } from '@/components/groups/ActionSheet'
+import { Disconnected } from '@/components/groups/Disconnected'
+import { PostCard } from '@/components/groups/PostCard'
+import { EmptyState } from '@/components/kit/EmptyState'
+import { Loaded } from '@/components/kit/Loaded'
+import { Skeleton } from '@/components/kit/Skeleton'
+import { useFeed } from '@/hooks/groups/useFeed'
+import { usePostActions } from '@/hooks/groups/usePostActions'
+
+export const Feed = ({ group, userId }: { group: Group; userId: string }) => {
+  const { t } = useTranslation('groups')
+  const feed = useFeed(group.id)
+  const actionsFor = usePostActions(group, userId)
+  const [menu, setMenu] = useState<{ post: Post; open: boolean } | null>(null)
+
+  return (
+    <Loaded
+      query={feed}
+      skeleton={
+        <View className="px-4">
+          <Skeleton height={96} />
+        </View>
+      }
+    >
+      {(posts) => (
+        <>
+          {feed.disconnected && (
+            <View className="px-4 pb-2">
+              <Disconnected onRetry={feed.refetch} />
+            </View>
+          )}
+          <LegendList
+            ListEmptyComponent={
+              <EmptyState
+                body={t('feed.emptyHint')}
+                icon="messages-square"
+                title={t('feed.empty')}
+              />
+            }
+            contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}
+            data={posts}
+            estimatedItemSize={112}
+            extraData={group.role}
+            keyExtractor={(post) => post.id}
+            keyboardDismissMode="on-drag"
+            recycleItems={false}
+            renderItem={({ item: post }) => (
+              <PostCard
+                moderating={group.role === 'moderator'}
+                onOptions={
+                  actionsFor(post).length > 0 ? () => setMenu({ open: true, post }) : undefined
+                }
+                own={post.userId === userId}
+                post={post}
+              />
+            )}
+            style={{ flex: 1 }}
+            tabIndex={0}
+          />
+          {menu && (
+            <ActionSheet
+              actions={actionsFor(menu.post)}
+              onClose={() => setMenu({ ...menu, open: false })}
+              open={menu.open}
+              title={t('post.title', { name: menu.post.displayName })}
+            />
+          )}
+        </>
+      )}
+    </Loaded>
+  )
+}

@@ -1,0 +1,51 @@
+import type { Profile } from '@halfpast/contract/accounts'
+import { type NewPost, POST_MAX, type Tag } from '@halfpast/contract/groups'
+import { characterCount, tidyText } from '@halfpast/contract/userText'
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ApiRefusal } from '@/api/client'
+import { sendPost } from '@/api/groupActions'
+import { SECOND_MS } from '@/constants/time'
+import { useClock } from '@/hooks/useNow'
+import { editDraft, settleDraft, useDrafts } from '@/stores/drafts'
+import { failureText } from '@/utils/groups/text'
+
+const waitOf = (error: Error | null) =>
+  error instanceof ApiRefusal ? error.body.error.retryAfterSec : undefined
+
+export const useComposer = (groupId: string, { userId }: Profile) => {
+  const { t } = useTranslation('groups')
+  const key = `${userId} ${groupId}`
+  const draft = useDrafts((drafts) => drafts[key])
+  const [allowedAt, setAllowedAt] = useState(0)
+  const waitSec = useClock((now) => Math.max(0, Math.ceil((allowedAt - now) / SECOND_MS)))
+  const { error, isPending, mutate, reset } = useMutation({
+    mutationFn: (post: NewPost) => sendPost(groupId, post),
+    onError: (refusal) => setAllowedAt(Date.now() + (waitOf(refusal) ?? 0) * SECOND_MS),
+    onSuccess: (post) => settleDraft(key, post),
+  })
+
+  const left = POST_MAX - characterCount(tidyText(draft?.text ?? ''))
+  const problem = () => {
+    if (left < 0) return t('composer.over', { count: -left })
+    if (waitSec > 0) return t('composer.wait', { seconds: waitSec })
+    return waitOf(error) ? null : failureText(error)
+  }
+
+  return {
+    canSend: left >= 0 && left < POST_MAX,
+    left,
+    problem: problem(),
+    send: () => draft && mutate(draft),
+    sending: isPending,
+    setTag: (tag: Tag | null) => editDraft(key, { tag }),
+    setText: (text: string) => {
+      if (error) reset()
+      editDraft(key, { text })
+    },
+    tag: draft?.tag ?? null,
+    text: draft?.text ?? '',
+  }
+}

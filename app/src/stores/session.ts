@@ -1,0 +1,31 @@
+import { create } from 'zustand'
+
+import { queryClient } from '@/api/queryClient'
+import type { SecureStorage } from '@/platform/secureStorage'
+
+const TOKEN_KEY = 'halfpast.session'
+
+/** The first part of the key of every query whose reply belongs to the signed-in user. */
+export const ACCOUNT_KEY = 'account'
+
+/** `token` is undefined until secure storage has been read, and null when signed out. */
+export const useSession = create<{ token?: string | null; storage?: SecureStorage }>(() => ({}))
+
+export const restoreSession = async (storage: SecureStorage) => {
+  if (useSession.getState().storage) return
+  useSession.setState({ storage })
+  useSession.setState({ token: await storage.get(TOKEN_KEY).catch(() => null) })
+}
+
+export const beginSession = async (token: string) => {
+  useSession.setState({ token })
+  await useSession.getState().storage?.set(TOKEN_KEY, token)
+}
+
+/** A late refusal of an older token must not end the session that replaced it. */
+export const endSession = async (token = useSession.getState().token) => {
+  if (token !== useSession.getState().token) return
+  useSession.setState({ token: null })
+  queryClient.removeQueries({ queryKey: [ACCOUNT_KEY] })
+  await useSession.getState().storage?.remove(TOKEN_KEY)
+}
