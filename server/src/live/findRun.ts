@@ -1,18 +1,20 @@
 import { DAY_SEC } from '@halfpast/contract/time'
 import type { transit_realtime } from 'gtfs-realtime-bindings'
 
+import { repeatedTripId } from '../timetable/gtfs/groupPatterns'
 import { callCount } from '../timetable/patterns'
 import { runsOn, serviceDaysBetween, type ServiceDay } from '../timetable/serviceDays'
 import type { Timetable } from '../timetable/timetable'
 import { arrivalSec, departureSec, patternOfTrip } from '../timetable/trips'
 import type { Run } from './snapshot'
 
-/** A run as a feed names it. `startDate` is "YYYYMMDD", or else "". */
-export type RunName = { tripId: string; startDate: string }
+/** A run as a feed names it. `startDate` is "YYYYMMDD", and an absent part is "". */
+export type RunName = { tripId: string; startDate: string; startTime: string }
 
 export const runNameOf = (trip: transit_realtime.ITripDescriptor): RunName => ({
   tripId: trip.tripId ?? '',
   startDate: trip.startDate ?? '',
+  startTime: trip.startTime ?? '',
 })
 
 const daysAround = (timetable: Timetable, trip: number, sec: number) =>
@@ -31,7 +33,9 @@ export const nearestRun = (timetable: Timetable, trip: number, sec: number): Run
 
 /** Null for a trip that this timetable does not know, or does not run on that day. */
 export const findRun = (timetable: Timetable, name: RunName, reportedSec: number): Run | null => {
-  const trip = timetable.tripIndexById.get(name.tripId)
+  const trip =
+    timetable.tripIndexById.get(name.tripId) ??
+    timetable.tripIndexById.get(repeatedTripId(name.tripId, name.startTime))
   if (trip === undefined) return null
   if (!name.startDate) return nearestRun(timetable, trip, reportedSec)
   const serviceDate = name.startDate.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')

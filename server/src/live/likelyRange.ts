@@ -1,14 +1,12 @@
 import type { Mode } from '@halfpast/contract/network'
 
+import { wayOf, type Way } from './habits'
+
 /** How much sooner and later than its estimate a vehicle is likely to come, in seconds. */
 export type ErrorBand = readonly [soonerSec: number, laterSec: number]
 
 /** Where each row of the table ends, in seconds until the estimated arrival. */
 export const HORIZONS_SEC = [90, 180, 360, 600, 900, 1800, Infinity]
-
-export type Way = 'rail' | 'road'
-
-export const wayOf = (mode: Mode): Way => (mode === 'train' ? 'rail' : 'road')
 
 const ERROR_BANDS: Record<Way, readonly ErrorBand[]> = {
   rail: [

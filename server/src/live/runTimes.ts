@@ -74,3 +74,11 @@ export const nextCall = (times: RunTimes, nowSec: number) => {
   while (call < times.departures.length && hasPassed(times, call, nowSec)) call++
   return call
 }
+
+/** How late a run is now: its delay at the next call where it stops. */
+export const currentDelay = (times: RunTimes, nowSec: number) => {
+  const last = times.arrivals.length - 1
+  let call = Math.min(nextCall(times, nowSec), last)
+  while (call < last && !isLive(times, call)) call++
+  return callDelay(times, call)
+}

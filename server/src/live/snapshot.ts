@@ -26,8 +26,8 @@ export type Estimate = {
   fromCall: number
 }
 
-/** Epoch seconds, one for each call of a trip. They never run backwards. */
-export type CallTimes = { arrivals: readonly number[]; departures: readonly number[] }
+/** With the time of the position, and the time that the vehicle was first seen at that spot. */
+export type RunProgress = Progress & { atSec: number; sinceSec: number }
 
 /**
  * All that is known of one run. The arrays hold epoch seconds, one for each call of the trip.
@@ -44,7 +44,7 @@ export type RunTimes = Run & {
   /** Calls at which the vehicle will not stop. */
   skippedCalls: readonly number[]
   /** Null unless a position under 2 minutes old lies on the trip's shape. */
-  progress: (Progress & { atSec: number }) | null
+  progress: RunProgress | null
   /** Null once the position is over 10 minutes old. */
   vehicle: Vehicle | null
   /** It will leave late because its vehicle is still on the previous run. */

@@ -1,0 +1,68 @@
+import { ApiError } from '@halfpast/contract/errors'
+import type { OnwardReply, OnwardService } from '@halfpast/contract/live'
+import { walkSeconds } from '@halfpast/contract/walk'
+
+import { stopsAt } from '../live/runTimes'
+import type { LiveView } from '../live/snapshot'
+import { stampOf } from '../live/stamp'
+import type { StreetGraph } from '../streets/graph'
+import { walkBetween } from '../streets/walk'
+import { stopAt } from '../timetable/patterns'
+import { stopsWithin } from '../timetable/stops'
+import { patternOfTrip, routeOfTrip } from '../timetable/trips'
+import { callsAt, type RunCall } from './calls'
+import { CONNECTION_METERS } from './connections'
+import { departureOf } from './departure'
+
+const LONGEST_WAIT_SEC = 3600
+const MOST_STOPS = 16
+const MOST_SERVICES = 8
+
+/** For each other route and destination near a call, the first service that a rider can reach. */
+export const onwardFrom = (
+  { timetable, snapshot }: LiveView,
+  streets: StreetGraph | null,
+  { times, call }: RunCall,
+  nowSec: number,
+): OnwardReply => {
+  const arrivalSec = times.arrivals[call]
+  if (arrivalSec === undefined)
+    throw new ApiError(404, 'not_found', 'This service has no such stop.')
+  const from = timetable.stops[stopAt(timetable, patternOfTrip(timetable, times.trip), call)]!
+  const ownName = routeOfTrip(timetable, times.trip).name
+  const nearby = stopsAt(times, call) ? stopsWithin(timetable, from, CONNECTION_METERS) : []
+
+  // Nearer stops come first, so a route that calls at several is offered at the nearest.
+  const services = new Map<string, { service: OnwardService; leavesSec: number }>()
+  for (const { stop } of nearby.slice(0, MOST_STOPS)) {
+    const to = timetable.stops[stop]!
+    const walkMeters = walkBetween(streets, from, to).meters
+    const readySec = Math.max(arrivalSec, nowSec) + walkSeconds(walkMeters)
+    for (const next of callsAt(
+      timetable,
+      snapshot,
+      [stop],
+      readySec,
+      readySec + LONGEST_WAIT_SEC,
+    )) {
+      const leavesSec = next.times.departures[next.call]!
+      const departure = departureOf(timetable, next)
+      const key = `${departure.route.name} ${departure.headsign}`
+      const isOpen = departure.status !== 'cancelled' && departure.restriction === null
+      if (!isOpen || leavesSec < readySec || departure.route.name === ownName || services.has(key))
+        continue
+      const spareSec = leavesSec - readySec
+      services.set(key, {
+        service: { ...departure, stopName: to.name, walkMeters, spareSec },
+        leavesSec,
+      })
+    }
+  }
+  return {
+    ...stampOf(snapshot),
+    services: [...services.values()]
+      .toSorted((a, b) => a.leavesSec - b.leavesSec)
+      .slice(0, MOST_SERVICES)
+      .map(({ service }) => service),
+  }
+}

@@ -1,0 +1,131 @@
+import { ApiError } from '@halfpast/contract/errors'
+import { encodePolyline } from '@halfpast/contract/geo'
+import type { ServiceAlert, TripReply, TripStop } from '@halfpast/contract/live'
+import { memoize } from '@halfpast/contract/memoize'
+import { isoFromSec } from '@halfpast/contract/time'
+
+import { nearestRun } from '../live/findRun'
+import { likelyRange } from '../live/likelyRange'
+import { callDelay, callStatus, hasPassed, runTimes } from '../live/runTimes'
+import type { LiveView, RunTimes } from '../live/snapshot'
+import { stampOf } from '../live/stamp'
+import { derived } from '../timetable/derived'
+import { callCount, canAlight, canBoard, stopAt, stopsOfPattern } from '../timetable/patterns'
+import { runsOn, serviceDay } from '../timetable/serviceDays'
+import { pathBetween } from '../timetable/shapes'
+import { stationOf } from '../timetable/stops'
+import type { Timetable } from '../timetable/timetable'
+import { headsignOf, patternOfTrip, routeOfTrip } from '../timetable/trips'
+import { vehiclePositionOf } from './vehicles'
+
+const REMEMBERED_SHAPES = 1000
+
+const polylinesOf = derived((timetable: Timetable) =>
+  memoize(
+    (pattern: number) =>
+      encodePolyline(pathBetween(timetable, pattern, 0, callCount(timetable, pattern) - 1)),
+    REMEMBERED_SHAPES,
+  ),
+)
+
+/** The run that a request names. With no date, it is the one nearest to now. */
+export const requireRun = (
+  { timetable, snapshot }: LiveView,
+  tripId: string,
+  date: string | undefined,
+  nowSec: number,
+) => {
+  const trip = timetable.tripIndexById.get(tripId)
+  if (trip === undefined) {
+    throw new ApiError(404, 'not_found', 'This service is not in the current timetable.')
+  }
+  const serviceDate = date ?? nearestRun(timetable, trip, nowSec)?.serviceDate
+  if (!serviceDate || !runsOn(timetable, trip, serviceDay(timetable, serviceDate))) {
+    throw new ApiError(404, 'not_found', 'This service does not run on that day.')
+  }
+  return runTimes(timetable, snapshot, { trip, serviceDate })
+}
+
+const closesOrMovesStop = ({ kind }: ServiceAlert) =>
+  kind === 'stop_closed' || kind === 'stop_moved'
+
+const alertsOf = ({ timetable, snapshot }: LiveView, trip: number) => {
+  const routeId = routeOfTrip(timetable, trip).id
+  const stops = stopsOfPattern(timetable, patternOfTrip(timetable, trip))
+  const stopIds = new Set(Array.from(stops, (stop) => timetable.stops[stop]!.id))
+  return snapshot.alerts.filter((alert) => {
+    const namesStop = alert.stopIds.some((id) => stopIds.has(id))
+    if (alert.routeIds.length === 0) return namesStop
+    return alert.routeIds.includes(routeId) && (namesStop || alert.stopIds.length === 0)
+  })
+}
+
+const tripStopOf = (
+  timetable: Timetable,
+  times: RunTimes,
+  call: number,
+  disruptedIds: readonly string[],
+  nowSec: number,
+): TripStop => {
+  const pattern = patternOfTrip(timetable, times.trip)
+  const stop = stopAt(timetable, pattern, call)
+  const { id, name, lat, lon } = timetable.stops[stop]!
+  const isLast = call === times.arrivals.length - 1
+  const scheduledSec = (isLast ? times.scheduledArrivals : times.scheduledDepartures)[call]!
+  const delaySec = callDelay(times, call)
+  const passed = !times.cancelled && hasPassed(times, call, nowSec)
+  const likely =
+    delaySec === null || passed
+      ? null
+      : likelyRange(routeOfTrip(timetable, times.trip).mode, times.arrivals[call]!, nowSec)
+  return {
+    stopId: id,
+    stationId: stationOf(timetable, stop).id,
+    name,
+    lat,
+    lon,
+    scheduledAt: isoFromSec(scheduledSec),
+    expectedAt: delaySec === null ? null : isoFromSec(scheduledSec + delaySec),
+    status: callStatus(times, call),
+    delaySec: delaySec ?? 0,
+    scheduledArrivalAt: isoFromSec(times.scheduledArrivals[call]!),
+    expectedArrivalAt: delaySec === null ? null : isoFromSec(times.arrivals[call]!),
+    likely: likely && { from: isoFromSec(likely.fromSec), to: isoFromSec(likely.toSec) },
+    passed,
+    skipped: times.skippedCalls.includes(call),
+    disrupted: disruptedIds.includes(id),
+    canBoard: canBoard(timetable, pattern, call),
+    canAlight: canAlight(timetable, pattern, call),
+  }
+}
+
+export const tripOf = (view: LiveView, times: RunTimes, nowSec: number): TripReply => {
+  const { timetable, snapshot } = view
+  const { trip, estimate, vehicle } = times
+  const alerts = alertsOf(view, trip)
+  const disruptedIds = alerts.flatMap((alert) =>
+    alert.active && closesOrMovesStop(alert) ? alert.stopIds : [],
+  )
+  return {
+    ...stampOf(snapshot),
+    tripId: timetable.trips.ids[trip]!,
+    serviceDate: times.serviceDate,
+    route: routeOfTrip(timetable, trip).badge,
+    headsign: headsignOf(timetable, trip),
+    cancelled: times.cancelled,
+    stops: times.arrivals.map((_, call) =>
+      tripStopOf(timetable, times, call, disruptedIds, nowSec),
+    ),
+    estimate: estimate && { source: estimate.source, updatedAt: isoFromSec(estimate.updatedSec) },
+    progress: times.progress,
+    waitingForIncoming: times.waitingForIncoming,
+    vehicle: vehicle && {
+      ...vehiclePositionOf(timetable, times, vehicle, nowSec),
+      wheelchair: vehicle.wheelchair,
+      airConditioned: vehicle.airConditioned,
+      occupancy: vehicle.occupancy,
+    },
+    polyline: polylinesOf(timetable)(patternOfTrip(timetable, trip)),
+    alerts,
+  }
+}

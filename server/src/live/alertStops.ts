@@ -1,0 +1,101 @@
+import { memoize } from '@halfpast/contract/memoize'
+
+import { derived } from '../timetable/derived'
+import type { Timetable, TimetableStop } from '../timetable/timetable'
+
+const SHORT_FORMS = new Map(
+  Object.entries({
+    road: 'rd',
+    street: 'st',
+    terrace: 'tce',
+    highway: 'hwy',
+    drive: 'dr',
+    drv: 'dr',
+    avenue: 'av',
+    ave: 'av',
+    crescent: 'cr',
+    cres: 'cr',
+    parade: 'pde',
+    boulevard: 'blvd',
+    bvd: 'blvd',
+    mount: 'mt',
+  }),
+)
+
+/** Lower-case words between single spaces, with a space at each end, so `includes` finds whole words. */
+const wordsOf = (text: string) => {
+  const words =
+    text
+      .toLowerCase()
+      .replaceAll(/['’]/g, '')
+      .match(/[a-z\d]+/g) ?? []
+  return ` ${words.map((word) => SHORT_FORMS.get(word) ?? word).join(' ')} `
+}
+
+const SIDE = / ((?:north |south )?(?:north|south|east|west)) side /
+const NUMBER = String.raw`[a-z]{0,2}\d+[a-z]{0,2}|[a-z]{1,2}`
+const NUMBERED_NAME = new RegExp(`^ stop (${NUMBER})( .+? )(?:${SIDE.source.trimStart()}.*)?$`)
+/** "Stop 2 Stop 2A and Stop 3 South Rd West side", up to the next stop that the title names. */
+const NUMBERED_MENTION = new RegExp(
+  ` stops?((?:(?: and)?(?: stop)? (?:${NUMBER})(?= ))+)(.*?)(?= stop | $)`,
+  'g',
+)
+
+const parseName = memoize((name: string) => {
+  const words = wordsOf(name)
+  const [, number, street = '', side] = NUMBERED_NAME.exec(words) ?? []
+  return { words, number, street, side }
+}, 20_000)
+
+const stopsByRoute = derived(({ stops, routes }: Timetable) => {
+  const byRoute = routes.map((): TimetableStop[] => [])
+  for (const stop of stops) for (const route of stop.routes) byRoute[route]!.push(stop)
+  return byRoute
+})
+
+/** Those that pass a test, unless none does. */
+const preferring = <Item>(items: Item[], test: (item: Item) => boolean) =>
+  items.some(test) ? items.filter(test) : items
+
+const numberedStopsIn = (title: string, candidates: readonly TimetableStop[]) =>
+  [...title.matchAll(NUMBERED_MENTION)].flatMap(([, numbers, rest]) => {
+    const place = `${rest} `
+    const side = SIDE.exec(place)?.[1]
+    const named = candidates.filter(({ name }) => {
+      const stop = parseName(name)
+      // The title's "North side" may be the timetable's "North East side".
+      const isOnSide = !side || !stop.side || stop.side.includes(side) || side.includes(stop.side)
+      return `${numbers} `.includes(` ${stop.number} `) && place.startsWith(stop.street) && isOnSide
+    })
+    // A long road has the same number more than once, and then the title adds the suburb.
+    return preferring(
+      preferring(named, ({ name }) => side !== undefined && parseName(name).side === side),
+      ({ suburb }) => suburb !== null && place.includes(wordsOf(suburb)),
+    )
+  })
+
+/** "Lift closed at Mawson Lakes" names a station, and "Belair Rail Line" or "to Belair" does not. */
+const namesPlace = (title: string, { name, mode }: TimetableStop) => {
+  const { words, number } = parseName(name)
+  if (number !== undefined) return false
+  const bare = words.replace(/ (?:railway station|station|interchange) $/, ' ')
+  if (bare === words && mode !== 'train') return words.startsWith(' stop ') && title.includes(words)
+  return new RegExp(
+    `${bare}(?:railway |train )?(?:station|interchange) | at${bare}(?!north |south |east |west |central |gardens |oval |beach |meadows )`,
+  ).test(title)
+}
+
+/** The feed says which routes an alert is about, and leaves its stops to the title. */
+export const stopsNamedIn = (timetable: Timetable, header: string, routeIds: readonly string[]) => {
+  const title = wordsOf(header)
+  const routes = routeIds.flatMap((id) => timetable.routeIndexById.get(id) ?? [])
+  const candidates = [...new Set(routes.flatMap((route) => stopsByRoute(timetable)[route]!))]
+  const named = [
+    ...numberedStopsIn(title, candidates),
+    ...candidates.filter((stop) => namesPlace(title, stop)),
+  ]
+  return named.flatMap(({ id, members }) => [
+    id,
+    ...members.map((stop) => timetable.stops[stop]!.id),
+  ])
+}

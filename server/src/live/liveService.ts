@@ -1,0 +1,98 @@
+import { secFromMs } from '@halfpast/contract/time'
+import type { FastifyBaseLogger } from 'fastify'
+
+import { download } from '../feed/download'
+import { createPoller } from '../feed/poll'
+import type { Timetable } from '../timetable/timetable'
+import { FEED_NAMES, FEED_PATHS, type FeedName } from './feedMessage'
+import { withFeed, type Feeds } from './feeds'
+import { advance, type LiveState } from './liveState'
+import { emptySnapshot, type LiveView } from './snapshot'
+
+export type LiveService = {
+  /** A timetable and a snapshot that belong together. */
+  current: () => LiveView
+  /** Polls every feed now, and resolves once `current` has the result. Polling then goes on. */
+  refresh: () => Promise<void>
+  stop: () => Promise<void>
+  /** The stamp of each feed's latest good message, in epoch seconds. */
+  feedTimes: () => Record<FeedName, number | null>
+}
+
+export type LiveOptions = {
+  feedUrl: string
+  clock: { now: () => number }
+  /** `onSwap` must also announce the first timetable. */
+  timetable: { current: () => Timetable; onSwap: (listener: () => void) => void }
+  log: Pick<FastifyBaseLogger, 'warn' | 'error'>
+  timeoutMs?: number
+}
+
+/** More often than each feed changes, since every second of waiting ages the estimates. */
+const POLL_MS: Record<FeedName, number> = { positions: 7500, tripUpdates: 20_000, alerts: 60_000 }
+const LONGEST_RETRY_MS = 60_000
+/** Old data must expire on time even while no feed answers. */
+const AGEING_MS = 15_000
+export const FEED_LIMITS = { timeoutMs: 10_000, maxBytes: 20_000_000 }
+
+export const createLive = (options: LiveOptions): LiveService => {
+  const { feedUrl, clock, timetable, log, timeoutMs = FEED_LIMITS.timeoutMs } = options
+  const nowSec = () => secFromMs(clock.now())
+  let feeds: Feeds = {}
+  let state: LiveState | null = null
+  let hasTimetable = false
+  // A refresh publishes its three feeds together, so the result does not hang on which came first.
+  let refreshes = 0
+
+  const publisher = createPoller({
+    intervalMs: AGEING_MS,
+    task: async () => {
+      if (hasTimetable) state = await advance(state, timetable.current(), feeds, nowSec())
+    },
+    onError: (err) => log.error({ err }, 'Could not work out the live state'),
+  })
+
+  const pollers = FEED_NAMES.map((name) => {
+    let lastBytes: Buffer | undefined
+    return createPoller({
+      intervalMs: POLL_MS[name],
+      maxRetryMs: LONGEST_RETRY_MS,
+      task: async (signal) => {
+        const limits = { ...FEED_LIMITS, timeoutMs, signal }
+        const bytes = await download(feedUrl + FEED_PATHS[name], limits)
+        if (lastBytes?.equals(bytes)) return
+        const { [name]: feed } = await withFeed(feeds, name, bytes, nowSec())
+        feeds = { ...feeds, [name]: feed }
+        lastBytes = bytes
+        if (refreshes === 0) await publisher.poll()
+      },
+      onError: (err) => log.warn({ err, feed: name }, 'Could not read a live feed'),
+    })
+  })
+
+  timetable.onSwap(() => {
+    hasTimetable = true
+    void publisher.poll()
+  })
+
+  return {
+    current: () => ({
+      timetable: state?.timetable ?? timetable.current(),
+      snapshot: state?.snapshot ?? emptySnapshot(nowSec()),
+    }),
+    refresh: async () => {
+      refreshes++
+      await Promise.all(pollers.map(({ poll }) => poll()))
+      refreshes--
+      await publisher.poll()
+    },
+    stop: async () => {
+      await Promise.all([...pollers, publisher].map(({ stop }) => stop()))
+    },
+    feedTimes: () => ({
+      positions: feeds.positions?.atSec ?? null,
+      tripUpdates: feeds.tripUpdates?.atSec ?? null,
+      alerts: feeds.alerts?.atSec ?? null,
+    }),
+  }
+}
