@@ -10,6 +10,12 @@ const DOUBT_POINTS = 10
 /** Places this near each other give the same journey, so the choice is not worth a question. */
 const SAME_SPOT_METERS = 400
 
+/** A street is listed once for each suburb that it crosses. */
+const SAME_STREET_METERS = 1500
+
+const isSameSpot = (a: FoundPlace, b: FoundPlace) =>
+  metersBetween(a, b) <= (a.name === b.name ? SAME_STREET_METERS : SAME_SPOT_METERS)
+
 const isWholeName = ({ coverage, worstFit }: Hit) => coverage === 1 && worstFit === Fit.exact
 
 /** A search box may offer a loose match. An answer needs every word right, or most of a name. */
@@ -32,8 +38,7 @@ export const choicesOf = (hits: Hit[]): FoundPlace[] => {
   const choices: FoundPlace[] = []
   for (const { place, score } of rivals) {
     if (score < rivals[0]!.score - DOUBT_POINTS) break
-    if (choices.every((other) => metersBetween(other, place) > SAME_SPOT_METERS))
-      choices.push(place)
+    if (!choices.some((other) => isSameSpot(place, other))) choices.push(place)
   }
   return choices.slice(0, MAX_CHOICES)
 }

@@ -1,4 +1,6 @@
 import { type Phrase, phrasesOf } from './phrases'
+import { GLUE } from './sentence'
+import { isNamingWord } from './vocabulary'
 import { TIME } from './when'
 
 export type PlaceTests = {
@@ -22,6 +24,8 @@ const LEADS = {
 
 type Lead = keyof typeof LEADS | 'none'
 
+type Mention = Omit<Phrase, 'before'> & { lead: Lead }
+
 const TRAVEL =
   /\b(?:get|getting|go|going) there\b|\b(?:from|bus|buses|trains?|trams?|route|way|directions|far|fastest|quickest|walking|transfers)\b/
 
@@ -31,58 +35,78 @@ const ONWARD = new RegExp(
 )
 
 const leadOf = ({ before }: Phrase): Lead => {
-  const words = before.replace(/(?: (?:the|nearest|closest))+$/, '')
+  const words = before.replace(/(?: (?:the|our|nearest|closest))+$/, '')
   const [lead] = Object.entries(LEADS).find(([, cue]) => cue.test(words)) ?? ['none']
   return lead as Lead
+}
+
+const FROM_HERE = /\b(?:from (?:here|my|where|current|me)|(?:here|location) to)\b/
+const AT_A_VENUE = /^(?:at|in|on)(?: the)?$/
+
+/** Drops stray words from one side of a phrase that is no place, where that leaves a sure one. */
+const trimmed = (text: string, side: 'start' | 'end', { isPlace, isSurelyPlace }: PlaceTests) => {
+  if (isPlace(text)) return text
+  const words = text.split(' ')
+  while (words.length > 1 && !isNamingWord((side === 'start' ? words.shift() : words.pop())!)) {
+    if (!words.every(isNamingWord) && isSurelyPlace(words.join(' '))) return words.join(' ')
+  }
+  return text
+}
+
+/** Each phrase with its lead. In "to the footy at Adelaide Oval", the oval takes the footy's part. */
+const mentionsOf = (sentence: string, tests: PlaceTests): Mention[] => {
+  const mentions: Mention[] = []
+  for (const phrase of phrasesOf(sentence, tests.isPlace)) {
+    const lead = leadOf(phrase)
+    const last = mentions.at(-1)
+    let { text } = phrase
+    if (lead !== 'none') text = trimmed(text, 'end', tests)
+    else if (/^(?:to|from)\b/.test(phrase.after)) text = trimmed(text, 'start', tests)
+
+    if (
+      !last ||
+      last.lead === 'none' ||
+      last.lead === 'maybeTo' ||
+      !AT_A_VENUE.test(phrase.before)
+    ) {
+      mentions.push({ text, lead, after: phrase.after })
+    } else if (tests.isPlace(text) && !tests.isSurelyPlace(last.text)) {
+      Object.assign(last, { text, after: phrase.after })
+    }
+  }
+  return mentions
 }
 
 /**
  * The origin and destination of a sentence, each '' when unsaid. Grammar finds them, so an unknown
  * place is still reported. Place search only settles what grammar leaves open.
  */
-export const endsOf = (sentence: string, { isPlace, isSurelyPlace }: PlaceTests) => {
-  const phrases = phrasesOf(sentence, isPlace)
-  const ledBy = (...leads: Lead[]) => phrases.filter((phrase) => leads.includes(leadOf(phrase)))
-  const likeliest = (some: Phrase[]) =>
-    some.length > 1
-      ? (some.find(({ text }) => isSurelyPlace(text)) ??
-        some.find(({ text }) => isPlace(text)) ??
-        some.at(-1))
-      : some[0]
-  const known = (some: Phrase[]) => some.find(({ text }) => isSurelyPlace(text))
+export const endsOf = (sentence: string, tests: PlaceTests) => {
+  const mentions = mentionsOf(sentence, tests)
+  const ledBy = (...leads: Lead[]) => mentions.filter(({ lead }) => leads.includes(lead))
+  const sure = (some: Mention[]) => some.find(({ text }) => tests.isSurelyPlace(text))
+  const likeliest = (some: Mention[]) =>
+    sure(some) ?? some.find(({ text }) => tests.isPlace(text)) ?? some.at(-1)
 
-  /** In "the footy at Adelaide Oval", the place is the oval. */
-  const venueOf = (phrase: Phrase) => {
-    const next = phrases[phrases.indexOf(phrase) + 1]
-    return next && /^(?:at|in|on)(?: the)?$/.test(next.before) ? next : undefined
-  }
-  const located = (phrase: Phrase) => {
-    const venue = venueOf(phrase)
-    return venue && isPlace(venue.text) && !isSurelyPlace(phrase.text) ? venue : phrase
-  }
+  let destination = likeliest(ledBy('to'))
+  let origin = likeliest(ledBy('from'))
+  const opener = destination && mentions[mentions.indexOf(destination) - 1]
+  if (opener && ONWARD.test(opener.after)) origin ??= sure([opener])
+  origin ??= likeliest(ledBy('riderAt'))
+  if (opener && /^to(?: the)?$/.test(opener.after) && opener.lead !== 'maybeTo') origin ??= opener
 
-  const marked = ledBy('from', 'to')
-  const venues = new Set(marked.map(venueOf))
-  const whereabouts = ledBy('at').filter((phrase) => !venues.has(phrase))
-  const aim = likeliest(ledBy('to'))
-  const beforeAim = aim && phrases[phrases.indexOf(aim) - 1]
-  const opener = beforeAim && ONWARD.test(beforeAim.after) ? beforeAim : undefined
-  const fromHere = /\b(?:from (?:here|my|where|current|me)|(?:here|location) to)\b/.test(sentence)
+  const isTrip = origin !== undefined || TRAVEL.test(sentence)
+  if (isTrip) destination ??= sure(ledBy('maybeTo'))
 
-  let origin = likeliest(ledBy('from').map(located)) ?? likeliest(ledBy('riderAt').map(located))
-  if (opener && (/^(?:to|into)\b/.test(opener.after) || isSurelyPlace(opener.text)))
-    origin ??= opener
-
-  let destination =
-    (aim && located(aim)) ?? (TRAVEL.test(sentence) ? known(ledBy('maybeTo')) : undefined)
   if (destination) {
-    if (!fromHere) origin ??= known(whereabouts.filter((phrase) => phrase !== destination))
-  } else if (origin || TRAVEL.test(sentence)) {
-    const others = ledBy('at', 'none').filter((phrase) => phrase !== origin && !venues.has(phrase))
-    destination =
-      known(others) ?? others.find(({ before, after }) => before === '' && after.startsWith('from'))
-  } else if (phrases.length === 1) {
-    destination = known(ledBy('none'))
+    if (!FROM_HERE.test(sentence)) origin ??= sure(ledBy('at'))
+  } else if (isTrip) {
+    const first = mentions.find(({ text }) =>
+      sentence.replaceAll(GLUE, ' ').startsWith(`${text} from`),
+    )
+    destination = sure(ledBy('at', 'none')) ?? first
+  } else if (mentions.length === 1) {
+    destination = sure(ledBy('none'))
   }
   return { origin: origin?.text ?? '', destination: destination?.text ?? '' }
 }

@@ -9,7 +9,7 @@ import { takeTime } from './when'
 import { modeFilterIn, priorityIn, wantsDistanceIn } from './wishes'
 
 /** No question needs more, and without a limit a list of 200 words would be 200 searches. */
-const MAX_SEARCHES = 12
+const MAX_SEARCHES = 16
 
 /** Turns a question into fields. It plans nothing. */
 export const parseQuestion = (

@@ -4,7 +4,7 @@ import { mayBeName } from './vocabulary'
 /** A run of words that may name a place, with the words on each side of it, as far as the next run. */
 export type Phrase = { text: string; before: string; after: string }
 
-const JOINERS = /^(?:of|and|at|in|on|,|-)(?: the)?$/
+const JOINERS = /^(?:(?:of|and|at|in|on|,|-)(?: the)?|the)$/
 
 export const phrasesOf = (sentence: string, isPlace: (text: string) => boolean): Phrase[] => {
   const runs: { words: string[]; before: string[] }[] = [{ words: [], before: [] }]

@@ -7,7 +7,7 @@ const LONGEST_NAME_WORDS = 6
 const NEVER_IN_A_NAME = new Set(['to', 'from'])
 const NEVER_AT_AN_END = new Set(['the', 'of', 'and', 'at', 'in', 'on'])
 
-const TOKEN = /[\p{L}\p{N}]+(?:(?:['/-]|(?<=\d)[:.](?=\d))[\p{L}\p{N}]+)*|[&@,.;!?()–—-]/gu
+const TOKEN = /[\p{L}\p{N}]+(?:(?:['/-]|(?<=\d)[:.](?=\d))[\p{L}\p{N}]+)*|[&@,.:;!?()–—-]/gu
 
 /** Before these words, "2" is a number. */
 const BEFORE_A_NUMBER = /^(?:from|to|at|by|in|for|before|after|around|about|stop|zone|with|than)$/
@@ -20,7 +20,7 @@ const tokensOf = (text: string) =>
     .replaceAll(/<\/?[a-z][^<>]*>/g, ' ')
     .replaceAll(/[-=]*>|[→➡]/g, ' to ')
     .replaceAll(/\b([ap])\.m\b\.?/g, '$1m')
-    .replaceAll(/\b(st|mt|pt)\./g, '$1 ')
+    .replaceAll(/\b(st|mt|pt|from|to|origin|destination|start) ?[.:]/g, '$1 ')
     .match(TOKEN) ?? []
 
 /** Reads "2", "too" and a dash as "to", where a place follows and no other "to" leads to one. */
@@ -61,4 +61,7 @@ export const sentenceOf = (text: string, isName: (text: string) => boolean): str
   withNamesGlued(withStandInsForTo(tokensOf(text).map(corrected)), isName)
     .join(' ')
     .replaceAll(/\b(bus|train|tram|rail) (station|stn|stop|interchange|terminal)\b/g, `$1${GLUE}$2`)
+    .replaceAll(/\bone (\S+)/g, (both, next: string) =>
+      mayBeName(next) ? `one${GLUE}${next}` : both,
+    )
     .replaceAll(/(stop|zone) ([a-z]?\d+[a-z]?|[a-z])\b/g, `$1${GLUE}$2`)

@@ -1,3 +1,5 @@
+import { MINOR_WORDS, termsOf } from '../places/words'
+
 const wordsOf = (text: string) => new Set(text.trim().split(/\s+/))
 
 /** The words of which questions are made. Alone, none of them is part of a place's name. */
@@ -33,6 +35,16 @@ const QUESTION_WORDS = wordsOf(`
   now right today tonight tomorrow morning afternoon evening night weekend noon midday midnight
   next first last time mins minute minutes hour hours hr hrs oclock pm nearest closest
 `)
+
+/** Beside a place's name, one of these makes it the name of another place. */
+const NAMING_WORDS = wordsOf(`
+  north south east west upper lower old new port mount height hill park garden beach bay valley vale
+  creek lake down central square parade plaza village jetty oval reserve club hotel pub cafe shop
+  hospital clinic school college university campus library church pool museum airport
+`)
+
+export const isNamingWord = (word: string) =>
+  /\d/.test(word) || termsOf(word).some((term) => NAMING_WORDS.has(term) || MINOR_WORDS.has(term))
 
 export const isPunctuation = (token: string) => !/[\p{L}\p{N}]/u.test(token)
 

@@ -18,6 +18,7 @@ export const TIME = '~'
 
 const DAY_PARTS = { morning: 8, afternoon: 14, evening: 18, tonight: 19, night: 19 }
 const DAY_PART = /\b(morning|afternoon|evening|tonight|night)\b/
+const TODAYS_PART = /\bthis (?:morning|afternoon|evening)\b/
 const HOUR_OF_A_BARE_DAY = 9
 /** Each day's services end before this hour, and the next day's start after it. */
 const QUIET_HOUR = 4
@@ -26,7 +27,7 @@ const EARLIEST_LIKELY_HOUR = 6
 
 const WEEKDAY = /^(?:mon|tues?|wed(?:nes)?|thur?s?|fri|sat(?:ur)?|sun)(?:day)?$/
 const ARRIVAL =
-  /\b(?:by|for|(?<!leave |leaving )before|no later than)(?: about| around)? $|\b(?:arriv\w+|be (?:at|in|there)|get(?:ting)? (?:there|in)|starts?|appointment)\b(?!.*\b(?:leav|depart))/
+  /\b(?:by|for|(?<!leave |leaving )before|no later than)(?: about| around)? $|\b(?:arriv\w+|be (?:at|in|there)|get(?:ting)? (?:there|in)|starts?|appointment|flight|meeting|class|exam|interview)\b(?!.*\b(?:leav|depart))/
 
 const MINUTES_PAST = { half: ':30', quarter: ':15' }
 
@@ -40,7 +41,7 @@ const withPlainHours = (sentence: string) =>
     .replaceAll(/\b(\d\d?)\.([0-5]\d)/g, '$1:$2')
     .replaceAll(/(?<=\d(?:[ap]m)?)[ -]?(?:ish|oclock)\b/g, '')
     .replaceAll(
-      /\b(at|by|before|after|around|about|for|from) (\d\d?)([0-5]\d)?(?= (\S+)|$)/g,
+      /\b(at|by|before|after|around|about|for|from) (\d\d?)([0-5]\d)?(?= (?:the )?(\S+)|$)/g,
       (
         whole,
         lead: string,
@@ -94,7 +95,8 @@ export const takeTime = (
 
   const day = phrases.find(({ start }) => namesADay(start))
   const clock = phrases.find(({ start, text: said }) => start.isCertain('hour') && said !== 'now')
-  const dates = day ? [dateOf(day.start)] : [today, addDays(today, 1)]
+  const soon = TODAYS_PART.test(text) ? [today] : [today, addDays(today, 1)]
+  const dates = day ? [dateOf(day.start)] : soon
   const dayPart = DAY_PART.exec(text)?.[1] as keyof typeof DAY_PARTS | undefined
   const edge = /\b(first|earliest|last) (?:bus|train|tram|service)\b/.exec(text)?.[1]
   const lastService = edge === 'last' && !clock && !/\bmissed\b/.test(text)

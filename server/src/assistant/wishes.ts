@@ -26,25 +26,21 @@ const DOES_NOT_MIND = pattern(
   `(?:\\w+ )?${EFFORT}${gap(2)}${anyOf('fine, ok, okay, alright, no (?:problem|worries|drama), (?:dont|doesnt) (?:matter|bother)')}`,
 )
 
+/** Walking is brought up only to ask for less of it, unless it is the journey: "can I walk to the zoo". */
+const LESS_WALKING = pattern(
+  `${LESS}(?! ${CHANGING})${gap(4)}${WALKING}`,
+  `${WALKING}(?! ${anyOf('to, from, there, it, directions')})`,
+)
+
+const FEWER_TRANSFERS = pattern(
+  CHANGING,
+  anyOf('direct, directly, straight (?:through|thru), non-?stop, one go'),
+  anyOf('(?:one|1|single|same|fewest|fewer) (?:bus|buses|trains?|tram|rides?|seat|vehicle|legs?)'),
+)
+
 const PRIORITY_CUES: [Priority, RegExp][] = [
-  [
-    'less_walking',
-    pattern(
-      `${LESS}(?! ${CHANGING})${gap(4)}${WALKING}`,
-      `${WALKING} ${anyOf('less, as little, the least, to a minimum, is (?:hard|difficult|painful), hurts')}`,
-      `\\bkeep${gap(1)}${WALKING}`,
-    ),
-  ],
-  [
-    'fewer_transfers',
-    pattern(
-      CHANGING,
-      anyOf('direct, directly, straight (?:through|thru), non-?stop, one go'),
-      anyOf(
-        '(?:one|1|single|same|fewest|fewer) (?:bus|buses|trains?|tram|rides?|seat|vehicle|legs?)',
-      ),
-    ),
-  ],
+  ['less_walking', LESS_WALKING],
+  ['fewer_transfers', FEWER_TRANSFERS],
 ]
 
 const SPEED = pattern(anyOf('fastest, quickest, soonest, asap'))
@@ -60,6 +56,12 @@ const DISTANCE = pattern(
 )
 const LESS_DISTANCE = pattern(`${LESS} (?:the )?(?:walk|walking) distance`)
 
+const NO_WISH = pattern(
+  `${anyOf('how (?:far|long|many), distance')}(?: (?!${LESS})[^\\s,]+)*? ${EFFORT}`,
+  `(?<!${LESS} (?:the )?)\\bwalk(?:ing)? distance`,
+  anyOf('change of plans?'),
+)
+
 const says = (sentence: string, cue: RegExp) => sentence.search(cue) >= 0
 
 export const wantsDistanceIn = (sentence: string): boolean =>
@@ -67,7 +69,7 @@ export const wantsDistanceIn = (sentence: string): boolean =>
 
 /** Of two wishes, the one that is said first. */
 export const priorityIn = (sentence: string): Priority => {
-  const wishes = sentence.replaceAll(DOES_NOT_MIND, ',')
+  const wishes = sentence.replaceAll(DOES_NOT_MIND, ',').replaceAll(NO_WISH, ',')
   const [first] = PRIORITY_CUES.filter(([, cue]) => says(wishes, cue)).toSorted(
     ([, a], [, b]) => wishes.search(a) - wishes.search(b),
   )
@@ -79,7 +81,7 @@ const MODE = /\b(?:(bus)(?:s?es)?|(tram)s?|trains?|rail)\b/g
 
 const REFUSED_BEFORE = new RegExp(
   `${anyOf(`no, not, non, never, avoid\\w*, without, except, excluding, anything but, than,
-    instead of, over, skip\\w*, hates?, sick of, dont, cant, wont`)}(?: ${anyOf(`want, wanna, like, to, take,
+    instead of, over, skip\\w*, hates?, sick o[fn], cbf, dont, cant, wont`)}(?: ${anyOf(`want, wanna, like, to, take,
     taking, catch, catching, use, using, get, getting, go, going, put, me, stand, do, on, by, a, the, any`)})* $`,
 )
 
@@ -100,6 +102,7 @@ export const modeFilterIn = (sentence: string): ModeFilter => {
     modes.add(bus ?? tram ?? 'train')
   }
 
+  if (/\b(?:faster|quicker|slower|better) than\b/.test(sentence)) return 'both'
   const left = (asked.size > 0 ? [...asked] : ['bus', 'train']).filter((mode) => !refused.has(mode))
   const only = left.length === 1 && left[0]
   return only === 'bus' || only === 'train' ? only : 'both'
