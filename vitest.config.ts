@@ -10,6 +10,8 @@ export default defineConfig({
   },
   test: {
     maxWorkers: 2,
+    // Its imports lack the file extensions that Node asks for.
+    server: { deps: { inline: ['@material/material-color-utilities'] } },
     projects: [
       {
         extends: true,

@@ -4,6 +4,7 @@ import { create } from 'zustand'
 
 import { pickPlace } from '@/stores/placePicker'
 import { NOW, type Journey, type JourneyEndName } from '@/utils/plan/journey'
+import { isCurrentLocation } from '@/utils/plan/places'
 
 /** A place, wherever the rider is, or nothing yet. */
 export type EndChoice = Place | 'here' | null
@@ -35,9 +36,12 @@ export const openPlan = ({
   when = NOW,
 }: Partial<PlanForm>) => {
   changePlan({ destination, modeFilter, origin, priority, when })
-  if (router.canDismiss()) router.dismissAll()
-  router.navigate('/plan')
+  if (router.canDismiss()) router.dismissTo('/plan')
+  else router.navigate('/plan')
 }
+
+export const replan = (journey: Journey) =>
+  openPlan({ ...journey, origin: isCurrentLocation(journey.origin) ? 'here' : journey.origin })
 
 export const planTo = (place: Place | null) =>
   openPlan(place ? { destination: place } : { destination: 'here', origin: null })

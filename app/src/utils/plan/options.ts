@@ -43,3 +43,11 @@ export const neighbouringTimes = (
     later: { atMs: startOfMinute(Math.max(...timed.map(departMs))) + MINUTE_MS, kind: 'depart' },
   }
 }
+
+/** The earliest arrival of a list, or for arrive-by its latest departure. */
+export const bestTimeMs = (options: Itinerary[], journey: Pick<Journey, 'when'>) => {
+  if (options.length === 0) return null
+  return isArriveBy(journey)
+    ? Math.max(...options.map(departMs))
+    : Math.min(...options.map(arriveMs))
+}

@@ -13,3 +13,5 @@ export const currentLocationAt = (position: LatLon): Place => ({
 export const isCurrentLocation = ({ name }: Place) => name === hereName()
 
 export const barePlace = ({ lat, lon, name, stopId }: Place): Place => ({ lat, lon, name, stopId })
+
+export type OnPlace = (place: Place) => void

@@ -1,0 +1,15 @@
+import { Screen } from '@/components/kit/Screen'
+import { Comparison } from '@/components/plan/Comparison'
+import { PlanStart } from '@/components/plan/PlanStart'
+import { useJourney } from '@/hooks/plan/useJourney'
+
+const PlanScreen = () => {
+  const { journey, locationProblem } = useJourney()
+  return (
+    <Screen scroll={false}>
+      {journey ? <Comparison journey={journey} /> : <PlanStart locationProblem={locationProblem} />}
+    </Screen>
+  )
+}
+
+export default PlanScreen

@@ -1,0 +1,47 @@
+import { decodePolyline } from '@halfpast/contract/geo'
+import type { Itinerary } from '@halfpast/contract/plan'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { IconButton } from '@/components/kit/IconButton'
+import { MapCanvas } from '@/components/map/MapCanvas'
+import { useRiderLocation } from '@/hooks/location/useRiderLocation'
+import { useLegSources } from '@/hooks/plan/useLegSources'
+import { cameraAround } from '@/utils/map/features'
+import { riderSource } from '@/utils/map/sources'
+
+const framing = ({ id, legs }: Itinerary) => ({
+  camera: cameraAround(
+    legs.flatMap(({ from, polyline, to }) => [from, ...decodePolyline(polyline), to]),
+  ),
+  id,
+})
+
+export const ItineraryMap = ({ option }: { option: Itinerary }) => {
+  const { t } = useTranslation('plan')
+  const sources = [...useLegSources(option.legs), riderSource(useRiderLocation().position)]
+  const [enlarged, setEnlarged] = useState(false)
+  // Framed anew for another option or size, but never by a refresh, which would undo the rider's panning.
+  const [frame, setFrame] = useState(() => framing(option))
+  if (frame.id !== option.id) setFrame(framing(option))
+
+  return (
+    <View
+      onLayout={() => setFrame(framing(option))}
+      style={{ height: enlarged ? '80%' : '32%' }}
+    >
+      <MapCanvas
+        camera={frame.camera}
+        sources={sources}
+      />
+      <IconButton
+        className="absolute top-2 right-2"
+        floating
+        icon={enlarged ? 'minimize-2' : 'maximize-2'}
+        label={t(enlarged ? 'itinerary.smallerMap' : 'itinerary.biggerMap')}
+        onPress={() => setEnlarged(!enlarged)}
+      />
+    </View>
+  )
+}

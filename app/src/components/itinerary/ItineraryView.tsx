@@ -1,0 +1,63 @@
+import type { PlanReply } from '@halfpast/contract/plan'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ItineraryActions } from '@/components/itinerary/ItineraryActions'
+import { ItineraryMap } from '@/components/itinerary/ItineraryMap'
+import { OptionPage } from '@/components/itinerary/OptionPage'
+import { Pager } from '@/components/itinerary/Pager'
+import { Header } from '@/components/kit/Header'
+import { Screen } from '@/components/kit/Screen'
+import { Freshness } from '@/components/transit/Freshness'
+import { useFollowedOptions } from '@/hooks/itinerary/useFollowedOptions'
+import type { LiveQuery } from '@/hooks/useLiveQuery'
+import type { OpenedOptions } from '@/stores/itinerary'
+import { replan } from '@/stores/plan'
+
+interface Props extends OpenedOptions {
+  plan: LiveQuery<PlanReply>
+  saved?: { id: string; label: string }
+}
+
+export const ItineraryView = ({ chosenId, journey, options, plan, saved }: Props) => {
+  const { t } = useTranslation('plan')
+  const [shownAt, setShownAt] = useState(options.findIndex(({ id }) => id === chosenId))
+  const followed = useFollowedOptions(options, shownAt, plan)
+  const shown = followed[shownAt]?.option
+  const ends = { destination: journey.destination.name, origin: journey.origin.name }
+  if (!shown) return null
+
+  return (
+    <Screen
+      footer={
+        <ItineraryActions
+          journey={journey}
+          option={shown}
+          plan={plan.data}
+          savedRouteId={saved?.id}
+        />
+      }
+      header={
+        <Header
+          subtitle={t(saved ? 'itinerary.between' : 'itinerary.from', ends)}
+          title={saved?.label ?? ends.destination}
+        />
+      }
+      scroll={false}
+    >
+      <ItineraryMap option={shown} />
+      <Pager
+        onShow={setShownAt}
+        pages={followed.map((each) => (
+          <OptionPage
+            key={each.option.id}
+            onReplan={() => replan(journey)}
+            {...each}
+          />
+        ))}
+        shownAt={shownAt}
+        status={<Freshness query={plan} />}
+      />
+    </Screen>
+  )
+}

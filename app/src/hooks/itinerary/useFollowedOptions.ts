@@ -1,0 +1,51 @@
+import { tripReplySchema } from '@halfpast/contract/live'
+import type { Itinerary, PlanReply } from '@halfpast/contract/plan'
+import { useState } from 'react'
+
+import { request } from '@/api/client'
+import { useLiveQuery, type LiveQuery } from '@/hooks/useLiveQuery'
+import { follow } from '@/utils/plan/follow'
+import { allOptions, ridesOf } from '@/utils/plan/options'
+
+/**
+ * Keeps the opened options in their order, on live times. The plan renews those that it still offers.
+ * One that it has dropped, as when the rider is already aboard, is followed through its own trips.
+ */
+export const useFollowedOptions = (
+  opened: Itinerary[],
+  shownAt: number,
+  plan: LiveQuery<PlanReply>,
+) => {
+  const [known, setKnown] = useState<{ options: Itinerary[]; reply?: PlanReply }>({
+    options: opened,
+  })
+  const offered = new Map(
+    plan.data ? allOptions(plan.data).map((option) => [option.id, option]) : [],
+  )
+  const options = known.options.map((option) => offered.get(option.id) ?? option)
+  if (known.reply !== plan.data) setKnown({ options, reply: plan.data })
+
+  const shown = options[shownAt]
+  const dropped = shown && plan.data && !offered.has(shown.id) ? shown : undefined
+  const trips = useLiveQuery({
+    enabled: dropped !== undefined,
+    queryFn: ({ signal }) =>
+      Promise.all(
+        (dropped ? ridesOf(dropped) : []).map(({ serviceDate, tripId }) =>
+          request(tripReplySchema, `/trips/${encodeURIComponent(tripId)}`, {
+            searchParams: { date: serviceDate },
+            signal,
+          }),
+        ),
+      ),
+    queryKey: ['plan', 'trips', dropped?.id],
+  })
+
+  return options.map((option) =>
+    option === dropped && trips.data
+      ? { ...follow(option, trips.data), outdated: trips.outdated }
+      : { option, outdated: plan.outdated || !offered.has(option.id), problem: null },
+  )
+}
+
+export type FollowedOption = ReturnType<typeof useFollowedOptions>[number]
