@@ -1,6 +1,6 @@
 import { memoize } from '@halfpast/contract/memoize'
 import type { transit_realtime } from 'gtfs-realtime-bindings'
-import { compile } from 'html-to-text'
+import { convert, type FormatCallback, type SelectorDefinition } from 'html-to-text'
 
 import { instantIn, type EntityReader } from './feedMessage'
 
@@ -33,39 +33,39 @@ const tidy = (text: string) =>
 
 const HEADINGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6']
 
-const convert = compile({
-  wordwrap: false,
-  limits: { maxInputLength: LONGEST_HTML, maxDepth: DEEPEST_HTML },
-  formatters: {
-    link: (element, walk, builder) => {
-      const words: string[] = []
-      builder.pushWordTransform((word) => {
-        words.push(word)
-        return word
-      })
-      walk(element.children, builder)
-      builder.popWordTransform()
-      builder.metadata.push({ text: tidy(words.join(' ')), url: element.attribs?.href ?? '' })
-    },
-  },
-  selectors: [
-    { selector: 'a', format: 'link' },
-    { selector: 'img', format: 'skip' },
-    { selector: 'ul', options: { itemPrefix: '• ' } },
-    { selector: 'tr', format: 'block', options: { leadingLineBreaks: 1, trailingLineBreaks: 1 } },
-    ...['td', 'th'].map((selector) => ({
-      selector,
-      format: 'inlineSurround',
-      options: { prefix: ' · ' },
-    })),
-    ...HEADINGS.map((selector) => ({ selector, format: 'paragraph' })),
-  ],
-})
+const SELECTORS: SelectorDefinition[] = [
+  { selector: 'a', format: 'link' },
+  { selector: 'img', format: 'skip' },
+  { selector: 'ul', options: { itemPrefix: '• ' } },
+  { selector: 'tr', format: 'block', options: { leadingLineBreaks: 1, trailingLineBreaks: 1 } },
+  ...['td', 'th'].map((selector) => ({
+    selector,
+    format: 'inlineSurround',
+    options: { prefix: ' · ' },
+  })),
+  ...HEADINGS.map((selector) => ({ selector, format: 'paragraph' })),
+]
 
 // The same alerts come back with every poll.
 const plainTextOf = memoize((html: string) => {
   const links: Link[] = []
-  return { text: tidy(convert(html, links)), links }
+  const link: FormatCallback = (element, walk, builder) => {
+    const words: string[] = []
+    builder.pushWordTransform((word) => {
+      words.push(word)
+      return word
+    })
+    walk(element.children, builder)
+    builder.popWordTransform()
+    links.push({ text: tidy(words.join(' ')), url: element.attribs?.href ?? '' })
+  }
+  const text = convert(html, {
+    wordwrap: false,
+    limits: { maxInputLength: LONGEST_HTML, maxDepth: DEEPEST_HTML },
+    formatters: { link },
+    selectors: SELECTORS,
+  })
+  return { text: tidy(text), links }
 }, REMEMBERED_TEXTS)
 
 const englishOf = (text: transit_realtime.ITranslatedString | null | undefined) => {

@@ -1,19 +1,16 @@
 import { secFromMs } from '@halfpast/contract/time'
 import type { FastifyBaseLogger } from 'fastify'
 
+import type { Clock, LiveSource, TimetableSource } from '../context'
 import { download } from '../feed/download'
 import { createPoller } from '../feed/poll'
-import type { Timetable } from '../timetable/timetable'
 import { FEED_NAMES, FEED_PATHS, type FeedName } from './feedMessage'
 import { withFeed, type Feeds } from './feeds'
 import { advance, type LiveState } from './liveState'
-import { emptySnapshot, type LiveView } from './snapshot'
+import { emptySnapshot } from './snapshot'
 
-export type LiveService = {
-  /** A timetable and a snapshot that belong together. */
-  current: () => LiveView
-  /** Polls every feed now, and resolves once `current` has the result. Polling then goes on. */
-  refresh: () => Promise<void>
+/** Polling starts with the first `refresh`. */
+export type LiveService = LiveSource & {
   stop: () => Promise<void>
   /** The stamp of each feed's latest good message, in epoch seconds. */
   feedTimes: () => Record<FeedName, number | null>
@@ -21,9 +18,8 @@ export type LiveService = {
 
 export type LiveOptions = {
   feedUrl: string
-  clock: { now: () => number }
-  /** `onSwap` must also announce the first timetable. */
-  timetable: { current: () => Timetable; onSwap: (listener: () => void) => void }
+  clock: Clock
+  timetable: Pick<TimetableSource, 'current' | 'onSwap'>
   log: Pick<FastifyBaseLogger, 'warn' | 'error'>
   timeoutMs?: number
 }
@@ -72,7 +68,7 @@ export const createLive = (options: LiveOptions): LiveService => {
 
   timetable.onSwap(() => {
     hasTimetable = true
-    void publisher.poll()
+    return publisher.poll()
   })
 
   return {
