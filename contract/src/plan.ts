@@ -2,9 +2,8 @@ import { z } from 'zod'
 
 import { modeSchema, routeBadgeSchema } from './network'
 import { statusSchema } from './status'
+import { dateSchema, instantSchema } from './time'
 import { walkSchema } from './walk'
-
-const instantSchema = z.iso.datetime({ offset: true })
 
 /** `both` is every mode, trams included; `train` is heavy rail only. */
 export const modeFilterSchema = z.enum(['both', 'train', 'bus'])
@@ -96,7 +95,7 @@ export const rideLegSchema = z.object({
   toStopId: z.string(),
   routeId: z.string(),
   tripId: z.string(),
-  serviceDate: z.iso.date(),
+  serviceDate: dateSchema,
   ...legFields,
   departure: rideTimeSchema,
   arrival: rideTimeSchema,

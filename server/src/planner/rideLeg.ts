@@ -1,0 +1,89 @@
+import { encodePolyline } from '@halfpast/contract/geo'
+import type { LegEnd, RideLeg, RideTime, StopWarning } from '@halfpast/contract/plan'
+import { statusOf } from '@halfpast/contract/status'
+import { isoFromSec, secFromIso } from '@halfpast/contract/time'
+
+import { arrivalDelay, departureDelay, runTimes } from '../live/runTimes'
+import type { LiveSnapshot } from '../live/snapshot'
+import { stopsOfPattern } from '../timetable/patterns'
+import { pathBetween } from '../timetable/shapes'
+import type { Timetable, TimetableStop } from '../timetable/timetable'
+import { headsignAt, patternOfTrip, routeOfTrip } from '../timetable/trips'
+import type { Ride } from './search/journey'
+
+const endOf = ({ name, code, lat, lon }: TimetableStop): LegEnd => ({
+  name,
+  code: code || null,
+  lat,
+  lon,
+})
+
+const rideTimeOf = (scheduledSec: number, delaySec: number | null): RideTime => ({
+  scheduledAt: isoFromSec(scheduledSec),
+  expectedAt: delaySec === null ? null : isoFromSec(scheduledSec + delaySec),
+  status: statusOf(delaySec),
+  delaySec: delaySec ?? 0,
+})
+
+const warningsAt = (
+  { alerts }: LiveSnapshot,
+  routeId: string,
+  stopId: string,
+  sec: number,
+): StopWarning[] =>
+  alerts
+    .filter(
+      ({ stopIds, routeIds, activeFrom, activeTo }) =>
+        stopIds.includes(stopId) &&
+        (routeIds.length === 0 || routeIds.includes(routeId)) &&
+        secFromIso(activeFrom) <= sec &&
+        (activeTo === null || sec <= secFromIso(activeTo)),
+    )
+    .filter(({ kind }) => kind === 'stop_closed' || kind === 'stop_moved')
+    .map(({ id, header }) => ({ alertId: id, stopId, header }))
+
+export const rideLegOf = (
+  timetable: Timetable,
+  snapshot: LiveSnapshot,
+  { run, from, to, stayAboard }: Ride,
+): RideLeg => {
+  const { trip, serviceDate } = run
+  const times = runTimes(timetable, snapshot, { trip, serviceDate })
+  const pattern = patternOfTrip(timetable, trip)
+  const route = routeOfTrip(timetable, trip)
+  const stops = stopsOfPattern(timetable, pattern)
+  const first = timetable.stops[stops[from]!]!
+  const last = timetable.stops[stops[to]!]!
+
+  const stopsBetween: RideLeg['stopsBetween'] = []
+  for (let position = from + 1; position < to; position++) {
+    if (times.skippedCalls.includes(position)) continue
+    const { id, name } = timetable.stops[stops[position]!]!
+    stopsBetween.push({ stopId: id, name, at: isoFromSec(times.arrivals[position]!) })
+  }
+
+  return {
+    kind: route.mode,
+    fromStopId: first.id,
+    toStopId: last.id,
+    routeId: route.id,
+    tripId: timetable.trips.ids[trip]!,
+    serviceDate,
+    from: endOf(first),
+    to: endOf(last),
+    startAt: isoFromSec(times.departures[from]!),
+    endAt: isoFromSec(times.arrivals[to]!),
+    departure: rideTimeOf(times.scheduledDepartures[from]!, departureDelay(times, from)),
+    arrival: rideTimeOf(times.scheduledArrivals[to]!, arrivalDelay(times, to)),
+    stayAboard,
+    tightChange: null,
+    warnings: [
+      ...(stayAboard ? [] : warningsAt(snapshot, route.id, first.id, times.departures[from]!)),
+      ...warningsAt(snapshot, route.id, last.id, times.arrivals[to]!),
+    ],
+    route: route.badge,
+    headsign: headsignAt(timetable, trip, from),
+    polyline: encodePolyline(pathBetween(timetable, pattern, from, to)),
+    stopsBetween,
+  }
+}

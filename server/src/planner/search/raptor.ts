@@ -1,0 +1,218 @@
+import { derived } from '../../timetable/derived'
+import { ALIGHT, BOARD } from './lanes'
+import type { Question, Start } from './question'
+import { MAX_RIDES, NEVER } from './rules'
+import { firstRunFrom, NO_RUN, type Schedule } from './schedule'
+import { StopLabels } from './stopLabels'
+
+/**
+ * RAPTOR (Delling, Pajor and Werneck, 2012), on time and rides alone. Round k finds the earliest
+ * arrival at every stop with k rides: catch runs at the stops that improved, ride them, walk.
+ * Labels are kept from one departure to the next earlier one, which makes it a range search.
+ */
+export class Raptor {
+  /** When a rider gets off. Kept apart from `ready`, since only one who got off may walk on. */
+  readonly alighted: StopLabels
+  /** When a rider can get on, after the walk and the margin. */
+  readonly ready: StopLabels
+  /** 1 for each lane that has been ridden. */
+  readonly ridden: Uint8Array
+  /** The earliest arrival at the destination. */
+  arriveSec = NEVER
+  /** Nothing at or after this time is explored. */
+  limitSec = NEVER
+
+  private readonly schedule: Schedule
+  /** For each call and round, the earliest run on which a rider has left it. */
+  private readonly aboard: Int32Array
+  /** For each run, the fewest rides with which a rider has stayed aboard onto it. */
+  private readonly stayed: Uint8Array
+  private readonly egressSec: Int32Array
+  private modes = 0
+  private slackSec = 0
+  private departSec = NEVER
+  private opposite: Raptor | null = null
+
+  constructor(schedule: Schedule) {
+    this.schedule = schedule
+    this.alighted = new StopLabels(schedule.stopCount)
+    this.ready = new StopLabels(schedule.stopCount)
+    this.ridden = new Uint8Array(schedule.laneMode.length)
+    this.aboard = new Int32Array(schedule.callStop.length * MAX_RIDES)
+    this.stayed = new Uint8Array(schedule.runs.length)
+    this.egressSec = new Int32Array(schedule.stopCount)
+  }
+
+  /**
+   * Starts afresh. The search explores until `limitSec`, or `slackSec` after the earliest arrival.
+   * Given a finished search from the other end, it keeps to where and when the two can meet.
+   */
+  reset({ egress, modes }: Question, limitSec: number, slackSec: number, opposite: Raptor | null) {
+    this.alighted.clear()
+    this.ready.clear()
+    this.ridden.fill(0)
+    this.aboard.fill(NEVER)
+    this.stayed.fill(MAX_RIDES + 1)
+    this.egressSec.fill(NEVER)
+    for (const { stop, seconds } of egress) this.egressSec[stop] = seconds
+    this.modes = modes
+    this.slackSec = slackSec
+    this.opposite = opposite
+    this.limitSec = limitSec
+    this.arriveSec = this.departSec = NEVER
+    return this
+  }
+
+  /** Searches for a rider who may leave at `startSec` or later. */
+  searchFrom({ access }: Question, startSec: number) {
+    for (const { stop, seconds } of access) this.ready.improve(stop, 0, startSec + seconds, NEVER)
+    this.catchRuns(1)
+    this.finishRounds()
+  }
+
+  /** Adds one way to begin, which must leave no later than those before it, and keeps history. */
+  searchStart({ departSec, call, run }: Start) {
+    this.departSec = departSec
+    this.ride(call, run, 1)
+    this.finishRounds()
+  }
+
+  private finishRounds() {
+    for (let rides = 1; rides < MAX_RIDES && this.alighted.improvedCount > 0; rides++) {
+      this.walk(rides)
+      this.catchRuns(rides + 1)
+    }
+    this.alighted.clearImproved()
+  }
+
+  private catchRuns(rides: number) {
+    const { ready, aboard, modes } = this
+    const { stopFirstBoarding, boardings, callLane, laneMode, laneFirstRun } = this.schedule
+    const { callDepartures, departures } = this.schedule
+    for (let marked = 0; marked < ready.improvedCount; marked++) {
+      const stop = ready.improved[marked]!
+      const sec = ready.at(stop, rides - 1)
+      if (sec >= this.limitSec) continue
+      const lastBoarding = stopFirstBoarding[stop + 1]!
+      for (let index = stopFirstBoarding[stop]!; index < lastBoarding; index++) {
+        const call = boardings[index]!
+        const lane = callLane[call]!
+        if (!(laneMode[lane]! & modes)) continue
+        const first = laneFirstRun[lane]!
+        const end = Math.min(aboard[call * MAX_RIDES + rides - 1]!, laneFirstRun[lane + 1]!)
+        const offset = callDepartures[call]!
+        if (end === first || departures[offset + end - 1]! < sec) continue
+        const run = firstRunFrom(departures, offset, first, end - 1, sec)
+        if (departures[offset + run]! < this.limitSec) this.ride(call, run, rides)
+      }
+    }
+    ready.clearImproved()
+  }
+
+  /** Rides on until the end of the lane, or a call that this or an earlier run has already left. */
+  private ride(call: number, run: number, rides: number) {
+    const { aboard, alighted, opposite } = this
+    const { callLane, callStop, callRules, laneFirstCall, runArrivals, arrivals } = this.schedule
+    const lane = callLane[call]!
+    const lastCall = laneFirstCall[lane + 1]! - 1
+    const offset = runArrivals[run]!
+    this.ridden[lane] = 1
+    for (;;) {
+      let slot = call * MAX_RIDES + rides - 1
+      const before = aboard[slot]!
+      if (before <= run) return
+      for (const end = (call + 1) * MAX_RIDES; slot < end && run < aboard[slot]!; slot++)
+        aboard[slot] = run
+      if (call === lastCall) return this.reachEnd(lane, run, before, rides)
+
+      const sec = arrivals[offset + ++call]!
+      if (sec >= this.limitSec) return
+      const stop = callStop[call]!
+      const rules = callRules[call]!
+      if (rules & ALIGHT && sec < alighted.at(stop, rides)) this.alight(stop, sec, rides)
+      // Were anyone from the other end aboard here, they could have got off.
+      if (opposite && rules & BOARD && !opposite.meets(opposite.alighted, stop, sec, rides - 1))
+        return
+    }
+  }
+
+  /** A rider could have waited for any later run of the lane, and each may go on somewhere else. */
+  private reachEnd(lane: number, firstRun: number, doneRun: number, rides: number) {
+    const { laneFirstRun, laneFirstCall, runNext, runArrivals, arrivals } = this.schedule
+    const lastCall = laneFirstCall[lane + 1]! - 1
+    const end = Math.min(doneRun, laneFirstRun[lane + 1]!)
+    for (let run = firstRun; run < end; run++) {
+      if (runNext[run] === NO_RUN) continue
+      if (arrivals[runArrivals[run]! + lastCall]! >= this.limitSec) return
+      this.stayAboard(runNext[run]!, rides)
+    }
+  }
+
+  /** Leaves no mark in `aboard`, since this rider has no choice of a later run. */
+  private stayAboard(firstRun: number, rides: number) {
+    const { alighted, stayed } = this
+    const { laneFirstCall, callStop, callRules, runLane, runNext } = this.schedule
+    const { runArrivals, arrivals } = this.schedule
+    for (let run = firstRun; run !== NO_RUN && rides < stayed[run]!; run = runNext[run]!) {
+      const lane = runLane[run]!
+      stayed[run] = rides
+      this.ridden[lane] = 1
+      for (let call = laneFirstCall[lane]! + 1; call < laneFirstCall[lane + 1]!; call++) {
+        const sec = arrivals[runArrivals[run]! + call]!
+        if (sec >= this.limitSec) return
+        const stop = callStop[call]!
+        if (callRules[call]! & ALIGHT && sec < alighted.at(stop, rides))
+          this.alight(stop, sec, rides)
+      }
+    }
+  }
+
+  private alight(stop: number, sec: number, rides: number) {
+    const { opposite } = this
+    if (opposite && !opposite.meets(opposite.ready, stop, sec, rides)) return
+    this.alighted.improve(stop, rides, sec, this.departSec)
+    const egressSec = this.egressSec[stop]!
+    if (egressSec === NEVER || sec + egressSec >= this.arriveSec) return
+    this.arriveSec = sec + egressSec
+    this.limitSec = Math.min(this.limitSec, this.arriveSec + this.slackSec)
+  }
+
+  private walk(rides: number) {
+    const { alighted, ready, opposite, limitSec, departSec } = this
+    const { first, toStop, seconds } = this.schedule.changes
+    for (let marked = 0; marked < alighted.improvedCount; marked++) {
+      const from = alighted.improved[marked]!
+      const fromSec = alighted.at(from, rides)
+      for (let change = first[from]!, end = first[from + 1]!; change < end; change++) {
+        const sec = fromSec + seconds[change]!
+        if (sec >= limitSec) break
+        const stop = toStop[change]!
+        if (sec >= ready.at(stop, rides)) continue
+        if (!opposite || opposite.meets(opposite.alighted, stop, sec, rides))
+          ready.improve(stop, rides, sec, departSec)
+      }
+    }
+    alighted.clearImproved()
+  }
+
+  /** Whether this search can reach a stop in time for one from the other end, with rides to spare. */
+  private meets(labels: StopLabels, stop: number, otherSec: number, otherRides: number) {
+    return Math.min(labels.at(stop, MAX_RIDES - otherRides), this.limitSec) + otherSec <= 0
+  }
+}
+
+/** One for each schedule, used over and over: its arrays take longer to make than a search does. */
+export const raptorOn = derived((schedule: Schedule) => new Raptor(schedule))
+
+/** Most journeys end within the first of these, which spares the search tomorrow's runs. */
+const HORIZONS_SEC = [3.5 * 3600, 12 * 3600, NEVER / 2]
+
+/** The finished search for a rider who may leave at `startSec`, or null when there is no way. */
+export const searchEarliest = (question: Question, startSec: number, slackSec = 0) => {
+  const raptor = raptorOn(question.schedule)
+  for (const horizonSec of HORIZONS_SEC) {
+    raptor.reset(question, startSec + horizonSec, slackSec, null).searchFrom(question, startSec)
+    if (raptor.arriveSec < startSec + horizonSec) return raptor
+  }
+  return null
+}

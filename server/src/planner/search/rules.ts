@@ -1,0 +1,19 @@
+/** Four transfers. Staying aboard while a vehicle becomes another route counts as one ride. */
+export const MAX_RIDES = 5
+
+/** Every change takes this on top of its walk, even at one stop. */
+export const CHANGE_MARGIN_SEC = 120
+export const MAX_CHANGE_METERS = 700
+export const MAX_CHANGE_WAIT_SEC = 3600
+export const MAX_STAY_ABOARD_WAIT_SEC = 600
+
+export const MIN_SLACK_SEC = 30 * 60
+
+/** Later, longer or further than anything real, yet small enough to stay a 32-bit integer in sums. */
+export const NEVER = 2 ** 28
+
+export type Span = { departSec: number; arriveSec: number }
+
+/** The latest that a sensible journey arrives, given the fastest one that leaves no earlier. */
+export const latestSensibleArrival = ({ departSec, arriveSec }: Span) =>
+  arriveSec + Math.max(MIN_SLACK_SEC, (arriveSec - departSec) >> 1)
