@@ -21,9 +21,14 @@ export const startFeedServer = async (dataDir: string, liveFeeds: () => Feeds | 
   const server = createServer((request, response) => {
     response.setHeader('access-control-allow-origin', '*')
     const feed = LIVE_PATHS[request.url ?? '']
-    const bytes = feed && liveFeeds()?.[feed]
-    if (bytes) response.end(bytes)
-    else serveFile(request, response)
+    try {
+      const bytes = feed && liveFeeds()?.[feed]
+      if (bytes) response.end(bytes)
+      else serveFile(request, response)
+    } catch (error) {
+      console.error('The live feeds could not be made.', error)
+      response.writeHead(503).end()
+    }
   })
   await once(server.listen(0, '127.0.0.1'), 'listening')
   const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`

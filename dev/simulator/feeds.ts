@@ -13,14 +13,16 @@ const UPDATES_EVERY_SEC = 60
 /** The real alerts feed stamps Adelaide's wall clock as if it were UTC. */
 const ALERTS_AHEAD_SEC = 9.5 * 3600
 
-export const encodeFeed = (
-  timestamp: number,
-  entities: Omit<transit_realtime.IFeedEntity, 'id'>[],
-) =>
+const encodeFeed = (timestamp: number, entities: Omit<transit_realtime.IFeedEntity, 'id'>[]) =>
   bindings.transit_realtime.FeedMessage.encode({
     header: { gtfsRealtimeVersion: '1.0', timestamp },
     entity: entities.map((entity, index) => ({ id: `${timestamp}-${index}`, ...entity })),
   }).finish()
+
+export const emptyFeeds = (nowSec: number): Feeds => {
+  const empty = encodeFeed(nowSec, [])
+  return { tripUpdates: empty, positions: empty, alerts: empty }
+}
 
 /** What Adelaide Metro's three live feeds would say at an instant, quirks included. */
 export const simulateFeeds = (timetable: Timetable, nowSec: number, seed = DEFAULT_SEED): Feeds => {
