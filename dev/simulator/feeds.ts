@@ -13,7 +13,10 @@ const UPDATES_EVERY_SEC = 60
 /** The real alerts feed stamps Adelaide's wall clock as if it were UTC. */
 const ALERTS_AHEAD_SEC = 9.5 * 3600
 
-const encodeFeed = (timestamp: number, entities: Omit<transit_realtime.IFeedEntity, 'id'>[]) =>
+export const encodeFeed = (
+  timestamp: number,
+  entities: Omit<transit_realtime.IFeedEntity, 'id'>[],
+) =>
   bindings.transit_realtime.FeedMessage.encode({
     header: { gtfsRealtimeVersion: '1.0', timestamp },
     entity: entities.map((entity, index) => ({ id: `${timestamp}-${index}`, ...entity })),
