@@ -1,0 +1,123 @@
+import { CODE_LIFETIME_MIN } from '@halfpast/contract/accounts'
+import { ApiError } from '@halfpast/contract/errors'
+import { DAY_MS, MINUTE_MS } from '@halfpast/contract/time'
+import { sql } from 'kysely'
+
+import type { Db } from '../database/database'
+import type { Mail, Mailer } from '../mail/mailer'
+import { hashCode, newCode, sha256 } from './secrets'
+
+const MAX_TRIES = 5
+/** Unused codes that one address may be sent. With `MAX_TRIES`, that is 50 guesses a day. */
+const SEND_LIMITS = [
+  { count: 10, windowMs: DAY_MS },
+  { count: 3, windowMs: 10 * MINUTE_MS },
+]
+
+const PURPOSES = { signIn: 'sign in to Halfpast', deleteAccount: 'delete your Halfpast account' }
+type CodeRequest = { email: string; purpose: keyof typeof PURPOSES }
+
+const codeMail = ({ email, purpose }: CodeRequest, code: string): Mail => ({
+  to: email,
+  subject: `${code} is your Halfpast code`,
+  text: `Enter this code to ${PURPOSES[purpose]}:
+
+${code}
+
+It works once, for ${CODE_LIFETIME_MIN} minutes. If you didn't ask for it, you can ignore this message.
+`,
+})
+
+/** Salted so that a code is good only for the address and the purpose that its mail named. */
+const hashFor = ({ email, purpose }: CodeRequest, code: string) =>
+  hashCode(code, sha256(`${purpose} ${email}`))
+
+const tooManyCodes = (waitMs: number) => {
+  const minutes = Math.ceil(waitMs / MINUTE_MS)
+  const wait = minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : `${minutes} min`
+  const message = `Too many codes were sent to this address. Try again in ${wait}.`
+  return new ApiError(429, 'too_many_codes', message, Math.ceil(waitMs / 1000))
+}
+
+const reserveSend = (db: Db, emailHash: Buffer, now: Date) =>
+  db.transaction().execute(async (trx) => {
+    await sql`select pg_advisory_xact_lock(${emailHash.readBigInt64BE()})`.execute(trx)
+    const sends = await trx
+      .selectFrom('codeSends')
+      .select('sentAt')
+      .where('emailHash', '=', emailHash)
+      .orderBy('sentAt', 'desc')
+      .execute()
+    for (const { count, windowMs } of SEND_LIMITS) {
+      const oldest = sends[count - 1]
+      const waitMs = oldest ? oldest.sentAt.getTime() + windowMs - now.getTime() : 0
+      if (waitMs > 0) throw tooManyCodes(waitMs)
+    }
+    return trx
+      .insertInto('codeSends')
+      .values({ emailHash, sentAt: now })
+      .returning('id')
+      .executeTakeFirstOrThrow()
+  })
+
+/** Never looks at the accounts, so neither its reply nor its timing tells who has one. */
+export const sendCode = async (db: Db, mailer: Mailer, request: CodeRequest, now: Date) => {
+  const emailHash = sha256(request.email)
+  const send = await reserveSend(db, emailHash, now)
+  const code = newCode()
+  const fresh = {
+    codeHash: await hashFor(request, code),
+    tries: 0,
+    expiresAt: new Date(now.getTime() + CODE_LIFETIME_MIN * MINUTE_MS),
+  }
+  try {
+    await mailer.send(codeMail(request, code))
+  } catch (cause) {
+    await db.deleteFrom('codeSends').where('id', '=', send.id).execute()
+    const message = "The code couldn't be sent. Check the address, or try again soon."
+    throw Object.assign(new ApiError(502, 'mail_failed', message), { cause })
+  }
+  // Stored only now: a send that failed is not counted, so it must not buy more guesses.
+  await db
+    .insertInto('signInCodes')
+    .values({ emailHash, ...fresh })
+    .onConflict((conflict) => conflict.column('emailHash').doUpdateSet(fresh))
+    .execute()
+}
+
+/** Uses up a right code, or one try of the pending code. */
+export const redeemCode = async (db: Db, request: CodeRequest & { code: string }, now: Date) => {
+  const emailHash = sha256(request.email)
+  const tried = await db
+    .updateTable('signInCodes')
+    .set((eb) => ({ tries: eb('tries', '+', 1) }))
+    .where('emailHash', '=', emailHash)
+    .where('tries', '<', MAX_TRIES)
+    .where('expiresAt', '>', now)
+    .returning('tries')
+    .executeTakeFirst()
+  const redeemed =
+    tried &&
+    (await db
+      .deleteFrom('signInCodes')
+      .where('emailHash', '=', emailHash)
+      .where('codeHash', '=', await hashFor(request, request.code))
+      .returning('tries')
+      .executeTakeFirst())
+  if (!redeemed) {
+    const message = 'That code is wrong or no longer works. Check it, or ask for a new one.'
+    throw new ApiError(400, 'wrong_code', message)
+  }
+  await db.deleteFrom('codeSends').where('emailHash', '=', emailHash).execute()
+}
+
+export const forgetCodes = async (db: Db, email: string) => {
+  await db.deleteFrom('signInCodes').where('emailHash', '=', sha256(email)).execute()
+  await db.deleteFrom('codeSends').where('emailHash', '=', sha256(email)).execute()
+}
+
+export const deleteExpiredCodes = async (db: Db, now: Date) => {
+  const dayAgo = new Date(now.getTime() - DAY_MS)
+  await db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute()
+  await db.deleteFrom('codeSends').where('sentAt', '<=', dayAgo).execute()
+}

@@ -1,0 +1,71 @@
+import {
+  codeRequestSchema,
+  passkeyAssertionSchema,
+  passkeyCreationOptionsSchema,
+  passkeyRegistrationSchema,
+  passkeyRequestOptionsSchema,
+  profileChangeSchema,
+  profileSchema,
+  signedInSchema,
+  verifyRequestSchema,
+} from '@halfpast/contract/accounts'
+
+import { type CommunityRoutes, DONE, done, MAIL_LIMIT, STRANGER_LIMIT } from './community'
+import { sendCode } from './emailCodes'
+import {
+  beginAssertion,
+  beginRegistration,
+  finishRegistration,
+  signInWithPasskey,
+} from './passkeys'
+import { changeProfile, readProfile, signInWithCode } from './profiles'
+import { relyingPartyOf } from './relyingParty'
+import { endSessions } from './sessions'
+
+export const accountRoutes: CommunityRoutes = async (app, { context, db, now, actorOf }) => {
+  const party = relyingPartyOf(context.settings)
+  const signedIn = { 200: signedInSchema }
+  const profile = { 200: profileSchema }
+
+  app.post(
+    '/auth/email-code',
+    { config: MAIL_LIMIT, schema: { body: codeRequestSchema, response: DONE } },
+    ({ body }) => sendCode(db, context.mailer, { ...body, purpose: 'signIn' }, now()).then(done),
+  )
+  app.post(
+    '/auth/verify',
+    { config: STRANGER_LIMIT, schema: { body: verifyRequestSchema, response: signedIn } },
+    ({ body }) => signInWithCode(db, body, now()),
+  )
+  app.post('/auth/sign-out', { schema: { response: DONE } }, async (request) =>
+    endSessions(db, { id: (await actorOf(request)).sessionId }).then(done),
+  )
+
+  app.post(
+    '/auth/passkey/register/options',
+    { schema: { response: { 200: passkeyCreationOptionsSchema } } },
+    async (request) => beginRegistration(db, party, await actorOf(request)),
+  )
+  app.post(
+    '/auth/passkey/register',
+    { schema: { body: passkeyRegistrationSchema, response: profile } },
+    async (request) => finishRegistration(db, party, await actorOf(request), request.body),
+  )
+  app.post(
+    '/auth/passkey/assert/options',
+    { config: STRANGER_LIMIT, schema: { response: { 200: passkeyRequestOptionsSchema } } },
+    () => beginAssertion(db, party, now()),
+  )
+  app.post(
+    '/auth/passkey/assert',
+    { config: STRANGER_LIMIT, schema: { body: passkeyAssertionSchema, response: signedIn } },
+    ({ body }) => signInWithPasskey(db, party, body, now()),
+  )
+
+  app.get('/me', { schema: { response: profile } }, async (request) =>
+    readProfile(db, (await actorOf(request)).userId),
+  )
+  app.patch('/me', { schema: { body: profileChangeSchema, response: profile } }, async (request) =>
+    changeProfile(db, await actorOf(request), request.body),
+  )
+}

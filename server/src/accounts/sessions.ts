@@ -1,0 +1,87 @@
+import { ApiError } from '@halfpast/contract/errors'
+import { DAY_MS } from '@halfpast/contract/time'
+
+import type { Db } from '../database/database'
+import { announce } from '../database/notices'
+import { newToken, sha256 } from './secrets'
+
+const IDLE_LIFETIME_MS = 90 * DAY_MS
+
+/** Who is asking, and when. */
+export type Actor = { userId: string; sessionId: string; now: Date }
+
+export const signedOut = () => new ApiError(401, 'signed_out', 'Sign in to continue.')
+
+const expiryFrom = (now: Date) => new Date(now.getTime() + IDLE_LIFETIME_MS)
+
+export const startSession = async (db: Db, userId: string, now: Date) => {
+  const token = newToken()
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: sha256(token), userId, expiresAt: expiryFrom(now) })
+    .execute()
+  return token
+}
+
+/** Using a token extends its life, at the cost of one write a day. */
+export const authenticate = async (
+  db: Db,
+  token: string | undefined,
+  now: Date,
+): Promise<Actor> => {
+  if (!token) throw signedOut()
+  const session = await db
+    .selectFrom('sessions')
+    .select(['id', 'userId', 'expiresAt'])
+    .where('tokenHash', '=', sha256(token))
+    .where('expiresAt', '>', now)
+    .executeTakeFirst()
+  if (!session) throw signedOut()
+  const expiresAt = expiryFrom(now)
+  if (expiresAt.getTime() - session.expiresAt.getTime() > DAY_MS) {
+    await db.updateTable('sessions').set({ expiresAt }).where('id', '=', session.id).execute()
+  }
+  return { userId: session.userId, sessionId: session.id, now }
+}
+
+const lockUser = (trx: Db, userId: string) =>
+  trx
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(signedOut)
+
+export type User = Awaited<ReturnType<typeof lockUser>>
+
+/**
+ * A transaction that holds the actor's row, so one user's changes run one at a time on all
+ * servers. To rule out deadlocks, locks are always taken in the order user, group, post.
+ */
+export const actAs = <Result>(
+  db: Db,
+  { userId }: Pick<Actor, 'userId'>,
+  act: (trx: Db, user: User) => Promise<Result>,
+) => db.transaction().execute(async (trx) => act(trx, await lockUser(trx, userId)))
+
+const announceEnded = (db: Db, sessions: { id: string }[]) =>
+  announce(
+    db,
+    sessions.map(({ id }) => ({ type: 'session.ended', sessionId: id })),
+  )
+
+export const endSessions = async (db: Db, which: { id: string } | { userId: string }) =>
+  announceEnded(
+    db,
+    await db
+      .deleteFrom('sessions')
+      .where((eb) => eb.and(which))
+      .returning('id')
+      .execute(),
+  )
+
+export const deleteExpiredSessions = async (db: Db, now: Date) =>
+  announceEnded(
+    db,
+    await db.deleteFrom('sessions').where('expiresAt', '<=', now).returning('id').execute(),
+  )

@@ -1,0 +1,91 @@
+import { ApiError } from '@halfpast/contract/errors'
+import type { Member } from '@halfpast/contract/groups'
+
+import { actAs, type Actor } from '../accounts/sessions'
+import type { Db } from '../database/database'
+import { announce } from '../database/notices'
+import { holdUser, lockMembers, requireRole } from './access'
+
+/** The moderator is always the longest-standing member. Gives false when nobody is left. */
+const appointModerator = async (trx: Db, groupId: string) => {
+  const eldest = trx
+    .selectFrom('memberships')
+    .select('userId')
+    .where('groupId', '=', groupId)
+    .orderBy('position')
+    .limit(1)
+  const { numUpdatedRows } = await trx
+    .updateTable('memberships')
+    .set({ role: 'moderator' })
+    .where('groupId', '=', groupId)
+    .where('userId', '=', eldest)
+    .executeTakeFirst()
+  return numUpdatedRows > 0n
+}
+
+export const admit = async (trx: Db, { userId, now }: Actor, groupId: string) => {
+  await lockMembers(trx, groupId)
+  const removal = await trx
+    .selectFrom('removals')
+    .selectAll()
+    .where((eb) => eb.and({ groupId, userId }))
+    .executeTakeFirst()
+  if (removal) {
+    throw new ApiError(403, 'removed', "The moderator removed you, so you can't rejoin this group.")
+  }
+  await trx
+    .insertInto('memberships')
+    .values({ groupId, userId, role: 'member', joinedAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute()
+  await appointModerator(trx, groupId)
+}
+
+/** Ends a membership, if there is one, and deletes the group when it was the last. */
+export const dismiss = async (trx: Db, groupId: string, userId: string) => {
+  await lockMembers(trx, groupId)
+  const { numDeletedRows } = await trx
+    .deleteFrom('memberships')
+    .where((eb) => eb.and({ groupId, userId }))
+    .executeTakeFirst()
+  if (numDeletedRows === 0n) return
+  await announce(trx, [{ type: 'member.gone', groupId, userId }])
+  if (!(await appointModerator(trx, groupId))) {
+    await trx.deleteFrom('groups').where('id', '=', groupId).execute()
+  }
+}
+
+export const leaveGroup = (db: Db, actor: Actor, groupId: string) =>
+  actAs(db, actor, async (trx) => {
+    await requireRole(trx, actor, groupId, 'member')
+    await dismiss(trx, groupId, actor.userId)
+  })
+
+export const removeMember = (db: Db, actor: Actor, groupId: string, userId: string) =>
+  actAs(db, actor, async (trx) => {
+    await lockMembers(trx, groupId)
+    await requireRole(trx, actor, groupId, 'moderator')
+    if (userId === actor.userId) {
+      throw new ApiError(400, 'own_membership', 'To remove yourself, leave the group.')
+    }
+    await holdUser(trx, userId)
+    await dismiss(trx, groupId, userId)
+    // Also for someone who has just left, or leaving first would dodge a removal.
+    await trx
+      .insertInto('removals')
+      .values({ groupId, userId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute()
+  })
+
+export const listMembers = async (db: Db, actor: Actor, groupId: string): Promise<Member[]> => {
+  await requireRole(db, actor, groupId, 'moderator')
+  const members = await db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['groupId', 'userId', 'displayName', 'role', 'joinedAt'])
+    .where('groupId', '=', groupId)
+    .orderBy('position')
+    .execute()
+  return members.map((member) => ({ ...member, joinedAt: member.joinedAt.toISOString() }))
+}
