@@ -14,7 +14,7 @@ export const routeBadgeSchema = z.object({
   /** What riders say: "Gawler", "Tram" or "G10". */
   name: z.string(),
   mode: modeSchema,
-  /** "#RRGGBB", as the feed gives it. Its contrast is not checked. */
+  /** "#RRGGBB": the line's colour, or else the feed's. Its contrast is not checked. */
   color: z.string(),
   /** The line of a train or tram. */
   lineId: z.string().nullable(),

@@ -18,7 +18,12 @@ const replyCache = (maxAgeSec: number, stamp: () => [source: object, second?: nu
       known = { source: new WeakRef(source), second, entries: new Map() }
     }
     const { routeOptions, params, query } = reply.request
-    const key = JSON.stringify([routeOptions.url, params, query])
+    // Only what the schema lets through is in the key, so that made-up queries cannot fill the cache.
+    const key = JSON.stringify([
+      routeOptions.url,
+      params,
+      routeOptions.schema?.querystring ? query : null,
+    ])
     let entry = known.entries.get(key)
     if (!entry) {
       const text = reply.serialize(build())

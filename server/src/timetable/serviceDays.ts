@@ -44,3 +44,13 @@ export const serviceDaysBetween = (timetable: Timetable, fromSec: number, toSec:
   }
   return days
 }
+
+/** The last date on which any service can run. */
+export const lastServiceDate = derived(({ services }: Timetable) =>
+  services
+    .flatMap(({ to, exceptions }) => [
+      to,
+      ...[...exceptions.keys()].filter((date) => exceptions.get(date)),
+    ])
+    .reduce((last, date) => (date > last ? date : last)),
+)

@@ -1,0 +1,52 @@
+import compress from '@fastify/compress'
+import cors from '@fastify/cors'
+import rateLimit from '@fastify/rate-limit'
+import swagger from '@fastify/swagger'
+import { ApiError } from '@halfpast/contract/errors'
+import { DAY_SEC } from '@halfpast/contract/time'
+import Fastify from 'fastify'
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod'
+
+import manifest from '../../package.json' with { type: 'json' }
+import type { Settings } from '../settings'
+import { sendError } from './errors'
+import { MAX_BODY_BYTES, MAX_CONNECTIONS, rateLimits, REQUEST_TIMEOUT_MS } from './limits'
+import { loggerOptions, type LogStream } from './logging'
+
+/** A Fastify instance with what all routes share: schemas, errors, limits, CORS, compression and /openapi.json. */
+export const createApp = async (settings: Settings, logStream?: LogStream) => {
+  const app = Fastify({
+    ...loggerOptions(settings, logStream),
+    trustProxy: settings.trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+    return503OnClosing: false,
+  })
+  app.server.maxConnections = MAX_CONNECTIONS
+  app.setValidatorCompiler(validatorCompiler)
+  app.setSerializerCompiler(serializerCompiler)
+  app.setErrorHandler(sendError)
+  app.setNotFoundHandler(() => {
+    throw new ApiError(404, 'not_found', 'There is nothing at this address.')
+  })
+
+  // Any origin may call: sessions travel in a header, so a browser adds no credentials of its own.
+  await app.register(cors, {
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['date', 'retry-after'],
+    maxAge: DAY_SEC,
+  })
+  await app.register(rateLimit, rateLimits)
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false })
+  await app.register(swagger, {
+    openapi: { openapi: '3.1.0', info: { title: 'Halfpast', version: manifest.version } },
+    transform: jsonSchemaTransform,
+  })
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger())
+  return app
+}

@@ -1,0 +1,40 @@
+import { healthSchema, type Health } from '@halfpast/contract/health'
+import { secFromMs } from '@halfpast/contract/time'
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
+
+import type { Context } from '../context'
+import { lastServiceDate } from '../timetable/serviceDays'
+
+type Options = {
+  context: Context
+  /** The epoch seconds of each feed's latest data. */
+  feedTimes: () => Record<'timetable' | keyof Health['feeds'], number | null>
+}
+
+export const healthRoutes: FastifyPluginAsyncZod<Options> = async (app, { context, feedTimes }) => {
+  const age = (sec: number | null) => ({
+    ageSec: sec === null ? null : Math.max(0, secFromMs(context.clock.now()) - Math.floor(sec)),
+  })
+
+  app.get(
+    '/health',
+    { schema: { summary: 'The age of each feed', response: { 200: healthSchema } } },
+    (_, reply) => {
+      const timetable = context.timetable.current()
+      const times = feedTimes()
+      reply.header('cache-control', 'no-store')
+      return {
+        timetable: {
+          version: timetable.version,
+          lastDate: lastServiceDate(timetable),
+          ...age(times.timetable),
+        },
+        feeds: {
+          positions: age(times.positions),
+          tripUpdates: age(times.tripUpdates),
+          alerts: age(times.alerts),
+        },
+      }
+    },
+  )
+}

@@ -1,0 +1,30 @@
+import { smtpMailer } from './mail/mailer'
+import { buildServer } from './server'
+import { readSettings } from './settings'
+
+/** How long requests in flight get to finish after SIGTERM. */
+const SHUTDOWN_GRACE_MS = 10_000
+
+const start = async () => {
+  const settings = readSettings(process.env)
+  const { app } = await buildServer({
+    settings,
+    clock: Date,
+    mailer: smtpMailer(settings.smtpUrl, settings.mailFrom),
+  })
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    process.once(signal, () => {
+      app.log.info({ signal }, 'Shutting down')
+      setTimeout(() => process.exit(1), SHUTDOWN_GRACE_MS).unref()
+      void app.close()
+    })
+  }
+  await app.listen({ host: settings.host, port: settings.port })
+}
+
+start().catch((error: unknown) => {
+  console.error(
+    `Halfpast could not start. ${error instanceof Error ? error.message : String(error)}`,
+  )
+  process.exit(1)
+})

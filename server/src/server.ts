@@ -1,0 +1,64 @@
+import { assistantRoutes } from './assistant/routes'
+import type { Context } from './context'
+import { createApp } from './http/app'
+import { healthRoutes } from './http/health'
+import type { LogStream } from './http/logging'
+import { emptySnapshot } from './live/snapshot'
+import type { Gazetteer } from './places/gazetteer'
+import { createPlaces } from './places/places'
+import { placeRoutes } from './places/routes'
+import { scheduleRoutes } from './schedule/routes'
+import type { StreetGraph } from './streets/graph'
+import { streetRoutes } from './streets/routes'
+import { timetableRoutes } from './timetable/routes'
+import { createTimetableService } from './timetable/timetableService'
+import { runOnce } from './workers/pool'
+
+const ROUTES = [timetableRoutes, streetRoutes, placeRoutes, assistantRoutes, scheduleRoutes]
+
+const STREETS_TASK = new URL('./loadStreets.task.ts', import.meta.url)
+const PLACES_TASK = new URL('./loadPlaces.task.ts', import.meta.url)
+
+const loadOptional = async <Output>(task: URL, file: string | undefined) =>
+  file ? runOnce<string, Output>(task, file) : null
+
+export type ServerOptions = Pick<Context, 'settings' | 'clock' | 'mailer'> & {
+  /** Standard output, unless given. */
+  logStream?: LogStream
+}
+
+/**
+ * A server that is ready to listen, having read each feed once. If neither the feed nor the cache
+ * gave a timetable, it keeps trying and answers 503 meanwhile. `app.close()` ends all its work.
+ */
+export const buildServer = async ({ settings, clock, mailer, logStream }: ServerOptions) => {
+  // One at a time, since each needs far more memory to load than to keep.
+  const streets = await loadOptional<StreetGraph>(STREETS_TASK, settings.streetsFile)
+  const gazetteer = await loadOptional<Gazetteer>(PLACES_TASK, settings.placesFile)
+  const app = await createApp(settings, logStream)
+  const { log } = app
+  const timetable = createTimetableService({ settings, clock, log })
+  const live = {
+    current: () => ({
+      timetable: timetable.current(),
+      snapshot: emptySnapshot(Math.floor(clock.now() / 1000)),
+    }),
+    refresh: async () => {},
+    stop: async () => {},
+    feedTimes: () => ({ positions: null, tripUpdates: null, alerts: null }),
+  }
+  const places = createPlaces({ timetable, gazetteer })
+  const context: Context = { settings, clock, mailer, timetable, live, streets, places }
+
+  app.addHook('onClose', () => Promise.all([timetable.stop(), live.stop()]))
+  app.register(healthRoutes, {
+    context,
+    feedTimes: () => ({ timetable: timetable.confirmedSec(), ...live.feedTimes() }),
+  })
+  for (const routes of ROUTES) app.register(routes, { context })
+  await app.ready()
+
+  await timetable.refresh()
+  await live.refresh()
+  return { app, context }
+}

@@ -1,0 +1,41 @@
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+
+import { z } from 'zod'
+
+const originSchema = z.object({ feedUrl: z.string(), version: z.string() })
+
+/** Where a zip came from. */
+export type Origin = z.infer<typeof originSchema>
+
+const zipPath = (dir: string) => join(dir, 'timetable.zip')
+const originPath = (dir: string) => join(dir, 'timetable.json')
+
+/** A full disk or a crash leaves the old file whole. */
+const replaceFile = async (path: string, contents: Uint8Array | string) => {
+  const partial = `${path}.${crypto.randomUUID()}`
+  try {
+    await writeFile(partial, contents, { flush: true })
+    await rename(partial, path)
+  } finally {
+    await rm(partial, { force: true })
+  }
+}
+
+/** The zip goes first, so that a failure between the two costs a download and never mislabels an old zip as new. */
+export const writeCache = async (dir: string, origin: Origin, zip: Uint8Array) => {
+  await mkdir(dir, { recursive: true })
+  await replaceFile(zipPath(dir), zip)
+  await replaceFile(originPath(dir), JSON.stringify(origin))
+}
+
+/** Null when nothing is cached. */
+export const readCache = async (dir: string) => {
+  try {
+    const origin = originSchema.parse(JSON.parse(await readFile(originPath(dir), 'utf8')))
+    return { origin, zip: await readFile(zipPath(dir)) }
+  } catch (error) {
+    if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return null
+    throw error
+  }
+}

@@ -1,0 +1,102 @@
+import { ApiError } from '@halfpast/contract/errors'
+import { MINUTE_MS, secFromMs } from '@halfpast/contract/time'
+import type { FastifyBaseLogger } from 'fastify'
+
+import type { Context, TimetableSource } from '../context'
+import { download } from '../feed/download'
+import { createPoller } from '../feed/poll'
+import { runOnce } from '../workers/pool'
+import { readCache, writeCache, type Origin } from './diskCache'
+import type { TimetableZip } from './importTimetable.task'
+import type { Timetable } from './timetable'
+
+const IMPORT_TASK = new URL('./importTimetable.task.ts', import.meta.url)
+const CHECK_EVERY_MS = 10 * MINUTE_MS
+const FIRST_RETRY_SEC = 2
+const VERSION_LIMITS = { timeoutMs: 5000, maxBytes: 1024 }
+const ZIP_LIMITS = { timeoutMs: 2 * MINUTE_MS, maxBytes: 512 * 2 ** 20 }
+
+const latestVersion = async (feedUrl: string, signal: AbortSignal) => {
+  const body = await download(`${feedUrl}/static/latest/version.txt`, { ...VERSION_LIMITS, signal })
+  const version = body.toString().trim()
+  if (!/^[\w .:-]{1,64}$/.test(version))
+    throw new Error('version.txt does not hold a version number')
+  return version
+}
+
+const isSame = (a: Origin, b: Origin) => a.feedUrl === b.feedUrl && a.version === b.version
+
+type Options = Pick<Context, 'settings' | 'clock'> & { log: FastifyBaseLogger }
+
+/** Keeps the newest good timetable. From its first `refresh` on, it checks for a new one every ten minutes. */
+export const createTimetableService = ({
+  settings: { feedUrl, cacheDir },
+  clock,
+  log,
+}: Options) => {
+  const listeners: Parameters<TimetableSource['onSwap']>[0][] = []
+  let loaded: { timetable: Timetable; origin: Origin } | null = null
+  let confirmedSec: number | null = null
+  let hasTriedCache = false
+
+  const load = async (origin: Origin, zip: Uint8Array, signal: AbortSignal) => {
+    const { version } = origin
+    const timetable = await runOnce<TimetableZip, Timetable>(IMPORT_TASK, { zip, version }, signal)
+    loaded = { timetable, origin }
+    log.info({ version, trips: timetable.trips.count }, 'Loaded a timetable')
+    for (const result of await Promise.allSettled(
+      listeners.map(async (listener) => listener(timetable)),
+    )) {
+      if (result.status === 'rejected')
+        log.error({ err: result.reason }, 'Could not prepare for the new timetable')
+    }
+  }
+
+  /** With an `origin`, only a zip from there will do. */
+  const loadCached = async (signal: AbortSignal, origin?: Origin) => {
+    if (loaded || hasTriedCache) return
+    try {
+      const cached = await readCache(cacheDir)
+      if (!cached || (origin && !isSame(origin, cached.origin))) return
+      await load(cached.origin, cached.zip, signal)
+    } catch (error) {
+      hasTriedCache = true
+      log.warn({ err: error }, 'Could not read the cached timetable')
+    }
+  }
+
+  const update = async (signal: AbortSignal) => {
+    const origin = { feedUrl, version: await latestVersion(feedUrl, signal) }
+    await loadCached(signal, origin)
+    if (!loaded || !isSame(loaded.origin, origin)) {
+      const zip = await download(`${feedUrl}/static/latest/google_transit.zip`, {
+        ...ZIP_LIMITS,
+        signal,
+      })
+      await load(origin, zip, signal)
+      await writeCache(cacheDir, origin, zip).catch((error: unknown) =>
+        log.warn({ err: error }, 'Could not cache the timetable'),
+      )
+    }
+    confirmedSec = secFromMs(clock.now())
+  }
+
+  const poller = createPoller({
+    task: (signal) => update(signal).finally(() => loadCached(signal)),
+    onError: (error) => log.error({ err: error }, 'Could not update the timetable'),
+    intervalMs: CHECK_EVERY_MS,
+    retryMs: FIRST_RETRY_SEC * 1000,
+    maxRetryMs: CHECK_EVERY_MS,
+  })
+
+  const source: TimetableSource = {
+    current: () => {
+      if (!loaded)
+        throw new ApiError(503, 'no_timetable', 'The timetable is still loading.', FIRST_RETRY_SEC)
+      return loaded.timetable
+    },
+    onSwap: (listener) => void listeners.push(listener),
+    refresh: poller.poll,
+  }
+  return { ...source, stop: poller.stop, confirmedSec: () => confirmedSec }
+}
