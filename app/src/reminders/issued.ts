@@ -20,23 +20,29 @@ export type Issued = z.infer<typeof issuedSchema>
 export const runKey = ({ tripId, serviceDate }: Pick<Service, 'tripId' | 'serviceDate'>) =>
   `${serviceDate}/${tripId}`
 
+/** Surest first. */
+const MATCHES: ((issued: Issued, service: Service) => boolean)[] = [
+  (a, b) => a.scheduledAt === b.scheduledAt && a.tripId === b.tripId,
+  (a, b) => a.scheduledAt === b.scheduledAt,
+  (a, b) => Math.abs(a.scheduledAt - b.scheduledAt) <= RETIMED_WITHIN_MS,
+  (a, b) => a.tripId === b.tripId && a.serviceDate === b.serviceDate,
+]
+
 /**
- * One alert's issued reminders, by the run that each is about today. A reminder whose trip has
- * gone from the timetable passes to the run that took its place.
+ * One alert's issued reminders, by the run that each is about now. A new timetable renames trips
+ * and hands their ids to others, so a run is known first by its time and only then by its id.
  */
 export const issuedByRun = (issued: Issued[], services: Service[]) => {
-  const byRun = new Map(issued.map((each) => [runKey(each), each]))
+  const byRun = new Map<string, Issued>()
+  const unmatched = new Set(issued)
 
-  for (const each of issued) {
-    const isSameRun = ({ tripId, serviceDate }: Service) =>
-      tripId === each.tripId && serviceDate === each.serviceDate
-    if (services.some(isSameRun)) continue
-
-    const shift = ({ scheduledAt }: Service) => Math.abs(scheduledAt - each.scheduledAt)
-    const [successor] = services
-      .filter((service) => shift(service) <= RETIMED_WITHIN_MS && !byRun.has(runKey(service)))
-      .sort((a, b) => shift(a) - shift(b))
-    if (successor) byRun.set(runKey(successor), each)
+  for (const isMatch of MATCHES) {
+    for (const each of unmatched) {
+      const run = services.find((service) => isMatch(each, service) && !byRun.has(runKey(service)))
+      if (!run) continue
+      byRun.set(runKey(run), each)
+      unmatched.delete(each)
+    }
   }
   return byRun
 }

@@ -62,6 +62,9 @@ export interface ReminderPlan {
   untouched: Issued[]
 }
 
+const newId = (alert: DepartureAlert, { scheduledAt, tripId }: Service) =>
+  `${alert.id}/${tripId}/${scheduledAt}`
+
 /** Works out which notifications a phone should hold. */
 export const planReminders = (situation: Situation): ReminderPlan => {
   const { alerts, scheduleOf, now, capacity } = situation
@@ -81,7 +84,7 @@ export const planReminders = (situation: Situation): ReminderPlan => {
     runsOutAt.push(openingAfter(alert, lastDate))
 
     const coming = comingReminders(alert, schedule, { now, limit: capacity, issued })
-    for (const { service, fireAt, id = `${alert.id}/${runKey(service)}` } of coming) {
+    for (const { service, fireAt, id = newId(alert, service) } of coming) {
       const replacement = service.disruption
         ? firstServiceFrom(schedule, service.leavesAt)
         : undefined

@@ -32,6 +32,7 @@ export const createPersistedStore = <Schema extends z.ZodObject>({
   type State = z.output<Schema>
   type Recipe = (draft: Draft<State>) => void
 
+  const defaults = schema.parse({})
   let setAside: SetAside[] = []
   let hasRead = false
   let changesBeforeRead: Recipe[] = []
@@ -60,11 +61,13 @@ export const createPersistedStore = <Schema extends z.ZodObject>({
   }
 
   const store = create<State>()(
-    persist(() => schema.parse({}), {
+    persist(() => defaults, {
       name: KEY_PREFIX + name,
       version: migrations.length + 1,
       storage,
       skipHydration: true,
+      // Changes made before the read are dropped here, and made again on what was read.
+      merge: (stored) => ({ ...defaults, ...(stored as Partial<State>) }),
     }),
   )
 

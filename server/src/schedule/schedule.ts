@@ -1,8 +1,9 @@
 import type { Disruption, Schedule, ScheduleQuery } from '@halfpast/contract/schedule'
-import { addDays, adelaideDate, isoFromSec } from '@halfpast/contract/time'
+import { addDays, adelaideDate } from '@halfpast/contract/time'
 
 import { departureDelay, runTimes, stopsAt } from '../live/runTimes'
 import type { LiveSnapshot, RunTimes } from '../live/snapshot'
+import { stampOf } from '../live/stamp'
 import { runsOn, serviceDay } from '../timetable/serviceDays'
 import type { Timetable } from '../timetable/timetable'
 import { departureSec, headsignAt } from '../timetable/trips'
@@ -50,8 +51,7 @@ export const scheduleOf = (
     }
   }
   return {
-    asOf: isoFromSec(snapshot.asOfSec),
-    liveAvailable: snapshot.liveAvailable,
+    ...stampOf(snapshot),
     dates,
     calls,
     changes,

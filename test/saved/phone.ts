@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto'
+
+import { adelaideDate, clockTime } from '@halfpast/contract/time'
+import { emptySnapshot } from '@halfpast/server/live/snapshot'
+import { ridesFrom } from '@halfpast/server/schedule/rides'
+import { scheduleOf } from '@halfpast/server/schedule/schedule'
+import { onTestFinished, vi } from 'vitest'
+
+import { timetableOf } from '../support/network'
+import { secOf, snapshotOf } from '../support/realtime'
+import { installStorage } from './phoneStorage'
+
+const CAPACITY = 64
+
+const lineOf = ({ fireAt, title }) => `${adelaideDate(fireAt)} ${clockTime(fireAt)} ${title}`
+
+const loadApp = async () => {
+  vi.resetModules()
+  await import('@/translations/i18n')
+  return {
+    ...(await import('@/reminders/departureAlert')),
+    ...(await import('@/reminders/syncReminders')),
+    ...(await import('@/stores/alerts')),
+  }
+}
+
+/**
+ * The app's reminder code on a simulated phone, asking the server's own schedule code. The phone
+ * keeps only the notifications scheduled last, as iOS may. Moments are as in support/realtime.
+ */
+export const startPhone = async (network: string, at: string) => {
+  vi.useFakeTimers({ toFake: ['Date'], now: secOf(at) * 1000 })
+  onTestFinished(() => void vi.useRealTimers())
+
+  let timetable = timetableOf(network)
+  let snapshot = emptySnapshot(secOf(at))
+  let pending = []
+
+  const showDue = () => {
+    phone.shown.push(...pending.filter(({ fireAt }) => fireAt <= Date.now()))
+    phone.shown.sort((a, b) => a.fireAt - b.fireAt)
+    pending = pending.filter(({ fireAt }) => fireAt > Date.now())
+  }
+  const notifier = {
+    capacity: CAPACITY,
+    permission: async () => phone.permission,
+    pending: async () => pending,
+    cancel: async (id) => {
+      pending = pending.filter((each) => each.id !== id)
+    },
+    schedule: async (message, fireAt) => {
+      pending = [...pending.filter(({ id }) => id !== message.id), { ...message, fireAt }].slice(
+        -CAPACITY,
+      )
+      showDue()
+    },
+  }
+
+  const disk = installStorage()
+  vi.doMock('@/api/schedule', () => ({
+    fetchSchedule: async (ride) => {
+      if (phone.isOffline) throw new TypeError('Network request failed')
+      return scheduleOf(
+        timetable,
+        snapshot,
+        { ...ride, toStopId: ride.toStopId ?? undefined },
+        Date.now(),
+      )
+    },
+  }))
+
+  const phone = {
+    app: await loadApp(),
+    disk,
+    notifier,
+    pushGateway: undefined,
+    permission: 'granted',
+    isOffline: false,
+    shown: [],
+    fired: () => phone.shown.map(lineOf),
+    pending: () => pending.map(lineOf).toSorted(),
+    waitUntil: (moment) => {
+      vi.setSystemTime(secOf(moment, adelaideDate(Date.now())) * 1000)
+      showDue()
+    },
+    check: () => phone.app.checkReminders(phone),
+    /** Starts the app afresh at a moment, with only what it has stored. */
+    open: async (moment, updates = []) => {
+      phone.waitUntil(moment)
+      snapshot = await snapshotOf(timetable, { at: Date.now(), updates })
+      phone.app = await loadApp()
+      await phone.check()
+    },
+    publish: (next) => {
+      timetable = timetableOf(next)
+    },
+    /** Weekdays, the morning window and a lead of 10 at stop A, unless `fields` says otherwise. */
+    setAlert: async (fields = {}) => {
+      const [ride] = ridesFrom(timetable, { stopId: 'A', ...fields })
+      const alert = {
+        ...phone.app.NEW_ALERT,
+        ...ride,
+        id: randomUUID(),
+        savedRouteId: null,
+        ...fields,
+      }
+      phone.app.putAlert(alert)
+      await phone.check()
+      return alert
+    },
+  }
+  return phone
+}

@@ -1,0 +1,144 @@
+import { expect, test, vi } from 'vitest'
+import { z } from 'zod'
+
+import { installStorage } from './phoneStorage'
+import version1 from './storedByVersion1.json'
+
+const ROUTES = 'halfpast.store.savedRoutes'
+const [work, beach] = version1[ROUTES].state.routes
+const gym = { ...work, id: '5b0c2f0e-6a57-4f43-9d0b-0f6f5c1a7e03', label: 'Gym' }
+
+const start = async () => {
+  vi.resetModules()
+  const app = {
+    ...(await import('@/stores/persisted')),
+    ...(await import('@/stores/savedRoutes')),
+    ...(await import('@/stores/alerts')),
+    ...(await import('@/stores/issuedReminders')),
+    ...(await import('@/stores/preferences')),
+    labels: () => app.useSavedRoutes.getState().routes.map(({ label }) => label),
+  }
+  await app.settleStores()
+  return app
+}
+
+test('what the first release stored opens whole, and reading writes nothing', async () => {
+  installStorage(version1).canWrite = false
+  const app = await start()
+
+  for (const store of [
+    app.useSavedRoutes,
+    app.useAlerts,
+    app.useIssuedReminders,
+    app.usePreferences,
+  ]) {
+    expect(store.getState()).toEqual(version1[`halfpast.store.${store.storeName}`].state)
+  }
+  expect(await app.settleStores()).toBe(true)
+})
+
+test('a damaged record loses no others, and outlasts later saves', async () => {
+  const damaged = { ...work, origin: 'lost' }
+  const disk = installStorage({ [ROUTES]: { version: 1, state: { routes: [damaged, beach] } } })
+  ;(await start()).addRoute(gym)
+  ;(await start()).moveRoute(gym.id, 0)
+
+  expect((await start()).labels()).toEqual(['Gym', 'Beach'])
+  expect(JSON.parse(disk.items.get(ROUTES)).setAside).toEqual([
+    { version: 1, field: 'routes', value: damaged },
+  ])
+})
+
+test('text that was cut off is kept beside what is saved next', async () => {
+  const cut = JSON.stringify(version1[ROUTES]).slice(0, 300)
+  const disk = installStorage({ [ROUTES]: cut })
+  ;(await start()).addRoute(gym)
+
+  expect((await start()).labels()).toEqual(['Gym'])
+  expect(JSON.parse(disk.items.get(ROUTES)).setAside[0].value).toBe(cut)
+})
+
+test("a later release's fields survive a save by this one", async () => {
+  const disk = installStorage({
+    [ROUTES]: { version: 2, state: { routes: [{ ...work, icon: 'briefcase' }] } },
+  })
+  const app = await start()
+  app.addRoute(gym)
+
+  expect(app.labels()).toEqual(['Work', 'Gym'])
+  expect(disk.items.get(ROUTES)).toContain('briefcase')
+})
+
+test('a change made before the store is read waits, and lands on the migrated state', async () => {
+  const disk = installStorage({ 'halfpast.store.notes': { version: 1, state: { note: 'old' } } })
+  const { createPersistedStore, settleStores } = await start()
+  const stored = () => JSON.parse(disk.items.get('halfpast.store.notes'))
+
+  createPersistedStore({
+    name: 'notes',
+    schema: z.object({ notes: z.array(z.string()).default([]) }),
+    migrations: [({ note }) => ({ notes: [note] })],
+  }).change(({ notes }) => notes.push('new'))
+  expect(stored().state).toEqual({ note: 'old' })
+
+  await settleStores()
+  expect(stored()).toEqual({ version: 2, state: { notes: ['old', 'new'] }, setAside: [] })
+})
+
+test('a store that cannot be read is not written over, and catches up when it can be', async () => {
+  const disk = installStorage(version1)
+  disk.canRead = false
+  const app = await start()
+  app.addRoute(gym)
+
+  expect(await app.settleStores()).toBe(false)
+  expect(JSON.parse(disk.items.get(ROUTES))).toEqual(version1[ROUTES])
+
+  disk.canRead = true
+  expect(await app.settleStores()).toBe(true)
+  expect((await start()).labels()).toEqual(['Work', 'Beach', 'Gym'])
+})
+
+test('an early change on a fresh install is applied once', async () => {
+  const disk = installStorage()
+  disk.canRead = false
+  const app = await start()
+  app.addRoute(gym)
+  disk.canRead = true
+  await app.settleStores()
+
+  expect(app.labels()).toEqual(['Gym'])
+})
+
+test('a failed save is reported, and is made on a retry', async () => {
+  const disk = installStorage()
+  const app = await start()
+  disk.canWrite = false
+  app.addRoute(gym)
+  expect(await app.settleStores()).toBe(false)
+
+  disk.canWrite = true
+  expect(await app.settleStores()).toBe(true)
+  expect((await start()).labels()).toEqual(['Gym'])
+})
+
+test('deleting a route takes its alerts, and undoing puts both back in place', async () => {
+  installStorage(version1)
+  const app = await start()
+
+  const deleted = app.deleteRoute(app.useSavedRoutes.getState().routes[0])
+  expect([app.labels(), app.useAlerts.getState().alerts]).toEqual([['Beach'], []])
+
+  app.restoreRoute(deleted)
+  expect(app.useSavedRoutes.getState()).toEqual(version1[ROUTES].state)
+  expect(app.useAlerts.getState()).toEqual(version1['halfpast.store.alerts'].state)
+})
+
+test('clearing empties every store, also one that was never loaded', async () => {
+  const disk = installStorage({ ...version1, 'halfpast.store.unloaded': 'Norwood' })
+  const app = await start()
+  await app.clearStores()
+
+  expect(app.usePreferences.getState()).toMatchObject({ voice: true, units: 'metric' })
+  expect([...disk.items.values()].join()).not.toMatch(/Norwood|1001/)
+})
