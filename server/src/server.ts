@@ -1,20 +1,34 @@
 import { assistantRoutes } from './assistant/routes'
+import { boardRoutes } from './boards/routes'
 import type { Context } from './context'
+import { communityRoutes } from './groups/routes'
 import { createApp } from './http/app'
 import { healthRoutes } from './http/health'
 import type { LogStream } from './http/logging'
-import { emptySnapshot } from './live/snapshot'
+import { createLive } from './live/liveService'
 import type { Gazetteer } from './places/gazetteer'
 import { createPlaces } from './places/places'
 import { placeRoutes } from './places/routes'
+import { plannerRoutes } from './planner/routes'
 import { scheduleRoutes } from './schedule/routes'
 import type { StreetGraph } from './streets/graph'
 import { streetRoutes } from './streets/routes'
 import { timetableRoutes } from './timetable/routes'
 import { createTimetableService } from './timetable/timetableService'
+import { trainRoutes } from './trains/routes'
 import { runOnce } from './workers/pool'
 
-const ROUTES = [timetableRoutes, streetRoutes, placeRoutes, assistantRoutes, scheduleRoutes]
+const ROUTES = [
+  timetableRoutes,
+  boardRoutes,
+  trainRoutes,
+  plannerRoutes,
+  streetRoutes,
+  placeRoutes,
+  assistantRoutes,
+  scheduleRoutes,
+  communityRoutes,
+]
 
 const STREETS_TASK = new URL('./loadStreets.task.ts', import.meta.url)
 const PLACES_TASK = new URL('./loadPlaces.task.ts', import.meta.url)
@@ -38,15 +52,7 @@ export const buildServer = async ({ settings, clock, mailer, logStream }: Server
   const app = await createApp(settings, logStream)
   const { log } = app
   const timetable = createTimetableService({ settings, clock, log })
-  const live = {
-    current: () => ({
-      timetable: timetable.current(),
-      snapshot: emptySnapshot(Math.floor(clock.now() / 1000)),
-    }),
-    refresh: async () => {},
-    stop: async () => {},
-    feedTimes: () => ({ positions: null, tripUpdates: null, alerts: null }),
-  }
+  const live = createLive({ feedUrl: settings.feedUrl, clock, timetable, log })
   const places = createPlaces({ timetable, gazetteer })
   const context: Context = { settings, clock, mailer, timetable, live, streets, places }
 
