@@ -1,0 +1,49 @@
+import { inRegion, OUTSIDE_REGION_MESSAGE } from '@halfpast/contract/region'
+import { useTranslation } from 'react-i18next'
+
+import { DistanceAnswer } from '@/components/assistant/DistanceAnswer'
+import { EndQuestion } from '@/components/assistant/EndQuestion'
+import type { ReadingProps } from '@/components/assistant/ReadingChips'
+import { Says } from '@/components/assistant/Says'
+import { TripAnswer } from '@/components/assistant/TripAnswer'
+import { Skeleton } from '@/components/kit/Skeleton'
+import { Text } from '@/components/kit/Text'
+import { useJourneyOf } from '@/hooks/assistant/useJourneyOf'
+import { openEndOf } from '@/utils/assistant/reading'
+
+export const Answer = ({ onCorrect, reading }: ReadingProps) => {
+  const { t } = useTranslation('plan')
+  const { journey, locationProblem } = useJourneyOf(reading)
+  const openEnd = openEndOf(reading, locationProblem === null)
+
+  if (
+    [reading.origin, reading.destination].some((end) => end && end !== 'here' && !inRegion(end))
+  ) {
+    return (
+      <>
+        <Says>{OUTSIDE_REGION_MESSAGE}</Says>
+        <Text tone="faint">{t('problems.outside_regionHint')}</Text>
+      </>
+    )
+  }
+  if (openEnd) {
+    return (
+      <EndQuestion
+        end={openEnd}
+        locationProblem={locationProblem}
+        onCorrect={onCorrect}
+        reading={reading}
+      />
+    )
+  }
+  if (!journey) return <Skeleton rows={2} />
+  return (
+    <>
+      {reading.wantsDistance && <DistanceAnswer journey={journey} />}
+      <TripAnswer
+        journey={journey}
+        onAnyMode={() => onCorrect({ modeFilter: 'both' })}
+      />
+    </>
+  )
+}

@@ -1,0 +1,39 @@
+import { metersBetween } from '@halfpast/contract/geo'
+import { walkSeconds } from '@halfpast/contract/walk'
+import { useTranslation } from 'react-i18next'
+
+import { Says } from '@/components/assistant/Says'
+import { Loaded } from '@/components/kit/Loaded'
+import { Skeleton } from '@/components/kit/Skeleton'
+import { useWalk } from '@/hooks/assistant/useWalk'
+import { useDistanceText } from '@/hooks/useDistanceText'
+import type { Journey } from '@/utils/plan/journey'
+import { walkDistanceText } from '@/utils/plan/wording'
+import { durationText } from '@/utils/timeText'
+
+export const DistanceAnswer = ({ journey: { destination, origin } }: { journey: Journey }) => {
+  const { t } = useTranslation('assistant')
+  const distanceText = useDistanceText()
+  return (
+    <Loaded
+      query={useWalk(origin, destination)}
+      skeleton={
+        <Skeleton
+          height={44}
+          rows={1}
+        />
+      }
+    >
+      {({ approximate, meters }) => (
+        <Says>
+          {t('distance', {
+            destination: destination.name,
+            duration: durationText(Math.ceil(walkSeconds(meters) / 60)),
+            straight: distanceText(metersBetween(origin, destination)),
+            walk: walkDistanceText(meters, approximate, distanceText),
+          })}
+        </Says>
+      )}
+    </Loaded>
+  )
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next'
+
+import type { ReadingProps } from '@/components/assistant/ReadingChips'
+import { Says } from '@/components/assistant/Says'
+import { Button } from '@/components/kit/Button'
+import { Card } from '@/components/kit/Card'
+import { PlaceRows } from '@/components/place/PlaceRows'
+import type { LocationProblem } from '@/hooks/plan/useJourney'
+import { pickPlace } from '@/stores/placePicker'
+import type { JourneyEndName } from '@/utils/plan/journey'
+
+interface Props extends ReadingProps {
+  end: JourneyEndName
+  locationProblem: LocationProblem
+}
+
+/** Asks for an end that was unsaid, unknown or ambiguous. */
+export const EndQuestion = ({ end, locationProblem, onCorrect, reading }: Props) => {
+  const { t } = useTranslation(['assistant', 'plan'])
+  const { candidates, said } = reading.heard[end]
+  const isAmbiguous = candidates.length > 1
+
+  const reason = () => {
+    if (reading[end] === 'here' && locationProblem) return t(`plan:problems.${locationProblem}`)
+    return said ? t('needs.unknown', { said }) : ''
+  }
+
+  return (
+    <>
+      <Says>
+        {isAmbiguous
+          ? t('needs.ambiguous', { said })
+          : `${reason()} ${t(`plan:ends.${end}.question`)}`.trim()}
+      </Says>
+      {isAmbiguous && (
+        <Card className="py-1">
+          <PlaceRows
+            onPick={(place) => onCorrect({ [end]: place })}
+            places={candidates}
+          />
+        </Card>
+      )}
+      <Button
+        icon="search"
+        label={isAmbiguous ? t('needs.other') : t(`plan:ends.${end}.choose`)}
+        onPress={() => pickPlace(end, (place) => onCorrect({ [end]: place ?? 'here' }))}
+        variant="soft"
+      />
+    </>
+  )
+}

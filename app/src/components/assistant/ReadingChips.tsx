@@ -1,0 +1,89 @@
+import { modeFilterSchema, prioritySchema } from '@halfpast/contract/plan'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { ChoiceChip } from '@/components/assistant/ChoiceChip'
+import { Chip } from '@/components/kit/Chip'
+import { Sheet } from '@/components/kit/Sheet'
+import { WhenForm } from '@/components/plan/WhenForm'
+import { useToday } from '@/hooks/plan/useToday'
+import { pickPlace } from '@/stores/placePicker'
+import type { PlanForm } from '@/stores/plan'
+import type { Reading } from '@/utils/assistant/reading'
+import type { JourneyEndName } from '@/utils/plan/journey'
+import { whenText } from '@/utils/plan/wording'
+
+export interface ReadingProps {
+  reading: Reading
+  onCorrect: (change: Partial<PlanForm>) => void
+}
+
+/** What was understood, as chips that correct it. The mode and time show only when they were said. */
+export const ReadingChips = ({ onCorrect, reading }: ReadingProps) => {
+  const { t } = useTranslation(['assistant', 'plan'])
+  const today = useToday()
+  const [choosingTime, setChoosingTime] = useState(false)
+  const [asked] = useState(reading)
+
+  const endChip = (end: JourneyEndName) => {
+    const choice = reading[end]
+    const place = choice === 'here' ? t('chips.here') : choice?.name
+    return (
+      <Chip
+        icon={end === 'origin' ? 'locate-fixed' : 'map-pin'}
+        label={place ? t(`chips.${end}`, { place }) : t(`plan:ends.${end}.empty`)}
+        onPress={() => pickPlace(end, (picked) => onCorrect({ [end]: picked ?? 'here' }))}
+      />
+    )
+  }
+
+  return (
+    <View
+      aria-label={t('chips.understood')}
+      className="flex-row flex-wrap gap-1.5"
+      role="group"
+    >
+      {endChip('origin')}
+      {endChip('destination')}
+      <ChoiceChip
+        icon="sliders-horizontal"
+        labelOf={(priority) => t(`plan:priorities.${priority}`)}
+        onChange={(priority) => onCorrect({ priority })}
+        title={t('plan:priorities.label')}
+        value={reading.priority}
+        values={prioritySchema.options}
+      />
+      {asked.modeFilter !== 'both' && (
+        <ChoiceChip
+          icon="route"
+          labelOf={(mode) => t(`modes.${mode}`)}
+          onChange={(modeFilter) => onCorrect({ modeFilter })}
+          title={t('plan:modes.label')}
+          value={reading.modeFilter}
+          values={modeFilterSchema.options}
+        />
+      )}
+      {asked.when.kind !== 'now' && (
+        <Chip
+          icon="clock"
+          label={whenText(reading.when, today)}
+          onPress={() => setChoosingTime(true)}
+        />
+      )}
+      <Sheet
+        onClose={() => setChoosingTime(false)}
+        open={choosingTime}
+        title={t('plan:when.title')}
+      >
+        <WhenForm
+          initial={reading.when}
+          onDone={(when) => {
+            onCorrect({ when })
+            setChoosingTime(false)
+          }}
+        />
+      </Sheet>
+    </View>
+  )
+}

@@ -1,0 +1,76 @@
+import {
+  modeFilterSchema,
+  prioritySchema,
+  type Itinerary,
+  type PlanReply,
+} from '@halfpast/contract/plan'
+import { adelaideDate } from '@halfpast/contract/time'
+import { getFixedT } from 'i18next'
+
+import { isArriveBy, type Journey } from '@/utils/plan/journey'
+import { arriveMs, departMs, ridesOf, shownOptions } from '@/utils/plan/options'
+import { timeAndDay } from '@/utils/plan/wording'
+
+const MOST_WAYS = 3
+
+const t = getFixedT(null, ['assistant', 'common', 'plan'])
+
+const modesOf = (option: Itinerary) => [...new Set(ridesOf(option).map(({ kind }) => kind))]
+
+const wayText = (option: Itinerary) => {
+  const modes = modesOf(option).map((mode) => t(`common:modes.${mode}`).toLowerCase())
+  if (modes.length === 0) return t('compare.onFoot')
+  return t('compare.by', { modes: modes.join(t('compare.and')) })
+}
+
+/** The best option of each way to go (train, bus, tram, a mix or on foot), the asked-for one first. */
+const bestOfEachWay = (reply: PlanReply, journey: Journey, nowMs: number) => {
+  const best = new Map<string, Itinerary>()
+  for (const priority of [journey.priority, ...prioritySchema.options]) {
+    for (const modeFilter of [journey.modeFilter, ...modeFilterSchema.options]) {
+      const options = shownOptions(reply, { ...journey, modeFilter, priority }, nowMs)
+      if (priority === 'fastest' && isArriveBy(journey)) {
+        options.sort((a, b) => departMs(b) - departMs(a))
+      }
+      for (const option of options) {
+        const modes = modesOf(option)
+        const way = modes.length > 1 ? 'mixed' : modes.join()
+        if (!best.has(way)) best.set(way, option)
+      }
+    }
+  }
+  return [...best.values()].slice(0, MOST_WAYS)
+}
+
+/** One sentence for the best option, and one for the best of the other ways to go. */
+export const comparisonText = (
+  reply: PlanReply,
+  journey: Journey,
+  { distanceText, nowMs }: { distanceText: (meters: number) => string; nowMs: number },
+) => {
+  const factsOf = (option: Itinerary) => {
+    const [verb, atMs] = isArriveBy(journey)
+      ? (['leave', departMs(option)] as const)
+      : (['arrive', arriveMs(option)] as const)
+    const count = option.transfers
+    const facts = {
+      distance: distanceText(option.walkMeters),
+      timing: t(`compare.${verb}`, { time: timeAndDay(atMs, adelaideDate(nowMs)) }),
+      transfers: count === 0 ? t('plan:card.direct') : t('plan:card.transfers', { count }),
+    }
+    return {
+      ...facts,
+      outcome: t(`compare.outcome.${journey.priority}`, facts),
+      way: wayText(option),
+    }
+  }
+
+  const [best, ...rest] = bestOfEachWay(reply, journey, nowMs)
+  if (!best) return ''
+  const lead =
+    ridesOf(best).length === 0
+      ? t('compare.walkIt', factsOf(best))
+      : t(`compare.best.${journey.priority}`, factsOf(best))
+  const others = rest.map((option) => t('compare.other', factsOf(option))).join(t('compare.also'))
+  return others ? `${lead} ${t('compare.others', { others })}` : lead
+}
