@@ -2,16 +2,15 @@ import { metersBetween, type LatLon } from '@halfpast/contract/geo'
 import { useState } from 'react'
 
 import { useRiderLocation } from '@/hooks/location/useRiderLocation'
-import { usePlanForm, type EndChoice } from '@/stores/plan'
+import type { EndChoice, PlanForm } from '@/stores/plan'
 import type { Journey } from '@/utils/plan/journey'
 import { currentLocationAt } from '@/utils/plan/places'
 
 /** A position wanders this far while its owner stands still. */
 const GPS_DRIFT_METERS = 40
 
-/** The Plan form as a journey, once both of its ends are known. */
-export const useJourney = () => {
-  const form = usePlanForm()
+/** A form as a journey, once both of its ends are known. */
+export const useJourney = (form: PlanForm) => {
   const { position, status } = useRiderLocation()
   const [steady, setSteady] = useState<LatLon | null>(position)
   const moved =

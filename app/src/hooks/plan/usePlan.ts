@@ -2,6 +2,7 @@ import type { PlanReply } from '@halfpast/contract/plan'
 import { hashKey, skipToken } from '@tanstack/react-query'
 
 import { fetchPlan } from '@/api/plan'
+import { LIVE_POLL_MS } from '@/constants/time'
 import { useLiveQuery } from '@/hooks/useLiveQuery'
 import { useNow } from '@/hooks/useNow'
 import { NOW, type Journey } from '@/utils/plan/journey'
@@ -20,6 +21,8 @@ export const usePlan = (journey: Journey | null) => {
     placeholderData: (reply, previous) => (previous?.queryKey[1] === question ? reply : undefined),
     queryFn: journey ? ({ signal }) => fetchPlan(journey, signal) : skipToken,
     queryKey: ['plan', question, ends],
+    // Polling after a failure would swap its message for a skeleton each time.
+    refetchInterval: ({ state }) => (state.data ? LIVE_POLL_MS : false),
   })
   const nowMs = useNow()
 

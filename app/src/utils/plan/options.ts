@@ -2,6 +2,7 @@ import { isRide, type Itinerary, type PlanReply } from '@halfpast/contract/plan'
 import { rankItineraries } from '@halfpast/contract/ranking'
 import { MINUTE_MS } from '@halfpast/contract/time'
 
+import { SECOND_MS } from '@/constants/time'
 import { isArriveBy, type Journey, type When } from '@/utils/plan/journey'
 
 export const departMs = ({ departAt }: Itinerary) => Date.parse(departAt)
@@ -30,8 +31,6 @@ export const shownOptions = (reply: PlanReply, journey: Journey, nowMs: number) 
   return toCome.length > 0 || isForNow ? toCome : rankItineraries(all, choice)
 }
 
-const startOfMinute = (ms: number) => ms - (ms % MINUTE_MS)
-
 /** The times that give the options before and after these. Null for a walk, which suits any time. */
 export const neighbouringTimes = (
   options: Itinerary[],
@@ -39,8 +38,8 @@ export const neighbouringTimes = (
   const timed = options.filter((option) => ridesOf(option).length > 0)
   if (timed.length === 0) return null
   return {
-    earlier: { atMs: startOfMinute(Math.min(...timed.map(arriveMs)) - 1), kind: 'arrive' },
-    later: { atMs: startOfMinute(Math.max(...timed.map(departMs))) + MINUTE_MS, kind: 'depart' },
+    earlier: { atMs: Math.min(...timed.map(arriveMs)) - SECOND_MS, kind: 'arrive' },
+    later: { atMs: Math.max(...timed.map(departMs)) + SECOND_MS, kind: 'depart' },
   }
 }
 
