@@ -1,70 +1,43 @@
-import Flatbush from 'flatbush'
+import type { LatLon } from '@halfpast/contract/geo'
 
-import { sharedCopy } from '../workers/shared'
+import { groupRows } from '../timetable/gtfs/columns'
+import { sharedArray, sharedCopy } from '../workers/shared'
 import { shareStrings } from '../workers/sharedStrings'
-import { type Edge, edgesOf, type Street } from './edges'
+import { type Edge, edgesOf, endsOf } from './edges'
 import { edgeNamesOf } from './footpathNames'
+import { closeGaps } from './gaps'
 import { type EdgeShapes, type StreetGraph, toUnits } from './graph'
+import { shapesOf, type WayFacts, type WaySet } from './ways'
 
-const shapesOf = (edges: Edge[]): EdgeShapes => {
-  const index = new Flatbush(edges.length, 16, Int32Array, SharedArrayBuffer)
-  const firstPoint = [0]
-  const allLats: number[] = []
-  const allLons: number[] = []
-  for (const { street, first, last } of edges) {
-    const points = street.points.slice(first, last + 1)
-    const lats = points.map(({ lat }) => toUnits(lat))
-    const lons = points.map(({ lon }) => toUnits(lon))
-    index.add(Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats))
-    allLats.push(...lats)
-    firstPoint.push(allLons.push(...lons))
-  }
-  index.finish()
-  return {
-    edgeFirstPoint: sharedCopy(Uint32Array, firstPoint),
-    pointLat: sharedCopy(Int32Array, allLats),
-    pointLon: sharedCopy(Int32Array, allLons),
-    edgeIndex: index.data,
-  }
-}
+/** A way drawn by its points. Streets meet where they share one. */
+export type Street = WayFacts & { points: LatLon[] }
 
 /** Gives each distinct value a number, in the order in which they first appear. */
-const numberValues = <T>(values: T[]) => {
-  const distinct = [...new Set(values)]
-  const numberOf = new Map(distinct.map((value, i) => [value, i]))
-  return { distinct, numbers: values.map((value) => numberOf.get(value)!) }
+const numbering = <Value>() => {
+  const numbers = new Map<Value, number>()
+  const numberOf = (value: Value) => numbers.get(value) ?? numbers.set(value, numbers.size).size - 1
+  return { numbers, numberOf }
 }
 
 const nodesOf = (edges: Edge[], { edgeFirstPoint }: EdgeShapes) => {
-  const { distinct, numbers: arcStart } = numberValues(
-    edges.flatMap((edge) => [edge.fromJunction, edge.toJunction]),
-  )
-  const arcsByNode = distinct.map((): number[] => [])
-  arcStart.forEach((node, arc) => arcsByNode[node]!.push(arc))
+  const { numbers, numberOf } = numbering<number>()
+  const arcStart = sharedArray(Uint32Array, 2 * edges.length)
+  edges.forEach((edge, i) => arcStart.set(endsOf(edge).map(numberOf), 2 * i))
 
-  let arcCount = 0
-  const startPointOf = (arc: number) =>
-    arc & 1 ? edgeFirstPoint[(arc >> 1) + 1]! - 1 : edgeFirstPoint[arc >> 1]!
-  return {
-    arcStart: sharedCopy(Uint32Array, arcStart),
-    nodeFirstArc: sharedCopy(Uint32Array, [
-      0,
-      ...arcsByNode.map((arcs) => (arcCount += arcs.length)),
-    ]),
-    nodeArcs: sharedCopy(Uint32Array, arcsByNode.flat()),
-    nodePoint: sharedCopy(
-      Uint32Array,
-      arcsByNode.map((arcs) => startPointOf(arcs[0]!)),
-    ),
-  }
+  const nodePoint = sharedArray(Uint32Array, numbers.size)
+  arcStart.forEach((node, arc) => {
+    nodePoint[node] = arc & 1 ? edgeFirstPoint[(arc >> 1) + 1]! - 1 : edgeFirstPoint[arc >> 1]!
+  })
+  const { first, rows } = groupRows(arcStart, numbers.size)
+  return { arcStart, nodePoint, nodeFirstArc: first, nodeArcs: sharedCopy(Uint32Array, rows) }
 }
 
-export const streetGraphOf = (streets: Street[]): StreetGraph => {
-  const edges = edgesOf(streets)
-  if (edges.length === 0) throw new Error('It has no walkable streets in the supported area.')
-
-  const shapes = shapesOf(edges)
-  const names = numberValues(edgeNamesOf(shapes, edges))
+export const graphOfWays = (set: WaySet): StreetGraph => {
+  if (set.ways.length === 0) throw new Error('it has no walkable streets in the supported area')
+  closeGaps(set)
+  const edges = edgesOf(set)
+  const shapes = shapesOf(set, edges)
+  const names = numbering<string>()
   return {
     ...shapes,
     ...nodesOf(edges, shapes),
@@ -78,9 +51,24 @@ export const streetGraphOf = (streets: Street[]): StreetGraph => {
     ),
     edgeStairs: sharedCopy(
       Uint8Array,
-      edges.map((edge) => (edge.street.stairs ? 1 : 0)),
+      edges.map((edge) => (edge.way.stairs ? 1 : 0)),
     ),
-    edgeName: sharedCopy(Uint32Array, names.numbers),
-    names: shareStrings(names.distinct),
+    edgeName: sharedCopy(Uint32Array, edgeNamesOf(shapes, edges).map(names.numberOf)),
+    names: shareStrings([...names.numbers.keys()]),
   }
+}
+
+export const streetGraphOf = (streets: Street[]): StreetGraph => {
+  const set: WaySet = { ways: [], lat: [], lon: [] }
+  const { numberOf } = numbering<string>()
+  const vertexOf = (point: LatLon) => {
+    const [lat, lon] = [toUnits(point.lat), toUnits(point.lon)]
+    const vertex = numberOf(`${lat} ${lon}`)
+    set.lat[vertex] = lat
+    set.lon[vertex] = lon
+    return vertex
+  }
+  for (const { points, ...facts } of streets)
+    set.ways.push({ ...facts, vertices: points.map(vertexOf) })
+  return graphOfWays(set)
 }

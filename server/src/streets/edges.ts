@@ -1,23 +1,9 @@
-import { type LatLon, metersBetween } from '@halfpast/contract/geo'
+import { metersBetween } from '@halfpast/contract/geo'
 
-import { toUnits } from './graph'
+import { vertexAt, vertexUses, type WayPart, type WaySet } from './ways'
 
-/** A way that can be walked in both directions. Streets meet only where they share a point. */
-export type Street = {
-  name?: string | null
-  stairs?: boolean
-  /** Made for walkers. With no name of its own, it takes that of a street it runs beside. */
-  footpath?: boolean
-  points: LatLon[]
-}
-
-/** The points `first` to `last` of a street, between two junctions. */
-export type Edge = {
-  street: Street
-  first: number
-  last: number
-  fromJunction: number
-  toJunction: number
+/** The part of a way between two junctions. */
+export type Edge = WayPart & {
   lengthDm: number
   /** Shared by the edges that can be reached from this one. */
   patch: number
@@ -26,60 +12,45 @@ export type Edge = {
 /** Patches this much smaller than the largest are scraps, such as a platform that no path joins. */
 const SCRAP_SHARE = 0.01
 
-/** One exact number for a point. It repeats only every 67 degrees of longitude. */
-const keyOf = ({ lat, lon }: LatLon) => toUnits(lat) * 2 ** 26 + (toUnits(lon) & (2 ** 26 - 1))
+export const endsOf = ({ way, first, last }: WayPart) =>
+  [way.vertices[first]!, way.vertices[last]!] as const
 
-/** Numbers the points at which a street ends or meets another. */
-const numberJunctions = (streets: Street[]): Map<number, number> => {
-  const keys: number[] = []
-  for (const { points } of streets) {
-    for (const point of [points[0]!, ...points, points.at(-1)!]) keys.push(keyOf(point))
-  }
-  const junctions = new Map<number, number>()
-  Float64Array.from(keys)
-    .toSorted()
-    .forEach((key, i, sorted) => {
-      if (key === sorted[i + 1] && !junctions.has(key)) junctions.set(key, junctions.size)
-    })
-  return junctions
-}
-
-const cutAtJunctions = (street: Street, junctions: Map<number, number>): Edge[] => {
-  const { points } = street
+const cutAtJunctions = (set: WaySet): Edge[] => {
+  const uses = vertexUses(set)
   const edges: Edge[] = []
-  let first = 0
-  let fromJunction = junctions.get(keyOf(points[0]!))!
-  let meters = 0
-  for (let last = 1; last < points.length; last++) {
-    meters += metersBetween(points[last - 1]!, points[last]!)
-    const toJunction = junctions.get(keyOf(points[last]!))
-    if (toJunction === undefined) continue
-    const lengthDm = Math.max(1, Math.round(meters * 10))
-    edges.push({ street, first, last, fromJunction, toJunction, lengthDm, patch: 0 })
-    ;[first, fromJunction, meters] = [last, toJunction, 0]
+  for (const way of set.ways) {
+    const { vertices } = way
+    for (let first = 0, last = 1, meters = 0; last < vertices.length; last++) {
+      meters += metersBetween(vertexAt(set, vertices[last - 1]!), vertexAt(set, vertices[last]!))
+      if (uses[vertices[last]!] === 1 && last < vertices.length - 1) continue
+      edges.push({ way, first, last, lengthDm: Math.max(1, Math.round(meters * 10)), patch: 0 })
+      first = last
+      meters = 0
+    }
   }
   return edges
 }
 
-const markPatches = (edges: Edge[], junctionCount: number) => {
-  const parent = Uint32Array.from({ length: junctionCount }, (_, junction) => junction)
-  const rootOf = (junction: number) => {
-    let root = junction
+const markPatches = (edges: Edge[], vertexCount: number) => {
+  const parent = new Uint32Array(vertexCount).map((_, vertex) => vertex)
+  const rootOf = (vertex: number) => {
+    let root = vertex
     while (parent[root] !== root) root = parent[root] = parent[parent[root]!]!
     return root
   }
-  for (const edge of edges) parent[rootOf(edge.fromJunction)] = rootOf(edge.toJunction)
-  for (const edge of edges) edge.patch = rootOf(edge.fromJunction)
+  for (const edge of edges) {
+    const [from, to] = endsOf(edge)
+    parent[rootOf(from)] = rootOf(to)
+  }
+  for (const edge of edges) edge.patch = rootOf(endsOf(edge)[0])
 }
 
-/** Cuts streets into edges, and drops the scraps, on which a stop or a rider would be stranded. */
-export const edgesOf = (allStreets: Street[]): Edge[] => {
-  const streets = allStreets.filter(({ points }) => points.length > 1)
-  const junctions = numberJunctions(streets)
-  const edges = streets.flatMap((street) => cutAtJunctions(street, junctions))
-  markPatches(edges, junctions.size)
+/** Cuts ways into edges, and drops the scraps, on which a stop or a rider would be stranded. */
+export const edgesOf = (set: WaySet): Edge[] => {
+  const edges = cutAtJunctions(set)
+  markPatches(edges, set.lat.length)
 
-  const patchDm = new Float64Array(junctions.size)
+  const patchDm = new Float64Array(set.lat.length)
   for (const { patch, lengthDm } of edges) patchDm[patch]! += lengthDm
   const largestDm = patchDm.reduce((a, b) => Math.max(a, b), 0)
   return edges.filter(({ patch }) => patchDm[patch]! >= SCRAP_SHARE * largestDm)

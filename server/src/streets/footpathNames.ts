@@ -16,11 +16,11 @@ const nameBeside = (shapes: EdgeShapes, edges: Edge[], segment: number) => {
   const bearing = bearingOf(shapes, segment)
   const middle = pointBetween(pointAt(shapes, segment), pointAt(shapes, segment + 1), 0.5)
   const spot = nearestSpot(shapes, middle, BESIDE_METERS, (edge, other) => {
-    if (!edges[edge]!.street.name) return false
+    if (!edges[edge]!.way.name) return false
     const angle = Math.abs(bearingOf(shapes, other) - bearing) % 180
     return Math.min(angle, 180 - angle) < PARALLEL_DEGREES
   })
-  return spot && edges[spot.edge]!.street.name
+  return spot && edges[spot.edge]!.way.name
 }
 
 /**
@@ -28,8 +28,8 @@ const nameBeside = (shapes: EdgeShapes, edges: Edge[], segment: number) => {
  * footpaths as ways with no name, and "turn left onto Grote Street" serves better than "turn left".
  */
 export const edgeNamesOf = (shapes: EdgeShapes, edges: Edge[]): string[] =>
-  edges.map(({ street, first, last }, edge) => {
-    if (street.name || !street.footpath) return street.name ?? ''
+  edges.map(({ way, first, last }, edge) => {
+    if (way.name || !way.footpath) return way.name ?? ''
     const nameAt = (share: number) =>
       nameBeside(shapes, edges, shapes.edgeFirstPoint[edge]! + Math.floor(share * (last - first)))
     const name = nameAt(0.35)

@@ -13,7 +13,7 @@ export const DM_PER_LON_UNIT = 0.9
 
 export type EdgeShapes = {
   /** The shape of edge e is the points `[edgeFirstPoint[e], edgeFirstPoint[e + 1])`. */
-  edgeFirstPoint: Uint32Array
+  edgeFirstPoint: Int32Array
   pointLat: Int32Array
   pointLon: Int32Array
   /** A Flatbush index of the edges' bounding boxes. */
@@ -29,7 +29,7 @@ export type EdgeShapes = {
  */
 export type StreetGraph = EdgeShapes & {
   /** The arcs that leave node n are `nodeArcs[nodeFirstArc[n] .. nodeFirstArc[n + 1])`. */
-  nodeFirstArc: Uint32Array
+  nodeFirstArc: Int32Array
   nodeArcs: Uint32Array
   /** A point at each node. */
   nodePoint: Uint32Array

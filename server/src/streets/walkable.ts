@@ -1,9 +1,13 @@
+import type { WayFacts } from './ways'
+
 export const TAGS_READ = [
   'highway',
   'name',
   'foot',
   'access',
   'motorroad',
+  'bridge',
+  'tunnel',
   'railway',
   'public_transport',
   'man_made',
@@ -32,7 +36,12 @@ const OPEN = new Set(['yes', 'designated', 'permissive', 'destination'])
 const CLOSED = new Set(['no', 'private', 'permit', 'military'])
 const UNBUILT = new Set(['construction', 'proposed', 'abandoned'])
 
-export const isFootpath = ({ highway = '' }: Tags): boolean => FOOTPATHS.has(highway)
+export const factsOf = ({ name, highway = '', bridge = 'no', tunnel = 'no' }: Tags): WayFacts => ({
+  name,
+  stairs: highway === 'steps',
+  footpath: FOOTPATHS.has(highway),
+  offGround: bridge !== 'no' || tunnel !== 'no',
+})
 
 /** Whether the public may walk along an OpenStreetMap way. Motorways and the O-Bahn are left out. */
 export const isWalkable = (tags: Tags): boolean => {
@@ -41,7 +50,7 @@ export const isWalkable = (tags: Tags): boolean => {
   if (OPEN.has(foot) && highway !== '') return true
   if (CLOSED.has(access) || tags.motorroad === 'yes') return false
   return (
-    isFootpath(tags) ||
+    FOOTPATHS.has(highway) ||
     OTHER_WALKABLE.has(highway) ||
     tags.public_transport === 'platform' ||
     tags.railway === 'platform' ||
