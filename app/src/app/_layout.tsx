@@ -1,6 +1,7 @@
 import { Stack, ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 
+import { useReminderSync } from '@/hooks/reminders/useReminderSync'
 import { useAppFonts } from '@/hooks/shell/useAppFonts'
 import { useNavigationTheme } from '@/hooks/shell/useNavigationTheme'
 import { useQueryWakeUps } from '@/hooks/shell/useQueryWakeUps'
@@ -13,6 +14,7 @@ const AppLayout = () => {
   const theme = useNavigationTheme()
   const fontsReady = useAppFonts()
   useQueryWakeUps()
+  useReminderSync(fontsReady)
 
   if (!fontsReady) return null
   return (

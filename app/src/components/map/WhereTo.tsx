@@ -6,6 +6,7 @@ import { Button } from '@/components/kit/Button'
 import { Icon } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
+import { askWhereTo } from '@/stores/plan'
 
 export const WhereTo = () => {
   const { t } = useTranslation('map')
@@ -13,7 +14,7 @@ export const WhereTo = () => {
     <View className="border-line bg-raised mx-3 flex-row items-center rounded-2xl border pr-2 shadow-md">
       <Touchable
         className="min-h-13 flex-1 flex-row items-center gap-3 pl-4"
-        onPress={() => router.navigate('/plan')}
+        onPress={askWhereTo}
       >
         <Icon name="search" />
         <Text tone="faint">{t('search')}</Text>

@@ -2,6 +2,7 @@ import Mapbox from '@rnmapbox/maps'
 import { captureException, init } from '@sentry/react-native'
 
 import { connectApi } from '@/api/client'
+import { startBackgroundCheck } from '@/platform/phone/backgroundCheck'
 import { crashReportOptions } from '@/platform/phone/crashReportOptions'
 import { watchPhoneFixes } from '@/platform/phone/fixes'
 import { MapboxView } from '@/platform/phone/MapboxView'
@@ -32,5 +33,6 @@ export const startPhone = (extras?: Pick<Platform, 'AdSlot' | 'pushGateway'>): P
     watchFixes: watchPhoneFixes,
     ...extras,
   }
+  startBackgroundCheck(platform)
   return platform
 }

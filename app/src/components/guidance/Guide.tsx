@@ -1,0 +1,66 @@
+import { useKeepAwake } from 'expo-keep-awake'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { CueCard } from '@/components/guidance/CueCard'
+import { GuidanceMap } from '@/components/guidance/GuidanceMap'
+import { GuidancePanel } from '@/components/guidance/GuidancePanel'
+import { Banner } from '@/components/kit/Banner'
+import { Screen } from '@/components/kit/Screen'
+import { useGuidance } from '@/hooks/guidance/useGuidance'
+import type { GuidedJourney } from '@/stores/guidance'
+import { openPlan } from '@/stores/plan'
+
+export const Guide = ({ journey }: { journey: GuidedJourney }) => {
+  const { t } = useTranslation('guidance')
+  const { cue, fix, lost, outdated, progress, rerouteFailed, skip, stage, trouble } =
+    useGuidance(journey)
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  const newPlan = {
+    label: t('newPlan'),
+    onPress: () => openPlan({ destination: journey.destination }),
+  }
+
+  return (
+    <Screen
+      footer={
+        <GuidancePanel
+          cue={cue}
+          onSkip={skip}
+          outdated={outdated}
+          stage={stage}
+        />
+      }
+      scroll={false}
+    >
+      <GuidanceMap
+        fix={fix}
+        progress={progress}
+      />
+      <View className="gap-2 px-3 pt-4">
+        <CueCard cue={cue} />
+        {!fix && (
+          <Banner
+            icon="locate"
+            text={t('finding')}
+          />
+        )}
+        {lost && (
+          <Banner
+            icon="route-off"
+            text={t(rerouteFailed ? 'rerouteFailed' : 'rerouting')}
+            tone="warn"
+          />
+        )}
+        {trouble ? (
+          <Banner
+            action={newPlan}
+            icon="triangle-alert"
+            text={trouble}
+            tone="bad"
+          />
+        ) : null}
+      </View>
+    </Screen>
+  )
+}
