@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { routeBadgeSchema } from './network'
+import { feedIdSchema, routeBadgeSchema } from './network'
 import { characterCount, tidyText } from './userText'
 
 export const POST_MAX = 280
@@ -25,7 +25,7 @@ export const groupSchema = z.object({
 export type Group = z.infer<typeof groupSchema>
 export const groupListSchema = z.object({ groups: z.array(groupSchema) })
 
-export const routeChoiceSchema = z.object({ routeId: z.string().trim().min(1).max(64) })
+export const routeChoiceSchema = z.object({ routeId: feedIdSchema.regex(/^\P{Cc}*$/u) })
 
 export const groupSearchSchema = z.union([
   routeChoiceSchema,

@@ -1,11 +1,20 @@
 import { ApiError } from '@halfpast/contract/errors'
-import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity'
+import {
+  DataSet,
+  englishDataset,
+  englishRecommendedTransformers,
+  pattern,
+  RegExpMatcher,
+} from 'obscenity'
 
-const matcher = new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers })
+const words = new DataSet<{ originalWord: string }>()
+  .addAll(englishDataset)
+  .addPhrase((phrase) => phrase.addPattern(pattern`bullshit`))
+const matcher = new RegExpMatcher({ ...words.build(), ...englishRecommendedTransformers })
 
 const PREFIX = /^(mother|bull|dumb|jack|dip|cluster)?$/i
 const SUFFIX = /^(\w?(ed|er|ing?|y)|e|head|hole|face|wit|sucker|show)?s?$/i
-const LOCAL_NAME = /^(cumm?ing?s?|hooker|dykes?|dickers|faggotter)$/i
+const LOCAL_NAME = /^(cumm?ing?s?|hooker|dykes?|dickers|faggotter|semmens)$/i
 
 /**
  * The list also matches inside words and reads digits as letters, which would bar Tarntanyangga,

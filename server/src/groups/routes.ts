@@ -66,7 +66,11 @@ const databaseRoutes: Routes = async (app, { context }) => {
 
 /** Not encapsulated: the socket plugin hears every upgrade, and must close those to other routes. */
 export const communityRoutes = fastifyPlugin<{ context: Context }>(async (app, { context }) => {
-  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } })
+  await app.register(websocket, {
+    options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
+    // A client's bad frame is no fault of the server's, so it stays out of the log.
+    errorHandler: (_, socket) => socket.terminate(),
+  })
   app.register(publicRoutes, { context })
   app.register(databaseRoutes, { context })
 })

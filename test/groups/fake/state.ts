@@ -1,0 +1,38 @@
+import { EventEmitter } from 'node:events'
+
+import type { Profile } from '@halfpast/contract/accounts'
+import { ApiError } from '@halfpast/contract/errors'
+import type { Group, Post } from '@halfpast/contract/groups'
+import type { FastifyRequest } from 'fastify'
+
+export type FakeUser = Profile & { lastPostAt: number; blocked: Set<string> }
+/** The first of `members` moderates. */
+export type FakeGroup = Omit<Group, 'memberCount' | 'role'> & {
+  members: string[]
+  removed: Set<string>
+}
+export type FakePost = Omit<Post, 'reportedByMe'> & { reporters: Set<string> }
+
+export const refuse = (status: number, code: string, retryAfterSec?: number): never => {
+  throw new ApiError(status, code, code, retryAfterSec)
+}
+
+export const createState = (now: () => number) => {
+  const sessions = new Map<string, FakeUser>()
+  const tokenOf = ({ headers }: FastifyRequest) => headers.authorization?.split(' ')[1] ?? ''
+  return {
+    now,
+    sessions,
+    users: new Map<string, FakeUser>(),
+    codes: new Map<string, { code: string; expiresAt: number }>(),
+    groups: new Map<string, FakeGroup>(),
+    posts: new Map<string, FakePost>(),
+    /** Emits `post.created`, `post.removed` and `post.hidden`, and `access.changed`. */
+    emitter: new EventEmitter().setMaxListeners(0),
+    tokenOf,
+    userOf: (request: FastifyRequest) =>
+      sessions.get(tokenOf(request)) ?? refuse(401, 'signed_out'),
+  }
+}
+
+export type State = ReturnType<typeof createState>
