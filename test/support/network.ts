@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers'
 
-import { readTimetable } from '@halfpast/server/timetable/gtfs/readTimetable'
+import { readShapes } from '@halfpast/server/timetable/gtfs/readShapes'
+import { packTimetable, readSchedule } from '@halfpast/server/timetable/gtfs/readTimetable'
 import { ZipFile } from 'yazl'
 
 import { gtfsFilesOf } from './networkNotation'
@@ -11,7 +12,8 @@ export type GtfsText = Record<string, string>
 /** The timetable that the real loader makes of a network. networkNotation.ts describes the notation. */
 export const timetableOf = (network: string, files: GtfsText = {}) => {
   const texts = Object.entries({ ...gtfsFilesOf(network), ...files })
-  return readTimetable(new Map(texts.map(([name, text]) => [name, Buffer.from(text)])), '1')
+  const feed = new Map(texts.map(([name, text]) => [name, Buffer.from(text)]))
+  return packTimetable(readSchedule(feed), readShapes(feed), '1')
 }
 
 export const zipOf = (files: GtfsText) => {

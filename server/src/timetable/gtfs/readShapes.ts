@@ -1,6 +1,7 @@
 import type { LatLon } from '@halfpast/contract/geo'
 
-import { GrowingArray, groupRows, rowsInSequence } from './columns'
+import { sharedCopy } from '../../workers/shared'
+import { GrowingArray, groupRows, rowsInSequence, type Groups } from './columns'
 import { readTable, type GtfsFiles } from './table'
 import { parseDistance, parseLat, parseLon, parseWhole } from './values'
 
@@ -10,8 +11,17 @@ export type MeasuredPoint = LatLon & { distance: number }
 /** A path whose points are made only when they are asked for, since all of them together would fill the heap. */
 export type Path = { length: number; points: () => MeasuredPoint[] }
 
-/** The feed's shapes that have at least two points, by id. */
-export const readShapes = (files: GtfsFiles) => {
+/** shapes.txt as columns, in the file's order. */
+export type ShapeRows = {
+  indexById: Map<string, number>
+  byShape: Groups
+  sequence: Int32Array
+  lat: Float64Array
+  lon: Float64Array
+  distance: Float32Array
+}
+
+export const readShapes = (files: GtfsFiles): ShapeRows => {
   const indexById = new Map<string, number>()
   const shapes = new GrowingArray(Int32Array)
   const sequences = new GrowingArray(Int32Array)
@@ -37,20 +47,27 @@ export const readShapes = (files: GtfsFiles) => {
     }
   })
 
-  const byShape = groupRows(shapes.filled(), indexById.size)
+  return {
+    indexById,
+    byShape: groupRows(shapes.filled(), indexById.size),
+    sequence: sharedCopy(Int32Array, sequences.filled()),
+    lat: sharedCopy(Float64Array, lats.filled()),
+    lon: sharedCopy(Float64Array, lons.filled()),
+    distance: sharedCopy(Float32Array, distances.filled()),
+  }
+}
+
+/** The shapes that have at least two points, by id. */
+export const pathsOf = ({ indexById, byShape, sequence, lat, lon, distance }: ShapeRows) => {
   const pointsOf = (rows: Int32Array) => {
     const points: MeasuredPoint[] = []
     for (const row of rows)
-      points.push({
-        lat: lats.values[row]!,
-        lon: lons.values[row]!,
-        distance: distances.values[row]!,
-      })
+      points.push({ lat: lat[row]!, lon: lon[row]!, distance: distance[row]! })
     return points
   }
   const paths = new Map<string, Path>()
   for (const [id, shape] of indexById) {
-    const rows = rowsInSequence(byShape, shape, sequences.values)
+    const rows = rowsInSequence(byShape, shape, sequence)
     if (rows.length > 1) paths.set(id, { length: rows.length, points: () => pointsOf(rows) })
   }
   return paths

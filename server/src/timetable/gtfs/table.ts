@@ -1,7 +1,7 @@
 import { csvParseRows } from 'd3-dsv'
 
 /** The text files of a GTFS feed, by name. */
-export type GtfsFiles = ReadonlyMap<string, Buffer>
+export type GtfsFiles = ReadonlyMap<string, Uint8Array>
 
 export type Row = readonly string[]
 
@@ -18,12 +18,13 @@ export type Header = {
 export const gtfsError = (file: string, line: number | null, cause: string) =>
   new Error(line === null ? `${file}: ${cause}` : `${file}, line ${line}: ${cause}`)
 
-const CHUNK_BYTES = 1 << 20
+const CHUNK_BYTES = 1 << 16
+const LINE_FEED = 10
 
 /** A large file would outgrow a string. GTFS allows no line break inside a value, so any line end is a safe cut. */
-function* wholeLines(bytes: Buffer) {
+function* wholeLines(bytes: Uint8Array) {
   for (let start = 0; start < bytes.length;) {
-    const end = bytes.indexOf('\n', start + CHUNK_BYTES) + 1 || bytes.length
+    const end = bytes.indexOf(LINE_FEED, start + CHUNK_BYTES) + 1 || bytes.length
     yield new TextDecoder().decode(bytes.subarray(start, end))
     start = end
   }

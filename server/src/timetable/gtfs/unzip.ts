@@ -3,6 +3,7 @@ import { crc32 } from 'node:zlib'
 
 import { fromBufferPromise, type Entry, type ZipFile } from 'yauzl'
 
+import { sharedArray } from '../../workers/shared'
 import { gtfsError, type GtfsFiles } from './table'
 
 const FILES = new Set([
@@ -21,7 +22,7 @@ const MAX_FILE_BYTES = 2 ** 30
 
 const inflate = async (zip: ZipFile, entry: Entry) => {
   if (entry.uncompressedSize > MAX_FILE_BYTES) throw new Error('it is larger than 1 GiB')
-  const bytes = Buffer.allocUnsafe(entry.uncompressedSize)
+  const bytes = sharedArray(Uint8Array, entry.uncompressedSize)
   let filled = 0
   const chunks: AsyncIterable<Buffer> = await zip.openReadStreamPromise(entry)
   for await (const chunk of chunks) filled += chunk.copy(bytes, filled)

@@ -1,0 +1,1 @@
+export { readShapes as default } from './gtfs/readShapes'
