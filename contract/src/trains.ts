@@ -120,6 +120,7 @@ const whereaboutsSchema = z.object({
     'starts',
     'awaiting_incoming',
     'at',
+    'held_at',
     'just_left',
     'approaching',
     'near',
@@ -201,7 +202,14 @@ export const betweenReplySchema = liveStampSchema.extend({
   trains: z.array(rideSchema),
   /** The first train that runs after those, when there are none or the last is cancelled. */
   later: rideSchema.nullable(),
-  /** Set when buses replace trains on the way. `rides` are those that serve both stations. */
-  substitute: replacementSchema.extend({ rides: z.array(substituteRideSchema) }).nullable(),
+  /** Set when buses replace trains on the way. */
+  substitute: replacementSchema
+    .extend({
+      /** The next buses that serve both stations. */
+      rides: z.array(substituteRideSchema),
+      /** Where to catch one that goes the right way. `meters` counts from the station `near` it. */
+      stop: substituteStopSchema.extend({ near: z.string() }).nullable(),
+    })
+    .nullable(),
 })
 export type BetweenReply = z.infer<typeof betweenReplySchema>

@@ -2,16 +2,14 @@ import { ApiError } from '@halfpast/contract/errors'
 import type { DiagramTrain } from '@halfpast/contract/trains'
 
 import { alertsOfLine, lineStatus } from './lineStatus'
-import { trainsOfLine } from './lineTrains'
+import { ABOUT_TO_LEAVE_SEC, trainsOfLine } from './lineTrains'
 import { railLines, stationName, type RailLine } from './railLines'
 import type { Moment } from './runs'
 import { placeOnDiagram, whereaboutsOf } from './whereabouts'
 
-/** A train seen at its first station is drawn there from this long before it leaves. */
-const BOARDING_SEC = 300
-
+/** The trains under way, and those seen waiting to leave their first station. */
 const diagramTrains = (moment: Moment, line: RailLine): DiagramTrain[] =>
-  trainsOfLine(moment, line, moment.nowSec + BOARDING_SEC)
+  trainsOfLine(moment, line, moment.nowSec + ABOUT_TO_LEAVE_SEC)
     .filter(
       ({ running, cancelled, next, times }) =>
         running || (!cancelled && next === 0 && times.progress?.atStop),

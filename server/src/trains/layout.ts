@@ -16,19 +16,6 @@ type Locate = (station: number) => LatLon
 /** Going by way of a station that lies on a stretch makes it at most this many times longer. */
 const ON_THE_WAY_RATIO = 1.3
 
-/** The gap between neighbours that a station lengthens least. */
-const bestGap = (stations: number[], station: number, locate: Locate) => {
-  const meters = (a: number, b: number) => metersBetween(locate(a), locate(b))
-  const gaps = stations.slice(1).map((lower, index) => {
-    const upper = stations[index]!
-    return {
-      lower,
-      ratio: (meters(upper, station) + meters(station, lower)) / meters(upper, lower),
-    }
-  })
-  return gaps.toSorted((a, b) => a.ratio - b.ratio)[0]
-}
-
 const rowsOf = (tracks: Track[], track: Track, lane: number): Layout['rows'] =>
   track.stations.flatMap((station) => {
     const branches = (side: Side) =>
@@ -38,6 +25,39 @@ const rowsOf = (tracks: Track[], track: Track, lane: number): Layout['rows'] =>
     return [...branches('above'), { station, lane }, ...branches('below')]
   })
 
+/**
+ * The index at which a station fits into a track, or null if it lies off it. A train comes to it from
+ * `anchor`, going towards `side`, and next meets the track at `rejoin`, if at all.
+ */
+const placeOn = (
+  { stations }: Track,
+  {
+    station,
+    anchor,
+    rejoin,
+    side,
+  }: { station: number; anchor: number; rejoin?: number; side: Side },
+  locate: Locate,
+) => {
+  const meters = (a: number, b: number) => metersBetween(locate(a), locate(b))
+  const detour = (from: number, via: number, to: number) =>
+    (meters(from, via) + meters(via, to)) / meters(from, to)
+
+  const limit = rejoin ?? stations.at(side === 'below' ? -1 : 0)!
+  const ends = [stations.indexOf(anchor), stations.indexOf(limit)]
+  const places = [...stations.keys()]
+    .slice(Math.min(...ends) + 1, Math.max(...ends) + 1)
+    .map((index) => ({ index, ratio: detour(stations[index - 1]!, station, stations[index]!) }))
+  if (rejoin === undefined)
+    places.push({
+      index: side === 'below' ? stations.length : 0,
+      ratio: detour(anchor, limit, station),
+    })
+
+  const [best] = places.toSorted((a, b) => a.ratio - b.ratio)
+  return best && (rejoin !== undefined || best.ratio <= ON_THE_WAY_RATIO) ? best.index : null
+}
+
 /** Adds the stations of one stopping pattern, given from top to bottom, to the tracks so far. */
 const merge = (tracks: Track[], calls: number[], locate: Locate) => {
   const trackOf = (station: number) => tracks.find(({ stations }) => stations.includes(station))
@@ -46,21 +66,11 @@ const merge = (tracks: Track[], calls: number[], locate: Locate) => {
     for (const [step, station] of path.entries()) {
       if (trackOf(station)) continue
       const anchor = path[step - 1]!
-      const { stations } = trackOf(anchor)!
-      const at = stations.indexOf(anchor)
-      const rejoin = path.slice(step).find((other) => stations.includes(other))
-      const trackEnd = side === 'below' ? stations.length - 1 : 0
-      const limit = rejoin === undefined ? trackEnd : stations.indexOf(rejoin)
-      const gap = bestGap(
-        stations.slice(Math.min(at, limit), Math.max(at, limit) + 1),
-        station,
-        locate,
-      )
-
-      if (!gap) stations.splice(side === 'below' ? at + 1 : 0, 0, station)
-      else if (rejoin !== undefined || gap.ratio <= ON_THE_WAY_RATIO)
-        stations.splice(stations.indexOf(gap.lower), 0, station)
-      else tracks.push({ stations: [station], fork: { station: anchor, side } })
+      const track = trackOf(anchor)!
+      const rejoin = path.slice(step).find((other) => track.stations.includes(other))
+      const index = placeOn(track, { station, anchor, rejoin, side }, locate)
+      if (index === null) tracks.push({ stations: [station], fork: { station: anchor, side } })
+      else track.stations.splice(index, 0, station)
     }
   }
 

@@ -2,9 +2,9 @@ import { isoFromSec } from '@halfpast/contract/time'
 import type { LineReason, LineState } from '@halfpast/contract/trains'
 
 import { closesWholeLine, describeClosure, type Closure } from './closures'
-import { trainsOfLine, type LineTrain } from './lineTrains'
+import { countTrains, nextStartSec, type LineTrain } from './lineTrains'
 import { linksOfCalls, sectionOf, type RailLine } from './railLines'
-import { HOUR_SEC, searchAhead, type Moment } from './runs'
+import { HOUR_SEC, type Moment } from './runs'
 
 type Verdict = { state: LineState; reason: LineReason; closedLinks?: number[] }
 
@@ -14,23 +14,30 @@ const MAJOR_CANCELLATIONS = 2
 const reaches = (train: LineTrain, link: number) =>
   linksOfCalls(train.course, train.first, train.last).includes(link)
 
-/** A closure decides the state once its buses are due and the last train through it has finished. */
+/** A closure decides the state once the last train through it has finished, and its buses come next. */
 const replaced = (
   moment: Moment,
   line: RailLine,
   trains: LineTrain[],
   closure?: Closure,
 ): Verdict | null => {
-  if (!closure || closure.fromSec > moment.nowSec + HOUR_SEC) return null
-  if (closure.links.every((link) => trains.some((train) => reaches(train, link)))) return null
+  if (!closure || closure.links.every((link) => trains.some((train) => reaches(train, link))))
+    return null
+  const closed = trains.length === 0 && closesWholeLine(line, closure)
+  const busesDue = closure.fromSec <= moment.nowSec + HOUR_SEC
+  if (!busesDue && !(closed && closure.toSec < (nextStartSec(moment, line) ?? Infinity)))
+    return null
   return {
-    state: trains.length === 0 && closesWholeLine(line, closure) ? 'closed' : 'part_closed',
+    state: closed ? 'closed' : 'part_closed',
     reason: { kind: 'replaced', ...describeClosure(moment.timetable, line, closure) },
     closedLinks: closure.links,
   }
 }
 
-/** The feed says nothing of a train until shortly before it starts, so that one proves no track open. */
+/**
+ * Track that trains are being turned back from. The feed says nothing of a train until shortly
+ * before it starts, so once two are turned back, one that is only in the timetable proves nothing.
+ */
 const cutShort = ({ timetable }: Moment, line: RailLine, trains: LineTrain[]): Verdict | null => {
   const altered = trains.filter(({ times }) => times.skippedCalls.length > 0)
   const lost = [...line.layout.links.keys()].filter((link) => {
@@ -49,6 +56,8 @@ const cutShort = ({ timetable }: Moment, line: RailLine, trains: LineTrain[]): V
 }
 
 const delayed = (trains: LineTrain[], cancelled: number): Verdict | null => {
+  if (cancelled > 0 && trains.length === 0)
+    return { state: 'closed', reason: { kind: 'all_cancelled' } }
   if (cancelled >= MAJOR_CANCELLATIONS)
     return { state: 'major_delays', reason: { kind: 'cancelled', count: cancelled } }
   const late = trains.filter(({ status }) => status === 'late')
@@ -64,40 +73,23 @@ const delayed = (trains: LineTrain[], cancelled: number): Verdict | null => {
   }
 }
 
-const nextTrain = (moment: Moment, line: RailLine): LineReason => {
-  const atSec = searchAhead(moment.nowSec, (untilSec) => {
-    const starts = trainsOfLine(moment, line, untilSec)
-      .filter(({ cancelled, first, next }) => !cancelled && next <= first)
-      .map(({ times, first }) => times.departures[first]!)
-    return starts.length > 0 ? Math.min(...starts) : undefined
-  })
-  return { kind: 'next_train', at: atSec === undefined ? null : isoFromSec(atSec) }
-}
-
-export const countTrains = (trains: LineTrain[]) => {
-  const running = trains.filter((train) => train.running)
-  return {
-    running: running.length,
-    tracked: running.filter(({ status }) => status !== 'scheduled').length,
-  }
-}
-
 const undisturbed = (
   moment: Moment,
   line: RailLine,
   trains: LineTrain[],
   cancelled: number,
 ): Verdict => {
-  if (trains.length === 0) {
-    return cancelled > 0
-      ? { state: 'closed', reason: { kind: 'all_cancelled' } }
-      : { state: 'not_running', reason: nextTrain(moment, line) }
-  }
-  const { running, tracked } = countTrains(trains)
+  const { running, tracked } = countTrains(trains, moment.nowSec)
   const state = tracked > 0 && tracked * 2 >= running ? 'on_time' : 'no_data'
   if (cancelled > 0) return { state, reason: { kind: 'cancelled', count: cancelled } }
-  if (running === 0) return { state, reason: nextTrain(moment, line) }
-  return { state, reason: { kind: state === 'on_time' ? 'none_late' : 'untracked' } }
+  if (running > 0)
+    return { state, reason: { kind: state === 'on_time' ? 'none_late' : 'untracked' } }
+
+  const atSec = nextStartSec(moment, line)
+  return {
+    state: trains.length === 0 ? 'not_running' : state,
+    reason: { kind: 'next_train', at: atSec === undefined ? null : isoFromSec(atSec) },
+  }
 }
 
 /** A line's state, from its trains that are running or due within the hour, and its next closure. */
@@ -112,7 +104,7 @@ export const judgeLine = (
   return (
     replaced(moment, line, trains, closure) ??
     cutShort(moment, line, trains) ??
-    (trains.length > 0 ? delayed(trains, cancelled) : null) ??
+    delayed(trains, cancelled) ??
     undisturbed(moment, line, trains, cancelled)
   )
 }

@@ -2,8 +2,8 @@ import type { ServiceAlert } from '@halfpast/contract/live'
 import type { LineState, LineStatus } from '@halfpast/contract/trains'
 
 import { closuresOf, describeClosure } from './closures'
-import { countTrains, judgeLine } from './lineState'
-import { trainsOfLine } from './lineTrains'
+import { judgeLine } from './lineState'
+import { countTrains, trainsOfLine } from './lineTrains'
 import { railLines, type RailLine } from './railLines'
 import { HOUR_SEC, type Moment } from './runs'
 
@@ -38,7 +38,7 @@ export const lineStatus = (
     state,
     reason,
     cause: cause?.header ?? null,
-    ...countTrains(trains),
+    ...countTrains(trains, moment.nowSec),
     comingReplacements: closures
       .slice(reason.kind === 'replaced' ? 1 : 0)
       .map((closure) => describeClosure(moment.timetable, line, closure)),

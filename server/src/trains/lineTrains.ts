@@ -1,9 +1,11 @@
 import { statusOf } from '@halfpast/contract/status'
 
-import { callDelay } from '../live/runTimes'
+import { currentDelay } from '../live/runTimes'
 import { stopAt } from '../timetable/patterns'
 import { stationName, type RailLine } from './railLines'
-import { unfinishedRuns, type Moment } from './runs'
+import { searchAhead, unfinishedRuns, type Moment } from './runs'
+
+export const ABOUT_TO_LEAVE_SEC = 600
 
 /** A line's trains that are under way or due to start by `untilSec`, cancelled ones included. */
 export const trainsOfLine = (moment: Moment, line: RailLine, untilSec: number) =>
@@ -14,7 +16,7 @@ export const trainsOfLine = (moment: Moment, line: RailLine, untilSec: number) =
       const cancelled = times.cancelled || served.length < 2
       const first = served[0] ?? 0
       const last = served.at(-1) ?? 0
-      const delaySec = callDelay(times, served.find((call) => call >= next) ?? last)
+      const delaySec = currentDelay(times, nowSec)
       // A train held at its origin counts as running from when it should have left.
       const started = next > first || times.scheduledDepartures[first]! <= nowSec
       return {
@@ -34,3 +36,28 @@ export const trainsOfLine = (moment: Moment, line: RailLine, untilSec: number) =
   )
 
 export type LineTrain = ReturnType<typeof trainsOfLine>[number]
+
+const isTracked = ({ status }: LineTrain) => status !== 'scheduled' && status !== 'cancelled'
+
+/** A short line has moments with every train at a terminus. Then those about to leave are counted. */
+export const countTrains = (trains: LineTrain[], nowSec: number) => {
+  const underWay = trains.filter((train) => train.running)
+  const aboutToLeave = (train: LineTrain) =>
+    isTracked(train) &&
+    train.next === 0 &&
+    train.times.departures[0]! <= nowSec + ABOUT_TO_LEAVE_SEC
+  const running = underWay.length > 0 ? underWay : trains.filter(aboutToLeave)
+  return {
+    running: running.length,
+    tracked: running.filter(isTracked).length,
+  }
+}
+
+/** When the line's next train sets out, or undefined when the timetable has none. */
+export const nextStartSec = (moment: Moment, line: RailLine) =>
+  searchAhead(moment.nowSec, (untilSec) => {
+    const starts = trainsOfLine(moment, line, untilSec)
+      .filter(({ cancelled, first, next }) => !cancelled && next <= first)
+      .map(({ times, first }) => times.departures[first]!)
+    return starts.length > 0 ? Math.min(...starts) : undefined
+  })

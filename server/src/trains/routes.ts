@@ -1,4 +1,4 @@
-import { isoFromSec, secFromMs } from '@halfpast/contract/time'
+import { secFromMs } from '@halfpast/contract/time'
 import {
   betweenQuerySchema,
   betweenReplySchema,
@@ -11,6 +11,7 @@ import type { FastifyReply } from 'fastify'
 
 import { liveReplies, timetableReplies } from '../http/cachedReply'
 import type { Routes } from '../http/routes'
+import { stampOf } from '../live/stamp'
 import { trainsBetween } from './between'
 import { lineDiagram } from './diagram'
 import { allLines } from './lineStatus'
@@ -24,8 +25,7 @@ export const trainRoutes: Routes = async (app, { context }) => {
   const answer = (reply: FastifyReply, build: (moment: Moment) => object) =>
     sendLive(reply, () => {
       const moment = { ...context.live.current(), nowSec: secFromMs(context.clock.now()) }
-      const { asOfSec, liveAvailable } = moment.snapshot
-      return { asOf: isoFromSec(asOfSec), liveAvailable, ...build(moment) }
+      return { ...stampOf(moment.snapshot), ...build(moment) }
     })
 
   app.get('/trains/stations', { schema: { response: { 200: stationsReplySchema } } }, (_, reply) =>

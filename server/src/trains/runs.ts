@@ -1,13 +1,13 @@
 import { DAY_SEC } from '@halfpast/contract/time'
 
 import { nextCall, runTimes } from '../live/runTimes'
-import type { LiveSnapshot, RunTimes } from '../live/snapshot'
+import type { LiveView, RunTimes } from '../live/snapshot'
 import { runsOn, serviceDaysBetween, type ServiceDay } from '../timetable/serviceDays'
 import type { Timetable } from '../timetable/timetable'
 import { departureSec } from '../timetable/trips'
 
 /** A timetable, its live state, and the time at which they are read. */
-export type Moment = { timetable: Timetable; snapshot: LiveSnapshot; nowSec: number }
+export type Moment = LiveView & { nowSec: number }
 
 export const HOUR_SEC = 3600
 /** How long ago a call can have been due, and its run still be under way. */

@@ -1,17 +1,18 @@
 import { metersBetween } from '@halfpast/contract/geo'
+import { DAY_SEC } from '@halfpast/contract/time'
 import type { BetweenReply } from '@halfpast/contract/trains'
 
 import { canAlight, canBoard, stopAt, stopsOfPattern } from '../timetable/patterns'
 import type { Timetable } from '../timetable/timetable'
 import { closuresOf, describeClosure, SUBSTITUTE_REACH_METERS } from './closures'
-import { linksOfCalls, type RailLine } from './railLines'
+import { linksOfCalls, stationName, type RailLine } from './railLines'
 import { comingRuns, describeRide, type Hop } from './rides'
 import type { Moment } from './runs'
 
 /** Two stations, and the trains from the first to the second. */
 export type Pair = { from: number; to: number; hops: (Hop & { line: RailLine })[] }
 
-const MOST_BUSES = 4
+const MOST_BUSES = 3
 
 const stopFor = (timetable: Timetable, station: number, pattern: number, call: number) => {
   const stop = timetable.stops[stopAt(timetable, pattern, call)]!
@@ -22,7 +23,11 @@ const stopFor = (timetable: Timetable, station: number, pattern: number, call: n
   }
 }
 
-const busHops = (timetable: Timetable, { from, to }: Pair, pattern: number): Hop[] => {
+const busHops = (
+  timetable: Timetable,
+  { from, to }: Omit<Pair, 'hops'>,
+  pattern: number,
+): Hop[] => {
   const nearestCall = (station: number, allows: typeof canBoard) => {
     const meters = Array.from(
       stopsOfPattern(timetable, pattern),
@@ -38,30 +43,58 @@ const busHops = (timetable: Timetable, { from, to }: Pair, pattern: number): Hop
   return board !== null && alight !== null && board < alight ? [{ pattern, board, alight }] : []
 }
 
-/** The first closure between two stations that starts by `untilSec`, and its next buses. */
+/** Where a rider meets the buses, which need not reach both ends of the trip. */
+const firstStopOnTheWay = (timetable: Timetable, { hops }: Pair, busPatterns: number[]) => {
+  const { pattern, board, alight } = hops[0]!
+  const stations = [...stopsOfPattern(timetable, pattern).subarray(board, alight + 1)]
+  for (const [index, from] of stations.entries()) {
+    for (const to of stations.slice(index + 1)) {
+      const [hop] = busPatterns.flatMap((bus) => busHops(timetable, { from, to }, bus))
+      if (hop)
+        return {
+          ...stopFor(timetable, from, hop.pattern, hop.board),
+          near: stationName(timetable, from),
+        }
+    }
+  }
+  return null
+}
+
+/** For each line between two stations, its first closure on the way that starts by `untilSec`. */
+const closuresBetween = (moment: Moment, { hops }: Pair, untilSec: number) =>
+  [...new Map(hops.map((hop) => [hop.line, hop]))]
+    .flatMap(([line, { pattern, board, alight }]) => {
+      const needed = linksOfCalls(line.courses.get(pattern)!, board, alight)
+      const closure = closuresOf(moment, line).find(
+        ({ fromSec, links }) => fromSec <= untilSec && links.some((link) => needed.includes(link)),
+      )
+      return closure ? { line, closure } : []
+    })
+    .toSorted((a, b) => a.closure.fromSec - b.closure.fromSec)
+
 export const substituteFor = (
   moment: Moment,
   pair: Pair,
   untilSec: number,
 ): BetweenReply['substitute'] => {
   const { timetable } = moment
-  for (const line of new Set(pair.hops.map((hop) => hop.line))) {
-    const { pattern, board, alight } = pair.hops.find((hop) => hop.line === line)!
-    const needed = linksOfCalls(line.courses.get(pattern)!, board, alight)
-    const closure = closuresOf(moment, line).find(
-      ({ fromSec, links }) => fromSec <= untilSec && links.some((link) => needed.includes(link)),
-    )
-    if (!closure) continue
+  const closures = closuresBetween(moment, pair, untilSec)
+  const [first] = closures
+  if (!first) return null
 
-    const hops = closure.busPatterns.flatMap((bus) => busHops(timetable, pair, bus))
-    const rides = comingRuns(moment, hops, closure.toSec)
-      .slice(0, MOST_BUSES)
-      .map((run) => ({
-        ...describeRide(moment, run),
-        board: stopFor(timetable, pair.from, run.pattern, run.board),
-        alight: stopFor(timetable, pair.to, run.pattern, run.alight),
-      }))
-    return { ...describeClosure(timetable, line, closure), rides }
+  const busPatterns = [...new Set(closures.flatMap(({ closure }) => closure.busPatterns))]
+  const hops = busPatterns.flatMap((pattern) => busHops(timetable, pair, pattern))
+  const runs = comingRuns(moment, hops, Math.max(first.closure.fromSec, moment.nowSec) + DAY_SEC)
+  const lastBusHasLeft = hops.length > 0 && runs.length === 0
+  if (lastBusHasLeft) return null
+
+  return {
+    ...describeClosure(timetable, first.line, { ...first.closure, busPatterns }),
+    stop: firstStopOnTheWay(timetable, pair, busPatterns),
+    rides: runs.slice(0, MOST_BUSES).map((run) => ({
+      ...describeRide(moment, run),
+      board: stopFor(timetable, pair.from, run.pattern, run.board),
+      alight: stopFor(timetable, pair.to, run.pattern, run.alight),
+    })),
   }
-  return null
 }

@@ -9,8 +9,8 @@ const CLOSE_METERS = 800
 const STANDING_METERS_PER_SEC = 0.5
 
 const clamp = (share: number) => Math.min(1, Math.max(0, share))
-const isStanding = ({ vehicle }: RunTimes) =>
-  (vehicle?.metersPerSec ?? Infinity) < STANDING_METERS_PER_SEC
+const isStanding = ({ progress, vehicle }: RunTimes) =>
+  progress?.held || (vehicle?.metersPerSec ?? Infinity) < STANDING_METERS_PER_SEC
 
 /** How far along its course a train is, when it has done a share of the way to its next call. */
 const metersAlong = ({ meters, stepOfCall }: Course, next: number, share: number) => {
@@ -35,7 +35,8 @@ export const whereaboutsOf = (
   if (!progress) return times.estimate && times.departures[0]! > nowSec ? near('starts', 0) : null
 
   const next = Math.min(progress.nextCall, course.stepOfCall.length - 1)
-  if (progress.atStop || next === 0) return near('at', course.stepOfCall[next]!)
+  if (progress.atStop || next === 0)
+    return near(progress.held ? 'held_at' : 'at', course.stepOfCall[next]!)
 
   const { from, to, at } = metersAlong(course, next, progress.fraction)
   const gaps = course.meters.map((meters) => Math.abs(meters - at))
@@ -72,7 +73,8 @@ export const placeOnDiagram = (
   times: RunTimes,
   next: number,
 ) => {
-  const { progress, arrivals, departures, scheduledArrivals, scheduledDepartures } = times
+  const progress = times.progress?.nextCall === next ? times.progress : null
+  const { arrivals, departures, scheduledArrivals, scheduledDepartures } = times
   const previous = Math.max(next - 1, 0)
   const byTime =
     (nowSec - departures[previous]!) / Math.max(1, arrivals[next]! - departures[previous]!)

@@ -1,0 +1,135 @@
+import { lineDiagram } from '@halfpast/server/trains/diagram'
+import { allLines } from '@halfpast/server/trains/lineStatus'
+import { expect, test } from 'vitest'
+
+import { timetableOf } from '../support/network'
+import { momentOf, seenAt } from './support'
+
+// At 08:02 four Gawler trains are running: in-0740, in-0750, in-0800 and out-0750.
+const gawler = async (live) => allLines(await momentOf({ at: '08:02', ...live }))[0]
+const late = (tripId, sec) => ({ tripId, stops: `SAL +${sec}` })
+const cancelled = (tripId) => ({ tripId, cancelled: true })
+const PUNCTUAL = [late('in-0740', 0), late('in-0750', 0)]
+
+test.each([
+  ['nothing tracked', [], 'no_data'],
+  ['under half tracked', [late('in-0800', 0)], 'no_data'],
+  ['half tracked', PUNCTUAL, 'on_time'],
+  ['a train 120 s behind', [...PUNCTUAL, late('in-0800', 120)], 'on_time'],
+  ['a train 121 s behind', [late('in-0800', 121)], 'minor_delays'],
+  ['a train 10 minutes late', [late('in-0800', 600)], 'minor_delays'],
+  ['a train over 10 minutes late', [late('in-0800', 601)], 'major_delays'],
+  ['one cancelled', [...PUNCTUAL, cancelled('in-0810')], 'on_time'],
+  ['two cancelled within the hour', [cancelled('in-0810'), cancelled('in-0900')], 'major_delays'],
+  [
+    'a second cancelled beyond the hour',
+    [...PUNCTUAL, cancelled('in-0810'), cancelled('in-0910')],
+    'on_time',
+  ],
+])('%s', async (_, updates, state) => {
+  expect(await gawler({ updates })).toMatchObject({ state, running: 4 })
+})
+
+test('the reason counts the late trains and says which way they go', async () => {
+  expect(await gawler({ updates: [late('in-0750', 200), late('in-0800', 380)] })).toMatchObject({
+    tracked: 2,
+    reason: { kind: 'late', count: 2, leastSec: 200, mostSec: 380, towards: 'Adelaide' },
+  })
+})
+
+test('a line with every train cancelled is closed', async () => {
+  const line = await gawler({ at: '2027-03-06 00:10', updates: [cancelled('last')] })
+  expect(line).toMatchObject({ state: 'closed', reason: { kind: 'all_cancelled' } })
+})
+
+test('at night a line is not running, and names its first train', async () => {
+  expect(await gawler({ at: '03:00' })).toMatchObject({
+    state: 'not_running',
+    reason: { at: '2027-03-02T06:00:00+10:30' },
+  })
+})
+
+test('with every train at a terminus, the one about to leave speaks for the line', async () => {
+  expect(await gawler({ at: '05:55' })).toMatchObject({
+    state: 'no_data',
+    running: 0,
+    reason: { kind: 'next_train' },
+  })
+  expect(
+    await gawler({ at: '05:55', updates: [{ tripId: 'in-0600', stops: 'ELZ 06:00' }] }),
+  ).toMatchObject({ state: 'on_time', running: 1, tracked: 1 })
+})
+
+test('trains turned back close the track beyond', async () => {
+  const turned = (tripId) => ({ tripId, stops: 'ISL +0, SAL skip, ELZ skip' })
+  const starts = (tripId) => ({ tripId, stops: 'ELZ skip, SAL skip, PAR +0' })
+  expect((await gawler({ updates: [turned('out-0750'), ...PUNCTUAL] })).state).toBe('on_time')
+  expect(
+    await gawler({
+      updates: [turned('out-0750'), ...['in-0740', 'in-0750', 'in-0800'].map(starts)],
+    }),
+  ).toMatchObject({
+    state: 'part_closed',
+    reason: { kind: 'cut_short', section: { from: 'Parafield', to: 'Elizabeth' } },
+  })
+})
+
+const alerts = [
+  { header: 'Lift closed at Mawson Lakes Railway Station', routeIds: ['GAWC'] },
+  { header: 'Rail closure - Partial Gawler Rail Line Night Closures', routeIds: ['GAWC'] },
+]
+
+test("a lift outage and tonight's works leave the state alone, and works are listed apart", async () => {
+  expect(await gawler({ updates: PUNCTUAL, alerts })).toMatchObject({
+    state: 'on_time',
+    cause: null,
+    announcedWorks: [alerts[1].header],
+    comingReplacements: [
+      { lastDate: '2027-03-06', section: { from: 'Parafield', to: 'Elizabeth' } },
+      { lastDate: '2027-03-07', section: null },
+    ],
+  })
+})
+
+test('buses in the timetable close a line or part of it, and an alert explains', async () => {
+  expect(await gawler({ at: '2027-03-06 12:00', alerts })).toMatchObject({
+    state: 'part_closed',
+    cause: alerts[1].header,
+    announcedWorks: [],
+  })
+  expect(await gawler({ at: '2027-03-07 03:00' })).toMatchObject({
+    state: 'closed',
+    reason: { buses: ['GA1'] },
+  })
+  expect(allLines(await momentOf({ at: '2027-03-07 12:00' })).map(({ state }) => state)).toEqual([
+    'closed',
+    'no_data',
+  ])
+})
+
+test('a rail route that the table does not know is a line of its own', async () => {
+  const timetable = timetableOf(`
+    route AIRPT train
+      A      B
+      08:00  08:20`)
+  expect(allLines(await momentOf({ at: '08:05' }, timetable))).toMatchObject([
+    { id: 'AIRPT', routeIds: ['AIRPT'], running: 1 },
+  ])
+})
+
+test('the diagram moves an express past the stations it skips, and holds a standing train still', async () => {
+  const { stations, trains } = lineDiagram(
+    await momentOf({
+      at: '08:17',
+      positions: [seenAt('fast', 0.75), seenAt('out-0810', 1.5, 0)],
+      updates: [cancelled('in-0810')],
+    }),
+    'gawler',
+  )
+  expect(stations.map(({ name }) => name).join()).toBe(
+    'Elizabeth,Salisbury,Parafield,Mawson Lakes,Islington,Adelaide',
+  )
+  expect(
+    trains.map(({ tripId, heading, at, soon }) => `${tripId} ${heading} ${at.row} to ${soon.row}`),
+  ).toEqual(['fast down 2.5 to 2.58', 'in-0800 down 3.4 to 3.45', 'out-0810 up 3.5 to 3.5'])
+})
