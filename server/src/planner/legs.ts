@@ -11,8 +11,8 @@ import { type Walk, walkSeconds } from '@halfpast/contract/walk'
 
 import type { LiveSnapshot } from '../live/snapshot'
 import { walkBetween } from '../streets/walk'
-import type { Option } from './choose'
 import { rideLegOf } from './rideLeg'
+import type { Journey } from './search/journey'
 import { type Ground, stopsOfPlace } from './walks'
 
 /** A change is tight when no more than this is left after its walk. The margin is part of it. */
@@ -69,7 +69,7 @@ export const createLegDrawer = ({
     return { spareSec, arriveAtIfMissed: arriveSec === null ? null : isoFromSec(arriveSec) }
   }
 
-  return ({ journey: { rides }, departAt }: Option): Leg[] => {
+  return ({ rides }: Journey, departAt: string): Leg[] => {
     const legs: Leg[] = []
     const now = () => legs.at(-1)?.endAt ?? departAt
     let spot = start

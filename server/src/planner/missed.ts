@@ -1,3 +1,9 @@
+import type { RideLeg } from '@halfpast/contract/plan'
+import { secFromIso } from '@halfpast/contract/time'
+
+import type { Timetable } from '../timetable/timetable'
+import { type Ends, periodSec, questionOf } from './ask'
+import type { Period } from './period'
 import type { Question } from './search/question'
 import { raptorOn } from './search/raptor'
 import { CHANGE_MARGIN_SEC, NEVER } from './search/rules'
@@ -5,8 +11,7 @@ import { CHANGE_MARGIN_SEC, NEVER } from './search/rules'
 /** A rider who would arrive more than this after missing a ride is as good as stranded. */
 const STRANDED_SEC = 4 * 3600
 
-/** The earliest arrival for a rider who stands at a stop just after a ride has left it. */
-export const arrivalAfterMissing = (question: Question, stop: number, leftSec: number) => {
+const arrivalFrom = (question: Question, stop: number, leftSec: number) => {
   const { first, toStop, meters, seconds } = question.schedule.changes
   const access = []
   for (let change = first[stop]!; change < first[stop + 1]!; change++)
@@ -18,9 +23,26 @@ export const arrivalAfterMissing = (question: Question, stop: number, leftSec: n
 
   const onFootSec =
     leftSec + (question.egress.find((approach) => approach.stop === stop)?.seconds ?? NEVER)
-  const limitSec = Math.min(onFootSec, leftSec + STRANDED_SEC)
-  const raptor = raptorOn(question.schedule).reset(question, limitSec, 0, null)
+  const raptor = raptorOn(question.schedule).reset(
+    question,
+    Math.min(onFootSec, leftSec + STRANDED_SEC),
+    0,
+    null,
+  )
   raptor.searchFrom({ ...question, access }, leftSec + 1)
-  const arriveSec = Math.min(onFootSec, raptor.arriveSec)
-  return arriveSec < leftSec + STRANDED_SEC ? arriveSec : null
+  return Math.min(onFootSec, raptor.arriveSec)
+}
+
+/** When a rider who sees a ride leave without them arrives, by any mode, in epoch seconds. */
+export const arrivalsIfMissed = (timetable: Timetable, period: Period, ends: Ends) => {
+  const question = questionOf(period, ends, 'both')
+  const known = new Map<string, number>()
+  return ({ fromStopId, startAt }: RideLeg) => {
+    const key = `${fromStopId} ${startAt}`
+    const leftSec = periodSec(period, secFromIso(startAt))
+    const arriveSec =
+      known.get(key) ?? arrivalFrom(question, timetable.stopIndexById.get(fromStopId)!, leftSec)
+    known.set(key, arriveSec)
+    return arriveSec < leftSec + STRANDED_SEC ? period.zeroSec + arriveSec : null
+  }
 }

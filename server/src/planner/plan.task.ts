@@ -4,7 +4,8 @@ import { planReplySchema } from '@halfpast/contract/plan'
 import { workerData } from 'piscina'
 
 import type { LiveSnapshot } from '../live/snapshot'
-import { plan, type PlanQuery } from './plan'
+import { plan } from './plan'
+import type { PlanQuery } from './query'
 import type { Ground } from './walks'
 
 /** A snapshot serialised into shared memory, so that sending it with every query copies nothing. */

@@ -1,85 +1,57 @@
-import { modeSchema } from '@halfpast/contract/network'
 import {
   type EmptyReason,
-  type JourneyEnd,
   type ModeFilter,
   modeFilterSchema,
   type PlanReply,
-  type Priority,
   prioritySchema,
-  type RideLeg,
 } from '@halfpast/contract/plan'
 import { filterAllows, MAX_ITINERARIES, rankItineraries } from '@halfpast/contract/ranking'
-import { addDays, adelaideDate, isoFromSec, secFromIso } from '@halfpast/contract/time'
+import { addDays, adelaideDate } from '@halfpast/contract/time'
 
 import type { LiveSnapshot } from '../live/snapshot'
+import { stampOf } from '../live/stamp'
+import { derived } from '../timetable/derived'
+import { routeOfTrip } from '../timetable/trips'
+import { type Ends, endsOf, journeysIn } from './ask'
 import { type Option, optionOf, worthShowing } from './choose'
 import { createLegDrawer } from './legs'
-import { arrivalAfterMissing } from './missed'
+import { arrivalsIfMissed } from './missed'
 import { type Period, PERIOD_DAYS, periodFrom } from './period'
-import { modeBit } from './runs'
+import type { PlanQuery } from './query'
 import type { Journey } from './search/journey'
-import { type Errand, findOptions } from './search/options'
-import { mirrorOf, type Question } from './search/question'
-import { approachesTo, type Ground, walkAllTheWay } from './walks'
-
-export type PlanQuery = {
-  origin: JourneyEnd
-  destination: JourneyEnd
-  /** Epoch seconds: the departure, or with `arriveBy` the arrival. */
-  atSec: number
-  arriveBy: boolean
-  modeFilter: ModeFilter
-  priority: Priority
-}
-
-type Ends = Pick<Question, 'access' | 'egress'> & Pick<Errand, 'onFoot'>
-
-export const modesOf = (modeFilter: ModeFilter) =>
-  modeSchema.options
-    .filter((mode) => filterAllows(modeFilter, mode))
-    .reduce((modes, mode) => modes + modeBit(mode), 0)
-
-const questionOf = (
-  period: Period,
-  { access, egress }: Ends,
-  modeFilter: ModeFilter,
-): Question => ({
-  schedule: period.forward,
-  mirror: period.backward,
-  access,
-  egress,
-  modes: modesOf(modeFilter),
-})
+import type { Ground } from './walks'
 
 /** Searches under each filter, since filtering afterwards would lose the best train trip. */
-const optionsIn = (
-  { timetable }: Ground,
-  period: Period,
-  ends: Ends,
-  { atSec, arriveBy }: PlanQuery,
-) => {
+const optionsIn = ({ timetable }: Ground, period: Period, ends: Ends, query: PlanQuery) => {
   const options = new Map<string, Option>()
-  const startSec = (arriveBy ? period.zeroSec - atSec : atSec - period.zeroSec) | 0
-  for (const modeFilter of modeFilterSchema.options) {
-    const question = questionOf(period, ends, modeFilter)
-    const choose = (journeys: Journey[]) =>
-      worthShowing(
-        journeys.map((journey) => optionOf(timetable, period.zeroSec, journey, modeFilter)),
-        modeFilter,
-        arriveBy,
+
+  const offerUnder = (modeFilter: ModeFilter, found?: Journey[]) => {
+    const choose = derived((journeys: Journey[]) => {
+      const candidates = journeys.map((journey) =>
+        optionOf(timetable, period.zeroSec, journey, modeFilter),
       )
-    const isEnough = (journeys: Journey[]) => choose(journeys).length >= MAX_ITINERARIES
-    const journeys = findOptions(arriveBy ? mirrorOf(question) : question, {
-      startSec,
-      onFoot: ends.onFoot,
-      isEnough,
+      return worthShowing(candidates, modeFilter, query.arriveBy)
     })
+    const isEnough = (journeys: Journey[]) => choose(journeys).length >= MAX_ITINERARIES
+    const journeys = found ?? journeysIn(period, ends, { ...query, modeFilter }, isEnough)
     for (const option of choose(journeys)) {
       const known = options.get(option.id)
       if (known) known.offeredUnder.push(modeFilter)
       else options.set(option.id, option)
     }
+    return journeys
+  }
+
+  const byAnyMode = offerUnder('both')
+  const modesUsed = byAnyMode.flatMap(({ rides }) =>
+    rides.map(({ run }) => routeOfTrip(timetable, run.trip).mode),
+  )
+  for (const modeFilter of ['train', 'bus'] as const) {
+    // A filter that forbids nothing that was found would find the same again.
+    offerUnder(
+      modeFilter,
+      modesUsed.every((mode) => filterAllows(modeFilter, mode)) ? byAnyMode : undefined,
+    )
   }
   return [...options.values()]
 }
@@ -107,46 +79,28 @@ const emptyReasonOf = ({ access, egress }: Ends, options: Option[]): EmptyReason
 
 export const plan = (ground: Ground, snapshot: LiveSnapshot, query: PlanQuery): PlanReply => {
   const { origin, destination, arriveBy } = query
-  const ends: Ends = {
-    access: approachesTo(ground, origin),
-    egress: approachesTo(ground, destination),
-    onFoot: walkAllTheWay(ground, origin, destination),
-  }
+  const ends = endsOf(ground, query)
   const { period, options } = search(ground, snapshot, ends, query)
 
   const listed = rankItineraries(options, query)
-  const others = modeFilterSchema.options
-    .flatMap((modeFilter) =>
-      prioritySchema.options.flatMap((priority) =>
-        rankItineraries(options, { priority, modeFilter, arriveBy }),
-      ),
-    )
-    .filter((option) => !listed.includes(option))
+  const everShown = modeFilterSchema.options.flatMap((modeFilter) =>
+    prioritySchema.options.flatMap((priority) =>
+      rankItineraries(options, { priority, modeFilter, arriveBy }),
+    ),
+  )
 
-  const missed = new Map<string, number | null>()
-  const arrivalIfMissed = ({ fromStopId, startAt }: RideLeg) => {
-    const key = `${fromStopId} ${startAt}`
-    if (!missed.has(key)) {
-      const stop = ground.timetable.stopIndexById.get(fromStopId)!
-      const sec = arrivalAfterMissing(
-        questionOf(period, ends, 'both'),
-        stop,
-        (secFromIso(startAt) - period.zeroSec) | 0,
-      )
-      missed.set(key, sec === null ? null : period.zeroSec + sec)
-    }
-    return missed.get(key) ?? null
-  }
+  const arrivalIfMissed = arrivalsIfMissed(ground.timetable, period, ends)
   const legsOf = createLegDrawer({ ground, snapshot, origin, destination, arrivalIfMissed })
-  const itineraryOf = (option: Option) => {
-    const { journey: _journey, ...summary } = option
-    return { ...summary, legs: legsOf(option) }
-  }
+  const itineraryOf = ({ journey, ...summary }: Option) => ({
+    ...summary,
+    legs: legsOf(journey, summary.departAt),
+  })
   return {
-    asOf: isoFromSec(snapshot.asOfSec),
-    liveAvailable: snapshot.liveAvailable,
+    ...stampOf(snapshot),
     emptyReason: listed.length > 0 ? null : emptyReasonOf(ends, options),
     itineraries: listed.map(itineraryOf),
-    alternatives: [...new Set(others)].map(itineraryOf),
+    alternatives: [...new Set(everShown)]
+      .filter((option) => !listed.includes(option))
+      .map(itineraryOf),
   }
 }

@@ -10,9 +10,9 @@ import { derived } from '../timetable/derived'
 import type { Timetable } from '../timetable/timetable'
 import { createPool, type Pool, runOnce } from '../workers/pool'
 import { sharedCopy } from '../workers/shared'
-import type { PlanQuery } from './plan'
 import type { PackedSnapshot, PlanTask } from './plan.task'
 import type { GroundTask } from './plannerGround.task'
+import type { PlanQuery } from './query'
 import type { Ground } from './walks'
 
 const GROUND_TASK = new URL('./plannerGround.task.ts', import.meta.url)
@@ -66,7 +66,9 @@ export const createPlanner = (streets: StreetGraph | null, task = PLAN_TASK) => 
     void close()
     const hired: Crew = { timetable, pool: startPool(timetable), owed: new Set() }
     // Plans that wait for a failed start are refused, and the next one starts again.
-    hired.pool.catch(() => crew === hired && close())
+    hired.pool.catch(() => {
+      if (crew === hired) crew = null
+    })
     crew = hired
     return hired
   }

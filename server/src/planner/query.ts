@@ -1,6 +1,7 @@
 import { ApiError } from '@halfpast/contract/errors'
 import { metersBetween } from '@halfpast/contract/geo'
-import type { PlanErrorCode, planRequestSchema } from '@halfpast/contract/plan'
+import type { JourneyEnd, PlanErrorCode, planRequestSchema } from '@halfpast/contract/plan'
+import type { RankingChoice } from '@halfpast/contract/ranking'
 import { inRegion, OUTSIDE_REGION_MESSAGE } from '@halfpast/contract/region'
 import { adelaideDate, DAY_SEC, secFromIso, serviceDayStartSec } from '@halfpast/contract/time'
 import type { z } from 'zod'
@@ -8,8 +9,14 @@ import type { z } from 'zod'
 import { derived } from '../timetable/derived'
 import { lastServiceDate } from '../timetable/serviceDays'
 import type { Timetable } from '../timetable/timetable'
-import type { PlanQuery } from './plan'
 import { stopsOfPlace } from './walks'
+
+export type PlanQuery = RankingChoice & {
+  origin: JourneyEnd
+  destination: JourneyEnd
+  /** Epoch seconds: the departure, or with `arriveBy` the arrival. */
+  atSec: number
+}
 
 /** Closer than this, a phone cannot tell two points apart. */
 const SAME_PLACE_METERS = 15

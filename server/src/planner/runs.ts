@@ -41,20 +41,17 @@ const emptyLanesOf = derived((timetable: Timetable) =>
   }),
 )
 
-const linkIfStayingAboard = (timetable: Timetable, run: Run, next: Run) => {
+const canStayAboard = (timetable: Timetable, run: Run, next: Run) => {
   const pattern = patternOfTrip(timetable, run.trip)
+  const nextPattern = patternOfTrip(timetable, next.trip)
   const last = callCount(timetable, pattern) - 1
   const waitSec = departureSec(timetable, next.trip, 0) - arrivalSec(timetable, run.trip, last)
-  const sameStop =
-    stopAt(timetable, pattern, last) === stopAt(timetable, patternOfTrip(timetable, next.trip), 0)
-  if (
-    !sameStop ||
-    waitSec > MAX_STAY_ABOARD_WAIT_SEC ||
-    departureOf(next, 0) < arrivalOf(run, last)
+  return (
+    waitSec <= MAX_STAY_ABOARD_WAIT_SEC &&
+    stopAt(timetable, pattern, last) === stopAt(timetable, nextPattern, 0) &&
+    routeOfPattern(timetable, pattern).mode === routeOfPattern(timetable, nextPattern).mode &&
+    departureOf(next, 0) >= arrivalOf(run, last)
   )
-    return
-  run.next = next
-  next.previous = run
 }
 
 const runOf = (
@@ -119,7 +116,9 @@ export const lanesOf = (
     for (const run of runByTrip.values()) {
       const nextTrip = nextTripInBlock(timetable, run.trip, day)
       const next = nextTrip === NONE ? undefined : runByTrip.get(nextTrip)
-      if (next) linkIfStayingAboard(timetable, run, next)
+      if (!next || !canStayAboard(timetable, run, next)) continue
+      run.next = next
+      next.previous = run
     }
   }
   return lanes.flatMap(withoutOvertaking)

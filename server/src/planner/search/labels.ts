@@ -25,6 +25,12 @@ export type Rider = {
   stayedFrom: Rider | null
 }
 
+export const listIn = <T>(lists: Map<number, T[]>, key: number) => {
+  let list = lists.get(key)
+  if (!list) lists.set(key, (list = []))
+  return list
+}
+
 /** Labels come in order of rides, so those in a bag never have more than the one being judged. */
 export const isBeaten = (bag: Label[], sec: number, departSec: number, meters: number) => {
   for (let index = bag.length - 1; index >= 0; index--) {

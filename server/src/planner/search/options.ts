@@ -63,7 +63,7 @@ export const findOptions = (question: Question, errand: Errand): Journey[] => {
   for (let count = 0; count < MAX_WINDOWS; count++) {
     const window: Window = {
       fromSec,
-      lastDeparture: (first) => compareUntilSec ?? first.departSec + COMPARISON_WINDOW_SEC,
+      lastDeparture: (first) => first.departSec + COMPARISON_WINDOW_SEC,
       lastArrival: latestSensibleArrival,
     }
     const survey = surveyWindow(question, window)
@@ -75,9 +75,7 @@ export const findOptions = (question: Question, errand: Errand): Journey[] => {
     )
       break
 
-    const labels = paretoSet(question, survey, window).filter((label) =>
-      isSensible(label, survey, errand),
-    )
+    const labels = paretoSet(question, survey).filter((label) => isSensible(label, survey, errand))
     const early = labels.filter(({ departSec }) => departSec <= survey.coveredSec)
     const late = labels.filter(({ departSec }) => departSec > survey.coveredSec)
     settled.push(...early.map((label) => journeyOf(question.schedule, label)))

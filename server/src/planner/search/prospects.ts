@@ -2,7 +2,7 @@ import { addLabel, type Label, metersToBeat } from './labels'
 import type { Question } from './question'
 import { NEVER } from './rules'
 import type { StopLabels } from './stopLabels'
-import type { Survey, Window } from './survey'
+import type { Survey } from './survey'
 import { type WalkBounds, walkBoundsOf } from './walkBounds'
 
 /**
@@ -17,12 +17,12 @@ export class Prospects {
   /** For each of the fastest journeys, the last arrival of interest for it or any before it. */
   private readonly lastArrivals: number[] = []
 
-  constructor(question: Question, survey: Survey, { lastArrival }: Window) {
+  constructor(question: Question, survey: Survey) {
     this.survey = survey
-    this.walks = walkBoundsOf(question, survey.backward.ridden)
+    this.walks = walkBoundsOf(question, survey)
     let lastSec = -NEVER
     for (const journey of survey.fastest) {
-      lastSec = Math.max(lastSec, lastArrival(journey))
+      lastSec = Math.max(lastSec, survey.lastArrival(journey))
       this.lastArrivals.push(Math.min(lastSec, survey.deadlineSec))
     }
   }

@@ -15,8 +15,8 @@ export class Raptor {
   readonly alighted: StopLabels
   /** When a rider can get on, after the walk and the margin. */
   readonly ready: StopLabels
-  /** 1 for each lane that has been ridden. */
-  readonly ridden: Uint8Array
+  /** The fewest rides with which each lane has been ridden. */
+  readonly laneRides: Uint8Array
   /** The earliest arrival at the destination. */
   arriveSec = NEVER
   /** Nothing at or after this time is explored. */
@@ -27,6 +27,8 @@ export class Raptor {
   private readonly aboard: Int32Array
   /** For each run, the fewest rides with which a rider has stayed aboard onto it. */
   private readonly stayed: Uint8Array
+  /** For each lane, the first run that may be caught and the one after the last. */
+  private readonly openRuns: Int32Array
   private readonly egressSec: Int32Array
   private modes = 0
   private slackSec = 0
@@ -37,7 +39,8 @@ export class Raptor {
     this.schedule = schedule
     this.alighted = new StopLabels(schedule.stopCount)
     this.ready = new StopLabels(schedule.stopCount)
-    this.ridden = new Uint8Array(schedule.laneMode.length)
+    this.laneRides = new Uint8Array(schedule.laneMode.length)
+    this.openRuns = new Int32Array(2 * schedule.laneMode.length)
     this.aboard = new Int32Array(schedule.callStop.length * MAX_RIDES)
     this.stayed = new Uint8Array(schedule.runs.length)
     this.egressSec = new Int32Array(schedule.stopCount)
@@ -50,7 +53,7 @@ export class Raptor {
   reset({ egress, modes }: Question, limitSec: number, slackSec: number, opposite: Raptor | null) {
     this.alighted.clear()
     this.ready.clear()
-    this.ridden.fill(0)
+    this.laneRides.fill(MAX_RIDES + 1)
     this.aboard.fill(NEVER)
     this.stayed.fill(MAX_RIDES + 1)
     this.egressSec.fill(NEVER)
@@ -63,9 +66,21 @@ export class Raptor {
     return this
   }
 
+  /** Narrows each lane to the runs that are out between `fromSec` and the limit. */
+  openLanes(fromSec: number) {
+    const { laneMode, laneFirstRun, runStartSec, runEndSec } = this.schedule
+    for (let lane = 0; lane < laneMode.length; lane++) {
+      const end = laneFirstRun[laneMode[lane]! & this.modes ? lane + 1 : lane]!
+      const first = firstRunFrom(runEndSec, 0, laneFirstRun[lane]!, end, fromSec)
+      this.openRuns[2 * lane] = first
+      this.openRuns[2 * lane + 1] = firstRunFrom(runStartSec, 0, first, end, this.limitSec)
+    }
+  }
+
   /** Searches for a rider who may leave at `startSec` or later. */
   searchFrom({ access }: Question, startSec: number) {
     for (const { stop, seconds } of access) this.ready.improve(stop, 0, startSec + seconds, NEVER)
+    this.openLanes(startSec)
     this.catchRuns(1)
     this.finishRounds()
   }
@@ -86,8 +101,8 @@ export class Raptor {
   }
 
   private catchRuns(rides: number) {
-    const { ready, aboard, modes } = this
-    const { stopFirstBoarding, boardings, callLane, laneMode, laneFirstRun } = this.schedule
+    const { ready, aboard, openRuns } = this
+    const { stopFirstBoarding, boardings, boardingLane } = this.schedule
     const { callDepartures, departures } = this.schedule
     for (let marked = 0; marked < ready.improvedCount; marked++) {
       const stop = ready.improved[marked]!
@@ -95,11 +110,11 @@ export class Raptor {
       if (sec >= this.limitSec) continue
       const lastBoarding = stopFirstBoarding[stop + 1]!
       for (let index = stopFirstBoarding[stop]!; index < lastBoarding; index++) {
+        const lane = boardingLane[index]!
+        const first = openRuns[2 * lane]!
+        if (first === openRuns[2 * lane + 1]) continue
         const call = boardings[index]!
-        const lane = callLane[call]!
-        if (!(laneMode[lane]! & modes)) continue
-        const first = laneFirstRun[lane]!
-        const end = Math.min(aboard[call * MAX_RIDES + rides - 1]!, laneFirstRun[lane + 1]!)
+        const end = Math.min(aboard[call * MAX_RIDES + rides - 1]!, openRuns[2 * lane + 1]!)
         const offset = callDepartures[call]!
         if (end === first || departures[offset + end - 1]! < sec) continue
         const run = firstRunFrom(departures, offset, first, end - 1, sec)
@@ -116,7 +131,7 @@ export class Raptor {
     const lane = callLane[call]!
     const lastCall = laneFirstCall[lane + 1]! - 1
     const offset = runArrivals[run]!
-    this.ridden[lane] = 1
+    if (rides < this.laneRides[lane]!) this.laneRides[lane] = rides
     for (;;) {
       let slot = call * MAX_RIDES + rides - 1
       const before = aboard[slot]!
@@ -156,7 +171,7 @@ export class Raptor {
     for (let run = firstRun; run !== NO_RUN && rides < stayed[run]!; run = runNext[run]!) {
       const lane = runLane[run]!
       stayed[run] = rides
-      this.ridden[lane] = 1
+      if (rides < this.laneRides[lane]!) this.laneRides[lane] = rides
       for (let call = laneFirstCall[lane]! + 1; call < laneFirstCall[lane + 1]!; call++) {
         const sec = arrivals[runArrivals[run]! + call]!
         if (sec >= this.limitSec) return

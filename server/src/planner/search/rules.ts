@@ -9,6 +9,9 @@ export const MAX_STAY_ABOARD_WAIT_SEC = 600
 
 export const MIN_SLACK_SEC = 30 * 60
 
+/** Nobody leaves more than this before another journey that arrives no later. */
+export const MAX_HEAD_START_SEC = 2 * 3600
+
 /** Later, longer or further than anything real, yet small enough to stay a 32-bit integer in sums. */
 export const NEVER = 2 ** 28
 

@@ -1,3 +1,4 @@
+import { startsOf } from '../../timetable/gtfs/columns'
 import { ALIGHT, BOARD, type Lane, type Run } from './lanes'
 
 export const NO_RUN = -1
@@ -34,8 +35,11 @@ export type Schedule = {
   /** Riders get on at stop s by the calls `boardings[stopFirstBoarding[s]]` and on. */
   stopFirstBoarding: Int32Array
   boardings: Int32Array
+  boardingLane: Int32Array
   runs: Run[]
   runLane: Int32Array
+  runStartSec: Int32Array
+  runEndSec: Int32Array
   /** The run on which a rider may stay aboard, or `NO_RUN`. */
   runNext: Int32Array
   /** `arrivals[runArrivals[run] + call]`: riding a run reads straight through memory. */
@@ -46,17 +50,10 @@ export type Schedule = {
   departures: Int32Array
 }
 
-const offsetsOf = (counts: ArrayLike<number>) => {
-  const offsets = new Int32Array(counts.length + 1)
-  for (let index = 0; index < counts.length; index++)
-    offsets[index + 1] = offsets[index]! + counts[index]!
-  return offsets
-}
-
 const swapRules = (rules: number) => (rules & BOARD ? ALIGHT : 0) | (rules & ALIGHT ? BOARD : 0)
 
 const packCalls = (lanes: Lane[], stopCount: number, mirrored: boolean) => {
-  const laneFirstCall = offsetsOf(lanes.map(({ stops }) => stops.length))
+  const laneFirstCall = startsOf(lanes.map(({ stops }) => stops.length))
   const callCount = laneFirstCall[lanes.length]!
   const callLane = new Int32Array(callCount)
   const callStop = new Int32Array(callCount)
@@ -72,16 +69,25 @@ const packCalls = (lanes: Lane[], stopCount: number, mirrored: boolean) => {
     }
   })
 
-  const stopFirstBoarding = offsetsOf(boardingCounts)
+  const stopFirstBoarding = startsOf(boardingCounts)
   const boardings = new Int32Array(stopFirstBoarding[stopCount]!)
   const free = stopFirstBoarding.slice()
   for (let call = 0; call < callCount; call++)
     if (callRules[call]! & BOARD) boardings[free[callStop[call]!]!++] = call
-  return { laneFirstCall, callLane, callStop, callRules, stopFirstBoarding, boardings }
+  const boardingLane = boardings.map((call) => callLane[call]!)
+  return {
+    laneFirstCall,
+    callLane,
+    callStop,
+    callRules,
+    stopFirstBoarding,
+    boardings,
+    boardingLane,
+  }
 }
 
 const packRuns = (lanes: Lane[], mirrored: boolean) => {
-  const laneFirstRun = offsetsOf(lanes.map(({ runs }) => runs.length))
+  const laneFirstRun = startsOf(lanes.map(({ runs }) => runs.length))
   const runs: Run[] = []
   const runLane = new Int32Array(laneFirstRun[lanes.length]!)
   const continuations = new Map<Run | null, number>()
@@ -108,6 +114,8 @@ const packTimes = (
   const departures = new Int32Array(arrivals.length)
   const runArrivals = new Int32Array(runs.length)
   const callDepartures = new Int32Array(laneFirstCall[laneCount]!)
+  const runStartSec = new Int32Array(runs.length)
+  const runEndSec = new Int32Array(runs.length)
   const sign = mirrored ? -1 : 1
   for (let lane = 0; lane < laneCount; lane++) {
     const firstTime = laneFirstTime[lane]!
@@ -132,16 +140,18 @@ const packTimes = (
           shiftSec + leaving[source]!,
         )
       }
+      runStartSec[firstRun + index] = departures[firstTime + index]!
+      runEndSec[firstRun + index] = arrivals[row + callCount - 1]!
     }
   }
-  return { runArrivals, arrivals, callDepartures, departures }
+  return { runStartSec, runEndSec, runArrivals, arrivals, callDepartures, departures }
 }
 
 /** The lanes must be free of overtaking. */
 export const packSchedule = (lanes: Lane[], changes: Changes, mirrored: boolean): Schedule => {
   const stopCount = changes.first.length - 1
   const layout = { ...packCalls(lanes, stopCount, mirrored), ...packRuns(lanes, mirrored) }
-  const laneFirstTime = offsetsOf(lanes.map(({ runs, stops }) => runs.length * stops.length))
+  const laneFirstTime = startsOf(lanes.map(({ runs, stops }) => runs.length * stops.length))
   return {
     mirrored,
     stopCount,

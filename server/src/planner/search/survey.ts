@@ -1,9 +1,9 @@
 import { mirrorOf, type Question, startsBetween } from './question'
 import { type Raptor, raptorOn, searchEarliest } from './raptor'
-import { MIN_SLACK_SEC, NEVER, type Span } from './rules'
+import { MAX_HEAD_START_SEC, MIN_SLACK_SEC, NEVER, type Span } from './rules'
 
 /** What searching on time alone has learnt about a window of departures. */
-export type Survey = {
+export type Survey = Window & {
   /** In order, each journey that arrives by `deadlineSec` and before any that leaves later. */
   fastest: Span[]
   deadlineSec: number
@@ -39,6 +39,7 @@ export const surveyWindow = (question: Question, window: Window): Survey | null 
   for (let sweptSec = deadlineSec - 1; sweptSec < deadlineSec;) {
     const starts = startsBetween(reverse, -deadlineSec, -sweptSec - 1)
     sweptSec = deadlineSec
+    backward.openLanes(-deadlineSec)
     for (const start of starts) {
       backward.searchStart(start)
       if (-backward.arriveSec <= leftSec) continue
@@ -49,5 +50,6 @@ export const surveyWindow = (question: Question, window: Window): Survey | null 
       deadlineSec = Math.max(deadlineSec, window.lastArrival(journey))
     }
   }
-  return { fastest, deadlineSec, coveredSec, backward }
+  const fromSec = Math.max(window.fromSec, fastest[0]!.departSec - MAX_HEAD_START_SEC)
+  return { ...window, fromSec, fastest, deadlineSec, coveredSec, backward }
 }
