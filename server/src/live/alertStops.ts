@@ -2,6 +2,7 @@ import { memoize } from '@halfpast/contract/memoize'
 
 import { derived } from '../timetable/derived'
 import type { Timetable, TimetableStop } from '../timetable/timetable'
+import type { AlertReport } from './alertReports'
 
 const SHORT_FORMS = new Map(
   Object.entries({
@@ -85,13 +86,23 @@ const namesPlace = (title: string, { name, mode }: TimetableStop) => {
   ).test(title)
 }
 
-/** The feed says which routes an alert is about, and leaves its stops to the title. */
-export const stopsNamedIn = (timetable: Timetable, header: string, routeIds: readonly string[]) => {
+/** What follows these words is where to go instead, not what is closed. */
+const ALTERNATIVE = /\b(?:use|go to|alternative|temporary)\b.*/i
+
+const closuresIn = (body: string) =>
+  body.split(/\n|\. /).map((sentence) => wordsOf(sentence.replace(ALTERNATIVE, '')))
+
+/**
+ * The feed says which routes an alert is about, and leaves its stops to the title. A title such as
+ * "Detour and Stop closure - Port Rd" leaves them to the text.
+ */
+export const stopsNamedIn = (timetable: Timetable, { header, body, routeIds }: AlertReport) => {
   const title = wordsOf(header)
   const routes = routeIds.flatMap((id) => timetable.routeIndexById.get(id) ?? [])
   const candidates = [...new Set(routes.flatMap((route) => stopsByRoute(timetable)[route]!))]
+  const texts = title.startsWith(' detour ') ? [title, ...closuresIn(body)] : [title]
   const named = [
-    ...numberedStopsIn(title, candidates),
+    ...texts.flatMap((text) => numberedStopsIn(text, candidates)),
     ...candidates.filter((stop) => namesPlace(title, stop)),
   ]
   return named.flatMap(({ id, members }) => [

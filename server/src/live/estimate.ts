@@ -10,6 +10,7 @@ import type { Habits } from './habits'
 import type { Prediction } from './predictions'
 import { hasPassed } from './runTimes'
 import type { Estimate, RunProgress, RunTimes } from './snapshot'
+import { keepSteady } from './steady'
 
 /** All that bears on one run's times. Whatever is too old to use is null. */
 export type Evidence = {
@@ -25,9 +26,6 @@ export type Evidence = {
 
 type Outcome = Draft & { estimate: Estimate; waitingForIncoming: boolean }
 
-/** A smaller change than this is noise. Riders hear sooner of an earlier time than of a later one. */
-const STEADY_EARLIER_SEC = 10
-const STEADY_LATER_SEC = 15
 /** A wait for the incoming run that is shorter than this goes unmentioned. */
 const NOTICEABLE_WAIT_SEC = 60
 
@@ -76,31 +74,26 @@ const beforeStart = (draft: Draft, evidence: Evidence, nowSec: number): Outcome 
   return { ...draft, estimate: { source, updatedSec, fromCall: 0 }, waitingForIncoming: false }
 }
 
-const steadied = (sec: number, shownSec: number) =>
-  sec > shownSec - STEADY_EARLIER_SEC && sec < shownSec + STEADY_LATER_SEC ? shownSec : sec
-
 const underWay = (draft: Draft, evidence: Evidence, progress: RunProgress): Estimate => {
   const { scheduled, habits, prediction, previous } = evidence
   const { nextCall, atStop, atSec } = progress
+  const predictedAtSec = prediction?.atSec
+  const shown = previous?.estimate?.source === 'position' ? previous : undefined
+  // The last estimate has already weighed the prediction, unless a new one has come since.
+  const belief =
+    shown && shown.estimate?.predictedAtSec === predictedAtSec ? shown : prediction && draft
   const arrivalSec = atStop
     ? progress.sinceSec
-    : nextArrival(draft, progress, habits, prediction?.atSec ?? null)
+    : nextArrival(draft, progress, habits, belief?.arrivals[nextCall], predictedAtSec)
   const leavesSec = departureOnArriving(scheduled, draft, nextCall, arrivalSec, habits)
   draft.arrivals[nextCall] = arrivalSec
   runOnFrom(scheduled, draft, nextCall, Math.max(leavesSec, atSec), habits)
 
-  if (previous?.estimate?.source === 'position') {
-    for (let call = 0; call < draft.arrivals.length; call++) {
-      for (const event of ['arrivals', 'departures'] as const) {
-        const shownSec = previous[event][call]!
-        draft[event][call] = call < nextCall ? shownSec : steadied(draft[event][call]!, shownSec)
-      }
-    }
-  }
+  if (shown) keepSteady(draft, shown, nextCall)
   if (!atStop) draft.arrivals[nextCall] = Math.max(draft.arrivals[nextCall], atSec)
   pullEarlier(draft, nextCall, Math.min(atSec, draft.arrivals[nextCall]))
   pushLater(draft, nextCall, Math.max(atSec, draft.arrivals[nextCall]))
-  return { source: 'position', updatedSec: atSec, fromCall: 0 }
+  return { source: 'position', updatedSec: atSec, fromCall: 0, predictedAtSec }
 }
 
 const outcomeOf = (evidence: Evidence, nowSec: number): Outcome | null => {

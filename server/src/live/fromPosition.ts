@@ -3,7 +3,7 @@ import type { Habits } from './habits'
 import type { RunProgress, RunTimes } from './snapshot'
 
 /** What is left of a hop that takes `hopSec`, for a vehicle that speeds up, cruises and brakes. */
-export const remainingSec = (hopSec: number, fraction: number, habits: Habits) => {
+const remainingSec = (hopSec: number, fraction: number, habits: Habits) => {
   const rampSec = Math.min(habits.rampSec, hopSec / 2)
   // Distance is measured in seconds at cruising speed.
   const length = hopSec - rampSec
@@ -13,24 +13,30 @@ export const remainingSec = (hopSec: number, fraction: number, habits: Habits) =
   return left + rampSec / 2
 }
 
+/** How far a position's verdict can be out. Timetables pad some hops, so it is more on the early side. */
+const DOUBT_SEC = 10
+const MOST_PADDING_SHARE = 0.3
+const LATEST_SHARE = 1.05
+
 /**
- * When a moving vehicle reaches its next stop. The agency knows things that a position does not,
- * such as slow track, so its time stands as long as the position bears it out. Otherwise it moves
- * to the nearest time that the position allows. A prediction made after the position may know of
- * time lost since.
+ * When a moving vehicle reaches its next stop. The agency knows things that one position does
+ * not, such as slow track, so the time already `believed` stands while the position bears it out.
+ * Otherwise it moves to the nearest time that the position allows. A prediction made after the
+ * position may know of time lost since.
  */
 export const nextArrival = (
-  draft: Draft,
+  { arrivals, departures }: Draft,
   { nextCall, fraction, atSec }: RunProgress,
   habits: Habits,
-  predictedAtSec: number | null,
+  believedSec: number | undefined,
+  predictedAtSec = atSec,
 ) => {
-  const predictedSec = draft.arrivals[nextCall]!
-  const leftSec = remainingSec(predictedSec - draft.departures[nextCall - 1]!, fraction, habits)
-  if (predictedAtSec === null) return Math.round(atSec + leftSec)
-  const soonestSec = atSec + Math.max(0, leftSec * 0.9 - 15)
-  const latestSec = Math.max(atSec, predictedAtSec) + leftSec + 15
-  return Math.round(Math.min(latestSec, Math.max(soonestSec, predictedSec)))
+  const leftSec = remainingSec(arrivals[nextCall]! - departures[nextCall - 1]!, fraction, habits)
+  // Just out of a stop, the whole hop still lies ahead, padding and all.
+  const soonestSec =
+    atSec + Math.max(0, leftSec * (1 - MOST_PADDING_SHARE * Math.sqrt(fraction)) - DOUBT_SEC)
+  const latestSec = Math.max(atSec, predictedAtSec) + leftSec * LATEST_SHARE + DOUBT_SEC
+  return Math.round(Math.min(latestSec, Math.max(soonestSec, believedSec ?? atSec + leftSec)))
 }
 
 /** Sets one departure, and carries the change down the line at the running times the draft had. */

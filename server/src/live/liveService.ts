@@ -25,7 +25,11 @@ export type LiveOptions = {
 }
 
 /** More often than each feed changes, since every second of waiting ages the estimates. */
-const POLL_MS: Record<FeedName, number> = { positions: 7500, tripUpdates: 20_000, alerts: 60_000 }
+export const POLL_MS: Record<FeedName, number> = {
+  positions: 7500,
+  tripUpdates: 20_000,
+  alerts: 60_000,
+}
 const LONGEST_RETRY_MS = 60_000
 /** Old data must expire on time even while no feed answers. */
 const AGEING_MS = 15_000

@@ -24,6 +24,8 @@ export type Estimate = {
   updatedSec: number
   /** Calls before this one have no live time. It is 0 unless an update leaves out coming stops. */
   fromCall: number
+  /** The stamp of the prediction that was weighed against the position, if one was. */
+  predictedAtSec?: number
 }
 
 /** With the time of the position, and the time that the vehicle was first seen at that spot. */
