@@ -46,8 +46,10 @@ export const requireRun = (
   return runTimes(timetable, snapshot, { trip, serviceDate })
 }
 
-const closesOrMovesStop = ({ kind }: ServiceAlert) =>
-  kind === 'stop_closed' || kind === 'stop_moved'
+const isAboutStops = ({ kind }: ServiceAlert) => kind !== 'closure' && kind !== 'notice'
+
+const isAboutRoute = ({ kind, stopIds }: ServiceAlert) =>
+  kind === 'detour' || kind === 'closure' || stopIds.length === 0
 
 const alertsOf = ({ timetable, snapshot }: LiveView, trip: number) => {
   const routeId = routeOfTrip(timetable, trip).id
@@ -56,7 +58,7 @@ const alertsOf = ({ timetable, snapshot }: LiveView, trip: number) => {
   return snapshot.alerts.filter((alert) => {
     const namesStop = alert.stopIds.some((id) => stopIds.has(id))
     if (alert.routeIds.length === 0) return namesStop
-    return alert.routeIds.includes(routeId) && (namesStop || alert.stopIds.length === 0)
+    return alert.routeIds.includes(routeId) && (namesStop || isAboutRoute(alert))
   })
 }
 
@@ -104,7 +106,7 @@ export const tripOf = (view: LiveView, times: RunTimes, nowSec: number): TripRep
   const { trip, estimate, vehicle } = times
   const alerts = alertsOf(view, trip)
   const disruptedIds = alerts.flatMap((alert) =>
-    alert.active && closesOrMovesStop(alert) ? alert.stopIds : [],
+    alert.active && isAboutStops(alert) ? alert.stopIds : [],
   )
   return {
     ...stampOf(snapshot),

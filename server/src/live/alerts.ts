@@ -31,7 +31,7 @@ const serviceAlertOf = (
   return {
     id: createHash('sha256').update(identity).digest('hex').slice(0, 12),
     routeIds,
-    stopIds: [...new Set([...report.stopIds, ...stopsNamedIn(timetable, header, routeIds)])],
+    stopIds: [...new Set([...report.stopIds, ...stopsNamedIn(timetable, report)])],
     header,
     body,
     activeFrom: isoFromSec(period?.startSec ?? nowSec),
