@@ -8,12 +8,12 @@ import { Says } from '@/components/assistant/Says'
 import { TripAnswer } from '@/components/assistant/TripAnswer'
 import { Skeleton } from '@/components/kit/Skeleton'
 import { Text } from '@/components/kit/Text'
-import { useJourneyOf } from '@/hooks/assistant/useJourneyOf'
+import { useJourney } from '@/hooks/plan/useJourney'
 import { openEndOf } from '@/utils/assistant/reading'
 
 export const Answer = ({ onCorrect, reading }: ReadingProps) => {
   const { t } = useTranslation('plan')
-  const { journey, locationProblem } = useJourneyOf(reading)
+  const { journey, locationProblem } = useJourney(reading)
   const openEnd = openEndOf(reading, locationProblem === null)
 
   if (
