@@ -16,7 +16,7 @@ export const AlertCard = ({ alert }: { alert: DepartureAlert }) => {
   const { id } = alert
 
   return (
-    <Card className="mb-3 flex-row items-start gap-2 py-1">
+    <Card className="mx-4 mb-3 flex-row items-start gap-2 py-1">
       <Touchable
         className="flex-1 gap-1 py-2.5"
         onPress={() => router.push({ params: { id }, pathname: '/alert' })}

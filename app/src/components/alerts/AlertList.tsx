@@ -12,7 +12,6 @@ export const AlertList = () => {
 
   return (
     <LegendList
-      contentContainerStyle={{ paddingHorizontal: 16 }}
       data={alerts}
       estimatedItemSize={136}
       keyExtractor={({ id }) => id}

@@ -10,6 +10,8 @@ import { useAlerts } from '@/stores/alerts'
 import { keptSchedules } from '@/stores/keptReplies'
 import { useSavedRoutes } from '@/stores/savedRoutes'
 
+const openPath = (path: string) => router.navigate(path as Href)
+
 const watchReminders = (platform: Platform) => {
   const check = () => {
     if (focusManager.isFocused()) checkReminders(platform).catch(platform.reportCrash)
@@ -30,14 +32,19 @@ const watchReminders = (platform: Platform) => {
 }
 
 /** Keeps the phone's notifications right while the app is open, and follows a tapped one. */
-export const useReminderSync = () => {
+export const useReminderSync = (canNavigate: boolean) => {
   const platform = usePlatform()
   const { permission } = useNotificationPermission()
 
   useEffect(() => {
     dropUnusedReplies().catch(platform.reportCrash)
-    return platform.notifier.onOpen((path) => router.navigate(path as Href))
   }, [platform])
+
+  // The tap that starts the app comes before there is a navigator to follow it.
+  useEffect(
+    () => (canNavigate ? platform.notifier.onOpen(openPath) : undefined),
+    [platform, canNavigate],
+  )
 
   useEffect(() => (permission ? watchReminders(platform) : undefined), [platform, permission])
 }

@@ -1,0 +1,117 @@
+import { DAY_MS } from '@halfpast/contract/time'
+import { expect, test } from 'vitest'
+
+import { pendingTimes, routeLabels, SAVED, startMonday } from '../saved/screens'
+import { openApp } from '../support/browser'
+import { feedsOf } from '../support/realtime'
+
+const drag = async ({ page }, locator, across, down) => {
+  const box = await locator.boundingBox()
+  const [x, y] = [box.x + box.width - 20, box.y + box.height / 2]
+  await page.mouse.move(x, y)
+  await page.mouse.down()
+  if (down)
+    await page
+      .locator('.bg-accent-soft', { has: locator.page().getByTestId('drag-handle') })
+      .waitFor()
+  await page.mouse.move(x + across, y + down, { steps: 20 })
+  await page.mouse.up()
+}
+
+test('a route shows its next departure live, and from the timetable offline', async () => {
+  const stack = await startMonday()
+  await stack.setFeeds(
+    feedsOf({ at: stack.clock.now(), updates: [{ tripId: '1001', stops: 'A 08:24' }] }),
+  )
+  const app = await openApp(stack, { path: '/saved', storage: SAVED })
+  await app.see('late 4 min')
+  await app.checkAccess()
+  await app.screenshot('saved-routes')
+  await app.tap(/^Work.*08:24/)
+  await app.see('Start guidance')
+
+  await app.setOffline(true)
+  await app.advance(3 * DAY_MS)
+  await app.restart('/saved')
+  await app.see('as of 08:00')
+  await app.screenshot('saved-routes-offline')
+  await app.tap(/^Work.*08:20.*as of 08:00, Mon 1 Mar/)
+  await app.see('Start guidance')
+  await app.see('as of 08:00, Mon 1 Mar')
+  await app.screenshot('saved-itinerary-offline')
+
+  await app.setOffline(false)
+  await app.gone('as of 08:00')
+})
+
+test('routes are dragged into order, and swiped away with an undo', async () => {
+  const app = await openApp(await startMonday(), { path: '/saved', storage: SAVED })
+  await app.see('08:20')
+
+  await drag(app, app.page.getByTestId('drag-handle').first(), 0, 150)
+  await expect.poll(() => routeLabels(app)).toEqual(['Beach', 'Work'])
+
+  await drag(app, app.page.getByRole('button', { name: /^Work/ }), -220, 0)
+  await app.see('Deleted Work and its alert.')
+  await expect.poll(() => pendingTimes(app)).toEqual([])
+  await app.screenshot('saved-undo')
+
+  await app.tap('Undo')
+  await expect.poll(() => pendingTimes(app, '2027-03-01')).toEqual(['08:10'])
+  await app.restart('/saved')
+  await expect.poll(() => routeLabels(app)).toEqual(['Beach', 'Work'])
+})
+
+test('every gesture has a button, which works offline on a small phone', async () => {
+  const size = { width: 320, height: 568 }
+  const app = await openApp(await startMonday(), {
+    path: '/saved',
+    storage: SAVED,
+    size,
+    colorScheme: 'dark',
+  })
+  await app.see('08:20')
+  await app.setOffline(true)
+
+  await app.tap('Edit Work')
+  for (const label of ['  ', 'x'.repeat(41)]) {
+    await app.page.getByRole('textbox', { name: 'Label' }).fill(label)
+    await app.tap('Save')
+    await app.see('Give it a label of 1 to 40 characters.')
+  }
+  await app.checkAccess()
+  await app.screenshot('saved-edit-small-dark')
+  await app.page
+    .getByRole('textbox', { name: 'Label' })
+    .fill(' The office on $t(title) & {{count}} ')
+  await app.tap('Save')
+
+  await app.tap(/^Edit The office/)
+  await app.tap('Move down')
+  await expect
+    .poll(() => routeLabels(app))
+    .toEqual(['Beach', 'The office on $t(title) & {{count}}'])
+  await app.screenshot('saved-routes-small-dark')
+
+  await app.tap(/^Edit The office/)
+  await app.tap('Delete route and its alert')
+  await expect.poll(() => routeLabels(app)).toEqual(['Beach'])
+})
+
+test('settings outlast a restart, and clearing local data cancels the reminders', async () => {
+  const app = await openApp(await startMonday(), { path: '/settings', storage: SAVED })
+  const voice = app.page.getByRole('switch', { name: 'Voice guidance' })
+  await expect.poll(() => pendingTimes(app, '2027-03-01')).toEqual(['08:10'])
+  await voice.click()
+  await app.restart('/settings')
+  await expect.poll(() => voice.isChecked()).toBe(true)
+  await app.checkAccess()
+  await app.screenshot('settings')
+
+  await app.tap('Clear local data')
+  await app.tap('Clear everything')
+  await app.see('Local data cleared.')
+  expect(await pendingTimes(app)).toEqual([])
+  expect(await app.page.getByRole('radio', { name: /Metric/ }).isChecked()).toBe(true)
+  expect(await app.page.evaluate('JSON.stringify(localStorage)')).not.toMatch(/Norwood|H20/)
+})
