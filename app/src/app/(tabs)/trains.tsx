@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { Banner } from '@/components/kit/Banner'
 import { Header } from '@/components/kit/Header'
@@ -16,7 +17,9 @@ const TrainsScreen = () => {
   const query = useLines()
   const trailing = (
     <>
-      <Freshness query={query} />
+      <View className="max-w-[36%]">
+        <Freshness query={query} />
+      </View>
       <IconButton
         className="-mr-2"
         icon="plus"

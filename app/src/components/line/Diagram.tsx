@@ -31,7 +31,7 @@ export const Diagram = ({ diagram, outdated, ownIds, scale }: Props) => (
     {diagram.stations.map(({ id, lane, name }, row) => (
       <Touchable
         key={id}
-        className="justify-center"
+        className="justify-center px-1"
         onPress={() => openStop(id)}
         style={{
           height: scale.rowHeight,

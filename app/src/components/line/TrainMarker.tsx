@@ -23,6 +23,7 @@ interface Props {
 }
 
 const TARGET_HEIGHT = 44
+const LABEL_GAP = 6
 
 export const TrainMarker = ({ mode, outdated, scale, train }: Props) => {
   const { t } = useTranslation(['trains', 'common'])
@@ -31,6 +32,9 @@ export const TrainMarker = ({ mode, outdated, scale, train }: Props) => {
   const tone = outdated ? 'faint' : STATUS_TONES[status]
   const backgroundColor = useThemeColor(tone)
 
+  // On a branch, the label keeps to the far side of the main line.
+  const clearance = (at.lane * scale.laneWidth) / 2
+
   const shiftTo = (point: DiagramPoint) => {
     const { x, y } = offsetOf(point, scale)
     return { x: (x - scale.railInset) * (down ? 1 : -1), y: y - TARGET_HEIGHT / 2 }
@@ -38,7 +42,7 @@ export const TrainMarker = ({ mode, outdated, scale, train }: Props) => {
   const glide = useGlide(shiftTo(at), shiftTo(outdated ? at : soon))
   const label = [
     t('diagram.train', { destination, vehicle: t(`common:modes.${mode}`) }),
-    statusText(train),
+    status === 'scheduled' ? t('diagram.status.scheduled') : statusText(train),
     whereabouts && whereText(whereabouts, mode),
   ]
 
@@ -46,18 +50,19 @@ export const TrainMarker = ({ mode, outdated, scale, train }: Props) => {
     <Animated.View
       style={[
         {
-          [down ? 'left' : 'right']: 0,
+          [down ? 'left' : 'right']: -clearance,
           position: 'absolute',
           top: 0,
-          width: scale.railInset + MARKER_SIZE / 2,
+          width: scale.railInset + MARKER_SIZE / 2 + clearance,
         },
         glide,
       ]}
     >
       <Touchable
         aria-label={label.filter(Boolean).join(', ')}
-        className={cn('items-center gap-1.5', down ? 'flex-row-reverse' : 'flex-row')}
+        className={cn('items-center', down ? 'flex-row-reverse' : 'flex-row')}
         onPress={() => openTrip(train)}
+        style={{ gap: LABEL_GAP + clearance }}
       >
         <View
           className="items-center justify-center rounded-[10px]"

@@ -28,7 +28,7 @@ export const FirstPair = () => {
         </Card>
       )}
       <Button
-        icon="plus"
+        icon="arrow-right-left"
         label={t('nearest.choose')}
         onPress={() => openPairEditor()}
         variant="soft"

@@ -13,7 +13,7 @@ import { openLine } from '@/utils/trains/links'
 
 export const LineRow = ({ line, outdated }: { line: LineStatus; outdated: boolean }) => {
   const { t } = useTranslation('trains')
-  const { fill } = useRouteTones(line.color)
+  const { stroke } = useRouteTones(line.color)
   const now = useNow(MINUTE_MS)
   const state = t(`state.${line.state}`)
   const countSaysAll = line.reason.kind === 'none_late' || line.reason.kind === 'untracked'
@@ -22,15 +22,13 @@ export const LineRow = ({ line, outdated }: { line: LineStatus; outdated: boolea
 
   return (
     <Touchable
-      aria-label={[t('lineName', { name: line.name }), state, tracked, reason]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={[line.name, state, reason, tracked].filter(Boolean).join(', ')}
       className="flex-row gap-3 py-2.5"
       onPress={() => openLine(line.id)}
     >
       <View
         className="w-1.5 rounded-full"
-        style={{ backgroundColor: fill }}
+        style={{ backgroundColor: stroke }}
       />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">

@@ -31,15 +31,15 @@ export const PairCard = ({ pair, rows }: { pair: StationPair; rows: number }) =>
       <View className="flex-row items-center gap-2">
         <Touchable
           aria-label={t('pair.edit', names)}
-          className="flex-1 flex-row flex-wrap content-center items-center gap-x-2 py-2"
+          className="flex-1 flex-row items-center gap-1.5 py-2"
           onPress={() => openPairEditor(pairKey(pair))}
         >
-          <Text weight="semibold">{from.name}</Text>
-          <Icon
-            name="arrow-right"
-            size={16}
-          />
-          <Text weight="semibold">{to.name}</Text>
+          <Text
+            className="shrink"
+            weight="semibold"
+          >
+            {t('pair.name', names)}
+          </Text>
           <Icon
             name="chevron-down"
             size={16}
@@ -53,7 +53,7 @@ export const PairCard = ({ pair, rows }: { pair: StationPair; rows: number }) =>
           onPress={() => swapPair(pair)}
         />
       </View>
-      {query.outdated && (
+      {query.outdated && query.error !== null && (
         <View className="items-start pb-2.5">
           <Freshness query={query} />
         </View>

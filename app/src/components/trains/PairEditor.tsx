@@ -44,7 +44,7 @@ export const PairEditor = ({ initial, list, onChosen }: Props) => {
   }
 
   const choose = (station: ListedStation) => {
-    const { from, to } = { ...draft, [end]: station }
+    const { from, to } = end === 'from' ? { ...draft, from: station } : { ...draft, to: station }
     if (from && to) return onChosen({ from, to })
     setDraft({ from, to })
     setEnd(otherEnd)

@@ -1,4 +1,4 @@
-import { adelaideDate, clockTime, HOUR_MS } from '@halfpast/contract/time'
+import { clockTime } from '@halfpast/contract/time'
 import type { Ride } from '@halfpast/contract/trains'
 import { View } from 'react-native'
 
@@ -9,8 +9,8 @@ import { RoutePill } from '@/components/transit/RoutePill'
 import { StatusLabel } from '@/components/transit/StatusLabel'
 import { useClock } from '@/hooks/useNow'
 import { openTrip } from '@/utils/links'
-import { countdownText, dayText } from '@/utils/timeText'
 import { rideLabel, rideState } from '@/utils/trains/rideText'
+import { waitText } from '@/utils/trains/whenText'
 
 interface Props {
   ride: Ride
@@ -20,23 +20,18 @@ interface Props {
   outdated: boolean
 }
 
-const LONGEST_COUNTDOWN_MS = 3 * HOUR_MS
-
 export const RideRow = ({ detail, ends, outdated, ride }: Props) => {
   const departMs = Date.parse(ride.departAt)
-  const today = useClock(adelaideDate)
-  const wait = useClock((now) => {
-    if (departMs - now > LONGEST_COUNTDOWN_MS) return dayText(departMs)
-    return outdated ? null : countdownText(departMs, now)
-  })
+  const times = `${clockTime(departMs)} – ${clockTime(Date.parse(ride.arriveAt))}`
   const cancelled = ride.status === 'cancelled'
+  const wait = useClock((now) => (cancelled ? null : waitText(departMs, now, outdated)))
   const tone = cancelled || outdated || ride.status === 'scheduled' ? 'faint' : 'ink'
 
   return (
     <>
       <Divider />
       <Touchable
-        aria-label={rideLabel(ride, detail, outdated, today)}
+        aria-label={rideLabel(ride, [times, wait, detail], outdated)}
         className="gap-0.5 py-2.5"
         onPress={() => openTrip(ride, ends)}
       >
@@ -49,9 +44,9 @@ export const RideRow = ({ detail, ends, outdated, ride }: Props) => {
             tone={tone}
             weight="semibold"
           >
-            {`${clockTime(departMs)} – ${clockTime(Date.parse(ride.arriveAt))}`}
+            {times}
           </Text>
-          {wait && !cancelled ? (
+          {wait ? (
             <Text
               size="heading"
               tone={tone}

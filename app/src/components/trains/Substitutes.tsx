@@ -19,15 +19,20 @@ export const Substitutes = ({ mode, outdated, substitute }: Props) => {
   const { t } = useTranslation('trains')
   const distanceText = useDistanceText()
   const now = useNow(MINUTE_MS)
+  const { rides, stop } = substitute
   const notice = replacementText(substitute, mode, now)
 
   return (
     <>
       <PairNotice
         icon="bus-front"
-        text={substitute.rides.length > 0 ? notice : `${notice} ${t('replacement.noStop')}`}
+        text={
+          rides.length === 0 && stop
+            ? t('replacement.partWay', { near: stop.near, notice, stop: stop.name })
+            : notice
+        }
       />
-      {ridesToCome(substitute.rides, outdated, now).map((ride) => (
+      {ridesToCome(rides, outdated, now).map((ride) => (
         <RideRow
           key={runKey(ride)}
           detail={t('replacement.stop', {

@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import { Card } from '@/components/kit/Card'
 import { Text } from '@/components/kit/Text'
 import { StatusLabel } from '@/components/transit/StatusLabel'
+import { Boarding } from '@/components/trip/Boarding'
 import { useClock } from '@/hooks/useNow'
 import { useRouteTones } from '@/hooks/useRouteTones'
 import { dayText } from '@/utils/timeText'
@@ -14,13 +15,15 @@ import { callTimes, likelyText, sourceText, stopName } from '@/utils/trip/tripTe
 interface Props {
   trip: TripReply
   stop: TripStop
+  /** Where the rider gets on, if they said. */
+  board: TripStop | undefined
   outdated: boolean
 }
 
 const NAME_THE_DAY_FROM_MS = 4 * HOUR_MS
 
 /** The one number of the screen, and how far to trust it. */
-export const Arrival = ({ outdated, stop, trip }: Props) => {
+export const Arrival = ({ board, outdated, stop, trip }: Props) => {
   const { t } = useTranslation('trip')
   const { tint } = useRouteTones(trip.route.color)
   const dueMs = Date.parse(stop.scheduledArrivalAt)
@@ -83,6 +86,13 @@ export const Arrival = ({ outdated, stop, trip }: Props) => {
         >
           {source}
         </Text>
+      )}
+      {board && !board.passed && board.status !== 'cancelled' && (
+        <Boarding
+          outdated={outdated}
+          stop={board}
+          trip={trip}
+        />
       )}
     </Card>
   )

@@ -1,4 +1,4 @@
-import type { TripReply } from '@halfpast/contract/live'
+import type { TripReply, TripStop } from '@halfpast/contract/live'
 import { Fragment, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -9,7 +9,7 @@ import { Track } from '@/components/trip/Track'
 import { VehicleRow } from '@/components/trip/VehicleRow'
 import { useRouteTones } from '@/hooks/useRouteTones'
 import { useThemeColor } from '@/hooks/useThemeColor'
-import { canGetOff, nextCallOf, unfoldedCalls, type RideEnds } from '@/utils/trip/ride'
+import { canGetOff, nextCallOf, foldsOf, type RideEnds } from '@/utils/trip/ride'
 import { stopName } from '@/utils/trip/tripText'
 
 interface Props {
@@ -21,13 +21,12 @@ interface Props {
 
 export const CallList = ({ ends, onAlight, outdated, trip }: Props) => {
   const { t } = useTranslation('trip')
-  const [showsEarlier, setShowsEarlier] = useState(false)
-  const [showsLater, setShowsLater] = useState(false)
+  const [open, setOpen] = useState({ before: false, earlier: false, later: false })
   const { stroke } = useRouteTones(trip.route.color)
   const grey = useThemeColor('line')
   const { cancelled, progress, stops, waitingForIncoming } = trip
   const next = nextCallOf(stops)
-  const { first, last } = unfoldedCalls(stops, ends)
+  const folds = foldsOf(stops, ends)
   const underWay = !cancelled && (next > 0 || progress !== null || waitingForIncoming)
   const actions = new Map([
     [ends.board, 'getOn'],
@@ -37,69 +36,76 @@ export const CallList = ({ ends, onAlight, outdated, trip }: Props) => {
   const colorAt = (call: number) =>
     !cancelled && call >= next && call <= ends.alight ? stroke : grey
   const choose = (call: number) => {
-    setShowsLater(false)
+    setOpen({ ...open, later: false })
     onAlight(call)
+  }
+
+  const rowOf = (stop: TripStop, call: number) => {
+    const name = stopName(trip, stop)
+    const vehicleAbove = underWay && call === next
+    const track = (
+      <Track
+        above={call > 0 || vehicleAbove ? colorAt(call) : undefined}
+        below={
+          call < stops.length - 1 ? colorAt(call === ends.alight ? call + 1 : call) : undefined
+        }
+      >
+        <View
+          className={
+            actions.has(call)
+              ? 'size-4.5 rounded-full border-4'
+              : 'size-3.5 rounded-full border-[3px]'
+          }
+          style={{ borderColor: colorAt(call) }}
+        />
+      </Track>
+    )
+    return (
+      <>
+        {vehicleAbove && (
+          <VehicleRow
+            above={call > 0 ? grey : undefined}
+            below={colorAt(call)}
+            nextStop={name}
+            outdated={outdated}
+            trip={trip}
+          />
+        )}
+        <CallRow
+          action={actions.get(call)}
+          name={name}
+          onPress={!cancelled && canGetOff(stop, call, ends) ? () => choose(call) : undefined}
+          outdated={outdated}
+          stacksTimes={trip.route.mode === 'bus'}
+          stop={stop}
+          track={track}
+        />
+      </>
+    )
   }
 
   return (
     <View>
-      {first > 0 && (
-        <FoldedCalls
-          label={t('earlier', { count: first })}
-          onChange={setShowsEarlier}
-          open={showsEarlier}
-        />
-      )}
       {stops.map((stop, call) => {
-        if ((call < first && !showsEarlier) || (call > last && !showsLater)) return null
-        const name = stopName(trip, stop)
-        const vehicleAbove = underWay && call === next
-        const track = (
-          <Track
-            above={call > 0 || vehicleAbove ? colorAt(call) : undefined}
-            below={
-              call < stops.length - 1 ? colorAt(call === ends.alight ? call + 1 : call) : undefined
-            }
-          >
-            <View
-              className={
-                actions.has(call)
-                  ? 'size-4.5 rounded-full border-4'
-                  : 'size-3.5 rounded-full border-[3px]'
-              }
-              style={{ borderColor: colorAt(call) }}
-            />
-          </Track>
-        )
+        const fold = folds.find(({ from, to }) => call >= from && call < to)
         return (
           <Fragment key={`${stop.stopId} ${stop.scheduledAt}`}>
-            {vehicleAbove && (
-              <VehicleRow
-                above={call > 0 ? grey : undefined}
-                below={colorAt(call)}
-                nextStop={name}
-                outdated={outdated}
-                trip={trip}
+            {fold?.from === call && (
+              <FoldedCalls
+                color={
+                  call > 0 && (open[fold.kind] || fold.to < stops.length)
+                    ? colorAt(call)
+                    : undefined
+                }
+                label={t(`fold.${fold.kind}`, { count: fold.to - fold.from })}
+                onChange={(opens) => setOpen({ ...open, [fold.kind]: opens })}
+                open={open[fold.kind]}
               />
             )}
-            <CallRow
-              action={actions.get(call)}
-              name={name}
-              onPress={!cancelled && canGetOff(stop, call, ends) ? () => choose(call) : undefined}
-              outdated={outdated}
-              stop={stop}
-              track={track}
-            />
+            {(!fold || open[fold.kind]) && rowOf(stop, call)}
           </Fragment>
         )
       })}
-      {last < stops.length - 1 && (
-        <FoldedCalls
-          label={t('later', { count: stops.length - 1 - last })}
-          onChange={setShowsLater}
-          open={showsLater}
-        />
-      )}
     </View>
   )
 }

@@ -16,28 +16,29 @@ interface Props {
   /** What the rider does here. */
   action: 'getOn' | 'getOff' | undefined
   outdated: boolean
+  /** Puts the timetable's time under the live one, to leave room for a long name. */
+  stacksTimes: boolean
   onPress?: () => void
 }
 
 const ROW = 'min-h-12 flex-row items-center gap-2.5'
 
-export const CallRow = ({ action, name, onPress, outdated, stop, track }: Props) => {
+export const CallRow = ({ action, name, onPress, outdated, stacksTimes, stop, track }: Props) => {
   const { t } = useTranslation('trip')
   const { disrupted, passed, skipped } = stop
   const times = callTimes(stop, action === 'getOff' ? 'arrival' : 'departure')
   const { status, time, was } = times
   const cancelled = status === 'cancelled'
   const liveTone = status === 'on_time' ? 'ink' : STATUS_TONES[status]
-  const label = [
-    name,
-    action && t(action),
-    disrupted && t('disrupted'),
-    time,
-    passed ? t('passed') : statusText(times),
-    was && t('timetabled', { time: was }),
-  ]
-    .filter(Boolean)
-    .join(', ')
+  const tags = [
+    action && !cancelled ? ({ label: t(action), tone: 'accent' } as const) : null,
+    skipped ? ({ label: statusText(times), tone: 'bad' } as const) : null,
+    disrupted && !skipped ? ({ label: t('disrupted'), tone: 'warn' } as const) : null,
+  ].filter((tag) => tag !== null)
+  const state = passed
+    ? [t('passed')]
+    : [was && t('timetabled', { time: was }), !skipped && statusText(times)]
+  const label = [name, ...tags.map((tag) => tag.label), time, ...state].filter(Boolean).join(', ')
 
   const content = (
     <>
@@ -51,21 +52,28 @@ export const CallRow = ({ action, name, onPress, outdated, stop, track }: Props)
         >
           {name}
         </Text>
-        {action && !cancelled && <Tag label={t(action)} />}
-        {skipped && (
+        {tags.map((tag) => (
           <Tag
-            label={statusText(times)}
-            tone="bad"
+            key={tag.tone}
+            {...tag}
           />
-        )}
-        {disrupted && !skipped && (
-          <Tag
-            label={t('disrupted')}
-            tone="warn"
-          />
-        )}
+        ))}
       </View>
-      <View className="max-w-[45%] flex-row flex-wrap items-baseline justify-end gap-x-2">
+      <View
+        className={
+          stacksTimes
+            ? 'items-end py-1'
+            : 'max-w-[45%] flex-row-reverse flex-wrap items-baseline gap-x-2'
+        }
+      >
+        <Text
+          className="tabular-nums"
+          struck={cancelled}
+          tone={passed || outdated || cancelled ? 'faint' : liveTone}
+          weight={passed ? 'regular' : 'medium'}
+        >
+          {time}
+        </Text>
         {was && !passed ? (
           <Text
             className="tabular-nums"
@@ -76,14 +84,6 @@ export const CallRow = ({ action, name, onPress, outdated, stop, track }: Props)
             {was}
           </Text>
         ) : null}
-        <Text
-          className="tabular-nums"
-          struck={cancelled}
-          tone={passed || outdated || cancelled ? 'faint' : liveTone}
-          weight={passed ? 'regular' : 'medium'}
-        >
-          {time}
-        </Text>
       </View>
     </>
   )

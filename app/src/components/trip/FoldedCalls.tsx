@@ -5,17 +5,22 @@ import { Track } from '@/components/trip/Track'
 
 interface Props {
   label: string
+  /** The line's colour, where it runs on through this row. */
+  color?: string
   open: boolean
   onChange: (open: boolean) => void
 }
 
-export const FoldedCalls = ({ label, onChange, open }: Props) => (
+export const FoldedCalls = ({ color, label, onChange, open }: Props) => (
   <Touchable
     aria-expanded={open}
     className="flex-row items-center gap-2.5"
     onPress={() => onChange(!open)}
   >
-    <Track>
+    <Track
+      above={color}
+      below={color}
+    >
       {!open && (
         <Icon
           name="ellipsis-vertical"

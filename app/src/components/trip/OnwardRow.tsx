@@ -9,7 +9,7 @@ import { RoutePill } from '@/components/transit/RoutePill'
 import { StatusLabel } from '@/components/transit/StatusLabel'
 import { useDistanceText } from '@/hooks/useDistanceText'
 import { openTrip } from '@/utils/links'
-import { departureLabel, leavesAtMs } from '@/utils/stop/board'
+import { leavesAtMs } from '@/utils/stop/board'
 
 const TIGHT_UNDER_MINUTES = 2
 
@@ -24,7 +24,6 @@ export const OnwardRow = ({ service }: { service: OnwardService }) => {
 
   return (
     <Touchable
-      aria-label={[departureLabel(service, false), spare, walk].filter(Boolean).join(', ')}
       className="gap-1 py-2.5"
       onPress={() => openTrip(service, { call, from: stopId })}
     >

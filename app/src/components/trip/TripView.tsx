@@ -75,6 +75,7 @@ export const TripView = ({ query, ride, trip }: Props) => {
     >
       {destination && (
         <Arrival
+          board={trip.stops[ends.board ?? -1]}
           outdated={outdated}
           stop={destination}
           trip={trip}

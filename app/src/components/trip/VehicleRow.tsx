@@ -32,8 +32,11 @@ export const VehicleRow = ({
     if (waitingForIncoming) return t('where.incoming', { mode: route.mode })
     if (!progress) return t('where.estimated')
     return progress.atStop
-      ? t('where.at', { stop: nextStop })
-      : t('where.distance', { distance: distanceText(progress.metersToNext), stop: nextStop })
+      ? t(progress.held ? 'where.heldAt' : 'where.at', { stop: nextStop })
+      : t(progress.held ? 'where.heldDistance' : 'where.distance', {
+          distance: distanceText(progress.metersToNext),
+          stop: nextStop,
+        })
   }
 
   return (

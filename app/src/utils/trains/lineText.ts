@@ -26,7 +26,10 @@ export const STATE_TONES = {
 export const listText = (items: string[]) =>
   items.length < 2
     ? items.join()
-    : t('trains:replacement.list', { last: items.at(-1), others: items.slice(0, -1).join(', ') })
+    : t('trains:replacement.list', {
+        last: items.slice(-1).join(),
+        others: items.slice(0, -1).join(', '),
+      })
 
 export const replacementText = (
   { buses, from, lastDate, section }: Replacement,

@@ -1,5 +1,5 @@
 import type { Mode } from '@halfpast/contract/network'
-import { clockTime, MINUTE_MS } from '@halfpast/contract/time'
+import { MINUTE_MS } from '@halfpast/contract/time'
 import type { BetweenReply, Ride, Whereabouts } from '@halfpast/contract/trains'
 import { t } from 'i18next'
 
@@ -59,22 +59,13 @@ export const rideDetail = (ride: Ride, pair: BetweenReply, outdated: boolean, to
   )
 }
 
-/** A whole row as one sentence for a screen reader, with a cancellation first. */
-export const rideLabel = (ride: Ride, detail: string, outdated: boolean, today: string) => {
+/** A row for a screen reader: a cancellation first, then its text as shown, which voice control needs. */
+export const rideLabel = (ride: Ride, shown: (string | null)[], outdated: boolean) => {
   const status = statusText(rideState(ride))
-  const times = t('trains:ride.spoken', {
-    arrives: clockTime(Date.parse(ride.arriveAt)),
-    departs: whenText(ride.departAt, today),
-  })
-  if (ride.status === 'cancelled') return joined([status, ride.route.name, times, detail], ', ')
+  const cancelled = ride.status === 'cancelled'
+  const live = !cancelled && !outdated && ride.status !== 'scheduled'
   return joined(
-    [
-      ride.route.name,
-      times,
-      status,
-      ride.status !== 'scheduled' && !outdated && t('trains:ride.live'),
-      detail,
-    ],
+    [cancelled && status, ride.route.name, ...shown, status, live && t('trains:ride.live')],
     ', ',
   )
 }

@@ -36,13 +36,18 @@ export const canGetOff = (
 /** The first call not yet left, or one past the last. */
 export const nextCallOf = (stops: TripStop[]) => stops.findLastIndex(({ passed }) => passed) + 1
 
-/** The calls that stay in view: from the last one passed to the rider's own. A fold never hides just one. */
-export const unfoldedCalls = (stops: TripStop[], { alight }: RideEnds) => {
-  const first = Math.min(nextCallOf(stops) - 1, alight)
-  return {
-    first: first < 2 ? 0 : first,
-    last: stops.length - alight <= 2 ? stops.length - 1 : alight,
-  }
+/**
+ * The runs of calls that start out folded, each from `from` up to `to`. They leave in view the stops on
+ * each side of the vehicle, and the rider's own stretch. A fold never hides just one.
+ */
+export const foldsOf = (stops: TripStop[], { alight, board }: RideEnds) => {
+  const next = nextCallOf(stops)
+  const folds = [
+    { from: 0, kind: 'earlier', to: Math.min(next - 1, alight) },
+    { from: next + 1, kind: 'before', to: board ?? 0 },
+    { from: alight + 1, kind: 'later', to: stops.length },
+  ] as const
+  return folds.filter(({ from, to }) => to - from > 1)
 }
 
 /** An alert stands out when it is in force for the whole route, or at one of the rider's own stops. */
