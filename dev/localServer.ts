@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
-import { secFromMs } from '@halfpast/contract/time'
+import { DAY_SEC, secFromMs } from '@halfpast/contract/time'
 import { buildServer, type ServerOptions } from '@halfpast/server/server'
 import { readSettings } from '@halfpast/server/settings'
 import type { Timetable } from '@halfpast/server/timetable/timetable'
@@ -28,7 +28,8 @@ export const startLocalServer = async ({ data, feeds, env, ...outside }: Options
   const optionalFile = (name: string) =>
     existsSync(join(dataDir, name)) ? join(dataDir, name) : undefined
 
-  let liveFeeds: (nowSec: number) => Feeds | null = () => emptyFeeds(0)
+  // Stamped long ago, since the server ignores a message that is older than the one it holds.
+  let liveFeeds: (nowSec: number) => Feeds | null = (nowSec) => emptyFeeds(nowSec - DAY_SEC)
   const feed = await startFeedServer(dataDir, () => liveFeeds(secFromMs(outside.clock.now())))
   const cleanUp = () => {
     feed.close()
