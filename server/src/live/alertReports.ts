@@ -17,6 +17,9 @@ export type AlertReport = {
   periods: Period[]
 }
 
+export const BULLET = '• '
+export const CELL_GAP = ' · '
+
 const REMEMBERED_TEXTS = 1000
 const LONGEST_HTML = 100_000
 const DEEPEST_HTML = 100
@@ -36,12 +39,12 @@ const HEADINGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6']
 const SELECTORS: SelectorDefinition[] = [
   { selector: 'a', format: 'link' },
   { selector: 'img', format: 'skip' },
-  { selector: 'ul', options: { itemPrefix: '• ' } },
+  { selector: 'ul', options: { itemPrefix: BULLET } },
   { selector: 'tr', format: 'block', options: { leadingLineBreaks: 1, trailingLineBreaks: 1 } },
   ...['td', 'th'].map((selector) => ({
     selector,
     format: 'inlineSurround',
-    options: { prefix: ' · ' },
+    options: { prefix: CELL_GAP },
   })),
   ...HEADINGS.map((selector) => ({ selector, format: 'paragraph' })),
 ]

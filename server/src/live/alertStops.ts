@@ -2,7 +2,7 @@ import { memoize } from '@halfpast/contract/memoize'
 
 import { derived } from '../timetable/derived'
 import type { Timetable, TimetableStop } from '../timetable/timetable'
-import type { AlertReport } from './alertReports'
+import { BULLET, CELL_GAP, type AlertReport } from './alertReports'
 
 const SHORT_FORMS = new Map(
   Object.entries({
@@ -89,8 +89,19 @@ const namesPlace = (title: string, { name, mode }: TimetableStop) => {
 /** What follows these words is where to go instead, not what is closed. */
 const ALTERNATIVE = /\b(?:use|go to|alternative|temporary)\b.*/i
 
-const closuresIn = (body: string) =>
-  body.split(/\n|\. /).map((sentence) => wordsOf(sentence.replace(ALTERNATIVE, '')))
+const CLOSURE = /\b(?:closed|closures?|relocated|not be (?:serviced|served))\b/i
+
+/** The sentences that close stops, and the lists and the first columns of the tables that they introduce. */
+const closuresIn = (body: string) => {
+  let isClosure = false
+  return body.split(/\n+|\. /).flatMap((line) => {
+    const [firstCell = '', ...otherCells] = line.split(CELL_GAP)
+    const text = firstCell.replace(ALTERNATIVE, '')
+    const isItem = text.startsWith(BULLET) || otherCells.length > 0
+    isClosure = CLOSURE.test(text) || (isItem && isClosure)
+    return isClosure ? wordsOf(text) : []
+  })
+}
 
 /**
  * The feed says which routes an alert is about, and leaves its stops to the title. A title such as

@@ -1,3 +1,5 @@
+import { beforeStart } from './beforeStart'
+import type { Evidence, Outcome } from './evidence'
 import { departureOnArriving, nextArrival, runOnFrom } from './fromPosition'
 import {
   pullEarlier,
@@ -6,28 +8,9 @@ import {
   withoutEarlyStart,
   type Draft,
 } from './fromPrediction'
-import type { Habits } from './habits'
 import type { Prediction } from './predictions'
-import { hasPassed } from './runTimes'
-import type { Estimate, RunProgress, RunTimes } from './snapshot'
+import type { Estimate, RunProgress } from './snapshot'
 import { keepSteady } from './steady'
-
-/** All that bears on one run's times. Whatever is too old to use is null. */
-export type Evidence = {
-  scheduled: RunTimes
-  habits: Habits
-  prediction: Prediction | null
-  progress: RunProgress | null
-  /** Set when the start hangs on the vehicle's previous run rather than on the agency's word. */
-  turnaround: { incoming: RunTimes | undefined } | null
-  /** What the last snapshot said. */
-  previous: RunTimes | undefined
-}
-
-type Outcome = Draft & { estimate: Estimate; waitingForIncoming: boolean }
-
-/** A wait for the incoming run that is shorter than this goes unmentioned. */
-const NOTICEABLE_WAIT_SEC = 60
 
 /** The feed drops the stops that a run has left. Others that it leaves out have no live time. */
 const fromPredictionAlone = (draft: Draft, { scheduled, calls, atSec }: Prediction): Estimate => {
@@ -39,39 +22,8 @@ const fromPredictionAlone = (draft: Draft, { scheduled, calls, atSec }: Predicti
     draft.arrivals[call] = scheduled.arrivals[call]!
     draft.departures[call] = scheduled.departures[call]!
   }
-  pullEarlier(draft, first, fromCall > 0 ? draft.arrivals[first]! : atSec)
+  pullEarlier(draft, first, fromCall > 0 ? draft.arrivals[first]! : atSec - 1)
   return { source: 'prediction', updatedSec: atSec, fromCall }
-}
-
-/** A late incoming run makes this one late only by what the layover cannot absorb. */
-const readySec = (scheduled: RunTimes, incoming: RunTimes | undefined, habits: Habits) => {
-  const dueSec = scheduled.departures[0]!
-  if (!incoming?.estimate) return dueSec
-  const layoverSec = dueSec - incoming.scheduledArrivals.at(-1)!
-  return Math.max(dueSec, incoming.arrivals.at(-1)! + Math.min(layoverSec, habits.turnaroundSec))
-}
-
-const beforeStart = (draft: Draft, evidence: Evidence, nowSec: number): Outcome | null => {
-  const { scheduled, habits, prediction, progress, turnaround } = evidence
-  // A vehicle seen at the origin has come in, whatever its previous run still says.
-  const incoming = progress ? undefined : turnaround?.incoming
-  const ownSec = turnaround ? readySec(scheduled, incoming, habits) : draft.departures[0]!
-  const leavesSec = Math.max(ownSec, scheduled.departures[0]!, progress?.atSec ?? -Infinity)
-  runOnFrom(scheduled, draft, 0, leavesSec, habits)
-  draft.arrivals[0] = turnaround ? leavesSec : Math.min(draft.arrivals[0]!, leavesSec)
-
-  const isDelayed = leavesSec - scheduled.departures[0]! >= NOTICEABLE_WAIT_SEC
-  if (incoming?.estimate && isDelayed) {
-    return {
-      ...draft,
-      estimate: { source: 'incoming', updatedSec: incoming.estimate.updatedSec, fromCall: 0 },
-      waitingForIncoming: !hasPassed(incoming, incoming.arrivals.length - 1, nowSec),
-    }
-  }
-  const updatedSec = progress?.atSec ?? prediction?.atSec
-  if (updatedSec === undefined) return null
-  const source = progress ? 'position' : 'prediction'
-  return { ...draft, estimate: { source, updatedSec, fromCall: 0 }, waitingForIncoming: false }
 }
 
 const underWay = (draft: Draft, evidence: Evidence, progress: RunProgress): Estimate => {

@@ -37,7 +37,7 @@ export const pushLater = ({ arrivals, departures }: Draft, fromCall: number, lim
   }
 }
 
-/** A time for every call. One that the agency left out carries the delay of the last that it gave. */
+/** A time for every call. One that the agency left out carries the last delay that it gave, or else its first. */
 export const timesFromPrediction = (scheduled: RunTimes, calls: readonly PredictedCall[]) => {
   const draft: Draft = { arrivals: [], departures: [] }
   let delaySec = calls[0]?.arrival ?? 0
@@ -46,7 +46,9 @@ export const timesFromPrediction = (scheduled: RunTimes, calls: readonly Predict
     const predicted = calls[next]?.call === call ? calls[next++] : undefined
     const dueSec = scheduled.departures[call]!
     const arrivalSec = scheduled.arrivals[call]! + (predicted?.arrival ?? delaySec)
-    delaySec = predicted?.departure ?? departureAfter(scheduled, call, arrivalSec) - dueSec
+    if (next > 0) {
+      delaySec = predicted?.departure ?? departureAfter(scheduled, call, arrivalSec) - dueSec
+    }
     draft.arrivals.push(arrivalSec)
     draft.departures.push(dueSec + delaySec)
   }

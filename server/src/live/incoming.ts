@@ -7,7 +7,7 @@ import { runKey, type Run } from './snapshot'
 
 /** The run that a vehicle is on before it starts another. */
 export type Incoming = {
-  key: string
+  run: Run
   /** The delay that the feed copied from that run onto this one, or null if it did not. */
   copiedDelaySec: number | null
 }
@@ -55,7 +55,7 @@ export const linkIncoming = async (
       sources.some(
         (sec) => typeof sec === 'number' && Math.abs(sec - originDelaySec) <= COPY_TOLERANCE_SEC,
       )
-    links.set(key, { key: runKey(incoming), copiedDelaySec: isCopy ? originDelaySec : null })
+    links.set(key, { run: incoming, copiedDelaySec: isCopy ? originDelaySec : null })
   })
   return links
 }

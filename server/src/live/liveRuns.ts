@@ -1,8 +1,10 @@
 import { positionFreshness } from '@halfpast/contract/status'
 
+import { runsThrough } from '../timetable/through'
 import type { Timetable } from '../timetable/timetable'
 import { routeOfTrip } from '../timetable/trips'
-import { estimateRun, type Evidence } from './estimate'
+import { estimateRun } from './estimate'
+import type { Evidence, Turnaround } from './evidence'
 import { HABITS, wayOf } from './habits'
 import { followingRun, type Incoming } from './incoming'
 import type { Prediction } from './predictions'
@@ -34,6 +36,16 @@ export const liveRuns = async (
   const runs = new Map<string, RunTimes>()
   const wayOfRun = ({ trip }: RunTimes) => wayOf(routeOfTrip(timetable, trip).mode)
 
+  const turnaroundOf = (key: string, isAtOrigin: boolean): Turnaround | null => {
+    const link = incoming.get(key)
+    if (!link) return null
+    const { run, copiedDelaySec } = link
+    // With the vehicle in and its previous run gone from the feed, a copy cannot be ruled out.
+    const mayBeCopy = copiedDelaySec !== null || (isAtOrigin && !predictions.has(runKey(run)))
+    if (!mayBeCopy) return null
+    return { incoming: runs.get(runKey(run)) ?? scheduledTimes(timetable, run), copiedDelaySec }
+  }
+
   const evidenceOf = (key: string, scheduled: RunTimes): Evidence => {
     const habits = HABITS[wayOfRun(scheduled)]
     const update = predictions.get(key)
@@ -47,11 +59,7 @@ export const liveRuns = async (
     const progress = isTrusted
       ? progressOf(scheduled, callMeters(timetable, scheduled.trip), fix, habits)
       : null
-    const link = prediction ? incoming.get(key) : undefined
-    // With the vehicle in and its previous run gone from the feed, a copy cannot be ruled out.
-    const isCopy =
-      link && (link.copiedDelaySec !== null || (progress && !predictions.has(link.key)))
-    const turnaround = isCopy ? { incoming: runs.get(link.key) } : null
+    const turnaround = prediction && turnaroundOf(key, progress?.nextCall === 0)
     return { scheduled, habits, prediction, progress, turnaround, previous: previous.get(key) }
   }
 
@@ -80,12 +88,14 @@ export const liveRuns = async (
   })
   await forEachInSlices(predictions, ([key, { scheduled }]) => add(key, evidenceOf(key, scheduled)))
 
-  // A late train holds up its next run before the feed reaches that far. A bus may be swapped.
-  await forEachInSlices([...runs.values()], (times) => {
-    const next = times.estimate && wayOfRun(times) === 'rail' && followingRun(timetable, times)
+  // A late vehicle holds up its next run before the feed reaches that far. A bus may be swapped
+  // for another, unless it runs on with riders aboard.
+  await forEachInSlices(runs.values(), (times) => {
+    const next = times.estimate && followingRun(timetable, times)
     if (!next || runs.get(runKey(next))?.estimate) return
+    if (wayOfRun(times) === 'road' && !runsThrough(timetable, times.trip, next.trip)) return
     const evidence = evidenceOf(runKey(next), scheduledTimes(timetable, next))
-    add(runKey(next), { ...evidence, turnaround: { incoming: times } })
+    add(runKey(next), { ...evidence, turnaround: { incoming: times, copiedDelaySec: null } })
   })
   return runs
 }

@@ -53,13 +53,18 @@ const reachMeters = (before: Vehicle, now: Vehicle, elapsedSec: number) => {
   return speed * elapsedSec + GPS_SLACK_METERS
 }
 
+const isMoving = ({ metersPerSec }: Vehicle) => (metersPerSec ?? 0) > WALKING_METERS_PER_SEC
+
+/** A receiver that repeats one point at speed has lost its signal. That is not a held train. */
+const isStuck = (before: Vehicle, now: Vehicle) =>
+  now !== before && isMoving(now) && now.lat === before.lat && now.lon === before.lon
+
 const fixAt = (meters: number, vehicle: Vehicle, last: Fix | null): Fix => {
-  const isFast = (vehicle.metersPerSec ?? 0) > WALKING_METERS_PER_SEC
+  const moving = isMoving(vehicle)
   if (last && meters - last.meters < SAME_SPOT_METERS) {
-    // A receiver that repeats itself at speed has lost its signal: that is not a held train.
-    return isFast ? last : { ...last, atSec: vehicle.atSec, moving: false }
+    return moving ? last : { ...last, atSec: vehicle.atSec, moving: false }
   }
-  return { meters, atSec: vehicle.atSec, moving: isFast, sinceSec: vehicle.atSec }
+  return { meters, atSec: vehicle.atSec, moving, sinceSec: vehicle.atSec }
 }
 
 /** Moves a track on by one position, only ever forwards. */
@@ -69,6 +74,7 @@ export const followVehicle = (
   track: Track,
   vehicle: Vehicle,
 ): Track => {
+  if (isStuck(track.vehicle, vehicle)) return track
   const shape = shapeOfPattern(timetable, patternOfTrip(timetable, track.scheduled.trip))
   const stops = callMeters(timetable, track.scheduled.trip)
   const elapsedSec = vehicle.atSec - (track.fix?.atSec ?? -Infinity)
