@@ -1,12 +1,13 @@
 import { MAX_CHOICES } from '@halfpast/contract/assistant'
 import { metersBetween } from '@halfpast/contract/geo'
-import type { FoundPlace } from '@halfpast/contract/places'
+import type { FoundPlace, PlaceKind } from '@halfpast/contract/places'
 
 import type { Hit } from '../places/search'
 import { Fit } from '../places/spelling'
 
 /** A place that scores within this of the best might be the one meant. */
 const DOUBT_POINTS = 10
+const MOST_OF_A_NAME = 0.6
 /** Places this near each other give the same journey, so the choice is not worth a question. */
 const SAME_SPOT_METERS = 400
 
@@ -20,14 +21,17 @@ const isWholeName = ({ coverage, worstFit }: Hit) => coverage === 1 && worstFit 
 
 /** A search box may offer a loose match. An answer needs every word right, or most of a name. */
 export const isPlausible = ({ coverage, worstFit }: Hit) =>
-  worstFit === Fit.exact || coverage >= 0.6
+  worstFit === Fit.exact || coverage >= MOST_OF_A_NAME
 
-/** Almost any word is the name of some shop or street, so those must be named in more than one. */
-export const isConvincing = (hit: Hit) =>
-  hit.place.kind === 'venue' || hit.place.kind === 'street'
-    ? hit.coverage === 1 && hit.nameKey.includes(' ')
-    : hit.coverage >= (hit.worstFit === Fit.exact ? 0.6 : 1) &&
-      (hit.worstFit === Fit.exact || (hit.worstFit === Fit.oneTypo && hit.nameKey.length > 6))
+const COMMON_KINDS = new Set<PlaceKind>(['venue', 'street', 'stop'])
+
+/** Almost any word is the name of some shop, street or stop, so those must be named in more than one. */
+export const isConvincing = ({ place, coverage, worstFit, nameKey }: Hit) => {
+  if (COMMON_KINDS.has(place.kind)) return coverage === 1 && nameKey.includes(' ')
+  if (worstFit === Fit.exact) return coverage >= MOST_OF_A_NAME
+  // One slip turns many a short word into a suburb: "home" into Hove.
+  return coverage === 1 && worstFit === Fit.oneTypo && nameKey.length > 6
+}
 
 /** The one place that is meant, or the few that might be. */
 export const choicesOf = (hits: Hit[]): FoundPlace[] => {

@@ -77,17 +77,6 @@ export const nearestSpot = (
   return nearest
 }
 
-/** The length of an edge's shape between two of its points, on the graph's flat map. */
-const flatLength = ({ pointLat, pointLon }: EdgeShapes, from: number, to: number): number => {
-  let length = 0
-  for (let point = from; point < to; point++) {
-    const dx = (pointLon[point + 1]! - pointLon[point]!) * DM_PER_LON_UNIT
-    const dy = (pointLat[point + 1]! - pointLat[point]!) * DM_PER_LAT_UNIT
-    length += Math.sqrt(dx * dx + dy * dy)
-  }
-  return length
-}
-
 /** Joins a point to the nearest street, or gives null where no street covers it. */
 export const anchorOf = (graph: StreetGraph, point: LatLon): LocatedAnchor | null => {
   const spot = nearestSpot(graph, point, USUAL_METERS) ?? nearestSpot(graph, point, COVER_METERS)
@@ -95,14 +84,15 @@ export const anchorOf = (graph: StreetGraph, point: LatLon): LocatedAnchor | nul
 
   const { edge, segment, fraction } = spot
   const at = pointBetween(pointAt(graph, segment), pointAt(graph, segment + 1), fraction)
-  const before = flatLength(graph, graph.edgeFirstPoint[edge]!, segment)
-  const whole = before + flatLength(graph, segment, graph.edgeFirstPoint[edge + 1]! - 1)
-  const share = (before + fraction * flatLength(graph, segment, segment + 1)) / (whole || 1)
+  let alongMeters = metersBetween(pointAt(graph, segment), at)
+  for (let i = graph.edgeFirstPoint[edge]!; i < segment; i++) {
+    alongMeters += metersBetween(pointAt(graph, i), pointAt(graph, i + 1))
+  }
   return {
     edge,
     segment,
     at,
-    alongDm: Math.round(share * graph.edgeLengthDm[edge]!),
+    alongDm: Math.min(Math.round(10 * alongMeters), graph.edgeLengthDm[edge]!),
     offsetDm: Math.round(10 * metersBetween(point, at)),
   }
 }

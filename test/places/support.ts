@@ -1,0 +1,17 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+
+import { createPlaces } from '@halfpast/server/places/places'
+import { onTestFinished } from 'vitest'
+
+/** A file that lasts as long as the test. */
+export const fileOf = async (content) => {
+  const folder = await mkdtemp(join(tmpdir(), 'halfpast-'))
+  onTestFinished(() => rm(folder, { recursive: true }))
+  await writeFile(join(folder, 'file'), content)
+  return join(folder, 'file')
+}
+
+export const placesOn = (timetable, gazetteer = null) =>
+  createPlaces({ timetable: { current: () => timetable, onSwap: () => {} }, gazetteer })
