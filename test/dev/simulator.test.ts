@@ -102,6 +102,6 @@ describe('the simulator', () => {
     expect(before.map(({ status }) => status)).toEqual(expect.arrayContaining(['on_time', 'late']))
 
     const { alerts } = await stack.get('/alerts')
-    expect(alerts.flatMap(({ stopIds }) => stopIds)).toContain('6-the-parade-in')
+    expect(alerts.find(({ kind }) => kind === 'stop_moved').stopIds).toContain('6-the-parade-in')
   })
 })

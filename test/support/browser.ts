@@ -1,11 +1,10 @@
-import { createRequire } from 'node:module'
 import { fileURLToPath } from 'node:url'
 
 import type { LatLon } from '@halfpast/contract/geo'
-import type { AxeResults } from 'axe-core'
 import type { Browser } from 'playwright-core'
 import { afterAll, expect, inject, onTestFinished } from 'vitest'
 
+import { accessViolations } from './access'
 import { APP_ORIGIN, installApp, launchChromium } from './chromium'
 import type { Stack } from './stack'
 
@@ -22,7 +21,6 @@ type Options = {
 
 const VICTORIA_SQUARE = { lat: -34.9285, lon: 138.6 }
 const SCREENS_DIR = fileURLToPath(new URL('../../.cache/screens/', import.meta.url))
-const AXE = createRequire(import.meta.url).resolve('axe-core/axe.min.js')
 const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'] as const
 
 let launching: Promise<Browser> | undefined
@@ -106,16 +104,7 @@ export const openApp = async (
       await context.clock.setSystemTime(stack.clock.now() - ms)
       await context.clock.fastForward(ms)
     },
-    checkAccess: async () => {
-      await page.addScriptTag({ path: AXE })
-      const { violations } = await page.evaluate<AxeResults>(
-        `axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] })`,
-      )
-      const found = violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
-      )
-      expect(found).toEqual([])
-    },
+    checkAccess: async () => expect(await accessViolations(page)).toEqual([]),
   }
 }
 
