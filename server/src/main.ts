@@ -16,6 +16,8 @@ const start = async () => {
     process.once(signal, () => {
       app.log.info({ signal }, 'Shutting down')
       setTimeout(() => process.exit(1), SHUTDOWN_GRACE_MS).unref()
+      // A connection that was busy would otherwise be kept alive after its reply.
+      setInterval(() => app.server.closeIdleConnections(), 100).unref()
       void app.close()
     })
   }

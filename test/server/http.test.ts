@@ -1,0 +1,89 @@
+import { gunzipSync } from 'node:zlib'
+
+import { healthSchema } from '@halfpast/contract/health'
+import { mapStopsReplySchema, routesReplySchema } from '@halfpast/contract/network'
+import { afterAll, expect, test } from 'vitest'
+
+import { startStack } from '../support/stack'
+
+const stack = await startStack()
+const { app } = stack
+afterAll(stack.close)
+
+test('/health gives the age of each feed', async () => {
+  const { timetable, feeds } = healthSchema.parse(await stack.get('/health'))
+  expect([timetable.ageSec, feeds.positions.ageSec, feeds.tripUpdates.ageSec]).toEqual([0, 0, 0])
+})
+
+test('a station is one stop on the map and among those nearby, and names its line once', async () => {
+  const { stops } = mapStopsReplySchema.parse(await stack.get('/stops'))
+  expect(stops.map(([id]) => id).filter((id) => /^ovingham(-in|-out)?$/.test(id))).toEqual([
+    'ovingham',
+  ])
+
+  const station = await stack.get('/stops/ovingham')
+  expect(station).toMatchObject({ mode: 'train', routes: [{ name: 'Gawler' }] })
+  expect(await stack.get('/stops/ovingham-in')).toMatchObject({ stationId: 'ovingham' })
+  expect((await stack.post('/stops/nearby', station)).stops[0]).toMatchObject(station)
+})
+
+test('far from the network nothing is nearby', async () => {
+  expect(await stack.post('/stops/nearby', { lat: 90, lon: 0 })).toEqual({ stops: [] })
+})
+
+test('/routes lists routes under their own ids', async () => {
+  const { routes } = routesReplySchema.parse(await stack.get('/routes'))
+  expect(routes.find(({ id }) => id === 'GLNELG')).toMatchObject({ name: 'Tram', mode: 'tram' })
+})
+
+test('a live reply is cacheable, compressed on request, and sent again only once it changes', async () => {
+  const url = '/departures?stopId=6665'
+  const plain = await app.inject(url)
+  expect(plain.headers).toMatchObject({
+    'cache-control': 'public, max-age=5',
+    vary: 'accept-encoding',
+  })
+
+  const zipped = await app.inject({ url, headers: { 'accept-encoding': 'br, gzip' } })
+  expect(gunzipSync(zipped.rawPayload).toString()).toBe(plain.body)
+
+  const headers = { 'if-none-match': plain.headers.etag! }
+  expect(await app.inject({ url, headers })).toMatchObject({ statusCode: 304, body: '' })
+  expect((await app.inject({ url: '/departures?stopId=belair', headers })).statusCode).toBe(200)
+  await stack.advance(15_000)
+  expect((await app.inject({ url, headers })).statusCode).toBe(200)
+})
+
+const post = (payload: string, type = 'application/json') =>
+  ({ method: 'POST', url: '/stops/nearby', payload, headers: { 'content-type': type } }) as const
+
+test.each([
+  [404, 'not_found', { url: '/nothing' }],
+  [404, 'not_found', { url: '/stops/nowhere' }],
+  [400, 'bad_request', { url: '/stops/%zz' }],
+  [400, 'bad_request', post('{')],
+  [400, 'invalid_request', post('{"lat":"south"}')],
+  [413, 'payload_too_large', post(' '.repeat(40_000))],
+  [415, 'unsupported_media_type', post('<x/>', 'text/xml')],
+])('a refusal is %i %s, in the one shape and never cached', async (status, code, request) => {
+  const reply = await app.inject(request)
+  expect([reply.statusCode, reply.headers['cache-control']]).toEqual([status, 'no-store'])
+  expect(reply.json()).toEqual({ error: { code, message: expect.any(String) } })
+})
+
+test('a page on another origin may send a session token', async () => {
+  const { headers } = await app.inject({
+    method: 'OPTIONS',
+    url: '/me',
+    headers: {
+      origin: 'http://localhost:8081',
+      'access-control-request-method': 'PATCH',
+      'access-control-request-headers': 'authorization',
+    },
+  })
+  expect(headers).toMatchObject({
+    'access-control-allow-origin': '*',
+    'access-control-allow-headers': 'authorization',
+    'access-control-allow-methods': expect.stringContaining('PATCH'),
+  })
+})

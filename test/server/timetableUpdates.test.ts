@@ -1,0 +1,130 @@
+import { readdir, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+
+import { describe, expect, test, vi } from 'vitest'
+
+import { gtfsZipOf, zipOf } from '../support/network'
+import {
+  A_TO_B,
+  cutOff,
+  failure,
+  htmlPage,
+  scratchFolder,
+  startFeed,
+  startServer,
+  zipOfVersion,
+} from './faultyFeed'
+
+vi.mock('node:fs/promises', { spy: true })
+
+const ZIP = 'google_transit.zip'
+
+test('the zip is downloaded only when the version changes', async () => {
+  const feed = await startFeed()
+  const server = await startServer(feed.url)
+  await server.context.timetable.refresh()
+  expect(feed.asked.filter((name) => name === ZIP)).toHaveLength(1)
+
+  await feed.publish(2)
+  await server.context.timetable.refresh()
+  expect(await server.version()).toBe('2')
+})
+
+test('no broken download replaces the last good timetable, in memory or on disk', async () => {
+  const [feed, cacheDir] = [await startFeed(), await scratchFolder()]
+  const server = await startServer(feed.url, cacheDir)
+  const badRow = await gtfsZipOf('route 100\n A B\n 08:00 07:00')
+  const truncated = (await zipOfVersion(2)).subarray(0, 400)
+  const faults = [
+    ...[htmlPage, failure, cutOff, ''].map((answer) => ({ 'version.txt': answer })),
+    ...[htmlPage, failure, cutOff, '', truncated, await zipOf({}), badRow].map((answer) => ({
+      [ZIP]: answer,
+    })),
+  ]
+  for (const fault of faults) {
+    Object.assign(await feed.publish(2), fault)
+    await server.context.timetable.refresh()
+    expect(await server.version()).toBe('1')
+  }
+  expect(server.log().match(/Could not update the timetable/g)).toHaveLength(faults.length)
+  expect(server.log()).toContain("stop_times.txt, line 3: the trip's times run backwards")
+  expect(await (await startServer(feed.url, cacheDir)).version()).toBe('1')
+
+  await feed.publish(2)
+  await server.context.timetable.refresh()
+  expect(await server.version()).toBe('2')
+})
+
+test('with no feed and no cache the server answers 503, until it gets a timetable by itself', async () => {
+  const feed = await startFeed()
+  feed.answers['version.txt'] = failure
+  const server = await startServer(feed.url)
+  for (const url of ['/health', '/stops', '/departures?stopId=A', '/vehicles', '/trains/lines']) {
+    const reply = await server.app.inject(url)
+    expect([reply.statusCode, reply.json().error.code]).toEqual([503, 'no_timetable'])
+  }
+  await feed.publish(1)
+  await expect.poll(server.version, { timeout: 30_000 }).toBe('1')
+})
+
+test('under load, every board and plan comes whole from one timetable or the next', async () => {
+  const feed = await startFeed()
+  const { app, context } = await startServer(feed.url)
+  const seen = new Set<string>()
+  const look = async () => {
+    const [departure] = (await app.inject('/departures?stopId=A')).json().departures
+    const [journey] = (await app.inject({ method: 'POST', url: '/plan', body: A_TO_B })).json()
+      .itineraries
+    const { tripId } = journey.legs.find((leg) => leg.tripId)
+    seen.add(`${departure.tripId} ${departure.scheduledAt.slice(11, 16)}`)
+    seen.add(`${tripId} ${journey.departAt.slice(11, 16)}`)
+  }
+  const done = new AbortController()
+  const riders = Array.from({ length: 4 }, async () => {
+    while (!done.signal.aborted) await look()
+  })
+  await look()
+  await feed.publish(2)
+  await context.timetable.refresh()
+  await look()
+  done.abort()
+  await Promise.all(riders)
+  expect(seen).toEqual(new Set(['100-0801 08:01', '100-0802 08:02']))
+})
+
+describe('the cache', () => {
+  test('spares a restart the download, and the network altogether', async () => {
+    const [feed, cacheDir] = [await startFeed(), await scratchFolder()]
+    await startServer(feed.url, cacheDir)
+    expect(await (await startServer(feed.url, cacheDir)).version()).toBe('1')
+    feed.answers['version.txt'] = cutOff
+    expect(await (await startServer(feed.url, cacheDir)).version()).toBe('1')
+    expect(feed.asked.filter((name) => name === ZIP)).toHaveLength(1)
+  })
+
+  test.each(['timetable.zip', 'timetable.json'])(
+    'is passed over when %s is damaged',
+    async (file) => {
+      const [feed, cacheDir] = [await startFeed(), await scratchFolder()]
+      await startServer(feed.url, cacheDir)
+      await writeFile(join(cacheDir, file), 'junk')
+      const restarted = await startServer(feed.url, cacheDir)
+      expect(await restarted.version()).toBe('1')
+      expect(restarted.log()).toContain('Could not read the cached timetable')
+    },
+  )
+
+  test('on a full disk keeps the old files, while riders get the new timetable', async () => {
+    const [feed, cacheDir] = [await startFeed(), await scratchFolder()]
+    const server = await startServer(feed.url, cacheDir)
+    vi.mocked(writeFile).mockImplementationOnce(async (path) => {
+      await writeFile(path, 'PK')
+      throw new Error('ENOSPC: no space left on device')
+    })
+    await feed.publish(2)
+    await server.context.timetable.refresh()
+    expect(await server.version()).toBe('2')
+    expect(server.log()).toContain('ENOSPC')
+    expect(await readdir(cacheDir)).toEqual(['timetable.json', 'timetable.zip'])
+  })
+})
