@@ -1,11 +1,13 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 import type { AddressInfo, Server } from 'node:net'
+import type { Readable } from 'node:stream'
+import { callbackify } from 'node:util'
 
 import type { Mail } from '@halfpast/server/mail/mailer'
 import escapeHtml from 'escape-html'
 import { simpleParser } from 'mailparser'
-import { SMTPServer } from 'smtp-server'
+import { SMTPServer, type SMTPServerSession } from 'smtp-server'
 
 const HOST = '127.0.0.1'
 const SHOWN = 30
@@ -35,12 +37,10 @@ export const startInbox = async ({ smtpPort = 0, pagePort = 0 } = {}) => {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onData: (stream, { envelope }, done) => {
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
-        for (const { address } of envelope.rcptTo) messages.push({ to: address, subject, text })
-        done()
-      }, done)
-    },
+    onData: callbackify(async (stream: Readable, { envelope }: SMTPServerSession) => {
+      const { subject = '', text = '' } = await simpleParser(stream)
+      for (const { address } of envelope.rcptTo) messages.push({ to: address, subject, text })
+    }),
   })
   smtp.on('error', (error) => console.warn(`Inbox: ${error.message}`))
   const web = createServer((request, response) => {

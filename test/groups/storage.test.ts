@@ -12,10 +12,7 @@ const server = await startReal()
 const { db, migrated } = openDatabase(server.databaseUrl)
 await migrated()
 const tables = (await db.introspection.getTables()).map(({ name }) => name)
-beforeEach(
-  async () =>
-    void (await sql`truncate ${sql.join(tables.map((name) => sql.table(name)))}`.execute(db)),
-)
+beforeEach(() => sql`truncate ${sql.join(tables.map((name) => sql.table(name)))}`.execute(db))
 afterAll(async () => {
   await db.destroy()
   await server.close()

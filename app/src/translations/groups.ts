@@ -115,7 +115,7 @@ export const groups = {
     codeTitle: 'Check your e-mail',
     continue: 'Continue',
     email: 'E-mail address',
-    emailBody: 'Swap live updates with others on your line.',
+    emailBody: 'Swap live updates with the people who ride your line.',
     emailHint: 'Other riders never see it.',
     emailTitle: 'Sign in to join a group',
     name: 'Display name',

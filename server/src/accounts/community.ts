@@ -19,8 +19,8 @@ export type Community = ReturnType<typeof communityOf>
 export type CommunityRoutes = FastifyPluginAsyncZod<Community>
 
 /** The reply of an action that has nothing to give back. */
-export const DONE = { 200: z.object({}) }
-export const done = () => ({})
+export const EMPTY = { 200: z.object({}) }
+export const emptyReply = () => ({})
 
 /** For a route that sends mail, on top of the limits for each recipient. */
 export const MAIL_LIMIT = { rateLimit: { max: 30, timeWindow: 10 * MINUTE_MS } }

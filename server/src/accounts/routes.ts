@@ -10,7 +10,7 @@ import {
   verifyRequestSchema,
 } from '@halfpast/contract/accounts'
 
-import { type CommunityRoutes, DONE, done, MAIL_LIMIT, STRANGER_LIMIT } from './community'
+import { type CommunityRoutes, EMPTY, emptyReply, MAIL_LIMIT, STRANGER_LIMIT } from './community'
 import { sendCode } from './emailCodes'
 import {
   beginAssertion,
@@ -29,16 +29,17 @@ export const accountRoutes: CommunityRoutes = async (app, { context, db, now, ac
 
   app.post(
     '/auth/email-code',
-    { config: MAIL_LIMIT, schema: { body: codeRequestSchema, response: DONE } },
-    ({ body }) => sendCode(db, context.mailer, { ...body, purpose: 'signIn' }, now()).then(done),
+    { config: MAIL_LIMIT, schema: { body: codeRequestSchema, response: EMPTY } },
+    ({ body }) =>
+      sendCode(db, context.mailer, { ...body, purpose: 'signIn' }, now()).then(emptyReply),
   )
   app.post(
     '/auth/verify',
     { config: STRANGER_LIMIT, schema: { body: verifyRequestSchema, response: signedIn } },
     ({ body }) => signInWithCode(db, body, now()),
   )
-  app.post('/auth/sign-out', { schema: { response: DONE } }, async (request) =>
-    endSessions(db, { id: (await actorOf(request)).sessionId }).then(done),
+  app.post('/auth/sign-out', { schema: { response: EMPTY } }, async (request) =>
+    endSessions(db, { id: (await actorOf(request)).sessionId }).then(emptyReply),
   )
 
   app.post(

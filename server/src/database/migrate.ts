@@ -4,7 +4,9 @@ import { accountsAndGroups } from './migrations/0001-accounts-and-groups'
 import type { Tables } from './tables'
 
 const migration = (statements: RawBuilder<unknown>): Migration => ({
-  up: async (db) => void (await statements.execute(db)),
+  up: async (db) => {
+    await statements.execute(db)
+  },
 })
 
 /** Run in the order of their names. A released one never changes: add another. */

@@ -13,7 +13,7 @@ import {
 import { lineKey } from '@halfpast/contract/lines'
 import { z } from 'zod'
 
-import { type CommunityRoutes, DONE, done } from '../accounts/community'
+import { type CommunityRoutes, EMPTY, done } from '../accounts/community'
 import { deleteAccount } from './accountDeletion'
 import { block, listBlocked, unblock } from './blocks'
 import { readFeed } from './feed'
@@ -25,7 +25,7 @@ import { findTopics, topicOfRoute } from './topics'
 
 const id = z.guid().toLowerCase()
 const params = z.object({ id })
-const action = { schema: { params, response: DONE } }
+const action = { schema: { params, response: EMPTY } }
 
 export const groupRoutes: CommunityRoutes = async (app, { context, db, actorOf }) => {
   app.get(
@@ -72,13 +72,15 @@ export const groupRoutes: CommunityRoutes = async (app, { context, db, actorOf }
     }),
   )
   app.delete('/groups/:id/members/me', action, async (request) =>
-    leaveGroup(db, await actorOf(request), request.params.id).then(done),
+    leaveGroup(db, await actorOf(request), request.params.id).then(emptyReply),
   )
   app.delete(
     '/groups/:id/members/:userId',
-    { schema: { params: params.extend({ userId: id }), response: DONE } },
+    { schema: { params: params.extend({ userId: id }), response: EMPTY } },
     async (request) =>
-      removeMember(db, await actorOf(request), request.params.id, request.params.userId).then(done),
+      removeMember(db, await actorOf(request), request.params.id, request.params.userId).then(
+        emptyReply,
+      ),
   )
 
   app.get(
@@ -94,25 +96,25 @@ export const groupRoutes: CommunityRoutes = async (app, { context, db, actorOf }
     async (request) => createPost(db, await actorOf(request), request.params.id, request.body),
   )
   app.post('/posts/:id/report', action, async (request) =>
-    reportPost(db, await actorOf(request), request.params.id).then(done),
+    reportPost(db, await actorOf(request), request.params.id).then(emptyReply),
   )
   app.post('/posts/:id/restore', action, async (request) =>
-    restorePost(db, await actorOf(request), request.params.id).then(done),
+    restorePost(db, await actorOf(request), request.params.id).then(emptyReply),
   )
   app.delete('/posts/:id', action, async (request) =>
-    removePost(db, await actorOf(request), request.params.id).then(done),
+    removePost(db, await actorOf(request), request.params.id).then(emptyReply),
   )
 
   app.get('/me/blocks', { schema: { response: { 200: blockListSchema } } }, async (request) => ({
     blocked: await listBlocked(db, await actorOf(request)),
   }))
   app.put('/me/blocks/:id', action, async (request) =>
-    block(db, await actorOf(request), request.params.id).then(done),
+    block(db, await actorOf(request), request.params.id).then(emptyReply),
   )
   app.delete('/me/blocks/:id', action, async (request) =>
-    unblock(db, await actorOf(request), request.params.id).then(done),
+    unblock(db, await actorOf(request), request.params.id).then(emptyReply),
   )
-  app.delete('/me', { schema: { response: DONE } }, async (request) =>
-    deleteAccount(db, (await actorOf(request)).userId).then(done),
+  app.delete('/me', { schema: { response: EMPTY } }, async (request) =>
+    deleteAccount(db, (await actorOf(request)).userId).then(emptyReply),
   )
 }

@@ -43,7 +43,6 @@ export const Feed = ({ group, userId }: { group: Group; userId: string }) => {
                 title={t('feed.empty')}
               />
             }
-            contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}
             data={posts}
             estimatedItemSize={112}
             extraData={group.role}

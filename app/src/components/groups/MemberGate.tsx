@@ -1,5 +1,6 @@
 import type { Profile } from '@halfpast/contract/accounts'
 import type { Group } from '@halfpast/contract/groups'
+import { MINUTE_MS } from '@halfpast/contract/time'
 import { useQuery } from '@tanstack/react-query'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
@@ -23,7 +24,12 @@ interface Props {
 export const MemberGate = ({ children }: Props) => {
   const { t } = useTranslation('groups')
   const { id } = useLocalSearchParams<{ id: string }>()
-  const query = useQuery({ ...groupQuery(id), enabled: Boolean(useToken()) })
+  // No event tells a member that they have become the moderator.
+  const query = useQuery({
+    ...groupQuery(id),
+    refetchInterval: MINUTE_MS,
+    enabled: Boolean(useToken()),
+  })
   const gone = query.error instanceof ApiRefusal && query.error.status === 404
   const header = <Header title={query.data?.name ?? t('feed.title')} />
   const outside = (

@@ -34,7 +34,7 @@ export const PostCard = ({ moderating, onOptions, own, post }: Props) => {
   ]
 
   return (
-    <Card className="mb-2 gap-2 py-3">
+    <Card className="mx-4 my-1 gap-2 py-3">
       <View
         accessible
         className="gap-1.5"

@@ -12,6 +12,9 @@ import { useClock } from '@/hooks/useNow'
 import { editDraft, settleDraft, useDrafts } from '@/stores/drafts'
 import { failureText } from '@/utils/groups/text'
 
+/** A screen reader speaks each change of the countdown. */
+const COUNTDOWN_STEP_SEC = 5
+
 const waitOf = (error: Error | null) =>
   error instanceof ApiRefusal ? error.body.error.retryAfterSec : undefined
 
@@ -20,7 +23,10 @@ export const useComposer = (groupId: string, { userId }: Profile) => {
   const key = `${userId} ${groupId}`
   const draft = useDrafts((drafts) => drafts[key])
   const [allowedAt, setAllowedAt] = useState(0)
-  const waitSec = useClock((now) => Math.max(0, Math.ceil((allowedAt - now) / SECOND_MS)))
+  const waitSec = useClock(
+    (now) =>
+      Math.ceil(Math.max(0, allowedAt - now) / SECOND_MS / COUNTDOWN_STEP_SEC) * COUNTDOWN_STEP_SEC,
+  )
   const { error, isPending, mutate, reset } = useMutation({
     mutationFn: (post: NewPost) => sendPost(groupId, post),
     onError: (refusal) => setAllowedAt(Date.now() + (waitOf(refusal) ?? 0) * SECOND_MS),
