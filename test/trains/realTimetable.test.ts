@@ -96,7 +96,6 @@ describe.skipIf(!data)('the real timetable (skipped without REAL_DATA_DIR)', () 
     expect(
       replies.map(({ statusCode, headers }) => `${statusCode} ${headers['content-encoding']}`),
     ).toEqual(urls.map(() => '200 gzip'))
-    console.log(replies.map((r) => r.rawPayload.length))
     expect(replies.reduce((bytes, { rawPayload }) => bytes + rawPayload.length, 0)).toBeLessThan(
       3000,
     )

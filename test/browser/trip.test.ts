@@ -1,0 +1,77 @@
+import { MINUTE_MS } from '@halfpast/contract/time'
+import { expect, test } from 'vitest'
+
+import { openRailway, PEAK, steady } from '../trains/openRailway'
+import { seenAt } from '../trains/support'
+
+test("the rider's arrival leads, and any later stop can become the destination", async () => {
+  const alerts = [
+    {
+      header: 'Lift closed at Mawson Lakes Railway Station',
+      body: 'Use the ramp.',
+      routeIds: ['GAWC'],
+    },
+  ]
+  const app = await openRailway('08:04', { ...PEAK, alerts })
+  await app.tap(/just left Parafield/)
+  await app.see('07:50 to Adelaide')
+  await app.see('Arrives at Adelaide')
+  await app.see(/^Likely between 08:1\d and 08:\d\d$/)
+  await app.see(/^From the train’s position, \d+ s ago$/)
+  await app.see('3.6 km from Mawson Lakes')
+  await app.hear('Mawson Lakes, Get on, 08:08, 08:05 in the timetable, late 3 min')
+  await app.see('Leaves Mawson Lakes at 08:08')
+  await app.page.getByRole('button', { name: /Belair 08:30 11 min to spare/ }).waitFor()
+  await app.screenshot('trip-peak')
+  await app.checkAccess()
+
+  await app.tap(/Lift closed/)
+  await app.see('Use the ramp.')
+  await app.gone('Salisbury')
+  await app.tap('2 earlier stops')
+  await app.hear(/^Salisbury, .*passed/)
+  await app.tap(/^Islington/)
+  await app.see('Arrives at Islington')
+  await app.tap('Set alert')
+  await app.page.waitForURL(/\/alert\?.*stopId=MAW1.*toStopId=ISL/)
+})
+
+test('the train moves down the list and shows on the map, and the trip outlasts the connection', async () => {
+  const app = await openRailway('08:04', PEAK, { path: '/trip/in-0750', colorScheme: 'dark' })
+  await app.tap('Show map')
+  await app.page.locator('canvas').filter({ visible: true }).waitFor()
+  await app.stack.setFeeds(steady({ positions: [seenAt('in-0750', 3, 0)] }))
+  await app.advance(4 * MINUTE_MS)
+  await app.see('At Mawson Lakes')
+  await app.screenshot('trip-map')
+
+  await app.setOffline(true)
+  await app.advance(MINUTE_MS)
+  await app.see('as of 08:08')
+  await app.see('Arrives at Adelaide')
+  await app.gone(/^Likely/)
+  await app.checkAccess()
+})
+
+test('a bus on a detour says which stop it misses', async () => {
+  const app = await openRailway(
+    '2027-03-07 12:02',
+    {
+      updates: [{ tripId: 'bus-1200', stops: 'sal 12:14, par skip' }],
+      alerts: [{ header: 'Detour on Kings Rd', routeIds: ['GA1'] }],
+    },
+    { path: '/trip/bus-1200?from=sal&to=par', size: { width: 320, height: 640 } },
+  )
+  await app.see(/This bus is not stopping at Stop 41 Kings Rd - East side/)
+  await app.see('Detour on Kings Rd')
+  await app.screenshot('trip-detour')
+  await app.tap(/^Stop D North Tce/)
+  await app.see('Arrives at Stop D North Tce - North side')
+  await app.hear(/^Stop 41 Kings Rd - East side, not stopping, 12:20/)
+  expect(await app.page.getByRole('button', { name: /^Stop 41/ }).count()).toBe(0)
+})
+
+test('a trip that the timetable no longer has says so', async () => {
+  const app = await openRailway('08:04', {}, { path: '/trip/gone' })
+  await app.see(/not in the current timetable/)
+})
