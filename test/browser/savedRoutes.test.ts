@@ -14,7 +14,7 @@ const drag = async ({ page }, locator, across, down) => {
     await page
       .locator('.bg-accent-soft', { has: locator.page().getByTestId('drag-handle') })
       .waitFor()
-  await page.mouse.move(x + across, y + down, { steps: 20 })
+  await page.mouse.move(x + across, y + down, { steps: 8 })
   await page.mouse.up()
 }
 
@@ -51,7 +51,7 @@ test('routes are dragged into order, and swiped away with an undo', async () => 
   await drag(app, app.page.getByTestId('drag-handle').first(), 0, 150)
   await expect.poll(() => routeLabels(app)).toEqual(['Beach', 'Work'])
 
-  await drag(app, app.page.getByRole('button', { name: /^Work/ }), -220, 0)
+  await drag(app, app.page.getByRole('button', { name: /^Work/ }), -240, 0)
   await app.see('Deleted Work and its alert.')
   await expect.poll(() => pendingTimes(app)).toEqual([])
   await app.screenshot('saved-undo')

@@ -22,7 +22,7 @@ export const settings = {
     transitSource:
       'Adelaide Metro - Department for Infrastructure and Transport, South Australia. CC BY 4.0.',
     streets: 'Streets, places and maps',
-    streetsSource: '© OpenStreetMap contributors (ODbL), © OpenMapTiles, © Mapbox.',
+    streetsSource: '© OpenStreetMap contributors (ODbL), ©\u00a0OpenMapTiles, ©\u00a0Mapbox.',
     addresses: 'Addresses and suburbs',
     addressesSource:
       'G-NAF and Administrative Boundaries © Geoscape Australia, licensed by the Commonwealth of Australia.',

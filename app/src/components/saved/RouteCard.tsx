@@ -31,6 +31,7 @@ export const RouteCard = ({ isDragged, onDelete, onDrag, route }: Props) => {
   // The best first ride changes through the day, and planning is what finds it.
   useSavedRoutePlan(id, MINUTE_MS)
 
+  const open = () => router.push({ params: { savedRouteId: id }, pathname: '/itinerary' })
   const actions = [
     { name: 'rename', run: () => setIsEditing(true) },
     { name: 'moveUp', run: () => moveRoute(id, sortIndex - 1) },
@@ -41,54 +42,59 @@ export const RouteCard = ({ isDragged, onDelete, onDrag, route }: Props) => {
   return (
     <View className="pb-3">
       <SwipeToDelete onDelete={onDelete}>
-        <Card className={cn('flex-row p-0', isDragged && 'bg-accent-soft')}>
-          <Touchable
-            accessibilityActions={actions.map(({ name }) => ({ name, label: t(`routes.${name}`) }))}
-            className="flex-1 gap-0.5 py-3 pl-4"
-            onAccessibilityAction={({ nativeEvent }) =>
-              actions.find(({ name }) => name === nativeEvent.actionName)?.run()
-            }
-            onLongPress={onDrag}
-            onPress={() => router.push({ params: { savedRouteId: id }, pathname: '/itinerary' })}
-          >
-            <Text
-              size="heading"
-              weight="semibold"
+        {(isSwiping) => (
+          <Card className={cn('flex-row p-0', isDragged && 'bg-accent-soft')}>
+            <Touchable
+              accessibilityActions={actions.map(({ name }) => ({
+                name,
+                label: t(`routes.${name}`),
+              }))}
+              className="flex-1 gap-0.5 py-3 pl-4"
+              onAccessibilityAction={({ nativeEvent }) =>
+                actions.find(({ name }) => name === nativeEvent.actionName)?.run()
+              }
+              onLongPress={isSwiping ? undefined : onDrag}
+              onPress={isSwiping ? undefined : open}
             >
-              {label}
-            </Text>
-            <Text
-              size="detail"
-              tone="faint"
-            >
-              {t('routes.journey', { origin: origin.name, destination: destination.name })}
-            </Text>
-            {firstRide ? (
-              <NextDeparture ride={firstRide} />
-            ) : (
-              <Text size="detail">{t('routes.onFoot')}</Text>
-            )}
-          </Touchable>
-          <View className="justify-between p-1">
-            <IconButton
-              icon="ellipsis"
-              label={t('routes.options', { label })}
-              onPress={() => setIsEditing(true)}
-            />
-            <Pressable
-              aria-hidden
-              className="size-11 items-center justify-center"
-              onPressIn={onDrag}
-              tabIndex={-1}
-              testID="drag-handle"
-            >
-              <Icon
-                name="grip-horizontal"
+              <Text
+                size="heading"
+                weight="semibold"
+              >
+                {label}
+              </Text>
+              <Text
+                size="detail"
                 tone="faint"
+              >
+                {t('routes.journey', { origin: origin.name, destination: destination.name })}
+              </Text>
+              {firstRide ? (
+                <NextDeparture ride={firstRide} />
+              ) : (
+                <Text size="detail">{t('routes.onFoot')}</Text>
+              )}
+            </Touchable>
+            <View className="justify-between p-1">
+              <IconButton
+                icon="ellipsis"
+                label={t('routes.options', { label })}
+                onPress={() => setIsEditing(true)}
               />
-            </Pressable>
-          </View>
-        </Card>
+              <Pressable
+                aria-hidden
+                className="size-11 items-center justify-center"
+                onPressIn={onDrag}
+                tabIndex={-1}
+                testID="drag-handle"
+              >
+                <Icon
+                  name="grip-horizontal"
+                  tone="faint"
+                />
+              </Pressable>
+            </View>
+          </Card>
+        )}
       </SwipeToDelete>
       <RouteSheet
         onClose={() => setIsEditing(false)}

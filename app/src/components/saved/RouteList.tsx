@@ -23,6 +23,9 @@ export const RouteList = () => {
   const { t } = useTranslation('saved')
   const routes = useSavedRoutes((state) => state.routes)
   const [deleted, setDeleted] = useState<DeletedRoute>()
+  const [isDragging, setIsDragging] = useState(false)
+  // For the scroll view's own gesture, which a quick drag would otherwise lose to.
+  const scrollGesture = { enabled: !isDragging }
 
   const deletionText = ({ alerts, route }: DeletedRoute) =>
     t('routes.deleted', { count: alerts.length, label: route.label })
@@ -41,6 +44,7 @@ export const RouteList = () => {
   return (
     <>
       <DraggableFlatList
+        {...scrollGesture}
         activationDistance={DRAG_SLOP}
         containerStyle={{ flex: 1 }}
         contentContainerStyle={{ paddingHorizontal: 16 }}
@@ -55,7 +59,11 @@ export const RouteList = () => {
             title={t('routes.empty')}
           />
         }
-        onDragEnd={({ data, to }) => data[to] && moveRoute(data[to].id, to)}
+        onDragBegin={() => setIsDragging(true)}
+        onDragEnd={({ data, to }) => {
+          setIsDragging(false)
+          if (data[to]) moveRoute(data[to].id, to)
+        }}
         renderItem={({ drag, isActive, item }) => (
           <RouteCard
             isDragged={isActive}

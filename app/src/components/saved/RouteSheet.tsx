@@ -45,7 +45,7 @@ export const RouteSheet = ({
       <Divider />
       <View className="flex-row flex-wrap gap-2">
         <Chip
-          className="grow"
+          className="w-full"
           disabled={!firstRide}
           icon="bell"
           label={t('routes.setAlert')}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
@@ -8,14 +8,19 @@ import { Text } from '@/components/kit/Text'
 
 interface Props {
   onDelete: () => void
-  children: ReactNode
+  /** The end of a swipe must not count as a tap. */
+  children: (isSwiping: boolean) => ReactNode
 }
 
 export const SwipeToDelete = ({ children, onDelete }: Props) => {
   const { t } = useTranslation('saved')
+  const [isSwiping, setIsSwiping] = useState(false)
+
   return (
     <Swipeable
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={onDelete}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       overshootRight={false}
       renderRightActions={() => (
         <View
@@ -36,7 +41,7 @@ export const SwipeToDelete = ({ children, onDelete }: Props) => {
       )}
       rightThreshold={110}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   )
 }
