@@ -1,3 +1,4 @@
+import { memoize } from './memoize'
 import type { Itinerary, Leg, ModeFilter, Priority } from './plan'
 
 export const MAX_ITINERARIES = 5
@@ -12,8 +13,10 @@ export type RankingChoice = { priority: Priority; modeFilter: ModeFilter; arrive
 
 type Measure = (option: Rankable) => number
 
-const arrival: Measure = (option) => Date.parse(option.arriveAt)
-const lateDeparture: Measure = (option) => -Date.parse(option.departAt)
+const msOf = memoize(Date.parse, 1024)
+
+const arrival: Measure = (option) => msOf(option.arriveAt)
+const lateDeparture: Measure = (option) => -msOf(option.departAt)
 const duration: Measure = (option) => option.durationMin
 const walking: Measure = (option) => option.walkMeters
 const transfers: Measure = (option) => option.transfers

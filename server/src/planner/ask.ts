@@ -7,6 +7,7 @@ import type { PlanQuery } from './query'
 import { modeBit } from './runs'
 import { type Errand, findOptions } from './search/options'
 import { mirrorOf, type Question } from './search/question'
+import { canBoardAt } from './search/schedule'
 import { approachesTo, type Ground, walkAllTheWay } from './walks'
 
 export type Ends = Pick<Question, 'access' | 'egress'> & Pick<Errand, 'onFoot'>
@@ -18,18 +19,21 @@ export const endsOf = (ground: Ground, { origin, destination }: PlanQuery): Ends
 })
 
 export const questionOf = (
-  period: Period,
-  { access, egress }: Ends,
+  { forward, backward }: Period,
+  ends: Ends,
   modeFilter: ModeFilter,
-): Question => ({
-  schedule: period.forward,
-  mirror: period.backward,
-  access,
-  egress,
-  modes: modeSchema.options
+): Question => {
+  const modes = modeSchema.options
     .filter((mode) => filterAllows(modeFilter, mode))
-    .reduce((modes, mode) => modes + modeBit(mode), 0),
-})
+    .reduce((sum, mode) => sum + modeBit(mode), 0)
+  return {
+    schedule: forward,
+    mirror: backward,
+    access: ends.access.filter(({ stop }) => canBoardAt(forward, stop, modes)),
+    egress: ends.egress.filter(({ stop }) => canBoardAt(backward, stop, modes)),
+    modes,
+  }
+}
 
 /** Epoch seconds as a period counts them. `| 0` keeps floats, and so boxed numbers, out of the search. */
 export const periodSec = ({ zeroSec }: Period, epochSec: number) => (epochSec - zeroSec) | 0

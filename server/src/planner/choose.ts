@@ -1,15 +1,9 @@
-import { createHash } from 'node:crypto'
+import { latestToLeave, type RankingChoice, rankItineraries } from '@halfpast/contract/ranking'
 
-import { type ModeFilter, prioritySchema } from '@halfpast/contract/plan'
-import { type Rankable, rankItineraries, latestToLeave } from '@halfpast/contract/ranking'
-import { isoFromSec } from '@halfpast/contract/time'
-
-import type { Timetable } from '../timetable/timetable'
-import { routeOfTrip } from '../timetable/trips'
-import type { Journey } from './search/journey'
-
-/** A journey with as much of an itinerary as ranking needs. Only those shown get their legs drawn. */
-export type Option = Rankable & { journey: Journey }
+import { runKey } from '../live/snapshot'
+import type { Option } from './option'
+import type { Journey, Ride } from './search/journey'
+import { arrivalOf, departureOf } from './search/lanes'
 
 /** What riders put up with, in seconds of their time. */
 const TRANSFER_SEC = 300
@@ -20,34 +14,19 @@ const LEAST_GAIN_SEC = 60
 const LEAST_GAIN_PER_TRANSFER_SEC = 120
 const SHARE_OF_LOSS = 1 / 8
 
-const runsOf = ({ rides }: Journey) =>
-  rides.map(({ run }) => `${run.trip}@${run.serviceDate}`).join()
+/** Not even a rider who wants the least walking changes vehicles to save less than this. */
+const LEAST_METERS_PER_TRANSFER = 100
 
-export const optionOf = (
-  timetable: Timetable,
-  zeroSec: number,
-  journey: Journey,
-  modeFilter: ModeFilter,
-): Option => {
-  const { departSec, arriveSec, meters, transfers, rides } = journey
-  const key = rides.map(
-    ({ run, from, to }) => `${timetable.trips.ids[run.trip]} ${run.serviceDate} ${from} ${to}`,
-  )
-  return {
-    id:
-      rides.length === 0
-        ? 'walk'
-        : createHash('sha1').update(key.join()).digest('hex').slice(0, 12),
-    departAt: isoFromSec(zeroSec + departSec),
-    arriveAt: isoFromSec(zeroSec + arriveSec),
-    durationMin: Math.max(1, Math.round((arriveSec - departSec) / 60)),
-    walkMeters: meters,
-    transfers,
-    offeredUnder: [modeFilter],
-    legs: rides.map(({ run }) => ({ kind: routeOfTrip(timetable, run.trip).mode })),
-    journey,
-  }
-}
+/** Any more, and ways of reaching one train crowd out the next. */
+const OPTIONS_PER_MAIN_RIDE = 2
+
+const boardings = ({ rides, transfers }: Journey) => (rides.length === 0 ? 0 : transfers + 1)
+
+const effortSec = ({ journey }: Option) =>
+  journey.arriveSec -
+  journey.departSec +
+  boardings(journey) * TRANSFER_SEC +
+  (journey.meters * METER_SEC) / 2
 
 /** How much better `a` is than `b`, counting only where it is better. */
 const advantageSec = (a: Journey, b: Journey) =>
@@ -56,52 +35,59 @@ const advantageSec = (a: Journey, b: Journey) =>
   Math.max(0, b.meters - a.meters) * METER_SEC +
   Math.max(0, b.transfers - a.transfers) * TRANSFER_SEC
 
-/** A walk can start at any moment, so it is judged as leaving with the other journey. */
-const alongside = (other: Journey, journey: Journey): Journey =>
-  other.rides.length > 0
-    ? other
-    : {
-        ...other,
-        departSec: journey.departSec,
-        arriveSec: journey.departSec + other.arriveSec - other.departSec,
-      }
-
-const boardings = ({ rides, transfers }: Journey) => (rides.length === 0 ? 0 : transfers + 1)
-
 const addsSomething = (journey: Journey, kept: Journey) => {
-  const other = alongside(kept, journey)
-  const extraBoardings = Math.max(0, boardings(journey) - boardings(other))
+  // A walk can start at any moment, so it is judged as leaving with the other journey.
+  const shiftSec = kept.rides.length === 0 ? journey.departSec - kept.departSec : 0
+  const other = {
+    ...kept,
+    departSec: kept.departSec + shiftSec,
+    arriveSec: kept.arriveSec + shiftSec,
+  }
   const neededSec =
     LEAST_GAIN_SEC +
-    extraBoardings * LEAST_GAIN_PER_TRANSFER_SEC +
+    Math.max(0, boardings(journey) - boardings(other)) * LEAST_GAIN_PER_TRANSFER_SEC +
     advantageSec(other, journey) * SHARE_OF_LOSS
   return advantageSec(journey, other) >= neededSec
 }
 
-const effortSec = ({ journey }: Option) =>
-  journey.arriveSec -
-  journey.departSec +
-  boardings(journey) * TRANSFER_SEC +
-  (journey.meters * METER_SEC) / 2
+const rideSec = ({ run, from, to }: Ride) => arrivalOf(run, to) - departureOf(run, from)
+
+const mainRunOf = ({ journey }: Option) =>
+  journey.rides.toSorted((a, b) => rideSec(b) - rideSec(a))[0]?.run
+
+const bestForEachPriority = (options: Option[], choice: Omit<RankingChoice, 'priority'>) => {
+  const fastest = rankItineraries(options, { ...choice, priority: 'fastest' })
+  const handicapped = options.map((option) => ({
+    ...option,
+    walkMeters: option.walkMeters + option.transfers * LEAST_METERS_PER_TRANSFER,
+  }))
+  return [
+    choice.arriveBy ? latestToLeave(fastest) : fastest[0],
+    rankItineraries(handicapped, { ...choice, priority: 'less_walking' })[0],
+    rankItineraries(options, { ...choice, priority: 'fewer_transfers' })[0],
+  ].map((option) => option?.id)
+}
 
 /**
- * Drops what no person would choose: an option that gains next to nothing on an easier one, and
- * one that rides the same vehicles. The best for each priority always stays, and so does walking.
+ * Keeps the best for each priority, and walking all the way. The rest are judged easiest first:
+ * each must gain something on all that are kept, and ride other vehicles than any easier one.
  */
-export const worthShowing = (options: Option[], modeFilter: ModeFilter, arriveBy: boolean) => {
-  const best = prioritySchema.options.map((priority) => {
-    const ranked = rankItineraries(options, { priority, modeFilter, arriveBy })
-    return arriveBy && priority === 'fastest' ? latestToLeave(ranked) : ranked[0]
-  })
-  const kept: Option[] = []
-  const keptRuns = new Set<string>()
+export const worthShowing = (options: Option[], choice: Omit<RankingChoice, 'priority'>) => {
+  const bestIds = bestForEachPriority(options, choice)
+  const kept = options.filter(({ id, legs }) => bestIds.includes(id) || legs.length === 0)
+  const mainRuns = kept.map(mainRunOf)
+  const easierRuns = new Set<string>()
   for (const option of options.toSorted((a, b) => effortSec(a) - effortSec(b))) {
-    const { journey } = option
-    const isNew = () =>
-      !keptRuns.has(runsOf(journey)) && kept.every((other) => addsSomething(journey, other.journey))
-    if (!best.includes(option) && journey.rides.length > 0 && !isNew()) continue
-    kept.push(option)
-    keptRuns.add(runsOf(journey))
+    const runs = option.journey.rides.map(({ run }) => runKey(run)).join()
+    if (!kept.includes(option)) {
+      const mainRun = mainRunOf(option)
+      if (easierRuns.has(runs)) continue
+      if (mainRuns.filter((run) => run === mainRun).length >= OPTIONS_PER_MAIN_RIDE) continue
+      if (!kept.every((other) => addsSomething(option.journey, other.journey))) continue
+      kept.push(option)
+      mainRuns.push(mainRun)
+    }
+    easierRuns.add(runs)
   }
   return kept
 }

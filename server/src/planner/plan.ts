@@ -13,9 +13,10 @@ import { stampOf } from '../live/stamp'
 import { derived } from '../timetable/derived'
 import { routeOfTrip } from '../timetable/trips'
 import { type Ends, endsOf, journeysIn } from './ask'
-import { type Option, optionOf, worthShowing } from './choose'
+import { worthShowing } from './choose'
 import { createLegDrawer } from './legs'
 import { arrivalsIfMissed } from './missed'
+import { type Option, optionOf } from './option'
 import { type Period, PERIOD_DAYS, periodFrom } from './period'
 import type { PlanQuery } from './query'
 import type { Journey } from './search/journey'
@@ -30,7 +31,7 @@ const optionsIn = ({ timetable }: Ground, period: Period, ends: Ends, query: Pla
       const candidates = journeys.map((journey) =>
         optionOf(timetable, period.zeroSec, journey, modeFilter),
       )
-      return worthShowing(candidates, modeFilter, query.arriveBy)
+      return worthShowing(candidates, { modeFilter, arriveBy: query.arriveBy })
     })
     const isEnough = (journeys: Journey[]) => choose(journeys).length >= MAX_ITINERARIES
     const journeys = found ?? journeysIn(period, ends, { ...query, modeFilter }, isEnough)

@@ -39,7 +39,7 @@ const warningsAt = (
         secFromIso(activeFrom) <= sec &&
         (activeTo === null || sec <= secFromIso(activeTo)),
     )
-    .filter(({ kind }) => kind === 'stop_closed' || kind === 'stop_moved')
+    .filter(({ kind }) => kind !== 'notice')
     .map(({ id, header }) => ({ alertId: id, stopId, header }))
 
 export const rideLegOf = (

@@ -8,12 +8,12 @@ import {
   canBoard,
   restrictionAt,
   routeOfPattern,
-  stopAt,
   stopsOfPattern,
 } from '../timetable/patterns'
 import { runsOn, type ServiceDay } from '../timetable/serviceDays'
+import { runsThrough } from '../timetable/through'
 import { NONE, type Timetable } from '../timetable/timetable'
-import { arrivalSec, departureSec, nextTripInBlock, patternOfTrip } from '../timetable/trips'
+import { nextTripInBlock, patternOfTrip } from '../timetable/trips'
 import {
   ALIGHT,
   arrivalOf,
@@ -23,7 +23,6 @@ import {
   type Run,
   withoutOvertaking,
 } from './search/lanes'
-import { MAX_STAY_ABOARD_WAIT_SEC } from './search/rules'
 
 export const modeBit = (mode: Mode) => 1 << modeSchema.options.indexOf(mode)
 
@@ -41,18 +40,10 @@ const emptyLanesOf = derived((timetable: Timetable) =>
   }),
 )
 
-const canStayAboard = (timetable: Timetable, run: Run, next: Run) => {
-  const pattern = patternOfTrip(timetable, run.trip)
-  const nextPattern = patternOfTrip(timetable, next.trip)
-  const last = callCount(timetable, pattern) - 1
-  const waitSec = departureSec(timetable, next.trip, 0) - arrivalSec(timetable, run.trip, last)
-  return (
-    waitSec <= MAX_STAY_ABOARD_WAIT_SEC &&
-    stopAt(timetable, pattern, last) === stopAt(timetable, nextPattern, 0) &&
-    routeOfPattern(timetable, pattern).mode === routeOfPattern(timetable, nextPattern).mode &&
-    departureOf(next, 0) >= arrivalOf(run, last)
-  )
-}
+const canStayAboard = (timetable: Timetable, run: Run, next: Run) =>
+  runsThrough(timetable, run.trip, next.trip) &&
+  departureOf(next, 0) >=
+    arrivalOf(run, callCount(timetable, patternOfTrip(timetable, run.trip)) - 1)
 
 const runOf = (
   { times, trips }: Timetable,

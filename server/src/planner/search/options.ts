@@ -1,14 +1,19 @@
 import { COMPARISON_WINDOW_SEC } from '@halfpast/contract/ranking'
 
-import { type Journey, journeyOf } from './journey'
-import type { Label } from './labels'
+import { type Journey, spanOn } from './journey'
 import { paretoSet } from './pareto'
 import type { Question } from './question'
-import { latestSensibleArrival, type Span } from './rules'
-import { type Survey, surveyWindow, type Window } from './survey'
+import { latestSensibleArrival, NEVER } from './rules'
+import { type Survey, surveyWindow, turnAround } from './survey'
 
 /** Each window moves past at least one departure, so this many find five on the thinnest service. */
 const MAX_WINDOWS = 10
+
+/** Nobody who can walk there waits out a gap in the service that costs them more than this. */
+const WALKER_PATIENCE_SEC = 90 * 60
+
+/** Each way to begin multiplies the labels, so the search starts from the end that has this many times fewer. */
+const QUIETER_END = 5
 
 export type Errand = {
   /** The departure, or in a mirrored schedule the negated arrival. */
@@ -20,34 +25,19 @@ export type Errand = {
 }
 
 /** A walk can start at any moment, so it stands beside each journey as one that leaves with it. */
-const fastestBeside = (departSec: number, byTransit: Span, { onFoot }: Errand): Span =>
-  onFoot && departSec + onFoot.seconds < byTransit.arriveSec
-    ? { departSec, arriveSec: departSec + onFoot.seconds }
-    : byTransit
-
-const isSensible = ({ departSec, sec, meters }: Label, { fastest }: Survey, errand: Errand) => {
-  const { onFoot } = errand
-  if (onFoot && onFoot.meters <= meters && onFoot.seconds <= sec - departSec) return false
-  const byTransit = fastest.find((journey) => journey.departSec >= departSec)!
-  return sec <= latestSensibleArrival(fastestBeside(departSec, byTransit, errand))
+const isSensible = (journey: Journey, { question, fastest }: Survey, { onFoot }: Errand) => {
+  const { departSec, arriveSec } = spanOn(question.schedule, journey)
+  const walk = { departSec, arriveSec: departSec + (onFoot?.seconds ?? NEVER) }
+  if (onFoot && onFoot.meters <= journey.meters && walk.arriveSec <= arriveSec) return false
+  const ride = fastest.find((other) => other.departSec >= departSec)!
+  return arriveSec <= latestSensibleArrival(walk.arriveSec < ride.arriveSec ? walk : ride)
 }
 
 const walkAllTheWay = ({ schedule }: Question, { startSec, onFoot }: Errand): Journey[] => {
   if (!onFoot) return []
-  const departSec = schedule.mirrored ? -startSec - onFoot.seconds : startSec
-  return [
-    {
-      departSec,
-      arriveSec: departSec + onFoot.seconds,
-      meters: onFoot.meters,
-      transfers: 0,
-      rides: [],
-    },
-  ]
+  const span = spanOn(schedule, { departSec: startSec, arriveSec: startSec + onFoot.seconds })
+  return [{ ...span, meters: onFoot.meters, transfers: 0, rides: [] }]
 }
-
-const firstToArrive = (labels: Label[]) =>
-  labels.toSorted((a, b) => a.sec - b.sec || b.departSec - a.departSec)[0]
 
 /**
  * Every sensible option that leaves up to 30 minutes after the first to arrive, and as many later
@@ -55,36 +45,37 @@ const firstToArrive = (labels: Label[]) =>
  */
 export const findOptions = (question: Question, errand: Errand): Journey[] => {
   const { startSec, onFoot, isEnough } = errand
-  const settled = walkAllTheWay(question, errand)
-  let options = settled
+  const spanOf = (journey: Journey) => spanOn(question.schedule, journey)
+  let options = walkAllTheWay(question, errand)
+  if (question.access.length === 0 || question.egress.length === 0) return options
   let fromSec = startSec
-  let compareUntilSec: number | undefined
+  let compareUntilSec = NEVER
 
   for (let count = 0; count < MAX_WINDOWS; count++) {
-    const window: Window = {
+    const survey = surveyWindow(question, {
       fromSec,
       lastDeparture: (first) => first.departSec + COMPARISON_WINDOW_SEC,
       lastArrival: latestSensibleArrival,
-    }
-    const survey = surveyWindow(question, window)
+    })
     if (!survey) break
-    // Nobody who can walk there waits out a long gap in the service.
-    if (
-      onFoot &&
-      survey.fastest[0]!.arriveSec > startSec + onFoot.seconds + 3 * COMPARISON_WINDOW_SEC
-    )
+    if (onFoot && survey.fastest[0]!.arriveSec > startSec + onFoot.seconds + WALKER_PATIENCE_SEC)
       break
 
-    const labels = paretoSet(question, survey).filter((label) => isSensible(label, survey, errand))
-    const early = labels.filter(({ departSec }) => departSec <= survey.coveredSec)
-    const late = labels.filter(({ departSec }) => departSec > survey.coveredSec)
-    settled.push(...early.map((label) => journeyOf(question.schedule, label)))
-    options = [...settled, ...late.map((label) => journeyOf(question.schedule, label))]
+    const corridor =
+      survey.starts.length > QUIETER_END * survey.endCount ? turnAround(survey) : survey
+    const found = paretoSet(corridor).filter((journey) => isSensible(journey, survey, errand))
+    // What the last window found beyond its cover has just been found again.
+    const earlier = options.filter(
+      (journey) => journey.rides.length === 0 || spanOf(journey).departSec < fromSec,
+    )
+    options = [...earlier, ...found]
 
+    const [first] = found
+      .map(spanOf)
+      .toSorted((a, b) => a.arriveSec - b.arriveSec || b.departSec - a.departSec)
+    if (first) compareUntilSec = Math.min(compareUntilSec, first.departSec + COMPARISON_WINDOW_SEC)
     fromSec = survey.coveredSec + 1
-    const first = firstToArrive(labels)
-    compareUntilSec ??= first && first.departSec + COMPARISON_WINDOW_SEC
-    if (compareUntilSec !== undefined && fromSec > compareUntilSec && isEnough(options)) break
+    if (fromSec > compareUntilSec && isEnough(options)) break
   }
   return options
 }

@@ -1,10 +1,11 @@
+import { journeyOf } from './journey'
 import { addLabel, isBeaten, type Label, listIn, type Rider } from './labels'
 import { Prospects } from './prospects'
-import { type Approach, type Question, type Start, startsBetween } from './question'
+import type { Approach, Start } from './question'
 import { patienceUntil, Riders } from './riders'
 import { MAX_RIDES } from './rules'
 import { firstRunFrom, type Schedule } from './schedule'
-import type { Survey } from './survey'
+import type { Corridor } from './survey'
 
 /** McRAPTOR with a bag of labels at each stop, for journeys of exactly `maxRides` rides. */
 class ParetoSearch {
@@ -17,11 +18,11 @@ class ParetoSearch {
   constructor(
     private readonly schedule: Schedule,
     private readonly egress: (Approach | undefined)[],
-    private readonly survey: Survey,
+    private readonly corridor: Corridor,
     private readonly prospects: Prospects,
     private readonly maxRides: number,
   ) {
-    this.riders = new Riders(schedule, survey, this)
+    this.riders = new Riders(schedule, corridor, this)
   }
 
   search(starts: Start[]) {
@@ -53,7 +54,7 @@ class ParetoSearch {
   private catchRuns(label: Label) {
     const { stopFirstBoarding, boardings, boardingLane, laneFirstRun } = this.schedule
     const { callDepartures, departures } = this.schedule
-    const { laneRides } = this.survey.backward
+    const { laneRides } = this.corridor.backward
     const { stop, sec, departSec, meters } = label
     for (let index = stopFirstBoarding[stop]!; index < stopFirstBoarding[stop + 1]!; index++) {
       const lane = boardingLane[index]!
@@ -128,17 +129,16 @@ class ParetoSearch {
 }
 
 /**
- * The Pareto set over departure, arrival, rides and metres, among the journeys of interest that
- * arrive by the survey's deadline. As in bounded McRAPTOR (Delling, Dibbelt and Pajor, 2019), a
+ * The Pareto set over departure, arrival, rides and metres, among the journeys that keep to a
+ * corridor. As in bounded McRAPTOR (Delling, Dibbelt and Pajor, 2019), a
  * backward search prunes it. Allowing one more ride at a time lets simple journeys prune the rest.
  */
-export const paretoSet = (question: Question, survey: Survey) => {
-  const { schedule } = question
-  const prospects = new Prospects(question, survey)
-  const starts = startsBetween(question, survey.fromSec, survey.fastest.at(-1)!.departSec)
+export const paretoSet = (corridor: Corridor) => {
+  const { schedule } = corridor.question
+  const prospects = new Prospects(corridor)
   const egress = Array<Approach | undefined>(schedule.stopCount).fill(undefined)
-  for (const approach of question.egress) egress[approach.stop] = approach
+  for (const approach of corridor.question.egress) egress[approach.stop] = approach
   for (let rides = 1; rides <= MAX_RIDES; rides++)
-    new ParetoSearch(schedule, egress, survey, prospects, rides).search(starts)
-  return prospects.finished
+    new ParetoSearch(schedule, egress, corridor, prospects, rides).search(corridor.starts)
+  return prospects.finished.map((label) => journeyOf(schedule, label))
 }

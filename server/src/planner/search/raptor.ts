@@ -29,6 +29,8 @@ export class Raptor {
   private readonly stayed: Uint8Array
   /** For each lane, the first run that may be caught and the one after the last. */
   private readonly openRuns: Int32Array
+  /** For each stop and round, the last departure missed. Being ready any later gains nothing. */
+  private readonly missedSec: Int32Array
   private readonly egressSec: Int32Array
   private modes = 0
   private slackSec = 0
@@ -43,6 +45,7 @@ export class Raptor {
     this.openRuns = new Int32Array(2 * schedule.laneMode.length)
     this.aboard = new Int32Array(schedule.callStop.length * MAX_RIDES)
     this.stayed = new Uint8Array(schedule.runs.length)
+    this.missedSec = new Int32Array(schedule.stopCount * MAX_RIDES)
     this.egressSec = new Int32Array(schedule.stopCount)
   }
 
@@ -69,6 +72,7 @@ export class Raptor {
   /** Narrows each lane to the runs that are out between `fromSec` and the limit. */
   openLanes(fromSec: number) {
     const { laneMode, laneFirstRun, runStartSec, runEndSec } = this.schedule
+    this.missedSec.fill(NEVER)
     for (let lane = 0; lane < laneMode.length; lane++) {
       const end = laneFirstRun[laneMode[lane]! & this.modes ? lane + 1 : lane]!
       const first = firstRunFrom(runEndSec, 0, laneFirstRun[lane]!, end, fromSec)
@@ -85,10 +89,10 @@ export class Raptor {
     this.finishRounds()
   }
 
-  /** Adds one way to begin, which must leave no later than those before it, and keeps history. */
-  searchStart({ departSec, call, run }: Start) {
-    this.departSec = departSec
-    this.ride(call, run, 1)
+  /** Adds ways to begin, which leave no later than those before. History counts them as leaving with the first. */
+  searchStarts(starts: Start[]) {
+    this.departSec = starts[0]!.departSec
+    for (const { call, run } of starts) this.ride(call, run, 1)
     this.finishRounds()
   }
 
@@ -101,33 +105,48 @@ export class Raptor {
   }
 
   private catchRuns(rides: number) {
-    const { ready, aboard, openRuns } = this
-    const { stopFirstBoarding, boardings, boardingLane } = this.schedule
-    const { callDepartures, departures } = this.schedule
+    const { ready, missedSec } = this
     for (let marked = 0; marked < ready.improvedCount; marked++) {
       const stop = ready.improved[marked]!
       const sec = ready.at(stop, rides - 1)
-      if (sec >= this.limitSec) continue
-      const lastBoarding = stopFirstBoarding[stop + 1]!
-      for (let index = stopFirstBoarding[stop]!; index < lastBoarding; index++) {
-        const lane = boardingLane[index]!
-        const first = openRuns[2 * lane]!
-        if (first === openRuns[2 * lane + 1]) continue
-        const call = boardings[index]!
-        const end = Math.min(aboard[call * MAX_RIDES + rides - 1]!, openRuns[2 * lane + 1]!)
-        const offset = callDepartures[call]!
-        if (end === first || departures[offset + end - 1]! < sec) continue
-        const run = firstRunFrom(departures, offset, first, end - 1, sec)
-        if (departures[offset + run]! < this.limitSec) this.ride(call, run, rides)
-      }
+      const slot = stop * MAX_RIDES + rides - 1
+      if (sec <= missedSec[slot]! && sec < this.limitSec)
+        missedSec[slot] = this.catchAt(stop, sec, rides)
     }
     ready.clearImproved()
   }
 
+  /** Rides the first run of each lane that betters those ridden before. Gives the last departure missed. */
+  private catchAt(stop: number, sec: number, rides: number) {
+    const { aboard, openRuns } = this
+    const { stopFirstBoarding, boardings, boardingLane, callDepartures, departures } = this.schedule
+    let missedSec = -NEVER
+    for (
+      let index = stopFirstBoarding[stop]!, last = stopFirstBoarding[stop + 1]!;
+      index < last;
+      index++
+    ) {
+      const lane = boardingLane[index]!
+      const first = openRuns[2 * lane]!
+      if (first === openRuns[2 * lane + 1]) continue
+      const call = boardings[index]!
+      const end = Math.min(aboard[call * MAX_RIDES + rides - 1]!, openRuns[2 * lane + 1]!)
+      if (end <= first) continue
+      const offset = callDepartures[call]!
+      const run =
+        departures[offset + end - 1]! < sec
+          ? end
+          : firstRunFrom(departures, offset, first, end - 1, sec)
+      if (run > first) missedSec = Math.max(missedSec, departures[offset + run - 1]!)
+      if (run < end && departures[offset + run]! < this.limitSec) this.ride(call, run, rides)
+    }
+    return missedSec
+  }
+
   /** Rides on until the end of the lane, or a call that this or an earlier run has already left. */
   private ride(call: number, run: number, rides: number) {
-    const { aboard, alighted, opposite } = this
-    const { callLane, callStop, callRules, laneFirstCall, runArrivals, arrivals } = this.schedule
+    const { aboard } = this
+    const { callLane, laneFirstCall, runArrivals, arrivals } = this.schedule
     const lane = callLane[call]!
     const lastCall = laneFirstCall[lane + 1]! - 1
     const offset = runArrivals[run]!
@@ -140,14 +159,7 @@ export class Raptor {
         aboard[slot] = run
       if (call === lastCall) return this.reachEnd(lane, run, before, rides)
 
-      const sec = arrivals[offset + ++call]!
-      if (sec >= this.limitSec) return
-      const stop = callStop[call]!
-      const rules = callRules[call]!
-      if (rules & ALIGHT && sec < alighted.at(stop, rides)) this.alight(stop, sec, rides)
-      // Were anyone from the other end aboard here, they could have got off.
-      if (opposite && rules & BOARD && !opposite.meets(opposite.alighted, stop, sec, rides - 1))
-        return
+      if (!this.reach(++call, arrivals[offset + call]!, rides)) return
     }
   }
 
@@ -165,26 +177,29 @@ export class Raptor {
 
   /** Leaves no mark in `aboard`, since this rider has no choice of a later run. */
   private stayAboard(firstRun: number, rides: number) {
-    const { alighted, stayed } = this
-    const { laneFirstCall, callStop, callRules, runLane, runNext } = this.schedule
-    const { runArrivals, arrivals } = this.schedule
+    const { stayed } = this
+    const { laneFirstCall, runLane, runNext, runArrivals, arrivals } = this.schedule
     for (let run = firstRun; run !== NO_RUN && rides < stayed[run]!; run = runNext[run]!) {
       const lane = runLane[run]!
       stayed[run] = rides
       if (rides < this.laneRides[lane]!) this.laneRides[lane] = rides
-      for (let call = laneFirstCall[lane]! + 1; call < laneFirstCall[lane + 1]!; call++) {
-        const sec = arrivals[runArrivals[run]! + call]!
-        if (sec >= this.limitSec) return
-        const stop = callStop[call]!
-        if (callRules[call]! & ALIGHT && sec < alighted.at(stop, rides))
-          this.alight(stop, sec, rides)
-      }
+      for (let call = laneFirstCall[lane]! + 1; call < laneFirstCall[lane + 1]!; call++)
+        if (!this.reach(call, arrivals[runArrivals[run]! + call]!, rides)) return
     }
   }
 
-  private alight(stop: number, sec: number, rides: number) {
+  /** Gets off if that is an improvement, and says whether it is worth riding on. */
+  private reach(call: number, sec: number, rides: number) {
+    if (sec >= this.limitSec) return false
     const { opposite } = this
-    if (opposite && !opposite.meets(opposite.ready, stop, sec, rides)) return
+    const stop = this.schedule.callStop[call]!
+    const rules = this.schedule.callRules[call]!
+    if (rules & ALIGHT && sec < this.alighted.at(stop, rides)) this.alight(stop, sec, rides)
+    // Were anyone from the other end aboard here, they could have got off.
+    return !opposite || !(rules & BOARD) || opposite.meets(stop, sec, rides - 1)
+  }
+
+  private alight(stop: number, sec: number, rides: number) {
     this.alighted.improve(stop, rides, sec, this.departSec)
     const egressSec = this.egressSec[stop]!
     if (egressSec === NEVER || sec + egressSec >= this.arriveSec) return
@@ -203,7 +218,7 @@ export class Raptor {
         if (sec >= limitSec) break
         const stop = toStop[change]!
         if (sec >= ready.at(stop, rides)) continue
-        if (!opposite || opposite.meets(opposite.alighted, stop, sec, rides))
+        if (!opposite || opposite.meets(stop, sec, rides))
           ready.improve(stop, rides, sec, departSec)
       }
     }
@@ -211,23 +226,10 @@ export class Raptor {
   }
 
   /** Whether this search can reach a stop in time for one from the other end, with rides to spare. */
-  private meets(labels: StopLabels, stop: number, otherSec: number, otherRides: number) {
-    return Math.min(labels.at(stop, MAX_RIDES - otherRides), this.limitSec) + otherSec <= 0
+  private meets(stop: number, otherSec: number, otherRides: number) {
+    return Math.min(this.alighted.at(stop, MAX_RIDES - otherRides), this.limitSec) + otherSec <= 0
   }
 }
 
 /** One for each schedule, used over and over: its arrays take longer to make than a search does. */
 export const raptorOn = derived((schedule: Schedule) => new Raptor(schedule))
-
-/** Most journeys end within the first of these, which spares the search tomorrow's runs. */
-const HORIZONS_SEC = [3.5 * 3600, 12 * 3600, NEVER / 2]
-
-/** The finished search for a rider who may leave at `startSec`, or null when there is no way. */
-export const searchEarliest = (question: Question, startSec: number, slackSec = 0) => {
-  const raptor = raptorOn(question.schedule)
-  for (const horizonSec of HORIZONS_SEC) {
-    raptor.reset(question, startSec + horizonSec, slackSec, null).searchFrom(question, startSec)
-    if (raptor.arriveSec < startSec + horizonSec) return raptor
-  }
-  return null
-}

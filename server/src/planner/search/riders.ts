@@ -2,7 +2,7 @@ import { listIn, type Rider } from './labels'
 import { ALIGHT } from './lanes'
 import { CHANGE_MARGIN_SEC, MAX_CHANGE_WAIT_SEC, MAX_RIDES } from './rules'
 import { NO_RUN, type Schedule } from './schedule'
-import type { Survey } from './survey'
+import type { Corridor } from './survey'
 
 const outrides = (a: Rider, b: Rider) =>
   a.run <= b.run && a.departSec >= b.departSec && a.meters <= b.meters
@@ -19,7 +19,7 @@ export class Riders {
 
   constructor(
     private readonly schedule: Schedule,
-    private readonly survey: Survey,
+    private readonly corridor: Corridor,
     private readonly search: Alighting,
   ) {}
 
@@ -59,7 +59,7 @@ export class Riders {
     const offset = runArrivals[rider.run]!
     for (let call = rider.call + 1; call <= lastCall; call++) {
       const sec = arrivals[offset + call]!
-      if (sec > this.survey.deadlineSec) return false
+      if (sec > this.corridor.deadlineSec) return false
       if (callRules[call]! & ALIGHT) this.search.alight(rider, call, sec)
     }
     return true
@@ -83,7 +83,7 @@ export class Riders {
   private stayAboard(stayedFrom: Rider) {
     const { runNext, runLane, laneFirstCall } = this.schedule
     const run = runNext[stayedFrom.run]!
-    if (run === NO_RUN || this.survey.backward.laneRides[runLane[run]!]! > MAX_RIDES) return
+    if (run === NO_RUN || this.corridor.backward.laneRides[runLane[run]!]! > MAX_RIDES) return
     const { departSec, meters } = stayedFrom
     const call = laneFirstCall[runLane[run]!]!
     const rider = { run, call, departSec, meters, changedFrom: null, stayedFrom }

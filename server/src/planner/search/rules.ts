@@ -5,7 +5,6 @@ export const MAX_RIDES = 5
 export const CHANGE_MARGIN_SEC = 120
 export const MAX_CHANGE_METERS = 700
 export const MAX_CHANGE_WAIT_SEC = 3600
-export const MAX_STAY_ABOARD_WAIT_SEC = 600
 
 export const MIN_SLACK_SEC = 30 * 60
 

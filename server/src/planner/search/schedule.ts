@@ -177,3 +177,12 @@ export const firstRunFrom = (
   }
   return low
 }
+
+export const canBoardAt = (
+  { stopFirstBoarding, boardingLane, laneMode }: Schedule,
+  stop: number,
+  modes: number,
+) =>
+  boardingLane
+    .subarray(stopFirstBoarding[stop], stopFirstBoarding[stop + 1])
+    .some((lane) => laneMode[lane]! & modes)

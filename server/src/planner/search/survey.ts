@@ -1,17 +1,7 @@
-import { mirrorOf, type Question, startsBetween } from './question'
-import { type Raptor, raptorOn, searchEarliest } from './raptor'
-import { MAX_HEAD_START_SEC, MIN_SLACK_SEC, NEVER, type Span } from './rules'
-
-/** What searching on time alone has learnt about a window of departures. */
-export type Survey = Window & {
-  /** In order, each journey that arrives by `deadlineSec` and before any that leaves later. */
-  fastest: Span[]
-  deadlineSec: number
-  /** Every journey of interest that leaves by this time arrives by the deadline. */
-  coveredSec: number
-  /** The search from the destination. Its history tells the earliest arrival from any stop and time. */
-  backward: Raptor
-}
+import { listIn } from './labels'
+import { mirrorOf, type Question, type Start, startsBetween } from './question'
+import { type Raptor, raptorOn } from './raptor'
+import { MAX_HEAD_START_SEC, NEVER, type Span } from './rules'
 
 export type Window = {
   fromSec: number
@@ -21,35 +11,122 @@ export type Window = {
   lastArrival: (fastest: Span) => number
 }
 
+/** Where and when the journeys of interest run. */
+export type Corridor = {
+  question: Question
+  fromSec: number
+  deadlineSec: number
+  /** Rising pairs: whoever leaves by `departSec` must arrive by `arriveSec`. */
+  limits: Span[]
+  starts: Start[]
+  /** The search from the destination. Its history tells the earliest arrival from any stop and time. */
+  backward: Raptor
+}
+
+/** What searching on time alone has learnt about a window. It holds until the next search. */
+export type Survey = Corridor & {
+  /** In order, each journey that arrives by the deadline and before any that leaves later. */
+  fastest: Span[]
+  /** Every journey of interest that leaves by this time arrives by the deadline. */
+  coveredSec: number
+  /** How many ways there are to end. */
+  endCount: number
+}
+
+/** Most journeys end within the first of these, which spares the search tomorrow's runs. */
+const HORIZONS_SEC = [3 * 3600, 12 * 3600, NEVER / 2]
+
+/** Exploring this far past the first arrival saves the backward search more than it costs. */
+const LOOK_BEYOND_SEC = 1800
+
+/** The finished search for a rider who may leave at `startSec`, or null when there is no way. */
+export const searchEarliest = (question: Question, startSec: number, slackSec = 0) => {
+  const raptor = raptorOn(question.schedule)
+  for (const horizonSec of HORIZONS_SEC) {
+    raptor.reset(question, startSec + horizonSec, slackSec, null).searchFrom(question, startSec)
+    if (raptor.arriveSec < startSec + horizonSec) return raptor
+  }
+  return null
+}
+
 /**
  * Searches forward once, then backward from ever later arrivals until the window is covered or
  * there is a gap in the service. Null when the destination cannot be reached.
  */
 export const surveyWindow = (question: Question, window: Window): Survey | null => {
-  const forward = searchEarliest(question, window.fromSec, MIN_SLACK_SEC)
+  const forward = searchEarliest(question, window.fromSec, LOOK_BEYOND_SEC)
   if (!forward) return null
 
   const reverse = mirrorOf(question)
-  const backward = raptorOn(reverse.schedule).reset(reverse, 1 - window.fromSec, NEVER, forward)
-
+  const backward = raptorOn(reverse.schedule).reset(
+    reverse,
+    1 - window.fromSec,
+    MAX_HEAD_START_SEC + 1,
+    forward,
+  )
   const fastest: Span[] = []
+  const limits: Span[] = []
   let coveredSec = window.fromSec - 1
-  let leftSec = coveredSec
+  let departSec = coveredSec
   let deadlineSec = forward.arriveSec
+  let endCount = 0
   for (let sweptSec = deadlineSec - 1; sweptSec < deadlineSec;) {
-    const starts = startsBetween(reverse, -deadlineSec, -sweptSec - 1)
+    const ends = startsBetween(reverse, 0 - deadlineSec, -1 - sweptSec)
     sweptSec = deadlineSec
-    backward.openLanes(-deadlineSec)
-    for (const start of starts) {
-      backward.searchStart(start)
-      if (-backward.arriveSec <= leftSec) continue
-      leftSec = -backward.arriveSec
-      const journey = { departSec: leftSec, arriveSec: -start.departSec }
-      if (fastest.push(journey) > 1 && coveredSec >= window.lastDeparture(fastest[0]!)) continue
-      coveredSec = leftSec
-      deadlineSec = Math.max(deadlineSec, window.lastArrival(journey))
+    endCount += ends.length
+    backward.openLanes(0 - deadlineSec)
+    for (const end of ends) {
+      backward.searchStarts([end])
+      if (0 - backward.arriveSec <= departSec) continue
+      departSec = 0 - backward.arriveSec
+      const journey = { departSec, arriveSec: 0 - end.departSec }
+      if (fastest.length === 0 || coveredSec < window.lastDeparture(fastest[0]!)) {
+        coveredSec = departSec
+        deadlineSec = Math.max(deadlineSec, window.lastArrival(journey))
+      }
+      if (fastest.at(-1)?.arriveSec === journey.arriveSec) fastest.pop()
+      fastest.push(journey)
+      limits.push({ departSec, arriveSec: deadlineSec })
     }
   }
+
   const fromSec = Math.max(window.fromSec, fastest[0]!.departSec - MAX_HEAD_START_SEC)
-  return { ...window, fromSec, fastest, deadlineSec, coveredSec, backward }
+  const starts = startsBetween(question, fromSec, departSec)
+  return { question, fromSec, deadlineSec, limits, starts, backward, fastest, coveredSec, endCount }
+}
+
+/** Bounds need not be exact, so starts this close together are searched as one. */
+const BATCH_SEC = 300
+
+/** The same corridor seen from the destination, with time reversed. */
+export const turnAround = (survey: Survey): Corridor => {
+  const { question, fromSec, deadlineSec, limits, fastest } = survey
+  const reverse = mirrorOf(question)
+  const forward = raptorOn(question.schedule).reset(
+    question,
+    deadlineSec + 1,
+    NEVER,
+    survey.backward,
+  )
+  forward.openLanes(fromSec)
+  const batches = new Map<number, Start[]>()
+  for (const start of survey.starts)
+    listIn(batches, Math.floor(start.departSec / BATCH_SEC)).push(start)
+  for (const batch of batches.values()) forward.searchStarts(batch)
+
+  const firstArrivalSec = fastest[0]!.arriveSec
+  const tooEarly = [
+    { departSec: fromSec - 1, arriveSec: firstArrivalSec - 1 },
+    ...limits.slice(0, -1),
+  ]
+  return {
+    question: reverse,
+    fromSec: 0 - deadlineSec,
+    deadlineSec: 0 - fromSec,
+    limits: tooEarly
+      .map(({ departSec, arriveSec }) => ({ departSec: -1 - arriveSec, arriveSec: -1 - departSec }))
+      .toReversed(),
+    starts: startsBetween(reverse, 0 - deadlineSec, 0 - firstArrivalSec),
+    backward: forward,
+  }
 }

@@ -1,14 +1,13 @@
 import { ALIGHT, BOARD } from './lanes'
-import type { Question } from './question'
 import { MAX_RIDES, NEVER } from './rules'
 import { firstRunFrom, NO_RUN, type Schedule } from './schedule'
-import type { Survey } from './survey'
+import type { Corridor } from './survey'
 
 /** The fewest metres still to walk from each stop, for a rider with 1 to k rides left: `[k][stop]`. */
 export type WalkBounds = { ready: Int32Array[]; alighted: Int32Array[] }
 
-/** The lanes onto which a rider on this one can stay aboard during the survey. */
-const onwardLanes = (schedule: Schedule, { fromSec, deadlineSec }: Survey, lane: number) => {
+/** The lanes onto which a rider on this one can stay aboard within the corridor. */
+const onwardLanes = (schedule: Schedule, { fromSec, deadlineSec }: Corridor, lane: number) => {
   const { laneFirstRun, runLane, runNext, runEndSec } = schedule
   const lanes: number[] = []
   const end = laneFirstRun[lane + 1]!
@@ -24,15 +23,16 @@ const onwardLanes = (schedule: Schedule, { fromSec, deadlineSec }: Survey, lane:
   return lanes
 }
 
-/** Ignores the clock, but keeps to the lanes and stops that the survey found of use. */
-export const walkBoundsOf = ({ schedule, egress }: Question, survey: Survey): WalkBounds => {
+/** Ignores the clock, but keeps to the lanes and stops of the corridor. */
+export const walkBoundsOf = (corridor: Corridor): WalkBounds => {
+  const { schedule, egress } = corridor.question
   const { laneFirstCall, callStop, callRules, stopCount } = schedule
   const { first, toStop, meters } = schedule.changes
-  const { laneRides, alighted: boarded } = survey.backward
+  const { laneRides, alighted: boarded } = corridor.backward
   const lanes: { lane: number; onward: number[] }[] = []
   for (let lane = 0; lane < laneRides.length; lane++)
     if (laneRides[lane]! <= MAX_RIDES)
-      lanes.push({ lane, onward: onwardLanes(schedule, survey, lane) })
+      lanes.push({ lane, onward: onwardLanes(schedule, corridor, lane) })
 
   const ready = new Int32Array(stopCount).fill(NEVER)
   const alighted = ready.slice()
