@@ -11,7 +11,7 @@ const NOTICES = [
   },
   {
     stop: 'Stop 6 The Parade',
-    title: 'Stop Change: Stop 6 The Parade',
+    title: 'Stop change - Stop 6 The Parade',
     html: '<p>During footpath works, buses stop 50&nbsp;m further east.</p>',
   },
   {

@@ -3,7 +3,7 @@ import { clockTime } from '@halfpast/contract/time'
 import { describe, expect, test } from 'vitest'
 
 import { axisOf } from '@/utils/plan/axis'
-import { barsOf, hidesARoute } from '@/utils/plan/bars'
+import { barsOf } from '@/utils/plan/bars'
 import { cardOf } from '@/utils/plan/card'
 
 import { at, iso, option } from './option'
@@ -13,10 +13,10 @@ const thenWalk = option('08:05 140m 08:07, 08:07 Gawler 08:22, 08:22 1210m 08:38
 const nextTrain = option('08:19 140m 08:21, 08:21 Gawler 08:36, 08:36 400m 08:41, 08:44 Tram 08:50')
 const byBus = option('08:11 100m 08:12, 08:12 222 08:58')
 
-const cardsOf = (options, { when, now = '08:00' } = {}) =>
+const cardsOf = (options, { when, priority = 'fastest', now = '08:00' } = {}) =>
   options.map((each) =>
     cardOf(each, {
-      journey: { when },
+      journey: { when, priority },
       options,
       nowMs: at(now),
       distanceText: (meters) => `${meters} m`,
@@ -26,21 +26,29 @@ const cardsOf = (options, { when, now = '08:00' } = {}) =>
 describe('a card', () => {
   test('words its trade-off against the first, and wears a badge for what it is best at', () => {
     const cards = cardsOf([withTram, thenWalk, nextTrain, byBus])
-    expect(cards.map(({ badges, facts, remark }) => `[${badges}] ${facts} | ${remark}`)).toEqual([
+    expect(
+      cards.map(({ badge, facts, remark }) => `[${badge ?? ''}] ${facts} | ${remark}`),
+    ).toEqual([
       '[Fastest] 540 m walk · 1 transfer | Leave in 5 min',
-      '[No transfers] 1350 m walk · no transfers | 2 min later, 810 m more walking, 1 transfer fewer',
+      '[No transfers] 1350 m walk · no transfers | 2 min later, 810 m more walking',
       '[] 540 m walk · 1 transfer | The same way, 14 min later',
-      '[Least walking] 100 m walk · no transfers | 22 min later, 440 m less walking, 1 transfer fewer',
+      '[Least walking] 100 m walk · no transfers | 22 min later, 440 m less walking',
     ])
   })
 
   test('wears no badge for what every option shares', () => {
-    expect(cardsOf([withTram, nextTrain]).map(({ badges }) => badges)).toEqual([['Fastest'], []])
+    expect(cardsOf([withTram, nextTrain]).map(({ badge }) => badge)).toEqual(['Fastest', null])
+  })
+
+  test('best at several things shows the one that the rider asked for', () => {
+    const options = [option('08:07 Gawler 08:22'), withTram]
+    expect(cardsOf(options)[0].badge).toBe('Fastest')
+    expect(cardsOf(options, { priority: 'less_walking' })[0].badge).toBe('Least walking')
   })
 
   test('is marked as leaving latest in an arrive-by list', () => {
     const cards = cardsOf([withTram, nextTrain], { when: { kind: 'arrive', atMs: at('09:00') } })
-    expect(cards.map(({ badges }) => badges)).toEqual([[], ['Leaves latest']])
+    expect(cards.map(({ badge }) => badge)).toEqual([null, 'Leaves latest'])
   })
 
   test('names its day when that is not the day asked about', () => {
@@ -66,7 +74,9 @@ describe('the shared axis', () => {
     const options = [option('08:00 Gawler 08:20'), option('08:30 222 08:50, 08:50 780m 09:00')]
     const axis = axisOf(options, 300, 52)
     const spans = options.flatMap((each) =>
-      barsOf(each, axis).map(({ left, width }) => [left, width].map(Math.round)),
+      [...barsOf(each, axis).rides, ...barsOf(each, axis).walks].map(({ left, width }) =>
+        [left, width].map(Math.round),
+      ),
     )
     expect(spans).toEqual([
       [0, 100],
@@ -81,16 +91,17 @@ describe('the shared axis', () => {
   test('cuts out the night between the last service and the first', () => {
     const options = [option('23:30 Belair 00:08+'), option('06:00+ Belair 06:38+')]
     const axis = axisOf(options, 314, 52)
-    expect(options.map((each) => Math.round(barsOf(each, axis)[0].width))).toEqual([150, 150])
+    expect(options.map((each) => Math.round(barsOf(each, axis).rides[0].width))).toEqual([150, 150])
     expect(axis.ticks.map(({ atMs }) => clockTime(atMs))).toEqual(
       expect.arrayContaining(['23:30', '06:15']),
     )
   })
 
-  test('has a bus named in words when its bar is too short for its number', () => {
-    const hides = (text) => hidesARoute(barsOf(option(text), axisOf([option(text)], 300, 52)))
-    expect(hides('08:00 Gawler 08:50, 08:56 G10 09:00')).toBe(true)
-    expect(hides('08:00 Gawler 08:50, 08:56 Tram 09:00')).toBe(false)
-    expect(hides('08:00 Gawler 08:40, 08:45 G10 09:00')).toBe(false)
+  test('sets names that do not fit under their bars, apart and inside the card', () => {
+    const hops = option('08:00 Gawler 08:45, 08:48 Tram 08:52, 08:55 G10 08:57, 08:58 222 09:00')
+    expect(barsOf(hops, axisOf([hops], 300, 52)).captions).toEqual([
+      { name: 'G10', left: 246, width: 30 },
+      { name: '222', left: 276, width: 30 },
+    ])
   })
 })

@@ -22,12 +22,13 @@ const legOf = (text: string) => {
     status: 'scheduled',
     delaySec: 0,
   })
+  const mode = /\d/.test(name) ? 'bus' : name === 'Tram' ? 'tram' : 'train'
   return {
-    kind: /\d/.test(name) ? 'bus' : name === 'Tram' ? 'tram' : 'train',
+    kind: mode,
     tripId: name,
     fromStopId: 'on',
     toStopId: 'off',
-    route: { name },
+    route: { name, mode },
     departure: timetabled(start),
     arrival: timetabled(end),
     warnings: [],

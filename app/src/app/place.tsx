@@ -4,28 +4,20 @@ import { useState } from 'react'
 import { PlaceSearch } from '@/components/place/PlaceSearch'
 import { PointPicker } from '@/components/place/PointPicker'
 import { useRiderLocation } from '@/hooks/location/useRiderLocation'
-import { usePlacePicker, type PlaceQuestion } from '@/stores/placePicker'
-import { planTo } from '@/stores/plan'
-import { goBack } from '@/utils/goBack'
-
-/** Opened by a link, the picker asks what the Map's search bar does. */
-const WHERE_TO: PlaceQuestion = { end: 'destination', onPick: planTo }
+import { usePlacePicker } from '@/stores/placePicker'
+import { WHERE_TO } from '@/stores/plan'
 
 const PlaceScreen = () => {
+  // Opened by a link, the picker asks what the Map's search bar does.
   const { end, onPick } = usePlacePicker(({ question }) => question ?? WHERE_TO)
   const location = useRiderLocation()
   const [typed, setTyped] = useState('')
   const [onMap, setOnMap] = useState(false)
 
-  const answer: PlaceQuestion['onPick'] = (place) => {
-    goBack()
-    onPick(place)
-  }
-
   return onMap ? (
     <PointPicker
       onBack={() => setOnMap(false)}
-      onPick={answer}
+      onPick={onPick}
       rider={location.position}
       start={location.position ?? CITY_CENTRE}
     />
@@ -33,7 +25,7 @@ const PlaceScreen = () => {
     <PlaceSearch
       end={end}
       location={location}
-      onPick={answer}
+      onPick={onPick}
       onType={setTyped}
       onUseMap={() => setOnMap(true)}
       typed={typed}

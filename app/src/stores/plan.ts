@@ -2,7 +2,7 @@ import type { Place } from '@halfpast/contract/network'
 import { router } from 'expo-router'
 import { create } from 'zustand'
 
-import { pickPlace } from '@/stores/placePicker'
+import { askForPlace, pickPlace, type PlaceQuestion } from '@/stores/placePicker'
 import { NOW, type Journey, type JourneyEndName } from '@/utils/plan/journey'
 import { isCurrentLocation } from '@/utils/plan/places'
 
@@ -43,7 +43,10 @@ export const openPlan = ({
 export const replan = (journey: Journey) =>
   openPlan({ ...journey, origin: isCurrentLocation(journey.origin) ? 'here' : journey.origin })
 
-export const planTo = (place: Place | null) =>
-  openPlan(place ? { destination: place } : { destination: 'here', origin: null })
+export const WHERE_TO: PlaceQuestion = {
+  end: 'destination',
+  onPick: (place) =>
+    openPlan(place ? { destination: place } : { destination: 'here', origin: null }),
+}
 
-export const askWhereTo = () => pickPlace('destination', planTo)
+export const askWhereTo = () => askForPlace(WHERE_TO)

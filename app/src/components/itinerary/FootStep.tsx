@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
 import { Caution } from '@/components/plan/Caution'
 import { useDistanceText } from '@/hooks/useDistanceText'
-import { minutesBetween, tightChangeText, walkDistanceText } from '@/utils/plan/wording'
+import { minutesBetween, spanText, tightChangeText, walkDistanceText } from '@/utils/plan/wording'
 import { durationText } from '@/utils/timeText'
 
 const Note = ({ icon, text }: { icon: IconName; text: string }) => (
@@ -49,7 +49,7 @@ export const FootStep = ({ arriveAt, next, readyAt, walk }: Props) => {
             icon="footprints"
             text={t(walk.hasStairs ? 'itinerary.walkWithStairs' : 'itinerary.walk', {
               distance: walkDistanceText(walk.meters, walk.approximate, distanceText),
-              duration: durationText(Math.max(1, minutesBetween(walk.startAt, walk.endAt))),
+              duration: spanText(walk.startAt, walk.endAt),
             })}
           />
         )}

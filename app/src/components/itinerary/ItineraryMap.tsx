@@ -20,7 +20,7 @@ const framing = ({ id, legs }: Itinerary) => ({
 
 export const ItineraryMap = ({ option }: { option: Itinerary }) => {
   const { t } = useTranslation('plan')
-  const sources = [...useLegSources(option.legs), riderSource(useRiderLocation().position)]
+  const sources = [riderSource(useRiderLocation().position), ...useLegSources(option.legs)]
   const [enlarged, setEnlarged] = useState(false)
   // Framed anew for another option or size, but never by a refresh, which would undo the rider's panning.
   const [frame, setFrame] = useState(() => framing(option))

@@ -13,6 +13,7 @@ import { useFollowedOptions } from '@/hooks/itinerary/useFollowedOptions'
 import type { LiveQuery } from '@/hooks/useLiveQuery'
 import type { OpenedOptions } from '@/stores/itinerary'
 import { replan } from '@/stores/plan'
+import { isCurrentLocation } from '@/utils/plan/places'
 
 interface Props extends OpenedOptions {
   plan: LiveQuery<PlanReply>
@@ -25,6 +26,7 @@ export const ItineraryView = ({ chosenId, journey, options, plan, saved }: Props
   const followed = useFollowedOptions(options, shownAt, plan)
   const shown = followed[shownAt]?.option
   const ends = { destination: journey.destination.name, origin: journey.origin.name }
+  const from = isCurrentLocation(journey.origin) ? 'itinerary.fromHere' : 'itinerary.from'
   if (!shown) return null
 
   return (
@@ -39,7 +41,7 @@ export const ItineraryView = ({ chosenId, journey, options, plan, saved }: Props
       }
       header={
         <Header
-          subtitle={t(saved ? 'itinerary.between' : 'itinerary.from', ends)}
+          subtitle={t(saved ? 'itinerary.between' : from, ends)}
           title={saved?.label ?? ends.destination}
         />
       }
@@ -51,6 +53,7 @@ export const ItineraryView = ({ chosenId, journey, options, plan, saved }: Props
         pages={followed.map((each) => (
           <OptionPage
             key={each.option.id}
+            liveAvailable={plan.data?.liveAvailable ?? true}
             onReplan={() => replan(journey)}
             {...each}
           />

@@ -12,16 +12,12 @@ import { useDistanceText } from '@/hooks/useDistanceText'
 import { useNow } from '@/hooks/useNow'
 import { leaveText, timesText } from '@/utils/plan/card'
 import { departMs } from '@/utils/plan/options'
-import { dayName, factsText } from '@/utils/plan/wording'
-import { durationText } from '@/utils/timeText'
+import { dayName, factsText, spanText } from '@/utils/plan/wording'
 
-export const OptionPage = ({
-  onReplan,
-  option,
-  outdated,
-  problem,
-}: FollowedOption & { onReplan: () => void }) => {
-  const { t } = useTranslation('plan')
+type Props = FollowedOption & { liveAvailable: boolean; onReplan: () => void }
+
+export const OptionPage = ({ liveAvailable, onReplan, option, outdated, problem }: Props) => {
+  const { t } = useTranslation(['plan', 'common'])
   const distanceText = useDistanceText()
   const nowMs = useNow()
   const [date, today] = [adelaideDate(departMs(option)), adelaideDate(nowMs)]
@@ -45,7 +41,7 @@ export const OptionPage = ({
             className="text-[22px]/7"
             weight="semibold"
           >
-            {durationText(option.durationMin)}
+            {spanText(option.departAt, option.arriveAt)}
           </Text>
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -68,6 +64,7 @@ export const OptionPage = ({
       ) : (
         <Divider />
       )}
+      {!liveAvailable && <Banner text={t('common:liveUnavailable')} />}
       <Steps
         option={option}
         outdated={outdated}

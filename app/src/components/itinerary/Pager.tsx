@@ -74,7 +74,9 @@ export const Pager = ({ onShow, pages, shownAt, status }: Props) => {
         {pages.map((page, index) => (
           <View
             key={index}
+            accessibilityElementsHidden={index !== shownAt}
             className="h-full"
+            importantForAccessibility={index === shownAt ? 'auto' : 'no-hide-descendants'}
             style={{ width }}
           >
             {Math.abs(index - shownAt) <= 1 && page}

@@ -6,8 +6,7 @@ import { StepRow, type Track } from '@/components/itinerary/StepRow'
 import { Icon } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
-import { clockOf, minutesBetween } from '@/utils/plan/wording'
-import { durationText } from '@/utils/timeText'
+import { clockOf, spanText } from '@/utils/plan/wording'
 
 /** "7 stops · 15 min", which unfolds into the stops. The count includes the one to get off at. */
 export const StopsBetween = ({ ride, track }: { ride: RideLeg; track: Track }) => {
@@ -22,7 +21,7 @@ export const StopsBetween = ({ ride, track }: { ride: RideLeg; track: Track }) =
     >
       {t('itinerary.stops', {
         count: stopsBetween.length + 1,
-        duration: durationText(Math.max(1, minutesBetween(startAt, endAt))),
+        duration: spanText(startAt, endAt),
       })}
     </Text>
   )

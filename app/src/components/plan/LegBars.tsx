@@ -1,4 +1,4 @@
-import type { RouteBadge } from '@halfpast/contract/network'
+import type { Itinerary } from '@halfpast/contract/plan'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
@@ -8,26 +8,27 @@ import { MODE_ICONS } from '@/constants/modes'
 import { useRouteTones } from '@/hooks/useRouteTones'
 import { useThemeColor } from '@/hooks/useThemeColor'
 import { CUT_WIDTH, type Axis } from '@/utils/plan/axis'
-import type { Bar } from '@/utils/plan/bars'
+import { barsOf, type RideBar } from '@/utils/plan/bars'
 
-const HEIGHT = 34
+const HEIGHT = 32
+const CAPTION_HEIGHT = 13
 const DOT = 3
 
-const RideBar = ({ bar, route }: { bar: Bar; route: RouteBadge }) => {
+const Ride = ({ left, route, showsIcon, showsName, width }: RideBar) => {
   const { fill, onFill } = useRouteTones(route.color)
   return (
     <View
-      className="absolute inset-y-1 flex-row items-center justify-center gap-1 overflow-hidden rounded-lg"
-      style={{ backgroundColor: fill, left: bar.left, width: bar.width }}
+      className="absolute top-1 h-6 flex-row items-center justify-center gap-1 overflow-hidden rounded-md"
+      style={{ backgroundColor: fill, left, width }}
     >
-      {bar.showsIcon && (
+      {showsIcon && (
         <Icon
           color={onFill}
           name={MODE_ICONS[route.mode]}
           size={13}
         />
       )}
-      {bar.showsName && (
+      {showsName && (
         <Text
           allowFontScaling={false}
           size="caption"
@@ -42,17 +43,18 @@ const RideBar = ({ bar, route }: { bar: Bar; route: RouteBadge }) => {
 }
 
 /** An option's legs on the shared axis: rides solid, walks dotted, and waits left blank. */
-export const LegBars = ({ axis, bars }: { axis: Axis; bars: Bar[] }) => {
+export const LegBars = ({ axis, option }: { axis: Axis; option: Itinerary }) => {
+  const { captions, rides, walks } = barsOf(option, axis)
   const rules = axis.ticks.map(({ x }) => `M${x} 0v${HEIGHT}`)
-  const cuts = axis.spans.slice(1).map(({ x }) => `M${x - CUT_WIDTH / 2} 11l-4 12m8 -12l-4 12`)
-  const walks = bars
-    .filter(({ leg, width }) => leg.kind === 'walk' && width > 2 * DOT)
+  const cuts = axis.spans.slice(1).map(({ x }) => `M${x - CUT_WIDTH / 2} 10l-4 12m8 -12l-4 12`)
+  const dots = walks
+    .filter(({ width }) => width > 2 * DOT)
     .map(({ left, width }) => `M${left + DOT} ${HEIGHT / 2}h${width - 2 * DOT}`)
 
   return (
     <View
       aria-hidden
-      style={{ height: HEIGHT }}
+      style={{ height: HEIGHT + (captions.length > 0 ? CAPTION_HEIGHT : 0) }}
     >
       <Svg
         height={HEIGHT}
@@ -63,23 +65,31 @@ export const LegBars = ({ axis, bars }: { axis: Axis; bars: Bar[] }) => {
           stroke={useThemeColor('line')}
         />
         <Path
-          d={walks.join('')}
+          d={dots.join('')}
           stroke={useThemeColor('faint')}
           strokeDasharray={[0.01, 2 * DOT]}
           strokeLinecap="round"
           strokeWidth={DOT}
         />
       </Svg>
-      {bars.map(
-        (bar, index) =>
-          bar.leg.kind !== 'walk' && (
-            <RideBar
-              key={index}
-              bar={bar}
-              route={bar.leg.route}
-            />
-          ),
-      )}
+      {rides.map((ride, index) => (
+        <Ride
+          key={index}
+          {...ride}
+        />
+      ))}
+      {captions.map(({ name, ...extent }, index) => (
+        <Text
+          key={index}
+          allowFontScaling={false}
+          className="absolute bottom-0 text-center"
+          size="caption"
+          style={extent}
+          weight="semibold"
+        >
+          {name}
+        </Text>
+      ))}
     </View>
   )
 }

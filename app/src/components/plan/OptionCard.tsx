@@ -8,7 +8,6 @@ import { Caution } from '@/components/plan/Caution'
 import { LegBars } from '@/components/plan/LegBars'
 import { OptionStatus } from '@/components/plan/OptionStatus'
 import type { Axis } from '@/utils/plan/axis'
-import { barsOf, hidesARoute } from '@/utils/plan/bars'
 import type { CardText } from '@/utils/plan/card'
 
 interface Props {
@@ -19,76 +18,67 @@ interface Props {
   onPress: () => void
 }
 
-export const OptionCard = ({ axis, onPress, option, outdated, text }: Props) => {
-  const bars = barsOf(option, axis)
-  return (
-    <Touchable
-      aria-label={text.spoken}
-      className="bg-surface gap-1 rounded-2xl px-4 py-3"
-      onPress={onPress}
-    >
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
-          <Text
-            className="mr-0.5"
-            size="heading"
-            weight="semibold"
-          >
-            {text.times}
-          </Text>
-          {text.day ? (
-            <Tag
-              label={text.day}
-              tone="warn"
-            />
-          ) : null}
-          {text.badges.map((badge) => (
-            <Tag
-              key={badge}
-              label={badge}
-            />
-          ))}
-        </View>
+export const OptionCard = ({ axis, onPress, option, outdated, text }: Props) => (
+  <Touchable
+    aria-label={text.spoken}
+    className="bg-surface gap-1 rounded-2xl px-4 py-3"
+    onPress={onPress}
+  >
+    <View className="flex-row items-start gap-2">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
         <Text
+          className="mr-0.5"
           size="heading"
           weight="semibold"
         >
-          {text.duration}
+          {text.times}
         </Text>
-      </View>
-      <LegBars
-        axis={axis}
-        bars={bars}
-      />
-      <View className="gap-0.5">
-        {hidesARoute(bars) && <Text size="detail">{text.routes}</Text>}
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text
-            size="detail"
-            tone="faint"
-          >
-            {text.facts}
-          </Text>
-          <OptionStatus
-            option={option}
-            outdated={outdated}
+        {text.day ? (
+          <Tag
+            label={text.day}
+            tone="warn"
           />
-        </View>
-        {text.remark ? (
-          <Text
-            size="detail"
-            weight="medium"
-          >
-            {text.remark}
-          </Text>
         ) : null}
-        {text.cautions.map((caution) => (
-          <Caution
-            key={caution}
-            text={caution}
-          />
-        ))}
+        {text.badge ? <Tag label={text.badge} /> : null}
       </View>
-    </Touchable>
-  )
-}
+      <Text
+        size="heading"
+        weight="semibold"
+      >
+        {text.duration}
+      </Text>
+    </View>
+    <LegBars
+      axis={axis}
+      option={option}
+    />
+    <View className="gap-0.5">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text
+          size="detail"
+          tone="faint"
+        >
+          {text.facts}
+        </Text>
+        <OptionStatus
+          option={option}
+          outdated={outdated}
+        />
+      </View>
+      {text.remark ? (
+        <Text
+          size="detail"
+          weight="medium"
+        >
+          {text.remark}
+        </Text>
+      ) : null}
+      {text.cautions.map((caution) => (
+        <Caution
+          key={caution}
+          text={caution}
+        />
+      ))}
+    </View>
+  </Touchable>
+)

@@ -3,11 +3,18 @@ import { adelaideDate, HOUR_MS, MINUTE_MS } from '@halfpast/contract/time'
 import { getFixedT } from 'i18next'
 
 import { badgesOf } from '@/utils/plan/badges'
-import { askedTimeMs, isArriveBy, type Journey } from '@/utils/plan/journey'
+import { askedTimeMs, type Journey } from '@/utils/plan/journey'
 import { departMs, hasLeft, ridesOf } from '@/utils/plan/options'
-import { cautionsOf, clockOf, dayName, factsText, tradeOffText } from '@/utils/plan/wording'
+import {
+  cautionsOf,
+  clockOf,
+  dayName,
+  factsText,
+  spanText,
+  tradeOffText,
+} from '@/utils/plan/wording'
 import { statusText } from '@/utils/statusText'
-import { countdownText, durationText } from '@/utils/timeText'
+import { countdownText } from '@/utils/timeText'
 
 const t = getFixedT(null, 'plan')
 
@@ -25,7 +32,7 @@ export const leaveText = (option: Itinerary, nowMs: number) => {
 }
 
 interface List {
-  journey: Pick<Journey, 'when'>
+  journey: Pick<Journey, 'priority' | 'when'>
   options: Itinerary[]
   nowMs: number
   distanceText: (meters: number) => string
@@ -38,8 +45,8 @@ export const cardOf = (option: Itinerary, { distanceText, journey, nowMs, option
   const date = adelaideDate(departMs(option))
   const day =
     date === adelaideDate(askedTimeMs(journey, nowMs)) ? null : dayName(date, adelaideDate(nowMs))
-  const badges = badgesOf(option, options, isArriveBy(journey)).map((badge) => t(`badges.${badge}`))
-  const duration = durationText(option.durationMin)
+  const badges = badgesOf(option, options, journey).map((badge) => t(`badges.${badge}`))
+  const duration = spanText(option.departAt, option.arriveAt)
   const facts = factsText(option, distanceText)
   const remark =
     option === first || hasLeft(option, nowMs)
@@ -68,13 +75,12 @@ export const cardOf = (option: Itinerary, { distanceText, journey, nowMs, option
     ...cautions,
   ]
   return {
-    badges,
+    badge: badges[0] ?? null,
     cautions,
     day,
     duration,
     facts,
     remark,
-    routes: rides.map(({ route }) => route.name).join(t('card.thenRide')),
     spoken: spoken.filter(Boolean).join('. '),
     times: timesText(option),
   }

@@ -23,6 +23,9 @@ export const clockOf = (iso: string) => clockTime(Date.parse(iso))
 export const minutesBetween = (from: string, to: string) =>
   Math.floor(Date.parse(to) / MINUTE_MS) - Math.floor(Date.parse(from) / MINUTE_MS)
 
+export const spanText = (from: string, to: string) =>
+  durationText(Math.max(1, minutesBetween(from, to)))
+
 export const dayName = (date: string, today: string) => {
   if (date === today) return t('days.today')
   return date === addDays(today, 1) ? t('days.tomorrow') : dayText(adelaideInstant(date, '12:00'))
@@ -58,7 +61,10 @@ export const factsText = (option: Itinerary, distanceText: DistanceText) => {
   if (ridesOf(option).length === 0) return `${t('card.walkAllTheWay')} · ${distance}`
   const transfers =
     option.transfers === 0 ? t('card.direct') : t('card.transfers', { count: option.transfers })
-  return `${t('card.walk', { distance })} · ${transfers}`
+  const walk = t(approximate ? 'card.walkAbout' : 'card.walk', {
+    distance: distanceText(option.walkMeters),
+  })
+  return `${option.walkMeters === 0 ? t('card.noWalk') : walk} · ${transfers}`
 }
 
 const wayOf = (option: Itinerary) =>
@@ -66,7 +72,7 @@ const wayOf = (option: Itinerary) =>
     .map(({ from, route, to }) => `${route.name} ${from.name} ${to.name}`)
     .join()
 
-/** How an option differs from the first of its list: "2 min later, 810 m less walking". */
+/** How an option differs from the first of its list, in one line: "2 min later, 810 m less walking". */
 export const tradeOffText = (option: Itinerary, first: Itinerary, distanceText: DistanceText) => {
   const minutes = minutesBetween(first.arriveAt, option.arriveAt)
   const meters = option.walkMeters - first.walkMeters
@@ -84,8 +90,7 @@ export const tradeOffText = (option: Itinerary, first: Itinerary, distanceText: 
         distance: distanceText(Math.abs(meters)),
       }),
     )
-  }
-  if (transfers !== 0) {
+  } else if (transfers !== 0) {
     parts.push(
       t(transfers > 0 ? 'tradeOff.moreTransfers' : 'tradeOff.fewerTransfers', {
         count: Math.abs(transfers),
