@@ -129,9 +129,10 @@ describe('directions', () => {
 })
 
 describe('on random streets', () => {
+  // On a circle, so that no corner lies on a street between two others.
   const corner = fc
-    .tuple(fc.nat(5), fc.nat(5))
-    .map(([east, north]) => `${east * 130},${north * 110}`)
+    .nat(18)
+    .map((i) => `${350 + 300 * Math.cos(i / 3)},${300 + 300 * Math.sin(i / 3)}`)
   // One line that wanders between corners is connected, and meets itself wherever it returns to one.
   const wander = fc
     .array(corner, { minLength: 2, maxLength: 30, size: 'max' })

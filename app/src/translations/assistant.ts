@@ -1,21 +1,22 @@
 export const assistant = {
   chips: {
     destination: 'To {{place}}',
-    here: 'current location',
+    here: 'here',
     origin: 'From {{place}}',
     understood: 'What I understood',
   },
   compare: {
     also: '; ',
     and: ' and ',
-    arrive: 'arrive {{time}}',
+    arrive: 'arrive at {{time}}',
     best: {
       fastest: 'The fastest way is {{way}}: you {{outcome}}.',
       fewer_transfers: 'The fewest transfers are {{way}}: you {{outcome}}.',
       less_walking: 'The least walking is {{way}}: you {{outcome}}.',
     },
     by: 'by {{modes}}',
-    leave: 'leave {{time}}',
+    leave: 'leave at {{time}}',
+    oneMode: 'Going only {{way}}, you {{outcome}}.',
     onFoot: 'on foot',
     other: '{{way}} you {{outcome}}',
     others: 'Otherwise, {{others}}.',

@@ -1,6 +1,7 @@
 import { MAX_CHOICES } from '@halfpast/contract/assistant'
 import { metersBetween } from '@halfpast/contract/geo'
 import type { FoundPlace, PlaceKind } from '@halfpast/contract/places'
+import { inRegion } from '@halfpast/contract/region'
 
 import type { Hit } from '../places/search'
 import { Fit } from '../places/spelling'
@@ -20,8 +21,8 @@ const isSameSpot = (a: FoundPlace, b: FoundPlace) =>
 const isWholeName = ({ coverage, worstFit }: Hit) => coverage === 1 && worstFit === Fit.exact
 
 /** A search box may offer a loose match. An answer needs every word right, or most of a name. */
-export const isPlausible = ({ coverage, worstFit }: Hit) =>
-  worstFit === Fit.exact || coverage >= MOST_OF_A_NAME
+export const isPlausible = ({ place, coverage, worstFit }: Hit) =>
+  coverage >= MOST_OF_A_NAME || (worstFit === Fit.exact && inRegion(place))
 
 const COMMON_KINDS = new Set<PlaceKind>(['venue', 'street', 'stop'])
 

@@ -67,10 +67,9 @@ export const comparisonText = (
 
   const [best, ...rest] = bestOfEachWay(reply, journey, nowMs)
   if (!best) return ''
-  const lead =
-    ridesOf(best).length === 0
-      ? t('compare.walkIt', factsOf(best))
-      : t(`compare.best.${journey.priority}`, factsOf(best))
+  // The best of one mode need not be the best of all, so it is not called that.
+  const wording = journey.modeFilter === 'both' ? (`best.${journey.priority}` as const) : 'oneMode'
+  const lead = t(`compare.${ridesOf(best).length === 0 ? 'walkIt' : wording}`, factsOf(best))
   const others = rest.map((option) => t('compare.other', factsOf(option))).join(t('compare.also'))
   return others ? `${lead} ${t('compare.others', { others })}` : lead
 }
