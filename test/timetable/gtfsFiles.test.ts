@@ -9,7 +9,7 @@ const NETWORK = `
   route 100
         A      B      C
     t1  08:00  08:10  08:20
-    t2  09:00  09:10  09:20`
+    t2  09:00  09:10!on  09:20`
 const files = gtfsFilesOf(NETWORK)
 const clean = timetableOf(NETWORK)
 
@@ -41,6 +41,7 @@ describe('files as they are really saved', () => {
     ['spaces around values', (text) => text.replaceAll(',', ' , ')],
     ['a header in capitals', (text) => text.replace(/.*/, (header) => header.toUpperCase())],
     ['a comma after each row', (text) => text.replaceAll(/(?<=\n.+)\n/g, ',\n')],
+    ['whole numbers with a point', (text) => text.replaceAll(/(?<=,\d)(?=,)/g, '.0')],
     ['hours of one digit', (text) => text.replaceAll(/\b0(\d:\d\d:)/g, '$1')],
   ])('%s', (_, change) => {
     expect(timetableOf(NETWORK, rewritten(change))).toEqual(clean)
@@ -74,6 +75,7 @@ describe('a broken feed is refused with the file, line and cause', () => {
       '',
       ': 1 of 2 trips have fewer than two stops, the first being "t2"',
     ],
+    ['stop_times.txt', ',B,2,0,0,', ',B,2,0,0,"', ', line 3: a quote is not closed'],
     ['stops.txt', /,/g, ';', ', line 1: the comma-separated header has no column stop_id'],
     ['stops.txt', '-35', '138', ', line 2: "138" is not a number from -90 to 90'],
     ['stops.txt', '-35', '', ', line 2: stop_lat is empty'],

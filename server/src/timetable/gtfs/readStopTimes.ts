@@ -17,8 +17,9 @@ export type StopTimeRows = {
 
 type Known = Pick<Timetable, 'stops' | 'stopIndexById'> & { tripRowById: Map<string, number> }
 
-const NOT_AVAILABLE = '1'
-const PHONE_AHEAD = '2'
+const NOT_AVAILABLE = 1
+const PHONE_AHEAD = 2
+const ASK_DRIVER = 3
 
 export const readStopTimes = (files: GtfsFiles, known: Known): StopTimeRows => {
   const trips = new GrowingArray(Int32Array)
@@ -57,8 +58,8 @@ export const readStopTimes = (files: GtfsFiles, known: Known): StopTimeRows => {
       arrivals.push(arrivalSec)
       departures.push(leaves === arrives ? arrivalSec : parseTime(leaves))
 
-      const on = pickUp(row)
-      const off = dropOff(row)
+      const on = parseWhole(pickUp(row), 0, ASK_DRIVER)
+      const off = parseWhole(dropOff(row), 0, ASK_DRIVER)
       const booked =
         on === PHONE_AHEAD ||
         off === PHONE_AHEAD ||

@@ -68,6 +68,7 @@ export const readTable = (
   const onCells = (cells: Row) => {
     line++
     if (cells.every(isBlank)) return null
+    if (cells[cells.length - 1]!.includes('\n')) throw new Error('a quote is not closed')
     if (!onRow) {
       width = cells.length
       onRow = open(headerOf(cells))
