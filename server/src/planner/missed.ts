@@ -6,21 +6,14 @@ import { type Ends, periodSec, questionOf } from './ask'
 import type { Period } from './period'
 import type { Question } from './search/question'
 import { raptorOn } from './search/raptor'
-import { CHANGE_MARGIN_SEC, NEVER } from './search/rules'
+import { NEVER } from './search/rules'
+import { walksFromStop } from './walks'
 
 /** A rider who would arrive more than this after missing a ride is as good as stranded. */
 const STRANDED_SEC = 4 * 3600
 
 const arrivalFrom = (question: Question, stop: number, leftSec: number) => {
-  const { first, toStop, meters, seconds } = question.schedule.changes
-  const access = []
-  for (let change = first[stop]!; change < first[stop + 1]!; change++)
-    access.push({
-      stop: toStop[change]!,
-      meters: meters[change]!,
-      seconds: seconds[change]! - CHANGE_MARGIN_SEC,
-    })
-
+  const access = walksFromStop(question.schedule.changes, stop)
   const onFootSec =
     leftSec + (question.egress.find((approach) => approach.stop === stop)?.seconds ?? NEVER)
   const raptor = raptorOn(question.schedule).reset(

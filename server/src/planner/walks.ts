@@ -26,7 +26,7 @@ const AT_STOP_METERS = 300
 const isServed = ({ callsAtStop: { first } }: Timetable, stop: number) =>
   first[stop]! < first[stop + 1]!
 
-export const changesOf = (timetable: Timetable, footpaths: Footpaths): Changes => {
+const changesOf = (timetable: Timetable, footpaths: Footpaths): Changes => {
   const first = [0]
   const toStop: number[] = []
   const meters: number[] = []
@@ -62,6 +62,14 @@ export const groundOf = (timetable: Timetable, streets: StreetGraph | null): Gro
     changes: changesOf(timetable, stopFootpaths(walkNetwork, MAX_CHANGE_METERS)),
   }
 }
+
+/** The stops within a change of one, itself first, without the margin. */
+export const walksFromStop = ({ first, toStop, meters }: Changes, from: number): Approach[] =>
+  Array.from(meters.subarray(first[from], first[from + 1]), (walk, index) => ({
+    stop: toStop[first[from]! + index]!,
+    meters: walk,
+    seconds: walkSeconds(walk),
+  }))
 
 /** The stops that a place is: the one it names, or all those of a station. */
 export const stopsOfPlace = (timetable: Timetable, place: JourneyEnd) => {

@@ -3,11 +3,11 @@ import { COMPARISON_WINDOW_SEC } from '@halfpast/contract/ranking'
 import { type Journey, spanOn } from './journey'
 import { paretoSet } from './pareto'
 import type { Question } from './question'
-import { latestSensibleArrival, NEVER } from './rules'
+import { latestSensibleArrival, MAX_JOURNEY_SEC, NEVER, type Span } from './rules'
 import { type Survey, surveyWindow, turnAround } from './survey'
 
 /** Each window moves past at least one departure, so this many find five on the thinnest service. */
-const MAX_WINDOWS = 10
+const MAX_WINDOWS = 12
 
 /** Nobody who can walk there waits out a gap in the service that costs them more than this. */
 const WALKER_PATIENCE_SEC = 90 * 60
@@ -33,6 +33,15 @@ const isSensible = (journey: Journey, { question, fastest }: Survey, { onFoot }:
   return arriveSec <= latestSensibleArrival(walk.arriveSec < ride.arriveSec ? walk : ride)
 }
 
+const isTooLong = ({ departSec, arriveSec }: Span) => arriveSec - departSec > MAX_JOURNEY_SEC
+
+const sensibleIn = (survey: Survey, errand: Errand) => {
+  if (isTooLong(survey.fastest[0]!)) return []
+  const corridor =
+    survey.starts.length > QUIETER_END * survey.endCount ? turnAround(survey) : survey
+  return paretoSet(corridor).filter((journey) => isSensible(journey, survey, errand))
+}
+
 const walkAllTheWay = ({ schedule }: Question, { startSec, onFoot }: Errand): Journey[] => {
   if (!onFoot) return []
   const span = spanOn(schedule, { departSec: startSec, arriveSec: startSec + onFoot.seconds })
@@ -55,15 +64,14 @@ export const findOptions = (question: Question, errand: Errand): Journey[] => {
     const survey = surveyWindow(question, {
       fromSec,
       lastDeparture: (first) => first.departSec + COMPARISON_WINDOW_SEC,
-      lastArrival: latestSensibleArrival,
+      lastArrival: (fastest) =>
+        isTooLong(fastest) ? fastest.arriveSec : latestSensibleArrival(fastest),
     })
     if (!survey) break
     if (onFoot && survey.fastest[0]!.arriveSec > startSec + onFoot.seconds + WALKER_PATIENCE_SEC)
       break
 
-    const corridor =
-      survey.starts.length > QUIETER_END * survey.endCount ? turnAround(survey) : survey
-    const found = paretoSet(corridor).filter((journey) => isSensible(journey, survey, errand))
+    const found = sensibleIn(survey, errand)
     // What the last window found beyond its cover has just been found again.
     const earlier = options.filter(
       (journey) => journey.rides.length === 0 || spanOf(journey).departSec < fromSec,

@@ -6,7 +6,10 @@ export const CHANGE_MARGIN_SEC = 120
 export const MAX_CHANGE_METERS = 700
 export const MAX_CHANGE_WAIT_SEC = 3600
 
-export const MIN_SLACK_SEC = 30 * 60
+/** Longer than crossing the region takes. The quickest way is this long only when it waits out the night. */
+export const MAX_JOURNEY_SEC = 6 * 3600
+
+const MIN_SLACK_SEC = 30 * 60
 
 /** Nobody leaves more than this before another journey that arrives no later. */
 export const MAX_HEAD_START_SEC = 2 * 3600
