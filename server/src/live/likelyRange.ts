@@ -8,24 +8,25 @@ export type ErrorBand = readonly [soonerSec: number, laterSec: number]
 /** Where each row of the table ends, in seconds until the estimated arrival. */
 export const HORIZONS_SEC = [90, 180, 360, 600, 900, 1800, Infinity]
 
+/** Fitted by `bench/estimates.bench.ts --fit` to simulated days, not to real ones. */
 const ERROR_BANDS: Record<Way, readonly ErrorBand[]> = {
   rail: [
-    [15, 20],
-    [20, 30],
-    [30, 45],
-    [40, 60],
-    [50, 80],
-    [60, 120],
-    [90, 180],
+    [5, 21],
+    [12, 29],
+    [17, 41],
+    [21, 64],
+    [22, 88],
+    [15, 123],
+    [0, 180],
   ],
   road: [
-    [20, 30],
-    [30, 45],
-    [45, 70],
-    [60, 100],
-    [80, 130],
-    [110, 180],
-    [150, 260],
+    [10, 28],
+    [20, 48],
+    [28, 80],
+    [39, 118],
+    [47, 154],
+    [56, 215],
+    [64, 366],
   ],
 }
 
