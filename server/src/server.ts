@@ -56,7 +56,8 @@ export const buildServer = async ({ settings, clock, mailer, logStream }: Server
   const places = createPlaces({ timetable, gazetteer })
   const context: Context = { settings, clock, mailer, timetable, live, streets, places }
 
-  app.addHook('onClose', () => Promise.all([timetable.stop(), live.stop()]))
+  // Before the plugins close, or a swap could start their threads again.
+  app.addHook('preClose', () => Promise.all([timetable.stop(), live.stop()]))
   app.register(healthRoutes, {
     context,
     feedTimes: () => ({ timetable: timetable.confirmedSec(), ...live.feedTimes() }),

@@ -1,11 +1,10 @@
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import importTimetable from '@halfpast/server/timetable/importTimetable.task'
+import { importTimetable } from '@halfpast/server/timetable/importTimetable'
 
-/** Adelaide Metro's timetable from a folder of real data, read on this thread. */
+import { TIMETABLE_FILE } from '../../dev/sample/folder'
+
+/** Adelaide Metro's timetable from a folder of real data. */
 export const realTimetable = async (dataDir: string) =>
-  importTimetable({
-    zip: await readFile(join(dataDir, 'feed/static/latest/google_transit.zip')),
-    version: 'real',
-  })
+  importTimetable(await readFile(join(dataDir, TIMETABLE_FILE)), 'real')

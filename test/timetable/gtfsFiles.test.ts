@@ -1,4 +1,4 @@
-import importTimetable from '@halfpast/server/timetable/importTimetable.task'
+import { importTimetable } from '@halfpast/server/timetable/importTimetable'
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 
@@ -17,7 +17,7 @@ const rewritten = (change: (text: string) => string) =>
   Object.fromEntries(Object.entries(files).map(([name, text]) => [name, change(text)]))
 const inFolder = (folder: string) =>
   Object.fromEntries(Object.entries(files).map(([name, text]) => [`${folder}/${name}`, text]))
-const imported = (zip: Uint8Array) => importTimetable({ zip, version: '1' })
+const imported = (zip: Uint8Array) => importTimetable(zip, '1')
 
 describe('files as they are really saved', () => {
   test('a byte-order mark, quotes and CRLF', () => {

@@ -13,7 +13,7 @@ const originPath = (dir: string) => join(dir, 'timetable.json')
 
 /** A full disk or a crash leaves the old file whole. */
 const replaceFile = async (path: string, contents: Uint8Array | string) => {
-  const partial = `${path}.${crypto.randomUUID()}`
+  const partial = `${path}.partial`
   try {
     await writeFile(partial, contents, { flush: true })
     await rename(partial, path)
@@ -30,12 +30,13 @@ export const writeCache = async (dir: string, origin: Origin, zip: Uint8Array) =
 }
 
 /** Null when nothing is cached. */
-export const readCache = async (dir: string) => {
+export const readCachedOrigin = async (dir: string) => {
   try {
-    const origin = originSchema.parse(JSON.parse(await readFile(originPath(dir), 'utf8')))
-    return { origin, zip: await readFile(zipPath(dir)) }
+    return originSchema.parse(JSON.parse(await readFile(originPath(dir), 'utf8')))
   } catch (error) {
     if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return null
     throw error
   }
 }
+
+export const readCachedZip = (dir: string) => readFile(zipPath(dir))

@@ -6,15 +6,14 @@ import type { Context, TimetableSource } from '../context'
 import { download } from '../feed/download'
 import { createPoller } from '../feed/poll'
 import { runOnce } from '../workers/pool'
-import { readCache, writeCache, type Origin } from './diskCache'
-import type { TimetableZip } from './importTimetable.task'
+import { readCachedOrigin, type Origin } from './diskCache'
+import type { Loaded, LoadTask } from './loadTimetable.task'
 import type { Timetable } from './timetable'
 
-const IMPORT_TASK = new URL('./importTimetable.task.ts', import.meta.url)
+const LOAD_TASK = new URL('./loadTimetable.task.ts', import.meta.url)
 const CHECK_EVERY_MS = 10 * MINUTE_MS
 const FIRST_RETRY_SEC = 2
 const VERSION_LIMITS = { timeoutMs: 5000, maxBytes: 1024 }
-const ZIP_LIMITS = { timeoutMs: 2 * MINUTE_MS, maxBytes: 512 * 2 ** 20 }
 
 const latestVersion = async (feedUrl: string, signal: AbortSignal) => {
   const body = await download(`${feedUrl}/static/latest/version.txt`, { ...VERSION_LIMITS, signal })
@@ -37,30 +36,29 @@ export const createTimetableService = ({
   const listeners: Parameters<TimetableSource['onSwap']>[0][] = []
   let loaded: { timetable: Timetable; origin: Origin } | null = null
   let confirmedSec: number | null = null
-  let hasTriedCache = false
+  let isCacheDamaged = false
 
-  const load = async (origin: Origin, zip: Uint8Array, signal: AbortSignal) => {
-    const { version } = origin
-    const timetable = await runOnce<TimetableZip, Timetable>(IMPORT_TASK, { zip, version }, signal)
+  const load = async (from: LoadTask['from'], origin: Origin, signal: AbortSignal) => {
+    const task = { from, origin, cacheDir }
+    const { timetable, cacheError } = await runOnce<LoadTask, Loaded>(LOAD_TASK, task, signal)
     loaded = { timetable, origin }
-    log.info({ version, trips: timetable.trips.count }, 'Loaded a timetable')
-    for (const result of await Promise.allSettled(
-      listeners.map(async (listener) => listener(timetable)),
-    )) {
-      if (result.status === 'rejected')
-        log.error({ err: result.reason }, 'Could not prepare for the new timetable')
+    log.info({ from, version: origin.version, trips: timetable.trips.count }, 'Loaded a timetable')
+    if (cacheError) log.warn({ err: cacheError }, 'Could not cache the timetable')
+
+    const results = await Promise.allSettled(listeners.map(async (listener) => listener(timetable)))
+    for (const { reason } of results.filter((result) => result.status === 'rejected')) {
+      log.error({ err: reason }, 'Could not prepare for the new timetable')
     }
   }
 
-  /** With an `origin`, only a zip from there will do. */
-  const loadCached = async (signal: AbortSignal, origin?: Origin) => {
-    if (loaded || hasTriedCache) return
+  /** With `wanted`, only a zip from that origin will do. */
+  const loadCached = async (signal: AbortSignal, wanted?: Origin) => {
+    if (loaded || isCacheDamaged || signal.aborted) return
     try {
-      const cached = await readCache(cacheDir)
-      if (!cached || (origin && !isSame(origin, cached.origin))) return
-      await load(cached.origin, cached.zip, signal)
+      const origin = await readCachedOrigin(cacheDir)
+      if (origin && isSame(origin, wanted ?? origin)) await load('cache', origin, signal)
     } catch (error) {
-      hasTriedCache = true
+      isCacheDamaged = true
       log.warn({ err: error }, 'Could not read the cached timetable')
     }
   }
@@ -68,16 +66,7 @@ export const createTimetableService = ({
   const update = async (signal: AbortSignal) => {
     const origin = { feedUrl, version: await latestVersion(feedUrl, signal) }
     await loadCached(signal, origin)
-    if (!loaded || !isSame(loaded.origin, origin)) {
-      const zip = await download(`${feedUrl}/static/latest/google_transit.zip`, {
-        ...ZIP_LIMITS,
-        signal,
-      })
-      await load(origin, zip, signal)
-      await writeCache(cacheDir, origin, zip).catch((error: unknown) =>
-        log.warn({ err: error }, 'Could not cache the timetable'),
-      )
-    }
+    if (!loaded || !isSame(loaded.origin, origin)) await load('feed', origin, signal)
     confirmedSec = secFromMs(clock.now())
   }
 

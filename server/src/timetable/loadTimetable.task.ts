@@ -1,0 +1,25 @@
+import { MINUTE_MS } from '@halfpast/contract/time'
+
+import { download } from '../feed/download'
+import { readCachedZip, writeCache, type Origin } from './diskCache'
+import { importTimetable } from './importTimetable'
+import type { Timetable } from './timetable'
+
+export type LoadTask = { from: 'feed' | 'cache'; origin: Origin; cacheDir: string }
+
+/** A timetable that could not be cached is still good. */
+export type Loaded = { timetable: Timetable; cacheError?: unknown }
+
+const ZIP_LIMITS = { timeoutMs: 2 * MINUTE_MS, maxBytes: 512 * 2 ** 20 }
+
+/** The zip never leaves this thread, so its memory goes when the thread ends. */
+export default async ({ from, origin, cacheDir }: LoadTask): Promise<Loaded> => {
+  const { feedUrl, version } = origin
+  if (from === 'cache')
+    return { timetable: await importTimetable(await readCachedZip(cacheDir), version) }
+
+  const zip = await download(`${feedUrl}/static/latest/google_transit.zip`, ZIP_LIMITS)
+  const timetable = await importTimetable(zip, version)
+  const cacheError = await writeCache(cacheDir, origin, zip).catch((error: unknown) => error)
+  return { timetable, cacheError }
+}
