@@ -57,7 +57,9 @@ export const buildServer = async ({ settings, clock, mailer, logStream }: Server
   const context: Context = { settings, clock, mailer, timetable, live, streets, places }
 
   // Before the plugins close, or a swap could start their threads again.
-  app.addHook('preClose', () => Promise.all([timetable.stop(), live.stop()]))
+  app.addHook('preClose', async () => {
+    await Promise.all([timetable.stop(), live.stop()])
+  })
   app.register(healthRoutes, {
     context,
     feedTimes: () => ({ timetable: timetable.confirmedSec(), ...live.feedTimes() }),
