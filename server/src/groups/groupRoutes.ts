@@ -13,7 +13,7 @@ import {
 import { lineKey } from '@halfpast/contract/lines'
 import { z } from 'zod'
 
-import { type CommunityRoutes, EMPTY, done } from '../accounts/community'
+import { type CommunityRoutes, EMPTY, emptyReply } from '../accounts/community'
 import { deleteAccount } from './accountDeletion'
 import { block, listBlocked, unblock } from './blocks'
 import { readFeed } from './feed'
