@@ -26,7 +26,7 @@ const scan = (file: string, visit: (item: OsmItem) => void) =>
     },
   )
 
-const indexInSorted = (values: Float64Array, value: number) => {
+const indexInSorted = (values: ArrayLike<number>, value: number) => {
   let low = 0
   for (let high = values.length; low < high;) {
     const middle = (low + high) >> 1
