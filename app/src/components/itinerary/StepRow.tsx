@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import Svg, { Line } from 'react-native-svg'
 
+import { useTextScale } from '@/hooks/useTextScale'
 import { useThemeColor } from '@/hooks/useThemeColor'
 
 /** A stretch of the line down the steps: a ride's colour, or dots for walking and waiting. */
@@ -50,7 +51,7 @@ const Stretch = ({ track }: { track: Track }) => {
 
 /** A row of the step list: its time, its piece of the line, and what it says. */
 export const StepRow = ({ above, below, children, ring, time }: Props) => {
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useTextScale()
   const ringY = PADDING + HALF_LINE * fontScale
   return (
     <View className="flex-row gap-2.5">

@@ -22,10 +22,13 @@ const STICKY = [1]
 
 /** The Plan tab once both ends are known. */
 export const Comparison = ({ journey }: { journey: Journey }) => {
-  const { onScroll, steady, touchHandlers } = useSteadyUnderFinger(usePlan(journey), usePlanForm())
+  const { keepHolding, steady, touchHandlers } = useSteadyUnderFinger(
+    usePlan(journey),
+    usePlanForm(),
+  )
   const { options, query } = steady
   const { axis, onLayout } = useAxis(options)
-  const scroller = useTopOnChange()
+  const { onHeadLayout, scrollerRef, trackScroll } = useTopOnChange()
   const refusal = options.length === 0 ? query.error : null
 
   const instead = () => {
@@ -52,13 +55,19 @@ export const Comparison = ({ journey }: { journey: Journey }) => {
 
   return (
     <ScrollView
-      ref={scroller}
+      ref={scrollerRef}
       contentContainerClassName="px-4 pb-6"
-      onScroll={onScroll}
+      onScroll={({ nativeEvent }) => {
+        trackScroll(nativeEvent)
+        keepHolding()
+      }}
       scrollEventThrottle={16}
       stickyHeaderIndices={STICKY}
     >
-      <PlanHead canLocate>
+      <PlanHead
+        canLocate
+        onLayout={onHeadLayout}
+      >
         {!refusal && (
           <ModeChoice
             journey={journey}

@@ -1,14 +1,15 @@
 import { clockTime } from '@halfpast/contract/time'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Text } from '@/components/kit/Text'
 import { TICK_LABEL_WIDTH } from '@/hooks/plan/useAxis'
+import { useTextScale } from '@/hooks/useTextScale'
 import type { Axis } from '@/utils/plan/axis'
 
 const LINE_HEIGHT = 16
 
 export const TimeAxis = ({ axis }: { axis: Axis }) => {
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useTextScale()
   const width = TICK_LABEL_WIDTH * fontScale
   return (
     <View

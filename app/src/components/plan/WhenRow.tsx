@@ -41,20 +41,22 @@ export const WhenRow = () => {
           size={16}
         />
       </Touchable>
-      {when.kind !== 'now' && (
+      {when.kind === 'now' ? (
         <Button
+          icon="message-circle"
+          label={t('ask')}
+          onPress={() => router.push('/assistant')}
+          variant="plain"
+          className="ml-auto"
+        />
+      ) : (
+        <Button
+          className="ml-auto"
           label={t('when.reset')}
           onPress={() => changePlan({ when: NOW })}
           variant="plain"
         />
       )}
-      <Button
-        className="ml-auto"
-        icon="message-circle"
-        label={t('ask')}
-        onPress={() => router.push('/assistant')}
-        variant="plain"
-      />
       <Sheet
         onClose={() => setChoosing(false)}
         open={choosing}

@@ -1,8 +1,7 @@
-import { tripReplySchema } from '@halfpast/contract/live'
 import type { Itinerary, PlanReply } from '@halfpast/contract/plan'
 import { useState } from 'react'
 
-import { request } from '@/api/client'
+import { fetchTrip } from '@/api/trip'
 import { useLiveQuery, type LiveQuery } from '@/hooks/useLiveQuery'
 import { follow } from '@/utils/plan/follow'
 import { allOptions, ridesOf } from '@/utils/plan/options'
@@ -32,10 +31,7 @@ export const useFollowedOptions = (
     queryFn: ({ signal }) =>
       Promise.all(
         (dropped ? ridesOf(dropped) : []).map(({ serviceDate, tripId }) =>
-          request(tripReplySchema, `/trips/${encodeURIComponent(tripId)}`, {
-            searchParams: { date: serviceDate },
-            signal,
-          }),
+          fetchTrip(tripId, serviceDate, signal),
         ),
       ),
     queryKey: ['plan', 'trips', dropped?.id],

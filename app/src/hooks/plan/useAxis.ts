@@ -2,6 +2,7 @@ import type { Itinerary } from '@halfpast/contract/plan'
 import { useState } from 'react'
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native'
 
+import { useTextScale } from '@/hooks/useTextScale'
 import { axisOf } from '@/utils/plan/axis'
 
 const GUTTERS = 32
@@ -10,7 +11,8 @@ export const TICK_LABEL_WIDTH = 52
 
 /** Give `onLayout` to the view that holds the cards. Until then it is taken to fill the page. */
 export const useAxis = (options: Itinerary[]) => {
-  const { fontScale, width } = useWindowDimensions()
+  const { width } = useWindowDimensions()
+  const fontScale = useTextScale()
   const [cardWidth, setCardWidth] = useState(width - GUTTERS)
   const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     if (layout.width > 0) setCardWidth(layout.width)

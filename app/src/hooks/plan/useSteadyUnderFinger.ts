@@ -13,7 +13,7 @@ export const useSteadyUnderFinger = <Value>(value: Value, subject: unknown) => {
   const steady = held && held.subject === subject ? held.value : value
 
   return {
-    onScroll: () => {
+    keepHolding: () => {
       if (release.isPending()) release()
     },
     steady,
