@@ -114,3 +114,10 @@ test('a bus that runs on with riders aboard cannot leave before it arrives', asy
 
   expect(printedBoard(live, 'CITY')).toEqual(['on 08:26 late 5'])
 })
+
+test('a run whose origin the agency still lists has not left, though its delay was a copy', async () => {
+  const after = await liveOf(timetable, { at: '14:58', updates: copied(149) })
+  const live = await liveOf(timetable, { at: '15:09', updates: copied(149).slice(0, 1) }, { after })
+
+  expect(printedBoard(live, 'S')).toEqual(['back 15:09 on_time'])
+})

@@ -35,7 +35,9 @@ export const beforeStart = (draft: Draft, evidence: Evidence, nowSec: number): O
   const { scheduled, habits, prediction, progress, turnaround } = evidence
   const dueSec = scheduled.departures[0]!
   const ownSec = turnaround ? readySec(evidence, turnaround) : draft.departures[0]!
-  const leavesSec = Math.max(ownSec, dueSec, standsUntilSec(evidence))
+  // Even a copied time shows that the run had not left when the agency gave it.
+  const listedSec = Math.min(draft.departures[0]!, prediction?.atSec ?? -Infinity)
+  const leavesSec = Math.max(ownSec, dueSec, listedSec, standsUntilSec(evidence))
   // Time that the agency expected it to make up must not now put it ahead of the timetable.
   runOnFrom(scheduled, draft, 0, leavesSec, { ...habits, mostAheadSec: 0 })
   draft.arrivals[0] = turnaround ? leavesSec : Math.min(draft.arrivals[0]!, leavesSec)
