@@ -12,22 +12,26 @@ export type PlaceTests = {
 
 /** What the words before a phrase say of it. The first pattern that fits decides. */
 const LEADS = {
-  from: /\b(?:from|between|out of|origin(?: is)?|(?:leav|depart|start)\w*(?: at| in)?|get on at)$/,
+  from: /\b(?:from|between|apart are|out of|origin(?: is)?|(?:leav|depart|start)\w*(?: at| in)?|get on at)$/,
   // "Need to" leads to a verb more often than to a place.
   maybeTo: /\b(?:(?:needs?|wants?|have|has|got|like|love|how|trying|hoping|prefer|ok) to|for)$/,
   to: /\b(?:to|into|towards?|reach|visit\w*|destination(?: is)?|(?:arrive|arriving|be|get off) (?:at|in)|(?:far|away|close|kms?|ks|kilomet\w+|walk) (?:is|are)|wheres|where is)$/,
   riderAt:
     /\b(?:im|i am|we are|were|landed|landing|land|arrived|staying|live|living|stuck|waiting|standing|currently)(?: \w+)? (?:at|in|on|near|by)$/,
   at: /\b(?:at|in|on|near)$/,
+  thing: /\b(?:an?|any|some)$/,
   via: /\b(?:via|through|avoid\w*|not)$/,
 }
 
 type Lead = keyof typeof LEADS | 'none'
 
+const NOT_PLACES = new Set<Lead>(['maybeTo', 'thing'])
+
 type Mention = Omit<Phrase, 'before'> & { lead: Lead }
 
-const TRAVEL =
-  /\b(?:get|getting|go|going) there\b|\b(?:from|bus|buses|trains?|trams?|route|way|directions|far|fastest|quickest|walking|transfers)\b/
+const ASKS_THE_WAY =
+  /\b(?:(?:get|getting|go|going) there|from|route|way|directions|far|fastest|quickest|walking|transfers)\b/
+const VEHICLE = /\b(?:bus|buses|trains?|trams?)\b/
 
 /** What may stand between the two places of "Norwood to Glenelg". */
 const ONWARD = new RegExp(
@@ -66,7 +70,7 @@ const mentionsOf = (sentence: string, tests: PlaceTests): Mention[] => {
     if (
       !last ||
       last.lead === 'none' ||
-      last.lead === 'maybeTo' ||
+      NOT_PLACES.has(last.lead) ||
       !AT_A_VENUE.test(phrase.before)
     ) {
       mentions.push({ text, lead, after: phrase.after })
@@ -92,15 +96,19 @@ export const endsOf = (sentence: string, tests: PlaceTests) => {
   let origin = likeliest(ledBy('from'))
   const opener = destination && mentions[mentions.indexOf(destination) - 1]
   if (opener && ONWARD.test(opener.after)) origin ??= sure([opener])
-  origin ??= likeliest(ledBy('riderAt'))
-  if (opener && /^to(?: the)?$/.test(opener.after) && opener.lead !== 'maybeTo') origin ??= opener
+  const rider = likeliest(ledBy('riderAt'))
+  // "Collecting the kids from Unley, I'm in Hove" is a trip to Unley.
+  if (rider && origin && !destination) [origin, destination] = [rider, origin]
+  origin ??= rider
+  if (opener && /^to(?: the)?$/.test(opener.after) && !NOT_PLACES.has(opener.lead))
+    origin ??= opener
 
-  const isTrip = origin !== undefined || TRAVEL.test(sentence)
+  const isTrip = origin !== undefined || ASKS_THE_WAY.test(sentence) || VEHICLE.test(sentence)
   if (isTrip) destination ??= sure(ledBy('maybeTo'))
 
   if (destination) {
     if (!FROM_HERE.test(sentence)) origin ??= sure(ledBy('at'))
-  } else if (isTrip) {
+  } else if (origin || ASKS_THE_WAY.test(sentence)) {
     const first = mentions.find(({ text }) =>
       sentence.replaceAll(GLUE, ' ').startsWith(`${text} from`),
     )

@@ -1,4 +1,5 @@
 import type { ParseReply, ParseRequest } from '@halfpast/contract/assistant'
+import { memoize } from '@halfpast/contract/memoize'
 
 import type { Places } from '../places/places'
 import type { Hit } from '../places/search'
@@ -25,7 +26,7 @@ export const parseQuestion = (
     return searches.get(phrase) ?? []
   }
 
-  const { time, rest } = takeTime(sentenceOf(text, places.isName), nowMs)
+  const { time, rest } = takeTime(sentenceOf(text, memoize(places.isName, Infinity)), nowMs)
   const { origin, destination } = endsOf(rest, {
     isPlace: (phrase) => hitsFor(phrase).some(isPlausible),
     isSurelyPlace: (phrase) => hitsFor(phrase).some(isConvincing),

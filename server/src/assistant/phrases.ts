@@ -1,10 +1,13 @@
 import { GLUE } from './sentence'
-import { mayBeName } from './vocabulary'
+import { isNamingWord, mayBeName } from './vocabulary'
 
 /** A run of words that may name a place, with the words on each side of it, as far as the next run. */
 export type Phrase = { text: string; before: string; after: string }
 
 const JOINERS = /^(?:(?:of|and|at|in|on|,|-)(?: the)?|the)$/
+
+/** As "hotel" is, in "our hotel on North Terrace". */
+const isBareSort = (text: string) => /^\p{L}+$/u.test(text) && isNamingWord(text)
 
 export const phrasesOf = (sentence: string, isPlace: (text: string) => boolean): Phrase[] => {
   const runs: { words: string[]; before: string[] }[] = [{ words: [], before: [] }]
@@ -28,8 +31,8 @@ export const phrasesOf = (sentence: string, isPlace: (text: string) => boolean):
     const joins =
       last &&
       JOINERS.test(before) &&
-      !(before.startsWith('and') && /\bbetween\b/.test(last.before)) &&
-      (before.startsWith('of') || isPlace(joined))
+      !(before.startsWith('and') && /\b(?:between|apart)\b/.test(last.before)) &&
+      (before.startsWith('of') || (!isBareSort(last.text) && isPlace(joined)))
     if (joins) Object.assign(last, { text: joined, after })
     else phrases.push({ text, before, after })
   }

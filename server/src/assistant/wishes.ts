@@ -26,11 +26,10 @@ const DOES_NOT_MIND = pattern(
   `(?:\\w+ )?${EFFORT}${gap(2)}${anyOf('fine, ok, okay, alright, no (?:problem|worries|drama), (?:dont|doesnt) (?:matter|bother)')}`,
 )
 
-/** Walking is brought up only to ask for less of it, unless it is the journey: "can I walk to the zoo". */
-const LESS_WALKING = pattern(
-  `${LESS}(?! ${CHANGING})${gap(4)}${WALKING}`,
-  `${WALKING}(?! ${anyOf('to, from, there, it, directions')})`,
-)
+const LESS_WALKING = pattern(`${LESS}(?! ${CHANGING})${gap(4)}${WALKING}`)
+
+/** Walking is brought up to ask for less of it, unless it is the journey: "can I walk to the zoo". */
+const ANY_WALKING = pattern(`${WALKING}(?! ${anyOf('to, from, there, it, directions')})`)
 
 const FEWER_TRANSFERS = pattern(
   CHANGING,
@@ -57,8 +56,7 @@ const DISTANCE = pattern(
 const LESS_DISTANCE = pattern(`${LESS} (?:the )?(?:walk|walking) distance`)
 
 const NO_WISH = pattern(
-  `${anyOf('how (?:far|long|many), distance')}(?: (?!${LESS})[^\\s,]+)*? ${EFFORT}`,
-  `(?<!${LESS} (?:the )?)\\bwalk(?:ing)? distance`,
+  `${anyOf('how (?:long|many)')}(?: (?!${LESS})[^\\s,]+)*? ${EFFORT}`,
   anyOf('change of plans?'),
 )
 
@@ -74,6 +72,7 @@ export const priorityIn = (sentence: string): Priority => {
     ([, a], [, b]) => wishes.search(a) - wishes.search(b),
   )
   if (first) return first[0]
+  if (says(wishes, ANY_WALKING) && !wantsDistanceIn(sentence)) return 'less_walking'
   return says(wishes, HARD_TO_WALK) && !says(wishes, SPEED) ? 'less_walking' : 'fastest'
 }
 

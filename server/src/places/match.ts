@@ -117,14 +117,18 @@ export const nameKeyOf = (table: PlaceTable, entry: number): string => {
 
 /** Whether the terms are the whole name of a place. It is far quicker than a search. */
 export const hasName = (table: PlaceTable, terms: string[]): boolean => {
-  const vocabulary = vocabularyOf(table)
-  let fewest: Uint32Array | undefined
-  for (const term of terms) {
-    const id = vocabulary.get(term)
-    if (id === undefined) return false
-    const entries = table.termEntry.subarray(table.termFirst[id], table.termFirst[id + 1])
-    if (!fewest || entries.length < fewest.length) fewest = entries
+  const { entryFirst, entryRole, entryTerm, termEntry, termFirst } = table
+  const ids = terms.flatMap((term) => vocabularyOf(table).get(term) ?? [])
+  if (ids.length < terms.length) return false
+
+  const isNamed = (entry: number) => {
+    const first = entryFirst[entry]!
+    const inName = (at: number) => at < entryFirst[entry + 1]! && entryRole[at]! <= Role.minor
+    if (entryTerm[first] !== ids[0] || inName(first + ids.length)) return false
+    return ids.every((id, i) => inName(first + i) && entryTerm[first + i] === id)
   }
-  const key = terms.join(' ')
-  return fewest?.some((entry) => nameKeyOf(table, entry) === key) ?? false
+  const [fewest] = ids
+    .map((id) => termEntry.subarray(termFirst[id], termFirst[id + 1]))
+    .toSorted((a, b) => a.length - b.length)
+  return fewest?.some(isNamed) ?? false
 }

@@ -68,7 +68,7 @@ export const searchStreets = (
     const dx = (pointLon[nodePoint[node]!]! - goal.at.lon * UNITS_PER_DEGREE) * DM_PER_LON_UNIT
     const dy = (pointLat[nodePoint[node]!]! - goal.at.lat * UNITS_PER_DEGREE) * DM_PER_LAT_UNIT
     // A* is exact only if this never overestimates, whatever the rounding of the goal's `alongDm`.
-    return Math.floor(0.98 * Math.sqrt(dx * dx + dy * dy))
+    return Math.floor(0.99 * Math.sqrt(dx * dx + dy * dy))
   }
 
   const reach = (arc: number, dm: number) => {
