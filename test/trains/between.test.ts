@@ -1,7 +1,8 @@
 import { trainsBetween } from '@halfpast/server/trains/between'
 import { expect, test } from 'vitest'
 
-import { momentOf, rideLine, seenAt } from './support'
+import { timetableOf } from '../support/network'
+import { momentOf, RAILWAY, rideLine, seenAt } from './support'
 
 const between = async (from, to, live) => trainsBetween(await momentOf(live), from, to)
 
@@ -108,6 +109,20 @@ test("once a closure's last bus has left, the next train is what matters", async
   const { substitute, later } = await between('ELZ', 'ADL', { at: '2027-03-07 22:10' })
   expect(substitute).toBeNull()
   expect(later.departAt).toBe('2027-03-08T06:00:00+10:30')
+})
+
+test("one line's buses are not offered where another line's trains still run", async () => {
+  const shared = timetableOf(`${RAILWAY}
+    route GRNG train
+      PAR    ADL
+      08:20  08:35  every=60 until=20:20`)
+  const at = async (time) =>
+    trainsBetween(await momentOf({ at: `2027-03-07 ${time}` }, shared), 'PAR', 'ADL')
+  expect(await at('12:00')).toMatchObject({
+    trains: [{ tripId: 'GRNG-1220' }, { tripId: 'GRNG-1320' }],
+    substitute: null,
+  })
+  expect(await at('21:00')).toMatchObject({ trains: [], substitute: { buses: ['GA1'] } })
 })
 
 test('an unknown station, or the same one twice, is refused', async () => {

@@ -6,12 +6,11 @@ import { canAlight, canBoard, stopsOfPattern } from '../timetable/patterns'
 import { requireStop } from '../timetable/stops'
 import type { Timetable } from '../timetable/timetable'
 import { railLines, stationName } from './railLines'
-import { canRide, comingRuns, describeRide } from './rides'
-import { HOUR_SEC, searchAhead, type Moment } from './runs'
+import { canRide, comingRuns, describeRide, WINDOW_SEC } from './rides'
+import { searchAhead, type Moment } from './runs'
 import { describeStation } from './stations'
 import { substituteFor } from './substitutes'
 
-const WINDOW_SEC = 2 * HOUR_SEC
 const MOST_TRAINS = 10
 
 /** Every ride that one train or tram offers from a station. */
@@ -54,8 +53,7 @@ export const trainsBetween = (moment: Moment, fromId: string, toId: string) => {
       : searchAhead(nowSec, (untilSec) =>
           comingRuns(moment, hops, untilSec).slice(runs.length).find(canRide),
         )
-  // With no train soon, a closure matters if its buses start before the trains do.
-  const closureBySec = runs.some(canRide) ? nowSec + WINDOW_SEC : (later?.departSec ?? Infinity)
+  const nextTrainSec = (runs.find(canRide) ?? later)?.departSec ?? Infinity
 
   return {
     from: describeStation(timetable, from),
@@ -66,6 +64,6 @@ export const trainsBetween = (moment: Moment, fromId: string, toId: string) => {
     changeAt: hops.length === 0 ? changeStation(timetable, from, to) : null,
     trains: runs.map((run) => describeRide(moment, run)),
     later: later ? describeRide(moment, later) : null,
-    substitute: substituteFor(moment, { from, to, hops }, closureBySec),
+    substitute: substituteFor(moment, { from, to, hops }, nextTrainSec),
   }
 }

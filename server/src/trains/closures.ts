@@ -24,6 +24,8 @@ export type Closure = {
 
 /** A substitute keeps to main roads, so its stop can be this far from the station. */
 export const SUBSTITUTE_REACH_METERS = 1200
+/** Another line's buses may start before this line's first train, or go on after its last. */
+const LEAST_REPLACING_SHARE = 0.25
 const REMEMBERED_DAYS = 512
 
 /** The substitute patterns that run beside a line. Only their stops tie them to it. */
@@ -80,6 +82,7 @@ const closureOn = (
 
   const routes = new Set(chosen.map(({ pattern }) => routeOfPattern(timetable, pattern)))
   const allDay = buses.filter(({ pattern }) => routes.has(routeOfPattern(timetable, pattern)))
+  if (chosen.length < allDay.length * LEAST_REPLACING_SHARE) return null
   return {
     fromSec: Math.min(...allDay.map(({ fromSec }) => fromSec)),
     toSec: Math.max(...allDay.map(({ toSec }) => toSec)),

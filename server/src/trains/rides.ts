@@ -6,8 +6,11 @@ import { departureDelay, stopsAt } from '../live/runTimes'
 import { canAlight, canBoard, routeOfPattern } from '../timetable/patterns'
 import { headsignOf } from '../timetable/trips'
 import { railLines } from './railLines'
-import { unfinishedRuns, type Moment } from './runs'
+import { HOUR_SEC, unfinishedRuns, type Moment } from './runs'
 import { whereaboutsOf } from './whereabouts'
+
+/** How far ahead a pair's list looks. */
+export const WINDOW_SEC = 2 * HOUR_SEC
 
 /** A way from one stop to another without changing: two calls of one pattern. */
 export type Hop = { pattern: number; board: number; alight: number }

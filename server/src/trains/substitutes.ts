@@ -6,8 +6,8 @@ import { canAlight, canBoard, stopAt, stopsOfPattern } from '../timetable/patter
 import type { Timetable } from '../timetable/timetable'
 import { closuresOf, describeClosure, SUBSTITUTE_REACH_METERS } from './closures'
 import { linksOfCalls, stationName, type RailLine } from './railLines'
-import { comingRuns, describeRide, type Hop } from './rides'
-import type { Moment } from './runs'
+import { comingRuns, describeRide, WINDOW_SEC, type Hop } from './rides'
+import { HOUR_SEC, type Moment } from './runs'
 
 /** Two stations, and the trains from the first to the second. */
 export type Pair = { from: number; to: number; hops: (Hop & { line: RailLine })[] }
@@ -72,13 +72,14 @@ const closuresBetween = (moment: Moment, { hops }: Pair, untilSec: number) =>
     })
     .toSorted((a, b) => a.closure.fromSec - b.closure.fromSec)
 
+/** The buses of a closure that starts soon, or before the pair's next train. */
 export const substituteFor = (
   moment: Moment,
   pair: Pair,
-  untilSec: number,
+  nextTrainSec: number,
 ): BetweenReply['substitute'] => {
   const { timetable } = moment
-  const closures = closuresBetween(moment, pair, untilSec)
+  const closures = closuresBetween(moment, pair, Math.max(moment.nowSec + WINDOW_SEC, nextTrainSec))
   const [first] = closures
   if (!first) return null
 
@@ -86,7 +87,9 @@ export const substituteFor = (
   const hops = busPatterns.flatMap((pattern) => busHops(timetable, pair, pattern))
   const runs = comingRuns(moment, hops, Math.max(first.closure.fromSec, moment.nowSec) + DAY_SEC)
   const lastBusHasLeft = hops.length > 0 && runs.length === 0
-  if (lastBusHasLeft) return null
+  const anotherLineIsOpen = closures.length < new Set(pair.hops.map(({ line }) => line)).size
+  const trainIsAsSoon = nextTrainSec < (runs[0]?.departSec ?? Infinity) + HOUR_SEC
+  if (lastBusHasLeft || (anotherLineIsOpen && trainIsAsSoon)) return null
 
   return {
     ...describeClosure(timetable, first.line, { ...first.closure, busPatterns }),
