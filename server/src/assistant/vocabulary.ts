@@ -31,7 +31,7 @@ const QUESTION_WORDS = wordsOf(`
   little much many more most hardly barely lots number amount zero one single same whole all fine
   walk walks walking foot transfer transfers transferring change changes changing connection
   connections swap swaps swapping switch switching direct directly straight
-  far distance long km kms k ks kilometres kilometers metres meters miles
+  far apart distance long km kms k ks kilometres kilometers metres meters miles
   now right today tonight tomorrow morning afternoon evening night weekend noon midday midnight
   next first last time mins minute minutes hour hours hr hrs oclock pm nearest closest
 `)
