@@ -54,7 +54,7 @@ class ParetoSearch {
   private catchRuns(label: Label) {
     const { stopFirstBoarding, boardings, boardingLane, laneFirstRun } = this.schedule
     const { callDepartures, departures } = this.schedule
-    const { laneRides } = this.corridor.backward
+    const { laneRides } = this.corridor.backward.vehicles
     const { stop, sec, departSec, meters } = label
     for (let index = stopFirstBoarding[stop]!; index < stopFirstBoarding[stop + 1]!; index++) {
       const lane = boardingLane[index]!

@@ -54,7 +54,7 @@ export class Prospects {
     departSec: number,
     ridesLeft: number,
   ) {
-    if (labels.at(stop, ridesLeft) + sec > 0) return 0
+    if (labels.times.at(stop, ridesLeft) + sec > 0) return 0
     return this.totalFor(departSec, 0 - labels.latestDeparture(stop, ridesLeft, 0 - sec))
   }
 

@@ -83,7 +83,8 @@ export class Riders {
   private stayAboard(stayedFrom: Rider) {
     const { runNext, runLane, laneFirstCall } = this.schedule
     const run = runNext[stayedFrom.run]!
-    if (run === NO_RUN || this.corridor.backward.laneRides[runLane[run]!]! > MAX_RIDES) return
+    if (run === NO_RUN || this.corridor.backward.vehicles.laneRides[runLane[run]!]! > MAX_RIDES)
+      return
     const { departSec, meters } = stayedFrom
     const call = laneFirstCall[runLane[run]!]!
     const rider = { run, call, departSec, meters, changedFrom: null, stayedFrom }

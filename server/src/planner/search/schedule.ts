@@ -162,6 +162,9 @@ export const packSchedule = (lanes: Lane[], changes: Changes, mirrored: boolean)
   }
 }
 
+export const departureAt = ({ departures, callDepartures }: Schedule, call: number, run: number) =>
+  departures[callDepartures[call]! + run]!
+
 /** The first of the runs `low` up to `high` that leaves at `sec` or later, else `high`. */
 export const firstRunFrom = (
   departures: Int32Array,

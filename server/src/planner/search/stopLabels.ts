@@ -1,6 +1,6 @@
-import { MAX_RIDES, NEVER } from './rules'
+import { RoundTable } from './roundTable'
+import { NEVER } from './rules'
 
-const ROUNDS = MAX_RIDES + 1
 const ENTRY = 3
 const NO_ENTRY = 0
 
@@ -9,10 +9,10 @@ const NO_ENTRY = 0
  * improved. It can also remember the times that it replaces, each with the departure that gave it.
  */
 export class StopLabels {
+  readonly times: RoundTable
   readonly improved: Int32Array
   improvedCount = 0
   private readonly isImproved: Uint8Array
-  private readonly times: Int32Array
   private readonly newestEntry: Int32Array
   /** Entries of time, departure and the place of the entry before. */
   private history = new Int32Array(ENTRY * 1024)
@@ -21,12 +21,12 @@ export class StopLabels {
   constructor(stopCount: number) {
     this.improved = new Int32Array(stopCount)
     this.isImproved = new Uint8Array(stopCount)
-    this.times = new Int32Array(stopCount * ROUNDS)
-    this.newestEntry = new Int32Array(stopCount * ROUNDS)
+    this.times = new RoundTable(stopCount)
+    this.newestEntry = new Int32Array(this.times.values.length)
   }
 
   clear() {
-    this.times.fill(NEVER)
+    this.times.clear()
     this.clearImproved()
     if (this.historyEnd > ENTRY) this.newestEntry.fill(NO_ENTRY)
     this.historyEnd = ENTRY
@@ -36,19 +36,18 @@ export class StopLabels {
     while (this.improvedCount > 0) this.isImproved[this.improved[--this.improvedCount]!] = 0
   }
 
-  /** The earliest time at a stop with at most so many rides. */
-  at(stop: number, rides: number) {
-    return this.times[stop * ROUNDS + rides]!
-  }
-
   /** A `departSec` of `NEVER` leaves no history. */
   improve(stop: number, rides: number, sec: number, departSec: number) {
-    const { times } = this
-    const end = (stop + 1) * ROUNDS
-    for (let slot = stop * ROUNDS + rides; slot < end && sec < times[slot]!; slot++) {
-      times[slot] = sec
-      if (departSec !== NEVER) this.remember(slot, sec, departSec)
+    if (departSec !== NEVER) {
+      const { values, width } = this.times
+      for (
+        let slot = rides * width + stop;
+        slot < values.length && sec < values[slot]!;
+        slot += width
+      )
+        this.remember(slot, sec, departSec)
     }
+    this.times.lower(stop, rides, sec)
     if (this.isImproved[stop] === 0) {
       this.isImproved[stop] = 1
       this.improved[this.improvedCount++] = stop
@@ -59,7 +58,7 @@ export class StopLabels {
   latestDeparture(stop: number, rides: number, sec: number) {
     const { history } = this
     let departSec = -NEVER
-    let entry = this.newestEntry[stop * ROUNDS + rides]!
+    let entry = this.newestEntry[rides * this.times.width + stop]!
     for (; entry !== NO_ENTRY && history[entry]! <= sec; entry = history[entry + 2]!)
       departSec = history[entry + 1]!
     return departSec

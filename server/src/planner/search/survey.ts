@@ -1,5 +1,12 @@
 import { listIn } from './labels'
-import { mirrorOf, type Question, type Start, startsBetween } from './question'
+import {
+  firstDepartureFrom,
+  lastArrivalBefore,
+  mirrorOf,
+  type Question,
+  type Start,
+  startsBetween,
+} from './question'
 import { type Raptor, raptorOn } from './raptor'
 import { MAX_HEAD_START_SEC, NEVER, type Span } from './rules'
 
@@ -34,7 +41,7 @@ export type Survey = Corridor & {
 }
 
 /** Most journeys end within the first of these, which spares the search tomorrow's runs. */
-const HORIZONS_SEC = [3 * 3600, 12 * 3600, NEVER / 2]
+const HORIZONS_SEC = [3.5 * 3600, NEVER / 2]
 
 /** Exploring this far past the first arrival saves the backward search more than it costs. */
 const LOOK_BEYOND_SEC = 1800
@@ -42,9 +49,13 @@ const LOOK_BEYOND_SEC = 1800
 /** The finished search for a rider who may leave at `startSec`, or null when there is no way. */
 export const searchEarliest = (question: Question, startSec: number, slackSec = 0) => {
   const raptor = raptorOn(question.schedule)
+  const departSec = firstDepartureFrom(question, startSec)
+  if (departSec === NEVER) return null
   for (const horizonSec of HORIZONS_SEC) {
-    raptor.reset(question, startSec + horizonSec, slackSec, null).searchFrom(question, startSec)
-    if (raptor.arriveSec < startSec + horizonSec) return raptor
+    const lastSec = lastArrivalBefore(question, departSec + horizonSec)
+    if (lastSec < departSec) continue
+    raptor.reset(question, lastSec + 1, slackSec, null).searchFrom(question, departSec)
+    if (raptor.arriveSec <= lastSec) return raptor
   }
   return null
 }
@@ -74,7 +85,7 @@ export const surveyWindow = (question: Question, window: Window): Survey | null 
     const ends = startsBetween(reverse, 0 - deadlineSec, -1 - sweptSec)
     sweptSec = deadlineSec
     endCount += ends.length
-    backward.openLanes(0 - deadlineSec)
+    backward.vehicles.openLanes(question.modes, 0 - deadlineSec)
     for (const end of ends) {
       backward.searchStarts([end])
       if (0 - backward.arriveSec <= departSec) continue
@@ -108,7 +119,7 @@ export const turnAround = (survey: Survey): Corridor => {
     NEVER,
     survey.backward,
   )
-  forward.openLanes(fromSec)
+  forward.vehicles.openLanes(question.modes, fromSec)
   const batches = new Map<number, Start[]>()
   for (const start of survey.starts)
     listIn(batches, Math.floor(start.departSec / BATCH_SEC)).push(start)

@@ -28,7 +28,8 @@ export const walkBoundsOf = (corridor: Corridor): WalkBounds => {
   const { schedule, egress } = corridor.question
   const { laneFirstCall, callStop, callRules, stopCount } = schedule
   const { first, toStop, meters } = schedule.changes
-  const { laneRides, alighted: boarded } = corridor.backward
+  const { laneRides } = corridor.backward.vehicles
+  const boarded = corridor.backward.alighted.times
   const lanes: { lane: number; onward: number[] }[] = []
   for (let lane = 0; lane < laneRides.length; lane++)
     if (laneRides[lane]! <= MAX_RIDES)
