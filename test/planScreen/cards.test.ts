@@ -93,7 +93,7 @@ describe('the shared axis', () => {
     const axis = axisOf(options, 314, 52)
     expect(options.map((each) => Math.round(barsOf(each, axis).rides[0].width))).toEqual([150, 150])
     expect(axis.ticks.map(({ atMs }) => clockTime(atMs))).toEqual(
-      expect.arrayContaining(['23:30', '06:15']),
+      expect.arrayContaining(['23:30', '06:00']),
     )
   })
 

@@ -30,7 +30,10 @@ export const ModeChoice = ({
       journey,
     )
     if (atMs === null) return t('modes.none')
-    const time = timeAndDay(atMs, adelaideDate(askedTimeMs(journey, nowMs)))
+    const askedDate = adelaideDate(askedTimeMs(journey, nowMs))
+    const time = timeAndDay(atMs, askedDate)
+    // A segment has room for the verb or for the day.
+    if (adelaideDate(atMs) !== askedDate) return time
     return t(isArriveBy(journey) ? 'modes.leave' : 'modes.arrive', { time })
   }
 

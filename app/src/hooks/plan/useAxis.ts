@@ -7,7 +7,7 @@ import { axisOf } from '@/utils/plan/axis'
 
 const GUTTERS = 32
 const CARD_PADDING = 32
-export const TICK_LABEL_WIDTH = 52
+export const TICK_LABEL_WIDTH = 46
 
 /** Give `onLayout` to the view that holds the cards. Until then it is taken to fill the page. */
 export const useAxis = (options: Itinerary[]) => {

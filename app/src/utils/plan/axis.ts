@@ -57,15 +57,21 @@ export const axisOf = (options: Itinerary[], width: number, labelWidth: number):
   const pointsPerMs = (width - CUT_WIDTH * (spans.length - 1)) / Math.max(busyMs, MINUTE_MS)
   const stepMin = TICK_STEPS_MIN.find((min) => min * MINUTE_MS * pointsPerMs >= labelWidth) ?? 480
 
-  const ticks: Axis['ticks'] = []
   let spanX = 0
   for (const span of spans) {
     span.x = spanX
     spanX += (span.toMs - span.fromMs) * pointsPerMs + CUT_WIDTH
-    for (const atMs of roundTimesIn(span, stepMin * MINUTE_MS)) {
-      const x = xOf({ pointsPerMs, spans }, atMs)
-      if (x - (ticks.at(-1)?.x ?? -Infinity) >= labelWidth) ticks.push({ atMs, x })
-    }
+  }
+
+  // Where the axis is cut, the time at which each piece starts matters more than round ones.
+  const starts = spans.length > 1 ? spans.map(({ fromMs }) => fromMs) : []
+  const ticks: Axis['ticks'] = []
+  for (const atMs of [
+    ...starts,
+    ...spans.flatMap((span) => roundTimesIn(span, stepMin * MINUTE_MS)),
+  ]) {
+    const x = xOf({ pointsPerMs, spans }, atMs)
+    if (ticks.every((tick) => Math.abs(tick.x - x) >= labelWidth)) ticks.push({ atMs, x })
   }
   return { pointsPerMs, spans, ticks, width }
 }

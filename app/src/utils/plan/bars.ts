@@ -17,13 +17,17 @@ export interface RideBar extends Extent {
 }
 
 const ICON_ROOM = 17
-const LETTER_WIDTH = 8
+const CAPITAL_WIDTH = 8
+const SMALL_LETTER_WIDTH = 6.8
 const NAME_PADDING = 6
 const NARROWEST_RIDE = 6
 /** Parts two rides that follow at once, as when the rider stays aboard. */
 const SEAM = 1
 
-const nameRoom = ({ name }: RouteBadge) => name.length * LETTER_WIDTH + NAME_PADDING
+const nameRoom = ({ name }: RouteBadge) => {
+  const capitals = name.replace(/[a-z ]/g, '').length
+  return capitals * CAPITAL_WIDTH + (name.length - capitals) * SMALL_LETTER_WIDTH + NAME_PADDING
+}
 
 /** The names that do not fit their bars, set under them and nudged apart. A tram's icon is name enough. */
 const captionsOf = (rides: RideBar[], axisWidth: number) => {
