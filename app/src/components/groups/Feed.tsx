@@ -1,6 +1,6 @@
 import type { Group, Post } from '@halfpast/contract/groups'
-import { LegendList } from '@legendapp/list/react-native'
-import { useState } from 'react'
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
+import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -19,6 +19,13 @@ export const Feed = ({ group, userId }: { group: Group; userId: string }) => {
   const actionsFor = usePostActions(group, userId)
   const [menu, setMenu] = useState<{ post: Post; open: boolean } | null>(null)
 
+  // A rider who posts from far down the feed is taken up to see it.
+  const list = useRef<LegendListRef>(null)
+  const ownNewestId = feed.data?.[0]?.userId === userId ? feed.data[0].id : null
+  useEffect(() => {
+    if (ownNewestId) void list.current?.scrollToOffset({ animated: false, offset: 0 })
+  }, [ownNewestId])
+
   return (
     <Loaded
       query={feed}
@@ -36,6 +43,7 @@ export const Feed = ({ group, userId }: { group: Group; userId: string }) => {
             </View>
           )}
           <LegendList
+            ref={list}
             ListEmptyComponent={
               <EmptyState
                 body={t('feed.emptyHint')}
