@@ -11,6 +11,8 @@ const timetable = timetableOf(`
   stop 4FAR "Stop 4 South Rd - West Side" suburb=Croydon
   stop 44 "Stop 44 South Rd - East side"
   stop OC "Stop 4 O'Connell St - West side"
+  stop MT "Stop 5 Mt Barker Rd - East side"
+  stop OG "Stop 17 O.G. Rd - East side"
   station ML "Mawson Lakes Railway Station"
   stop ML1 "Mawson Lakes Railway Station" parent=ML
   stop GAW "Gawler Railway Station"
@@ -18,6 +20,8 @@ const timetable = timetableOf(`
         4E     4AE    44     OC     4W     4FAR
     t1  08:00  08:05  08:10  08:15  08:20  08:25
     t2  -      -      09:10  09:15  -      -
+        MT     OG
+    t3  10:00  10:10
   route GAWC train
     ML1    GAW
     08:00  08:30`)
@@ -41,6 +45,8 @@ test.each([
   ['Stop change - Stop 44 South Rd - East side and Stop 4 O’Connell Street', ['44', 'OC']],
   ['Stop closure - Stop 4A South Rd - West side', []],
   ['Detour - South Road - From Monday 4 May', []],
+  ['Stop closure - Stop 5 Mount Barker Road', ['MT']],
+  ['Stop closure - Stop 17 OG Road', ['OG']],
   ['Lift closed at Mawson Lakes', ['ML', 'ML1']],
   ['Rail closure - Gawler Rail Line', []],
 ])('"%s" names %j', async (header, stopIds) => {

@@ -28,13 +28,14 @@ const wordsOf = (text: string) => {
   const words =
     text
       .toLowerCase()
-      .replaceAll(/['’]/g, '')
+      .replaceAll(/['’.]/g, '')
       .match(/[a-z\d]+/g) ?? []
   return ` ${words.map((word) => SHORT_FORMS.get(word) ?? word).join(' ')} `
 }
 
 const SIDE = / ((?:north |south )?(?:north|south|east|west)) side /
-const NUMBER = String.raw`[a-z]{0,2}\d+[a-z]{0,2}|[a-z]{1,2}`
+/** "14E", "U1" or "D", but not the start of "Mt Barker Rd" or "St Bernards Rd". */
+const NUMBER = String.raw`[a-z]{0,2}\d+[a-z]{0,2}|[a-z]`
 const NUMBERED_NAME = new RegExp(`^ stop (${NUMBER})( .+? )(?:${SIDE.source.trimStart()}.*)?$`)
 /** "Stop 2 Stop 2A and Stop 3 South Rd West side", up to the next stop that the title names. */
 const NUMBERED_MENTION = new RegExp(
@@ -78,7 +79,8 @@ const numberedStopsIn = (title: string, candidates: readonly TimetableStop[]) =>
 /** "Lift closed at Mawson Lakes" names a station, and "Belair Rail Line" or "to Belair" does not. */
 const namesPlace = (title: string, { name, mode }: TimetableStop) => {
   const { words, number } = parseName(name)
-  if (number !== undefined) return false
+  // A stop with two numbers, such as "Stop 16/21D Jetty Rd", is matched only by its whole name.
+  if (number !== undefined) return name.includes('/') && title.includes(words)
   const bare = words.replace(/ (?:railway station|station|interchange) $/, ' ')
   if (bare === words && mode !== 'train') return words.startsWith(' stop ') && title.includes(words)
   return new RegExp(
