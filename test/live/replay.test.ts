@@ -81,7 +81,7 @@ test('the record command saves the timetable and each feed, and refuses a used f
       },
     )
   await record()
-  const saved = []
+  const saved: string[] = []
   for await (const message of recordedMessages(folder)) saved.push(message.feed)
 
   expect(saved.toSorted()).toEqual(FEED_NAMES.toSorted())

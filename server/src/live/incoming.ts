@@ -22,7 +22,7 @@ const neighbourRun =
     return neighbour === NONE ? null : { trip: neighbour, serviceDate }
   }
 
-export const previousRun = neighbourRun(previousTripInBlock)
+const previousRun = neighbourRun(previousTripInBlock)
 export const followingRun = neighbourRun(nextTripInBlock)
 
 /**
