@@ -130,6 +130,13 @@ describe('a tight change', () => {
     })
   })
 
+  test('counts walking the rest of the way', async () => {
+    const trips = '08:22:30 08:25 \n 08:45 08:48 \n stop C near=B north=500'
+    expect(await changeOnto(trips)).toMatchObject({
+      tightChange: { arriveAtIfMissed: '2027-03-02T08:32:30+10:30' },
+    })
+  })
+
   test('says when nothing follows', async () => {
     expect(await changeOnto('08:23 08:30')).toMatchObject({
       tightChange: { spareSec: 180, arriveAtIfMissed: null },

@@ -12,10 +12,10 @@ import { walksFromStop } from './walks'
 /** A rider who would arrive more than this after missing a ride is as good as stranded. */
 const STRANDED_SEC = 4 * 3600
 
-const arrivalFrom = (question: Question, stop: number, leftSec: number) => {
+const arrivalFrom = (question: Question, ends: Ends, stop: number, leftSec: number) => {
   const access = walksFromStop(question.schedule.changes, stop)
   const onFootSec =
-    leftSec + (question.egress.find((approach) => approach.stop === stop)?.seconds ?? NEVER)
+    leftSec + (ends.egress.find((approach) => approach.stop === stop)?.seconds ?? NEVER)
   const raptor = raptorOn(question.schedule).reset(
     question,
     Math.min(onFootSec, leftSec + STRANDED_SEC),
@@ -34,7 +34,8 @@ export const arrivalsIfMissed = (timetable: Timetable, period: Period, ends: End
     const key = `${fromStopId} ${startAt}`
     const leftSec = periodSec(period, secFromIso(startAt))
     const arriveSec =
-      known.get(key) ?? arrivalFrom(question, timetable.stopIndexById.get(fromStopId)!, leftSec)
+      known.get(key) ??
+      arrivalFrom(question, ends, timetable.stopIndexById.get(fromStopId)!, leftSec)
     known.set(key, arriveSec)
     return arriveSec < leftSec + STRANDED_SEC ? period.zeroSec + arriveSec : null
   }

@@ -1,7 +1,8 @@
-import { encodePolyline } from '@halfpast/contract/geo'
+import { encodePolyline, type LatLon, METERS_PER_DEGREE_LAT } from '@halfpast/contract/geo'
 import type { LegEnd, RideLeg, RideTime, StopWarning } from '@halfpast/contract/plan'
 import { statusOf } from '@halfpast/contract/status'
 import { isoFromSec, secFromIso } from '@halfpast/contract/time'
+import simplify from 'simplify-js'
 
 import { arrivalDelay, departureDelay, runTimes } from '../live/runTimes'
 import type { LiveSnapshot } from '../live/snapshot'
@@ -10,6 +11,15 @@ import { pathBetween } from '../timetable/shapes'
 import type { Timetable, TimetableStop } from '../timetable/timetable'
 import { headsignAt, patternOfTrip, routeOfTrip } from '../timetable/trips'
 import type { Ride } from './search/journey'
+
+/** A lane's width. The feed's shapes are finer, and would make up half of a long reply. */
+const SHAPE_TOLERANCE_METERS = 4
+
+const polylineOf = (path: LatLon[]) => {
+  const points = path.map(({ lat, lon }) => ({ x: lon, y: lat }))
+  const kept = simplify(points, SHAPE_TOLERANCE_METERS / METERS_PER_DEGREE_LAT)
+  return encodePolyline(kept.map(({ x, y }) => ({ lat: y, lon: x })))
+}
 
 const endOf = ({ name, code, lat, lon }: TimetableStop): LegEnd => ({
   name,
@@ -83,7 +93,7 @@ export const rideLegOf = (
     ],
     route: route.badge,
     headsign: headsignAt(timetable, trip, from),
-    polyline: encodePolyline(pathBetween(timetable, pattern, from, to)),
+    polyline: polylineOf(pathBetween(timetable, pattern, from, to)),
     stopsBetween,
   }
 }

@@ -2,7 +2,7 @@ import type { Label, Rider } from './labels'
 import type { Run } from './lanes'
 import { patienceUntil } from './riders'
 import type { Span } from './rules'
-import type { Schedule } from './schedule'
+import { departureAt, type Schedule } from './schedule'
 
 /** A stretch of one run, between two positions in its list of stops. */
 export type Ride = { run: Run; from: number; to: number; stayAboard: boolean }
@@ -19,19 +19,18 @@ export const spanOn = ({ mirrored }: Schedule, { departSec, arriveSec }: Span): 
  * that comes. This moves the ride behind `label` as close as it can go to the one that `next` is on.
  */
 const closeUp = (schedule: Schedule, label: Label, next: Rider): Rider => {
-  const { laneFirstRun, runLane, runArrivals, arrivals, callDepartures, departures } = schedule
+  const { laneFirstRun, runLane, runArrivals, arrivals } = schedule
   const { rider, alightCall } = label
   if (!rider.changedFrom) return rider
-  const leaves = (run: number, call: number) => departures[callDepartures[call]! + run]!
   const arrives = (run: number) => arrivals[runArrivals[run]! + alightCall]!
-  const lastArrivalSec = arrives(rider.run) + leaves(next.run, next.call) - label.sec
+  const lastArrivalSec = arrives(rider.run) + departureAt(schedule, next.call, next.run) - label.sec
   const lastDepartureSec = patienceUntil(rider.changedFrom.sec)
   const end = laneFirstRun[runLane[rider.run]! + 1]!
   let { run } = rider
   while (
     run + 1 < end &&
     arrives(run + 1) <= lastArrivalSec &&
-    leaves(run + 1, rider.call) <= lastDepartureSec
+    departureAt(schedule, rider.call, run + 1) <= lastDepartureSec
   )
     run++
   return { ...rider, run }

@@ -4,7 +4,7 @@ import { Prospects } from './prospects'
 import type { Approach, Start } from './question'
 import { patienceUntil, Riders } from './riders'
 import { MAX_RIDES } from './rules'
-import { firstRunFrom, type Schedule } from './schedule'
+import { departureAt, firstRunFrom, type Schedule } from './schedule'
 import type { Corridor } from './survey'
 
 /** McRAPTOR with a bag of labels at each stop, for journeys of exactly `maxRides` rides. */
@@ -43,8 +43,8 @@ class ParetoSearch {
     meters: number,
     changedFrom: Label | null,
   ) {
-    const { callStop, callDepartures, departures } = this.schedule
-    const sec = departures[callDepartures[call]! + run]!
+    const { callStop } = this.schedule
+    const sec = departureAt(this.schedule, call, run)
     if (changedFrom && sec > patienceUntil(changedFrom.sec)) return
     const ridesLeft = this.maxRides - this.rides + 1
     if (meters < this.prospects.allowanceWhenReady(callStop[call]!, sec, departSec, ridesLeft))

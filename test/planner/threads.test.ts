@@ -1,0 +1,61 @@
+import { planRequestSchema } from '@halfpast/contract/plan'
+import { emptySnapshot } from '@halfpast/server/live/snapshot'
+import { createPlanner, MAX_PLANS_IN_HAND } from '@halfpast/server/planner/planner'
+import { queryOf } from '@halfpast/server/planner/query'
+import { afterAll, expect, test } from 'vitest'
+
+import { timetableOf } from '../support/network'
+import { secOf } from '../support/realtime'
+import { lineOf, requestOf } from './planOn'
+
+const viewWithBusAt = (time: string) => ({
+  timetable: timetableOf(`route 1 days=tue \n A B \n ${time} 09:00`),
+  snapshot: emptySnapshot(secOf('07:00')),
+})
+const view = viewWithBusAt('08:00')
+const query = queryOf(
+  view.timetable,
+  planRequestSchema.parse(requestOf(view.timetable, 'A to B at 07:00')),
+  0,
+)
+const linesOf = (json: string) => JSON.parse(json).itineraries.map(lineOf)
+
+const planner = createPlanner(null, new URL('./dyingWorker.ts', import.meta.url))
+afterAll(planner.close)
+
+test('a thread that dies fails its own plan and no other', async () => {
+  const fatal = { ...query, origin: { ...query.origin, name: 'Nowhere' } }
+  const results = await Promise.allSettled(
+    [fatal, query, fatal, query, query].map((asked) => planner.plan(view, asked)),
+  )
+  expect(results.map(({ status }) => status)).toEqual([
+    'rejected',
+    'fulfilled',
+    'rejected',
+    'fulfilled',
+    'fulfilled',
+  ])
+})
+
+test('a full queue refuses at once, and takes plans again when it drains', async () => {
+  const accepted = Array.from({ length: MAX_PLANS_IN_HAND }, () => planner.plan(view, query))
+  await expect(planner.plan(view, query)).rejects.toMatchObject({
+    status: 503,
+    code: 'planner_busy',
+    retryAfterSec: 2,
+  })
+  await Promise.all(accepted)
+  expect(linesOf(await planner.plan(view, query))).toEqual(['A 08:00 1 B 09:00'])
+})
+
+test('plans in hand finish on the old timetable when a new one arrives', async () => {
+  const replies = await Promise.all(
+    [view, view, view, viewWithBusAt('08:30')].map((each) => planner.plan(each, query)),
+  )
+  expect(replies.flatMap(linesOf).map((line) => line.slice(2, 7))).toEqual([
+    '08:00',
+    '08:00',
+    '08:00',
+    '08:30',
+  ])
+})
