@@ -1,6 +1,5 @@
 import { execFile } from 'node:child_process'
 import { mkdtemp, rm } from 'node:fs/promises'
-import { createRequire } from 'node:module'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
@@ -8,22 +7,20 @@ import { promisify } from 'node:util'
 
 import { afterAll } from 'vitest'
 
+import { EXPO_CLI, EXPO_OFFLINE_ENV } from '../../dev/expoOffline'
+
 export const ROOT = fileURLToPath(new URL('../../', import.meta.url))
 export const APP = join(ROOT, 'app')
 
-const CLI = createRequire(import.meta.url).resolve('expo/bin/cli')
-
 /** Runs the Expo command line with no network, and with the settings of a release build. */
 export const expo = (cwd: string, args: string[], settings: Record<string, string> = {}) =>
-  promisify(execFile)(process.execPath, [CLI, ...args], {
+  promisify(execFile)(process.execPath, [EXPO_CLI, ...args], {
     cwd,
     env: {
       PATH: process.env.PATH,
       HOME: process.env.HOME,
       CI: '1',
-      EXPO_OFFLINE: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
-      EXPO_NO_TELEMETRY: '1',
+      ...EXPO_OFFLINE_ENV,
       EXPO_NO_DOTENV: '1',
       EXPO_PUBLIC_API_URL: 'https://halfpast.example.org',
       EXPO_PUBLIC_MAPBOX_TOKEN: 'pk.test',

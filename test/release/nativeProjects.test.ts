@@ -7,7 +7,8 @@ import { APP, expo, ROOT, temporaryFolder } from './expo'
 
 const folder = join(await temporaryFolder(), 'app')
 const read = (path) => readFile(join(folder, path), 'utf8')
-const captures = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]).toSorted()
+const captures = (text: string, pattern: RegExp) =>
+  [...text.matchAll(pattern)].map((match) => match[1]).toSorted()
 const plistArray = (text, key) =>
   captures(text.split(`<key>${key}</key>`)[1].split('</array>')[0], /<string>(.*?)</g)
 

@@ -4,6 +4,8 @@ import { servicesOf } from '@/reminders/services'
 
 import { startStack } from '../support/stack'
 
+const GOODWOOD = '6697'
+
 const stack = await startStack()
 afterAll(stack.close)
 
@@ -65,5 +67,5 @@ test('so it does on the recorded feeds', async ({ skip, onTestFinished }) => {
     feeds: 'recorded',
   })
   onTestFinished(real.close)
-  await expectAgreement(real, '6665')
+  await expectAgreement(real, GOODWOOD)
 })

@@ -18,21 +18,29 @@ export interface Reminder {
   fireAt: number
 }
 
+interface Outlook {
+  now: number
+  until?: number
+  limit: number
+  /** Those of this alert. */
+  issued: Issued[]
+}
+
 /** An alert's coming reminders, soonest first. */
 export const comingReminders = (
   timing: AlertTiming,
   schedule: Schedule,
-  { now, limit, issued }: { now: number; limit: number; issued: Issued[] },
+  { now, until = Infinity, limit, issued }: Outlook,
 ) => {
   const services = servicesOf(schedule)
   const earlier = issuedByRun(issued, services)
   const byRun = new Map<string, { service: Service; fireAt: number; id: string | undefined }>()
 
   for (const service of services) {
-    if (byRun.size === limit) break
     if (service.leavesAt <= now) continue
     const dueAt = service.leavesAt - timing.leadMin * MINUTE_MS
     const fireAt = Math.max(dueAt, now)
+    if (byRun.size === limit || fireAt > until) break
     if (!isInWindow(timing, fireAt)) continue
 
     const run = runKey(service)
@@ -44,7 +52,7 @@ export const comingReminders = (
   return [...byRun.values()]
 }
 
-export interface Situation {
+interface Situation {
   alerts: DepartureAlert[]
   scheduleOf: (alert: DepartureAlert) => Schedule | undefined
   issued: Issued[]
@@ -83,16 +91,17 @@ export const planReminders = (situation: Situation): ReminderPlan => {
     if (!alert.enabled || !schedule || !lastDate) continue
     runsOutAt.push(openingAfter(alert, lastDate))
 
-    const coming = comingReminders(alert, schedule, { now, limit: capacity, issued })
+    const until = wanted[capacity - 1]?.fireAt
+    const coming = comingReminders(alert, schedule, { now, until, limit: capacity, issued })
     for (const { service, fireAt, id = newId(alert, service) } of coming) {
       const replacement = service.disruption
         ? firstServiceFrom(schedule, service.leavesAt)
         : undefined
       wanted.push({ id, alert, service, replacement, fireAt })
     }
+    wanted.sort((a, b) => a.fireAt - b.fireAt).splice(capacity)
   }
 
-  wanted.sort((a, b) => a.fireAt - b.fireAt)
   const slots = capacity - 1 - untouched.filter(({ fireAt }) => fireAt > now).length
   const topUpAt = Math.min(wanted[slots]?.fireAt ?? Infinity, ...runsOutAt.filter((ms) => ms > now))
   return {

@@ -67,7 +67,8 @@ export const syncReminders = (delivery: Delivery) => {
 /** Syncs from what is kept, so that a slow network delays nothing, and again with fresh data. */
 export const checkReminders = async (delivery: Delivery) => {
   await syncReminders(delivery)
+  const kept = keptSchedules.store.getState()
   const isRenewed = await renewSchedules()
-  await syncReminders(delivery)
+  if (keptSchedules.store.getState() !== kept) await syncReminders(delivery)
   return isRenewed
 }

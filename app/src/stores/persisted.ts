@@ -30,7 +30,7 @@ export const createPersistedStore = <Schema extends z.ZodObject>({
   migrations = [],
 }: Definition<Schema>) => {
   type State = z.output<Schema>
-  type Recipe = (draft: Draft<State>) => void
+  type Recipe = (draft: Draft<State>) => unknown
 
   const defaults = schema.parse({})
   let setAside: SetAside[] = []

@@ -48,6 +48,7 @@ export const saved = {
     toggle: 'Alert for {{ride}}',
     summary: '{{days}}, {{windowStart}}–{{windowEnd}}, {{leadMin}} min before',
     next: 'Next reminder {{time}}',
+    off: 'Off',
     none: 'No reminders in the coming week',
     waiting: 'No connection. Reminders start once the timetable has loaded.',
     denied: 'Notifications are off for Halfpast, so alerts cannot reach you.',

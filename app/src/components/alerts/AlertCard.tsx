@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { NextReminder } from '@/components/alerts/NextReminder'
 import { RideSummary } from '@/components/alerts/RideSummary'
@@ -16,9 +17,9 @@ export const AlertCard = ({ alert }: { alert: DepartureAlert }) => {
   const { id } = alert
 
   return (
-    <Card className="mx-4 mb-3 flex-row items-start gap-2 py-1">
+    <Card className="mx-4 mb-3 py-1">
       <Touchable
-        className="flex-1 gap-1 py-2.5"
+        className="gap-1 pt-2.5"
         onPress={() => router.push({ params: { id }, pathname: '/alert' })}
       >
         <RideSummary
@@ -26,13 +27,26 @@ export const AlertCard = ({ alert }: { alert: DepartureAlert }) => {
           savedRouteId={alert.savedRouteId}
         />
         <Text size="detail">{timingText(alert)}</Text>
-        {alert.enabled && <NextReminder alert={alert} />}
       </Touchable>
-      <Switch
-        label={t('alerts.toggle', { ride: rideText(alert) })}
-        onChange={(enabled) => patchAlert(id, { enabled })}
-        value={alert.enabled}
-      />
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          {alert.enabled ? (
+            <NextReminder alert={alert} />
+          ) : (
+            <Text
+              size="detail"
+              tone="faint"
+            >
+              {t('alerts.off')}
+            </Text>
+          )}
+        </View>
+        <Switch
+          label={t('alerts.toggle', { ride: rideText(alert) })}
+          onChange={(enabled) => patchAlert(id, { enabled })}
+          value={alert.enabled}
+        />
+      </View>
     </Card>
   )
 }

@@ -75,7 +75,7 @@ export const AlertForm = ({ onChangeRide, subject }: Props) => {
       header={<Header title={t(isNew ? 'editor.new' : 'editor.edit')} />}
     >
       <PermissionBanner />
-      <Card className="flex-row items-center gap-2 py-3">
+      <Card className="flex-row flex-wrap items-center gap-x-2 py-3">
         <RideSummary
           ride={alert}
           savedRouteId={alert.savedRouteId}

@@ -18,10 +18,10 @@ export const RideSummary = ({ ride, savedRouteId }: Props) => {
 
   return (
     <View className="shrink grow gap-1">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <RoutePill route={ride.route} />
         <Text
-          className="flex-1"
+          className="shrink"
           weight="semibold"
         >
           {t('alerts.towards', { towards: ride.towards })}

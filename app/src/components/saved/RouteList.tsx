@@ -59,6 +59,7 @@ export const RouteList = () => {
             title={t('routes.empty')}
           />
         }
+        maxToRenderPerBatch={3}
         onDragBegin={() => setIsDragging(true)}
         onDragEnd={({ data, to }) => {
           setIsDragging(false)
