@@ -1,3 +1,4 @@
+import { CONNECTION_BACKLOG } from './http/limits'
 import { smtpMailer } from './mail/mailer'
 import { buildServer } from './server'
 import { readSettings } from './settings'
@@ -21,7 +22,7 @@ const start = async () => {
       void app.close()
     })
   }
-  await app.listen({ host: settings.host, port: settings.port })
+  await app.listen({ host: settings.host, port: settings.port, backlog: CONNECTION_BACKLOG })
 }
 
 start().catch((error: unknown) => {

@@ -5,11 +5,8 @@ import swagger from '@fastify/swagger'
 import { ApiError } from '@halfpast/contract/errors'
 import { DAY_SEC } from '@halfpast/contract/time'
 import Fastify from 'fastify'
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod'
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod'
+import type { ZodType } from 'zod'
 
 import manifest from '../../package.json' with { type: 'json' }
 import type { Settings } from '../settings'
@@ -29,7 +26,12 @@ export const createApp = async (settings: Settings, logStream?: LogStream) => {
   })
   app.server.maxConnections = MAX_CONNECTIONS
   app.setValidatorCompiler(validatorCompiler)
-  app.setSerializerCompiler(serializerCompiler)
+  // The provider's serializer encodes, which takes three times as long, and no reply has a codec.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  )
   app.setErrorHandler(sendError)
   app.setNotFoundHandler(() => {
     throw new ApiError(404, 'not_found', 'There is nothing at this address.')

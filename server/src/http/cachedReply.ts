@@ -6,6 +6,9 @@ import type { FastifyReply } from 'fastify'
 
 import type { Context } from '../context'
 
+/** Half the time of the default level, for a board that is 7% larger. */
+const GZIP_LEVEL = 2
+
 type Entry = { json: Buffer; etag: string; gzip?: Buffer }
 
 /** `stamp` lists what a reply depends on besides its request. When any of it changes, every reply is forgotten. */
@@ -46,7 +49,7 @@ const replyCache = (maxAgeSec: number, stamp: () => [source: object, second?: nu
     if (headers['if-none-match']?.includes(entry.etag)) {
       reply.code(304).send()
     } else if (/\bgzip\b(?!;\s*q=0(?:\.0*)?(?:,|$))/.test(headers['accept-encoding'] ?? '')) {
-      entry.gzip ??= gzipSync(entry.json)
+      entry.gzip ??= gzipSync(entry.json, { level: GZIP_LEVEL })
       reply
         .type('application/json; charset=utf-8')
         .header('content-encoding', 'gzip')
