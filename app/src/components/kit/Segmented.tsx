@@ -19,7 +19,7 @@ export const Segmented = <Value extends string>({
 }: Props<Value>) => (
   <View
     aria-label={label}
-    className="bg-surface flex-row rounded-xl p-0.5"
+    className="bg-surface flex-row flex-wrap rounded-xl p-0.5"
     role="radiogroup"
   >
     {options.map((option) => {
@@ -29,7 +29,7 @@ export const Segmented = <Value extends string>({
           key={option.value}
           aria-checked={chosen}
           className={cn(
-            'shrink grow items-center justify-center rounded-[10px] px-2 py-1',
+            'shrink grow items-center justify-center rounded-[10px] p-1',
             chosen && 'bg-chosen shadow-sm',
           )}
           onPress={() => onChange(option.value)}

@@ -9,7 +9,9 @@ import { usePlatform } from '@/platform/platform'
 export const CrashScreen = ({ error, retry }: ErrorBoundaryProps) => {
   const { t } = useTranslation()
   const { reportCrash } = usePlatform()
-  useEffect(() => reportCrash(error), [error, reportCrash])
+  useEffect(() => {
+    reportCrash(error)
+  }, [error, reportCrash])
 
   const startAgain = () => void retry().then(() => router.replace('/'))
 

@@ -33,33 +33,35 @@ export const DepartureRow = ({ brief, departure, outdated }: Props) => {
       className="flex-row items-center gap-3 py-2"
       onPress={() => openTrip(departure, { call, from: stopId })}
     >
-      <RoutePill route={route} />
-      <View className="flex-1">
-        <Text
-          numberOfLines={brief ? 1 : undefined}
-          struck={cancelled}
-          tone={cancelled ? 'faint' : 'ink'}
-        >
-          {headsign}
-        </Text>
-        {details ? (
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-0.5">
+        <RoutePill route={route} />
+        <View className="shrink grow basis-22">
           <Text
             numberOfLines={brief ? 1 : undefined}
-            size="detail"
-            tone="faint"
+            struck={cancelled}
+            tone={cancelled ? 'faint' : 'ink'}
           >
-            {moved && (
-              <Text
-                size="detail"
-                struck
-                tone="faint"
-              >
-                {clockTime(Date.parse(scheduledAt))}
-              </Text>
-            )}
-            {moved ? ` ${details}` : details}
+            {headsign}
           </Text>
-        ) : null}
+          {details ? (
+            <Text
+              numberOfLines={brief ? 1 : undefined}
+              size="detail"
+              tone="faint"
+            >
+              {moved && (
+                <Text
+                  size="detail"
+                  struck
+                  tone="faint"
+                >
+                  {clockTime(Date.parse(scheduledAt))}
+                </Text>
+              )}
+              {moved ? ` ${details}` : details}
+            </Text>
+          ) : null}
+        </View>
       </View>
       <View className="items-end">
         <Text

@@ -117,7 +117,9 @@ export const MapboxView = ({
       animationMode: 'easeTo',
     }),
   )
-  useEffect(() => move(camera), [camera])
+  useEffect(() => {
+    move(camera)
+  }, [camera])
 
   return (
     <MapView
