@@ -25,9 +25,9 @@ export const useProgress = (legs: Leg[]) => {
   const lost = needsReroute(progress)
 
   const { isError, mutate } = useMutation({
-    mutationFn: ({ from: { lat, lon }, replacing }: { from: Fix; replacing: Leg }) =>
+    mutationFn: ({ from, replacing }: { from: Fix; replacing: Leg }) =>
       fetchWalk(from, replacing.to),
-    onSuccess: ({ walk }, { replacing }) =>
+    onSuccess: (walk, { replacing }) =>
       setProgress((now) =>
         now.legs[now.legIndex] === replacing && needsReroute(now) ? withNewWalk(now, walk) : now,
       ),

@@ -3,16 +3,17 @@ import type { LatLon } from '@halfpast/contract/geo'
 import type { MapSource } from '@/platform/map'
 import { collectionOf, lineFeature, pointFeature } from '@/utils/map/features'
 
-const DASHES = {
+const STROKES = {
   dashed: { 'line-dasharray': [1.5, 2] },
   dotted: { 'line-dasharray': [0, 1.8] },
   solid: {},
+  wide: { 'line-width': 12 },
 }
 
 export const pathSource = (
   id: string,
   paths: { points: LatLon[]; color: string }[],
-  stroke: keyof typeof DASHES = 'solid',
+  stroke: keyof typeof STROKES = 'solid',
 ): MapSource => ({
   data: collectionOf(
     paths
@@ -24,7 +25,7 @@ export const pathSource = (
     {
       id,
       layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: { 'line-color': ['get', 'color'], 'line-width': 5, ...DASHES[stroke] },
+      paint: { 'line-color': ['get', 'color'], 'line-width': 5, ...STROKES[stroke] },
       type: 'line',
     },
   ],

@@ -1,0 +1,144 @@
+import { validate } from '@mapbox/mapbox-gl-style-spec'
+import { expect, onTestFinished, test } from 'vitest'
+
+import { openApp } from '../support/browser'
+import { drawnMap } from '../support/drawnMap'
+import { gtfsZipOf, timetableOf } from '../support/network'
+import { feedsOf, pointOnTrip } from '../support/realtime'
+import { startStack } from '../support/stack'
+
+const NORWOOD = { lat: -34.921, lon: 138.63 }
+const NETWORK = `
+  stop B "Stop 7 The Parade - North side" at=-34.9205,138.631 code=13297 suburb=Norwood
+  stop A "Stop 5 The Parade - North side" near=B east=-900
+  stop C "Stop 12 Magill Rd - North side" near=B east=2000
+  route H20
+       A      B      C
+    t1 07:55  08:00  08:10  headsign=Paradise
+    t2 08:15  08:20  08:30  headsign=Paradise
+    t3 08:25  08:30  08:40  headsign=Paradise
+    t4 08:35  08:40  08:50  headsign=Paradise`
+
+const open = async (options) => {
+  const stack = await startStack({
+    feeds: feedsOf({
+      alerts: [
+        {
+          body: '<p>Use the stop 50 m east.</p>',
+          header: 'Stop 7 The Parade relocated',
+          routeIds: ['H20'],
+        },
+      ],
+      at: '08:00',
+      positions: [{ tripId: 't1', ...pointOnTrip(timetableOf(NETWORK), 't1', 0.7) }],
+      updates: [
+        { stops: 'B 08:01:30', tripId: 't1' },
+        { cancelled: true, tripId: 't2' },
+        { stops: 'B skip', tripId: 't3' },
+      ],
+    }),
+    zip: await gtfsZipOf(NETWORK),
+  })
+  onTestFinished(stack.close)
+  const app = await openApp(stack, { location: NORWOOD, ...options })
+  return { app, map: drawnMap(app) }
+}
+
+test.for(['light', 'dark'])('Map leads to Stop and on to Trip (%s)', async (colorScheme) => {
+  const { app, map } = await open({ colorScheme })
+  await app.see('on time')
+  await app.checkAccess()
+
+  await map.tapFirst('stops')
+  await app.see('Stop code 13297 · Norwood')
+  const rows = await app.page
+    .getByRole('button', { name: /H20 to/ })
+    .evaluateAll((all) => all.map((row) => row.ariaLabel))
+  expect(rows).toEqual([
+    'H20 to Paradise, leaves 08:01, on time, live',
+    'cancelled, H20 to Paradise, leaves 08:20',
+    'not stopping, H20 to Paradise, leaves 08:30',
+    'H20 to Paradise, leaves 08:40, scheduled',
+  ])
+  await app.tap('Stop 7 The Parade relocated')
+  await app.see('Use the stop 50 m east.')
+  await app.checkAccess()
+
+  await app.tap(/leaves 08:01/)
+  await app.see('Stop 12 Magill Rd')
+  expect(app.page.url()).toContain('/trip/t1')
+})
+
+test('a vehicle leads to its Trip, and the hidden map stops polling', async () => {
+  const { app, map } = await open()
+  await app.see('on time')
+  await map.tapFirst('vehicle-dots')
+  await app.page.waitForURL(/trip\/t1/)
+  await app.see('Stop 12 Magill Rd')
+
+  app.requests.length = 0
+  await app.advance(16_000)
+  await expect.poll(() => app.requests.join()).toContain('/trips/t1')
+  expect(app.requests.join()).not.toMatch(/vehicles|departures/)
+})
+
+test('nothing polls while the app is in the background', async () => {
+  const { app } = await open({ path: '/stop/B' })
+  await app.see('on time')
+  const setVisibility = (value) =>
+    app.page.evaluate((state) => {
+      Object.defineProperty(document, 'visibilityState', { configurable: true, value: state })
+      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }))
+    }, value)
+
+  await setVisibility('hidden')
+  app.requests.length = 0
+  await app.advance(60_000)
+  await app.see('as of 08:00')
+  expect(app.requests).toEqual([])
+
+  await setVisibility('visible')
+  await app.gone('as of 08:00')
+})
+
+test('a frozen feed fades its vehicle after 2 minutes and hides it after 10', async () => {
+  const { app, map } = await open()
+  const opacities = async () =>
+    (await map.features('vehicles')).map(({ properties }) => properties.opacity)
+
+  await expect.poll(opacities).toEqual([1])
+  await app.advance(6 * 60_000)
+  await expect.poll(opacities).toEqual([0.45])
+  await app.see('Live data is unavailable')
+  await app.advance(5 * 60_000)
+  await expect.poll(opacities).toEqual([])
+})
+
+test.for([
+  [null, 'Location is off'],
+  [{ lat: -37.81, lon: 144.96 }, 'You are outside Greater Adelaide'],
+])(
+  'without a location in the region the map shows the city centre (%#)',
+  async ([location, why]) => {
+    const { app, map } = await open({ location })
+    await app.tap('Show where I am')
+    await app.see(why)
+    expect(await map.camera()).toMatchObject({
+      lat: expect.closeTo(-34.9285, 3),
+      lng: expect.closeTo(138.6, 3),
+    })
+  },
+)
+
+test('the layers are valid for Mapbox', async () => {
+  const { map } = await open()
+  await expect.poll(() => map.features('vehicles')).toHaveLength(1)
+  expect(
+    validate({ ...(await map.style()), glyphs: 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf' }),
+  ).toEqual([])
+})
+
+test('a stop with nothing due says so', async () => {
+  const { app } = await open({ path: '/stop/C' })
+  await app.see('No services in the next 2 hours.')
+})

@@ -1,0 +1,23 @@
+const path = require('node:path')
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  rootDir: path.join(__dirname, '../..'),
+  roots: ['<rootDir>/test/phone'],
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/phone/noStyles.cjs',
+    '^@/(.*)$': '<rootDir>/app/src/$1',
+  },
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['<rootDir>/test/phone/nativeModules.ts'],
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { caller: { bundler: 'metro', name: 'metro', platform }, presets: ['babel-preset-expo'] },
+    ],
+  },
+  // Most of the app's libraries ship as ES modules, so only Babel's own runtime is left alone.
+  transformIgnorePatterns: ['/node_modules/(@babel|react|react-test-renderer|lodash)/'],
+})
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 600_000 }

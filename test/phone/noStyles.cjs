@@ -1,0 +1,2 @@
+// Metro compiles the app's CSS. Jest has no use for it.
+module.exports = {}
