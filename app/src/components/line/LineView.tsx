@@ -17,11 +17,11 @@ import { replacementText } from '@/utils/trains/lineText'
 export const LineView = ({ diagram, outdated }: { diagram: DiagramReply; outdated: boolean }) => {
   const { t } = useTranslation('trains')
   const { alerts, line, stations } = diagram
-  const { fontScale, height } = useWindowDimensions()
+  const { fontScale, height, width } = useWindowDimensions()
   const now = useNow(MINUTE_MS)
   const scroller = useRef<ScrollView>(null)
   const hasScrolled = useRef(false)
-  const scale = diagramScale(fontScale)
+  const scale = diagramScale(fontScale, width)
   const ownIds = useStationPairs(({ pairs }) => pairs)
     .map(({ from, to }) => [from.id, to.id])
     .filter((ends) => ends.every((end) => stations.some(({ id }) => id === end)))

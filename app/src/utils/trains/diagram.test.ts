@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 
-import { spaceOut } from './diagram'
+import { diagramScale, spaceOut } from './diagram'
 
 const train = (heading, row) => ({ at: { lane: 0, row }, heading, soon: { lane: 0, row } })
 
@@ -19,4 +19,8 @@ test('a train close behind another is drawn further back, on its own rail only',
     'up 3.65',
     'up 8',
   ])
+})
+
+test('rows grow with large text, as far as the names still fit across the screen', () => {
+  expect([320, 400, 800].map((width) => diagramScale(1.5, width).rowHeight)).toEqual([48, 60, 72])
 })

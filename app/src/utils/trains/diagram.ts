@@ -1,8 +1,11 @@
 import type { DiagramPoint, DiagramReply, DiagramTrain } from '@halfpast/contract/trains'
 
+/** At normal size the names just fit between the rails on this, so text grows only as far as the screen allows. */
+const NARROWEST_SCREEN = 320
+
 /** Sizes in points. Each direction has a rail, `railInset` from its own edge of the diagram. */
-export const diagramScale = (fontScale: number) => {
-  const textScale = Math.min(Math.max(fontScale, 1), 1.4)
+export const diagramScale = (fontScale: number, screenWidth: number) => {
+  const textScale = Math.max(1, Math.min(fontScale, screenWidth / NARROWEST_SCREEN))
   return { laneWidth: 20, railInset: 20 + 48 * textScale, rowHeight: 48 * textScale, textScale }
 }
 export type DiagramScale = ReturnType<typeof diagramScale>
