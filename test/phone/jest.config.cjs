@@ -20,4 +20,9 @@ const project = (platform) => ({
   transformIgnorePatterns: ['/node_modules/(@babel|react|react-test-renderer|lodash)/'],
 })
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 600_000 }
+module.exports = {
+  // An app never ends, so nothing stops its timers.
+  forceExit: true,
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 300_000,
+}

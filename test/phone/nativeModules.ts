@@ -56,3 +56,11 @@ jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),
   getLastNotificationResponse: () => null,
 }))
+
+// jest-expo's mocks are generated on iOS, which has no notification channels.
+Object.assign(require('expo-modules-core').NativeModulesProxy, {
+  ExpoNotificationChannelGroupManager: {},
+  ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
+})
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')

@@ -16,8 +16,12 @@ beforeAll(async () => {
     env: { ...process.env, TSX_TSCONFIG_PATH: 'test/tsconfig.json' },
     execArgv: ['--import', 'tsx'],
   })
-  const [{ token, url }] = await once(server, 'message', { signal: AbortSignal.timeout(60_000) })
+  const [{ nowMs, token, url }] = await once(server, 'message', {
+    signal: AbortSignal.timeout(60_000),
+  })
   jest.doMock('expo-secure-store', () => ({ getItemAsync: async () => token }))
+  const [realNow, shift] = [Date.now, nowMs - Date.now()]
+  Date.now = () => realNow() + shift
   process.env.EXPO_PUBLIC_API_URL = url
   // A phone's fetch and sockets are native code, so Node's stand in for them.
   Object.assign(
@@ -29,14 +33,15 @@ beforeAll(async () => {
 })
 
 afterAll(async () => {
-  require('@/api/queryClient').queryClient.clear()
   server.disconnect()
   await once(server, 'exit')
 })
 
 const see = async (text) => (await screen.findAllByText(text, undefined, PATIENT))[0]
-const tap = async (name) =>
-  fireEvent.press((await screen.findAllByRole('button', { name }, PATIENT))[0])
+const tap = async (name) => {
+  const [button] = await screen.findAllByRole('button', { name }, PATIENT)
+  await act(async () => fireEvent.press(button))
+}
 const go = (path) => act(async () => router.navigate(path))
 
 test('the release root renders every route', async () => {
