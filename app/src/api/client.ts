@@ -5,6 +5,7 @@ import type { z } from 'zod'
 import { SECOND_MS } from '@/constants/time'
 
 const TIMEOUT_MS = 8 * SECOND_MS
+const BODY_TIMEOUT_MS = 15 * SECOND_MS
 
 /** The server understood the request and said no. Every other failure is "No connection". */
 export class ApiRefusal extends Error {
@@ -29,6 +30,16 @@ export const connectApi = (url: string) => {
 
 export const apiUrl = (path: string) => `${serverUrl}${path}`
 
+/** ky's timeout ends with the headers, and on Android a body that is cut off never settles. */
+const readBody = (response: Response) =>
+  new Promise<unknown>((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The reply was cut off')), BODY_TIMEOUT_MS)
+    void response
+      .json()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer))
+  })
+
 export const request = async <Reply>(schema: z.ZodType<Reply>, path: string, options?: Options) => {
   const response = await ky(apiUrl(path), {
     retry: 0,
@@ -38,7 +49,7 @@ export const request = async <Reply>(schema: z.ZodType<Reply>, path: string, opt
   })
   if (response.status >= 500) throw new Error(`The server answered ${response.status}`)
 
-  const body: unknown = response.status === 204 ? undefined : await response.json()
+  const body = response.status === 204 ? undefined : await readBody(response)
   if (!response.ok) throw new ApiRefusal(response.status, errorReplySchema.parse(body))
   return schema.parse(body)
 }
