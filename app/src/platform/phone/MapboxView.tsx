@@ -21,9 +21,9 @@ import {
   type MapSource,
   type MapViewProps,
 } from '@/platform/map'
-import { lonLat } from '@/utils/map/features'
+import { lonLat, nearestFeature } from '@/utils/map/features'
 
-type LayerProps = { id: string; minZoomLevel?: number; style: object }
+type LayerProps = { id: string; minZoomLevel?: number; sourceID?: string; style: object }
 
 const LAYERS: Record<MapLayer['type'], ComponentType<LayerProps>> = {
   circle: CircleLayer,
@@ -62,7 +62,8 @@ const Source = ({ source: { data, id, layers, onPress } }: { source: MapSource }
     id={id}
     onPress={
       onPress &&
-      (({ features: [feature] }) => {
+      (({ coordinates: { latitude, longitude }, features }) => {
+        const feature = nearestFeature(features, { lat: latitude, lon: longitude })
         if (feature?.properties) onPress(feature.properties)
       })
     }
@@ -133,6 +134,8 @@ export const MapboxView = ({
       scaleBarEnabled={false}
       style={StyleSheet.absoluteFill}
       styleURL={`mapbox://styles/mapbox/${dark ? 'dark-v11' : 'light-v11'}`}
+      // Android neither rounds the corners of a surface view nor fades it with its screen.
+      surfaceView={false}
     >
       <Camera
         ref={lens}
