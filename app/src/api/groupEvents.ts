@@ -1,6 +1,6 @@
 import type { GroupEvent } from '@halfpast/contract/groupEvents'
 
-export type GroupListener = {
+type GroupListener = {
   /** `joined` comes first, and again after each drop, when events may have been missed. */
   onEvent: (event: GroupEvent) => void
   onDrop: () => void

@@ -1,6 +1,6 @@
 import { useCSSVariable, useUniwind } from 'uniwind'
 
-export type ColorToken =
+type ColorToken =
   | 'canvas'
   | 'surface'
   | 'raised'

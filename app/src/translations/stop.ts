@@ -6,7 +6,6 @@ export const stop = {
   leaves: 'leaves {{time}}',
   live: 'live',
   openGroup: 'Open group',
-  planFromHere: 'Plan a trip from here',
   restriction: {
     booking: 'Booking needed',
     industrial: 'Industrial service',

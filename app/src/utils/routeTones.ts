@@ -1,6 +1,7 @@
+import { memoize } from '@halfpast/contract/memoize'
 import { argbFromHex, Hct, hexFromArgb, TonalPalette } from '@material/material-color-utilities'
 
-export interface RouteTones {
+interface RouteTones {
   /** A badge or bar. `onFill` is readable on it. */
   fill: string
   onFill: string
@@ -8,8 +9,6 @@ export interface RouteTones {
   stroke: string
   /** A card's ground. The text tokens are readable on it. */
   tint: string
-  /** A divider on `tint`. */
-  tintLine: string
 }
 
 /** White text needs a tone of 49 or less under it; above 65 the colour would turn to mud. */
@@ -30,16 +29,12 @@ const workOut = (color: string, dark: boolean): RouteTones => {
     onFill: light ? '#18181b' : '#ffffff',
     stroke: shade(chroma, dark ? 70 : Math.min(tone, 55)),
     tint: shade(dark ? 14 : 8, dark ? 16 : 95),
-    tintLine: shade(12, dark ? 26 : 88),
   }
 }
 
-const known = new Map<string, RouteTones>()
+const REMEMBERED_COLORS = 512
+const lightTones = memoize((color: string) => workOut(color, false), REMEMBERED_COLORS)
+const darkTones = memoize((color: string) => workOut(color, true), REMEMBERED_COLORS)
 
 /** Turns a feed colour, whatever its contrast, into a set that is safe to draw with. */
-export const routeTones = (color: string, dark: boolean) => {
-  const key = `${color}:${dark}`
-  const tones = known.get(key) ?? workOut(color, dark)
-  known.set(key, tones)
-  return tones
-}
+export const routeTones = (color: string, dark: boolean) => (dark ? darkTones : lightTones)(color)

@@ -5,7 +5,7 @@ import { TABS } from '@/constants/tabs'
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />
 
-const TabsLayout = () => (
+const MainTabs = () => (
   <Tabs
     screenOptions={{ headerShown: false }}
     tabBar={renderTabBar}
@@ -19,4 +19,4 @@ const TabsLayout = () => (
   </Tabs>
 )
 
-export default TabsLayout
+export default MainTabs

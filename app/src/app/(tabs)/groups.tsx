@@ -5,7 +5,7 @@ import { GroupFinder } from '@/components/groups/GroupFinder'
 import { Header } from '@/components/kit/Header'
 import { Screen } from '@/components/kit/Screen'
 
-const GroupsScreen = () => {
+const GroupsTab = () => {
   const { t } = useTranslation('groups')
   const header = (
     <Header
@@ -24,4 +24,4 @@ const GroupsScreen = () => {
   )
 }
 
-export default GroupsScreen
+export default GroupsTab

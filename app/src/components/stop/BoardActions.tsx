@@ -16,7 +16,7 @@ export const BoardActions = ({ stopId }: { stopId: string }) => {
   const [choosing, setChoosing] = useState(false)
   const onlyRoute = routes.data?.length === 1 ? routes.data[0] : undefined
 
-  const openGroup = (routeId: string) => {
+  const askForGroup = (routeId: string) => {
     setChoosing(false)
     router.dismissTo({ params: { routeId }, pathname: '/groups' })
   }
@@ -33,7 +33,7 @@ export const BoardActions = ({ stopId }: { stopId: string }) => {
         className="grow"
         icon="users"
         label={t('openGroup')}
-        onPress={() => (onlyRoute ? openGroup(onlyRoute.id) : setChoosing(true))}
+        onPress={() => (onlyRoute ? askForGroup(onlyRoute.id) : setChoosing(true))}
         variant="soft"
       />
       <Sheet
@@ -49,7 +49,7 @@ export const BoardActions = ({ stopId }: { stopId: string }) => {
                   key={id}
                   icon={MODE_ICONS[mode]}
                   label={name}
-                  onPress={() => openGroup(id)}
+                  onPress={() => askForGroup(id)}
                 />
               ))}
             </View>
