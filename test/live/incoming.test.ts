@@ -121,3 +121,39 @@ test('a run whose origin the agency still lists has not left, though its delay w
 
   expect(printedBoard(live, 'S')).toEqual(['back 15:09 on_time'])
 })
+
+test('a copy across blocks is also remembered after the incoming train leaves the feed', async () => {
+  const updates = [
+    { tripId: 'next', vehicleId: '4013', stops: 'A +240' },
+    { tripId: 'back', vehicleId: '4013', stops: 'A +240' },
+  ]
+  const after = await liveOf(timetable, { at: '15:38', updates })
+  const live = await liveOf(timetable, { at: '15:40', updates: updates.slice(0, 1) }, { after })
+
+  expect(printedBoard(live, 'A')).toEqual(['next 15:45 on_time'])
+})
+
+test.each([
+  ['A 15:39', 'next 15:45 on_time'],
+  ['A 15:47', 'next 15:49 late 4'],
+  ['A 16:50', 'next 15:51 late 6'],
+])('with its train also on a trip unknown to the timetable, ending %s: %s', async (stops, row) => {
+  const live = await liveOf(timetable, {
+    at: '15:30',
+    updates: [
+      { tripId: 'renamed', vehicleId: '4013', stops },
+      { tripId: 'next', vehicleId: '4013', stops: 'A 15:51' },
+    ],
+  })
+
+  expect(printedBoard(live, 'A')).toEqual([row])
+})
+
+test('an incoming train that stands at a station under its next trip id has not left', async () => {
+  const updates = [{ tripId: 'out', stops: 'N 15:12, S 15:22' }]
+  const after = await liveOf(timetable, { at: '15:11', updates })
+  const positions = [{ tripId: 'back', ...pointOnTrip(timetable, 'back', 0.2), speed: 0 }]
+  const live = await liveOf(timetable, { at: '15:20', updates, positions }, { after })
+
+  expect(printedBoard(live, 'S')).toEqual(['back 15:24 late 16'])
+})

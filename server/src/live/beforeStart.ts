@@ -9,10 +9,9 @@ const NOTICEABLE_WAIT_SEC = 60
 /** A late incoming run makes this one late only by what the layover cannot absorb. */
 const readySec = (
   { scheduled, habits, progress }: Evidence,
-  { incoming, copiedDelaySec }: Turnaround,
+  { incoming, dueInSec, copiedDelaySec }: Turnaround,
 ) => {
-  const dueInSec = incoming.scheduledArrivals.at(-1)!
-  const expectedInSec = incoming.estimate
+  const expectedInSec = incoming?.estimate
     ? incoming.arrivals.at(-1)!
     : dueInSec + (copiedDelaySec ?? 0)
   // A vehicle seen at the origin has come in, whatever its previous run still says.

@@ -1,10 +1,11 @@
 import type { Draft } from './fromPrediction'
 import type { Habits } from './habits'
+import type { Incoming } from './incoming'
 import type { Prediction } from './predictions'
 import type { Estimate, RunProgress, RunTimes } from './snapshot'
 
-/** The vehicle's previous run, and the delay that the feed copied from it, if any. */
-export type Turnaround = { incoming: RunTimes; copiedDelaySec: number | null }
+/** A link to the vehicle's previous run, with that run's times if the timetable knows it. */
+export type Turnaround = Omit<Incoming, 'run'> & { incoming: RunTimes | null }
 
 /** All that bears on one run's times. Whatever is too old to use is null. */
 export type Evidence = {

@@ -39,11 +39,12 @@ export const liveRuns = async (
   const turnaroundOf = (key: string, isAtOrigin: boolean): Turnaround | null => {
     const link = incoming.get(key)
     if (!link) return null
-    const { run, copiedDelaySec } = link
+    const { run, dueInSec, copiedDelaySec } = link
     // With the vehicle in and its previous run gone from the feed, a copy cannot be ruled out.
-    const mayBeCopy = copiedDelaySec !== null || (isAtOrigin && !predictions.has(runKey(run)))
-    if (!mayBeCopy) return null
-    return { incoming: runs.get(runKey(run)) ?? scheduledTimes(timetable, run), copiedDelaySec }
+    const isGone = !run || !predictions.has(runKey(run))
+    if (copiedDelaySec === null && !(isAtOrigin && isGone)) return null
+    const times = run && (runs.get(runKey(run)) ?? scheduledTimes(timetable, run))
+    return { incoming: times, dueInSec, copiedDelaySec }
   }
 
   const evidenceOf = (key: string, scheduled: RunTimes): Evidence => {
@@ -95,7 +96,9 @@ export const liveRuns = async (
     if (!next || runs.get(runKey(next))?.estimate) return
     if (wayOfRun(times) === 'road' && !runsThrough(timetable, times.trip, next.trip)) return
     const evidence = evidenceOf(runKey(next), scheduledTimes(timetable, next))
-    add(runKey(next), { ...evidence, turnaround: { incoming: times, copiedDelaySec: null } })
+    const dueInSec = times.scheduledArrivals.at(-1)!
+    const turnaround = { incoming: times, dueInSec, copiedDelaySec: null }
+    add(runKey(next), { ...evidence, turnaround })
   })
   return runs
 }

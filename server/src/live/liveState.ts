@@ -13,6 +13,7 @@ import { scheduledTimes } from './runTimes'
 import { forEachInSlices } from './slices'
 import { emptySnapshot, runKey, type LiveView } from './snapshot'
 import { followVehicle } from './tracks'
+import type { UpdateReport } from './updateReports'
 
 /** A snapshot, with what must be remembered to make the next. */
 export type LiveState = LiveView & Sightings & { feeds: Feeds; alerts: readonly ServiceAlert[] }
@@ -31,16 +32,18 @@ const blankState = (timetable: Timetable, nowSec: number): LiveState => ({
 
 const takeUpdates = async ({ timetable, incoming }: LiveState, { tripUpdates }: Feeds) => {
   const matched: Prediction[] = []
+  const unknown: UpdateReport[] = []
   await forEachInSlices(tripUpdates?.reports ?? [], (report) => {
     const prediction = predictionOf(timetable, report)
     if (prediction) matched.push(prediction)
+    else unknown.push(report)
   })
   const predictions = new Map<string, Prediction>()
   await forEachInSlices(
     matched.toSorted((a, b) => a.scheduled.departures[0]! - b.scheduled.departures[0]!),
     (prediction) => predictions.set(runKey(prediction.scheduled), prediction),
   )
-  return { predictions, incoming: await linkIncoming(timetable, predictions, incoming) }
+  return { predictions, incoming: await linkIncoming(timetable, predictions, unknown, incoming) }
 }
 
 const takePositions = async (state: LiveState, { positions }: Feeds, nowSec: number) => {

@@ -20,10 +20,12 @@ const WRONG_WAY_DEGREES = 120
 const isBeyond = (from: number, to: number, centre: number, reach: number) =>
   Math.min(from, to) > centre + reach || Math.max(from, to) < centre - reach
 
-const goesWrongWay = ({ bearing, metersPerSec }: Vehicle, shapeBearing: number) =>
-  bearing !== null &&
-  (metersPerSec ?? 0) >= STEADY_BEARING_METERS_PER_SEC &&
-  Math.abs(((bearing - shapeBearing + 540) % 360) - 180) > WRONG_WAY_DEGREES
+export const showsItsWay = ({ bearing, metersPerSec }: Vehicle) =>
+  bearing !== null && (metersPerSec ?? 0) >= STEADY_BEARING_METERS_PER_SEC
+
+const goesWrongWay = (vehicle: Vehicle, shapeBearing: number) =>
+  showsItsWay(vehicle) &&
+  Math.abs(((vehicle.bearing! - shapeBearing + 540) % 360) - 180) > WRONG_WAY_DEGREES
 
 /**
  * Each place where a stretch of a shape passes a vehicle in the direction that it travels. A

@@ -3,7 +3,7 @@ import { POSITION_FRESH_SEC } from '@halfpast/contract/status'
 import { locateAlong, shapeOfPattern } from '../timetable/shapes'
 import type { Timetable } from '../timetable/timetable'
 import { patternOfTrip } from '../timetable/trips'
-import { passesOf, type Pass } from './placement'
+import { passesOf, showsItsWay, type Pass } from './placement'
 import type { RunTimes, Vehicle } from './snapshot'
 
 /** A position that has been placed on its trip's shape. */
@@ -70,7 +70,7 @@ const fixAt = (meters: number, vehicle: Vehicle, last: Fix | null): Fix => {
 /** Moves a track on by one position, only ever forwards. */
 export const followVehicle = (
   timetable: Timetable,
-  expected: Pick<RunTimes, 'arrivals' | 'departures'>,
+  expected: Pick<RunTimes, 'arrivals' | 'departures'> & { waitingForIncoming?: boolean },
   track: Track,
   vehicle: Vehicle,
 ): Track => {
@@ -88,8 +88,10 @@ export const followVehicle = (
   }
   const originEnd = stops[0]! + Math.min(ORIGIN_METERS, (stops[1]! - stops[0]!) / 2)
   const isDue = vehicle.atSec >= track.scheduled.departures[0]!
+  // A vehicle can take its next trip's id while it is still on the way in.
+  const mayHaveLeft = isDue && (!expected.waitingForIncoming || showsItsWay(vehicle))
   const isPossible = (pass: Pass) =>
-    pass.meters <= originEnd || (isDue && (last !== null || lateSec(pass) > -MOST_AHEAD_SEC))
+    pass.meters <= originEnd || (mayHaveLeft && (last !== null || lateSec(pass) > -MOST_AHEAD_SEC))
   const misfit = (pass: Pass) =>
     pass.offMeters + Math.abs(lateSec(pass)) * METERS_PER_SEC_OUT_OF_TIME
 
