@@ -180,3 +180,10 @@ describe('on a loop', () => {
 test('a stop that the update has dropped is off the board in that very second', async () => {
   expect(printedBoard(await predicted('09:01', 'B 09:15'), 'A')).toEqual([])
 })
+
+test('a stop that a bus left a little before it was due there is not still to come', async () => {
+  const live = await predicted('09:03:30', 'C 09:09:35')
+
+  expect(printedBoard(live, 'B')).toEqual([])
+  expect(printedTrip(live, 't1')).toContain('(B 09:03:29) C 09:09:35')
+})

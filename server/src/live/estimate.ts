@@ -12,11 +12,15 @@ import type { Prediction } from './predictions'
 import type { Estimate, RunProgress } from './snapshot'
 import { keepSteady } from './steady'
 
+/** A vehicle can leave a stop this much sooner than its delay at the next one suggests. */
+const LEAVES_SOONER_SEC = 120
+
 /** The feed drops the stops that a run has left. Others that it leaves out have no live time. */
 const fromPredictionAlone = (draft: Draft, { scheduled, calls, atSec }: Prediction): Estimate => {
   const first = calls[0]!.call
+  const soonerSec = scheduled.departures[0]! <= atSec ? LEAVES_SOONER_SEC : 0
   const isAhead = (call: number) =>
-    Math.min(scheduled.departures[call]!, draft.departures[call]!) > atSec
+    Math.min(scheduled.departures[call]!, draft.departures[call]! - soonerSec) > atSec
   const fromCall = first > 0 && isAhead(first - 1) ? first : 0
   for (let call = 0; call < fromCall; call++) {
     draft.arrivals[call] = scheduled.arrivals[call]!
