@@ -6,7 +6,7 @@ import { createLive } from '@halfpast/server/live/liveService'
 import { expect, onTestFinished, test, vi } from 'vitest'
 
 import { timetableOf } from '../support/network'
-import { feedsOf, pointOnTrip, secOf, type LiveDescription } from '../support/realtime'
+import { encodeFeed, feedsOf, pointOnTrip, secOf, type LiveDescription } from '../support/realtime'
 import { serveOnLoopback } from '../support/staticFeed'
 import { printedBoard } from './printed'
 
@@ -152,4 +152,20 @@ test('a new timetable has the live data at once, under its own indexes', async (
 
   expect(live.current().timetable).toBe(next)
   expect(printedBoard(live.current(), 'A')).toEqual(['t0 08:10 scheduled', ...LIVE_BOARD])
+})
+
+test('an unchanged alert moves on to its next period', async () => {
+  const { live, lookAt } = await startLive()
+  const activePeriod = [
+    { start: secOf('07:00'), end: secOf('09:00') },
+    { start: secOf('16:00'), end: secOf('18:00') },
+  ]
+  const bytes = encodeFeed(secOf('08:00'), [
+    { alert: { headerText: { translation: [{ text: 'Peak detour' }] }, activePeriod } },
+  ])
+  for (const time of ['08:30', '16:30']) await lookAt(time, undefined, (reply) => reply.end(bytes))
+
+  expect(live.current().snapshot.alerts).toMatchObject([
+    { active: true, activeFrom: '2027-03-02T16:00:00+10:30' },
+  ])
 })

@@ -60,7 +60,8 @@ export const createLive = (options: LiveOptions): LiveService => {
       task: async (signal) => {
         const limits = { ...FEED_LIMITS, timeoutMs, signal }
         const bytes = await download(feedUrl + FEED_PATHS[name], limits)
-        if (lastBytes?.equals(bytes)) return
+        // The same alerts are read again, since one of them may have moved on to its next period.
+        if (name !== 'alerts' && lastBytes?.equals(bytes)) return
         const { [name]: feed } = await withFeed(feeds, name, bytes, nowSec())
         feeds = { ...feeds, [name]: feed }
         lastBytes = bytes
