@@ -7,8 +7,9 @@ import type { LiveView } from '../live/snapshot'
 import { stampOf } from '../live/stamp'
 import type { StreetGraph } from '../streets/graph'
 import { walkBetween } from '../streets/walk'
-import { stopAt } from '../timetable/patterns'
+import { stopAt, stopsOfPattern } from '../timetable/patterns'
 import { stopsWithin } from '../timetable/stops'
+import type { Timetable } from '../timetable/timetable'
 import { patternOfTrip, routeOfTrip } from '../timetable/trips'
 import { callsAt, type RunCall } from './calls'
 import { CONNECTION_METERS } from './connections'
@@ -17,6 +18,20 @@ import { departureOf } from './departure'
 const LONGEST_WAIT_SEC = 3600
 const MOST_STOPS = 16
 const MOST_SERVICES = 8
+
+const stationsOf = (timetable: Timetable, trip: number) =>
+  stopsOfPattern(timetable, patternOfTrip(timetable, trip)).map(
+    (stop) => timetable.stops[stop]!.station,
+  )
+
+/** A train or tram of the rider's own line counts only if it ends somewhere that theirs does not go. */
+const goesElsewhere = (timetable: Timetable, trip: number, other: number) => {
+  const { name, lineId } = routeOfTrip(timetable, trip)
+  if (routeOfTrip(timetable, other).name !== name) return true
+  return (
+    lineId !== null && !stationsOf(timetable, trip).includes(stationsOf(timetable, other).at(-1)!)
+  )
+}
 
 /** For each other route and destination near a call, the first service that a rider can reach. */
 export const onwardFrom = (
@@ -29,7 +44,6 @@ export const onwardFrom = (
   if (arrivalSec === undefined)
     throw new ApiError(404, 'not_found', 'This service has no such stop.')
   const from = timetable.stops[stopAt(timetable, patternOfTrip(timetable, times.trip), call)]!
-  const ownName = routeOfTrip(timetable, times.trip).name
   const nearby = stopsAt(times, call) ? stopsWithin(timetable, from, CONNECTION_METERS) : []
 
   // Nearer stops come first, so a route that calls at several is offered at the nearest.
@@ -49,8 +63,8 @@ export const onwardFrom = (
       const departure = departureOf(timetable, next)
       const key = `${departure.route.name} ${departure.headsign}`
       const isOpen = departure.status !== 'cancelled' && departure.restriction === null
-      if (!isOpen || leavesSec < readySec || departure.route.name === ownName || services.has(key))
-        continue
+      if (!isOpen || leavesSec < readySec || services.has(key)) continue
+      if (!goesElsewhere(timetable, times.trip, next.times.trip)) continue
       const spareSec = leavesSec - readySec
       services.set(key, {
         service: { ...departure, stopName: to.name, walkMeters, spareSec },
