@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
+import { MAX_SOCKETS_PER_USER } from '@halfpast/server/groups/socketRoutes'
 import { afterAll, expect, test } from 'vitest'
 
 import { createDatabase, dropDatabase } from '../../dev/database'
@@ -116,4 +117,19 @@ test('a post and a removal on one server reach a socket on the other', async () 
   await expect
     .poll(() => heard, { timeout: 15_000 })
     .toEqual(['joined', 'post.created Across', 'notMember'])
+})
+
+test('a server turns away one socket too many of a user, until another of them closes', async () => {
+  const [ann, bob] = await newRiders(first, 2)
+  const id = await groupOf([ann, bob])
+  const open = await Promise.all(times(MAX_SOCKETS_PER_USER).map(() => follow(first, ann, id)))
+  const answerTo = async (rider) => {
+    const { heard, stop } = await follow(first, rider, id)
+    stop()
+    return heard[0]
+  }
+
+  expect([await answerTo(ann), await answerTo(bob)]).toEqual(['dropped', 'joined'])
+  for (const { stop } of open) stop()
+  await expect.poll(() => answerTo(ann), { timeout: 15_000 }).toBe('joined')
 })

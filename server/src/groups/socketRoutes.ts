@@ -16,6 +16,8 @@ import { createAudience } from './audience'
 
 const JOIN_WITHIN_MS = 10_000
 const PING_EVERY_MS = 25_000
+/** On each server, so that one account cannot take the connections that boards need. */
+export const MAX_SOCKETS_PER_USER = 20
 
 const closeCodeOf = (error: unknown) => {
   if (error instanceof SyntaxError || error instanceof ZodError) return CLOSE_CODES.badMessage
@@ -34,10 +36,26 @@ const keepAlive = (socket: WebSocket) => {
   socket.on('pong', () => (answered = true)).once('close', () => clearInterval(timer))
 }
 
+/** Counts each user's sockets while they are open. It gives false for one too many. */
+const createQuota = () => {
+  const counts = new Map<string, number>()
+  const add = (userId: string, change: number) => {
+    const count = (counts.get(userId) ?? 0) + change
+    if (count > 0) counts.set(userId, count)
+    else counts.delete(userId)
+    return count
+  }
+  return (userId: string, socket: WebSocket) => {
+    socket.once('close', () => add(userId, -1))
+    return add(userId, 1) <= MAX_SOCKETS_PER_USER
+  }
+}
+
 export const socketRoutes: CommunityRoutes = async (app, { context, db, now }) => {
   const { databaseUrl } = context.settings
   if (!databaseUrl) return
   const audience = createAudience(db)
+  const takePlace = createQuota()
   const notices = listenForNotices(databaseUrl, {
     onNotice: audience.hear,
     onLost: audience.disconnectAll,
@@ -48,9 +66,8 @@ export const socketRoutes: CommunityRoutes = async (app, { context, db, now }) =
     const { channel, token } = joinMessageSchema.parse(JSON.parse(message.toString()))
     const groupId = groupIdOf(channel)
     const { userId, sessionId } = await authenticate(db, token, now())
-    if (!(await notices.isListening()) || socket.readyState !== socket.OPEN) {
-      return socket.close(CLOSE_CODES.tryLater)
-    }
+    const isReady = (await notices.isListening()) && socket.readyState === socket.OPEN
+    if (!isReady || !takePlace(userId, socket)) return socket.close(CLOSE_CODES.tryLater)
     const subscriber = { groupId, userId, sessionId, socket }
     socket.once('close', () => audience.remove(subscriber))
     await audience.add(subscriber, async () =>
