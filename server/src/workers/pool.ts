@@ -4,9 +4,7 @@ import { Piscina } from 'piscina'
 
 export type Pool<Input, Output> = {
   run: (input: Input, signal?: AbortSignal) => Promise<Output>
-  /** How many tasks are waiting for a thread. */
-  waiting: () => number
-  /** Lets the tasks in hand finish, then ends the threads. */
+  /** Ends the threads, and fails any task still in hand. */
   close: () => Promise<void>
 }
 
@@ -47,8 +45,8 @@ export const createPool = <Input, Output>(
   piscina.on('error', () => {})
   return {
     run: (input, signal) => piscina.run(input, { signal }),
-    waiting: () => piscina.queueSize,
-    close: () => piscina.close(),
+    // Piscina's own `close` keeps the pool, and so its `workerData`, in memory for 30 s more.
+    close: () => piscina.destroy(),
   }
 }
 
