@@ -2,7 +2,11 @@ import { join } from 'node:path'
 
 import { isRide } from '@halfpast/contract/plan'
 import { secFromIso } from '@halfpast/contract/time'
+import { endsOf, periodSec, questionOf } from '@halfpast/server/planner/ask'
+import { periodFrom } from '@halfpast/server/planner/period'
 import { plan } from '@halfpast/server/planner/plan'
+import { paretoSet } from '@halfpast/server/planner/search/pareto'
+import { surveyWindow, turnAround } from '@halfpast/server/planner/search/survey'
 import { groundOf } from '@halfpast/server/planner/walks'
 import { loadStreetGraph } from '@halfpast/server/streets/load'
 import { beforeAll, describe, expect, test } from 'vitest'
@@ -52,6 +56,35 @@ describe.skipIf(!dataDir)('plans on the real timetable and streets (needs REAL_D
     },
     600_000,
   )
+
+  test('searching from either end gives the same Pareto set', () => {
+    const period = periodFrom(ground, view.snapshot, '2026-10-21')
+    const setOf = (corridor) =>
+      new Set(
+        paretoSet(corridor).map(({ departSec, arriveSec, transfers, meters }) =>
+          [departSec, arriveSec, transfers, meters].join(),
+        ),
+      )
+    let journeys = 0
+    for (const query of doorQueriesOf(
+      view.timetable,
+      'either end',
+      40,
+      RECORDED_SEC,
+      RECORDED_SEC + 1800,
+    )) {
+      const survey = surveyWindow(questionOf(period, endsOf(ground, query), 'both'), {
+        fromSec: periodSec(period, query.atSec),
+        lastDeparture: ({ departSec }) => departSec + 1800,
+        lastArrival: ({ arriveSec }) => arriveSec + 1800,
+      })
+      if (!survey) continue
+      const forwards = setOf(survey)
+      expect(setOf(turnAround(survey))).toEqual(forwards)
+      journeys += forwards.size
+    }
+    expect(journeys).toBeGreaterThan(1000)
+  })
 
   test.each(['2026-10-21 08:00', '2026-10-25 11:00'])(
     'at %s the eight localities have five ways to each other, and soon',
