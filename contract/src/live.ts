@@ -30,7 +30,16 @@ export const serviceAlertSchema = z.object({
 })
 export type ServiceAlert = z.infer<typeof serviceAlertSchema>
 
-export const departureSchema = z.object({
+/** When a run is at one of its stops. */
+const callTimeSchema = z.object({
+  scheduledAt: instantSchema,
+  expectedAt: instantSchema.nullable(),
+  status: statusSchema,
+  delaySec: z.int(),
+})
+export type CallTime = z.infer<typeof callTimeSchema>
+
+const departureSchema = z.object({
   tripId: z.string(),
   serviceDate: dateSchema,
   /** Index into the trip's stops, which tells the two calls of a loop apart. */
@@ -43,10 +52,7 @@ export const departureSchema = z.object({
   headsign: z.string(),
   /** The heading that a station's board groups trains and trams under. Null for buses. */
   direction: z.string().nullable(),
-  scheduledAt: instantSchema,
-  expectedAt: instantSchema.nullable(),
-  status: statusSchema,
-  delaySec: z.int(),
+  ...callTimeSchema.shape,
   realtime: z.boolean(),
   /** The service runs but skips this stop. Its status is `cancelled`. */
   notStopping: z.boolean(),
@@ -56,7 +62,7 @@ export const departureSchema = z.object({
 })
 export type Departure = z.infer<typeof departureSchema>
 
-export const connectingStopSchema = z.object({
+const connectingStopSchema = z.object({
   id: z.string(),
   name: z.string(),
   meters: z.int(),
@@ -78,10 +84,10 @@ export const departuresReplySchema = liveStampSchema.extend({
 })
 export type DeparturesReply = z.infer<typeof departuresReplySchema>
 
-export const occupancySchema = z.enum(['many_seats', 'few_seats', 'standing', 'full'])
+const occupancySchema = z.enum(['many_seats', 'few_seats', 'standing', 'full'])
 export type Occupancy = z.infer<typeof occupancySchema>
 
-export const vehiclePositionSchema = z.object({
+const vehiclePositionSchema = z.object({
   tripId: z.string(),
   serviceDate: dateSchema,
   routeId: z.string(),
@@ -103,9 +109,8 @@ export const vehiclesReplySchema = liveStampSchema.extend({
 export type VehiclesReply = z.infer<typeof vehiclesReplySchema>
 
 export const alertsReplySchema = z.object({ alerts: z.array(serviceAlertSchema) })
-export type AlertsReply = z.infer<typeof alertsReplySchema>
 
-export const tripStopSchema = z.object({
+const tripStopSchema = z.object({
   stopId: z.string(),
   /** The station or interchange that holds the stop, or else the stop's own id. */
   stationId: z.string(),
@@ -113,17 +118,14 @@ export const tripStopSchema = z.object({
   lat: z.number(),
   lon: z.number(),
   /** The departure, as the stop's board shows it. At the last stop, the arrival. */
-  scheduledAt: instantSchema,
-  expectedAt: instantSchema.nullable(),
-  status: statusSchema,
-  delaySec: z.int(),
+  ...callTimeSchema.shape,
   scheduledArrivalAt: instantSchema,
   expectedArrivalAt: instantSchema.nullable(),
   /** The range of the arrival. Null for a passed stop and without live data. */
   likely: z.object({ from: instantSchema, to: instantSchema }).nullable(),
   passed: z.boolean(),
   skipped: z.boolean(),
-  /** An active alert closes or moves this stop. */
+  /** An alert has this stop closed or moved when the run is there. */
   disrupted: z.boolean(),
   canBoard: z.boolean(),
   canAlight: z.boolean(),
@@ -131,11 +133,11 @@ export const tripStopSchema = z.object({
 export type TripStop = z.infer<typeof tripStopSchema>
 
 /** What an estimate chiefly rests on: the vehicle's position, the agency, or its previous run. */
-export const estimateSourceSchema = z.enum(['position', 'prediction', 'incoming'])
+const estimateSourceSchema = z.enum(['position', 'prediction', 'incoming'])
 export type EstimateSource = z.infer<typeof estimateSourceSchema>
 
 /** Where a fresh position puts the vehicle among its stops. */
-export const progressSchema = z.object({
+const progressSchema = z.object({
   /** Index of the first stop not yet left. */
   nextCall: z.int(),
   /** It stands at that stop. */
@@ -183,7 +185,7 @@ export const onwardQuerySchema = tripQuerySchema.extend({
   call: z.coerce.number().int().min(0),
 })
 
-export const onwardServiceSchema = departureSchema.extend({
+const onwardServiceSchema = departureSchema.extend({
   stopName: z.string(),
   walkMeters: z.int(),
   /** Time left over after arriving and walking there. */

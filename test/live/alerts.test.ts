@@ -131,3 +131,15 @@ test('an alert keeps its id when the feed renumbers it', async () => {
   expect(snapshot.alerts[1]?.id).toBe((await alertOf({ header: 'Works' })).id)
   expect(snapshot.alerts[1]?.id).not.toBe(snapshot.alerts[0]?.id)
 })
+
+test("Trip marks a stop by whether it is closed when the run is there, a line closure's too", async () => {
+  const live = await withAlerts(
+    { header: 'Rail closure - Mawson Lakes Station' },
+    { header: 'Stop closure - Stop 4A South Rd', to: '08:00' },
+    { header: 'Stop closure - Stop 44 South Rd', from: '08:00' },
+  )
+  const marked = (tripId: string) =>
+    tripNow(live, tripId).stops.flatMap(({ disrupted, stopId }) => (disrupted ? stopId : []))
+
+  expect(['GAWC-0800', 't1'].map(marked)).toEqual([['ML1'], ['44']])
+})

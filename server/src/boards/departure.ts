@@ -1,8 +1,8 @@
 import type { Departure } from '@halfpast/contract/live'
 import { inCity } from '@halfpast/contract/region'
-import { isoFromSec } from '@halfpast/contract/time'
 
-import { callStatus, departureDelay } from '../live/runTimes'
+import { callTimeOf } from '../live/callTime'
+import { departureDelay, stopsAt } from '../live/runTimes'
 import { isCityAhead, restrictionAt, routeOfPattern, stopAt } from '../timetable/patterns'
 import type { Timetable } from '../timetable/timetable'
 import { headsignAt, headsignOf, patternOfTrip } from '../timetable/trips'
@@ -34,10 +34,7 @@ export const departureOf = (timetable: Timetable, { times, call }: RunCall): Dep
     zone: stop.zone,
     headsign: headsignAt(timetable, trip, call),
     direction: directionOf(timetable, trip, call),
-    scheduledAt: isoFromSec(times.scheduledDepartures[call]!),
-    expectedAt: delaySec === null ? null : isoFromSec(times.departures[call]!),
-    status: callStatus(times, call),
-    delaySec: delaySec ?? 0,
+    ...callTimeOf(times.scheduledDepartures[call]!, delaySec, !stopsAt(times, call)),
     realtime: delaySec !== null,
     notStopping: !times.cancelled && times.skippedCalls.includes(call),
     restriction: restrictionAt(timetable, pattern, call),

@@ -4,9 +4,11 @@ import type { ServiceAlert, TripReply, TripStop } from '@halfpast/contract/live'
 import { memoize } from '@halfpast/contract/memoize'
 import { isoFromSec } from '@halfpast/contract/time'
 
+import { callTimeOf } from '../live/callTime'
+import { changesStop } from '../live/changesStop'
 import { nearestRun } from '../live/findRun'
 import { likelyRange } from '../live/likelyRange'
-import { callDelay, callStatus, hasPassed, runTimes } from '../live/runTimes'
+import { callDelay, hasPassed, runTimes, stopsAt } from '../live/runTimes'
 import type { LiveView, RunTimes } from '../live/snapshot'
 import { stampOf } from '../live/stamp'
 import { derived } from '../timetable/derived'
@@ -46,8 +48,6 @@ export const requireRun = (
   return runTimes(timetable, snapshot, { trip, serviceDate })
 }
 
-const isAboutStops = ({ kind }: ServiceAlert) => kind !== 'closure' && kind !== 'notice'
-
 const isAboutRoute = ({ kind, stopIds }: ServiceAlert) =>
   kind === 'detour' || kind === 'closure' || stopIds.length === 0
 
@@ -66,7 +66,7 @@ const tripStopOf = (
   timetable: Timetable,
   times: RunTimes,
   call: number,
-  disruptedIds: readonly string[],
+  alerts: readonly ServiceAlert[],
   nowSec: number,
 ): TripStop => {
   const pattern = patternOfTrip(timetable, times.trip)
@@ -86,16 +86,13 @@ const tripStopOf = (
     name,
     lat,
     lon,
-    scheduledAt: isoFromSec(scheduledSec),
-    expectedAt: delaySec === null ? null : isoFromSec(scheduledSec + delaySec),
-    status: callStatus(times, call),
-    delaySec: delaySec ?? 0,
+    ...callTimeOf(scheduledSec, delaySec, !stopsAt(times, call)),
     scheduledArrivalAt: isoFromSec(times.scheduledArrivals[call]!),
     expectedArrivalAt: delaySec === null ? null : isoFromSec(times.arrivals[call]!),
     likely: likely && { from: isoFromSec(likely.fromSec), to: isoFromSec(likely.toSec) },
     passed,
     skipped: times.skippedCalls.includes(call),
-    disrupted: disruptedIds.includes(id),
+    disrupted: alerts.some((alert) => changesStop(alert, id, times.departures[call]!)),
     canBoard: canBoard(timetable, pattern, call),
     canAlight: canAlight(timetable, pattern, call),
   }
@@ -105,9 +102,6 @@ export const tripOf = (view: LiveView, times: RunTimes, nowSec: number): TripRep
   const { timetable, snapshot } = view
   const { trip, estimate, vehicle } = times
   const alerts = alertsOf(view, trip)
-  const disruptedIds = alerts.flatMap((alert) =>
-    alert.active && isAboutStops(alert) ? alert.stopIds : [],
-  )
   return {
     ...stampOf(snapshot),
     tripId: timetable.trips.ids[trip]!,
@@ -115,9 +109,7 @@ export const tripOf = (view: LiveView, times: RunTimes, nowSec: number): TripRep
     route: routeOfTrip(timetable, trip).badge,
     headsign: headsignOf(timetable, trip),
     cancelled: times.cancelled,
-    stops: times.arrivals.map((_, call) =>
-      tripStopOf(timetable, times, call, disruptedIds, nowSec),
-    ),
+    stops: times.arrivals.map((_, call) => tripStopOf(timetable, times, call, alerts, nowSec)),
     estimate: estimate && { source: estimate.source, updatedAt: isoFromSec(estimate.updatedSec) },
     progress: times.progress,
     waitingForIncoming: times.waitingForIncoming,

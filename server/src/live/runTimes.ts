@@ -1,4 +1,4 @@
-import { positionFreshness, statusOf, type Status } from '@halfpast/contract/status'
+import { positionFreshness } from '@halfpast/contract/status'
 import { serviceDayStartSec } from '@halfpast/contract/time'
 
 import { callCount } from '../timetable/patterns'
@@ -54,9 +54,6 @@ export const departureDelay = (times: RunTimes, call: number) =>
 /** The delay that riders are shown: the departure's, or at the last stop the arrival's. */
 export const callDelay = (times: RunTimes, call: number) =>
   call === times.arrivals.length - 1 ? arrivalDelay(times, call) : departureDelay(times, call)
-
-export const callStatus = (times: RunTimes, call: number): Status =>
-  statusOf(callDelay(times, call), !stopsAt(times, call))
 
 /** A position under 2 minutes old decides, and otherwise the expected time. */
 export const hasPassed = ({ progress, departures }: RunTimes, call: number, nowSec: number) => {
