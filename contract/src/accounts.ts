@@ -4,8 +4,8 @@ import { characterCount, tidyLine } from './userText'
 
 export const CODE_LENGTH = 6
 export const CODE_LIFETIME_MIN = 10
-export const NAME_MIN = 2
-export const NAME_MAX = 24
+const NAME_MIN = 2
+const NAME_MAX = 24
 
 const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com.'
 const NAME_MESSAGE = `Use ${NAME_MIN} to ${NAME_MAX} characters.`

@@ -8,7 +8,7 @@ export const POST_INTERVAL_SEC = 30
 export const POST_LIFETIME_HOURS = 24
 export const REPORTS_TO_HIDE = 3
 
-export const roleSchema = z.enum(['member', 'moderator'])
+const roleSchema = z.enum(['member', 'moderator'])
 export type Role = z.infer<typeof roleSchema>
 
 export const groupSchema = z.object({
@@ -34,7 +34,7 @@ export const groupSearchSchema = z.union([
 export type GroupSearch = z.infer<typeof groupSearchSchema>
 
 /** A route, or a whole rail line, with its group if it has one. */
-export const groupMatchSchema = z.object({
+const groupMatchSchema = z.object({
   route: routeBadgeSchema,
   name: z.string(),
   group: groupSchema.nullable(),
@@ -42,11 +42,11 @@ export const groupMatchSchema = z.object({
 export type GroupMatch = z.infer<typeof groupMatchSchema>
 export const groupMatchesSchema = z.object({ matches: z.array(groupMatchSchema) })
 
-export const riderSchema = z.object({ userId: z.uuid(), displayName: z.string().nullable() })
+const riderSchema = z.object({ userId: z.uuid(), displayName: z.string().nullable() })
 export type Rider = z.infer<typeof riderSchema>
 export const blockListSchema = z.object({ blocked: z.array(riderSchema) })
 
-export const memberSchema = riderSchema.extend({
+const memberSchema = riderSchema.extend({
   groupId: z.uuid(),
   role: roleSchema,
   joinedAt: z.iso.datetime(),

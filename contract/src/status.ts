@@ -18,9 +18,9 @@ export const statusOf = (delaySec: number | null, cancelled = false): Status => 
 export const delayMinutes = (delaySec: number): number => Math.floor(Math.abs(delaySec) / 60)
 
 export const POSITION_FRESH_SEC = 120
-export const POSITION_VISIBLE_SEC = 600
+const POSITION_VISIBLE_SEC = 600
 
-export type PositionFreshness = 'fresh' | 'faded' | 'hidden'
+type PositionFreshness = 'fresh' | 'faded' | 'hidden'
 
 export const positionFreshness = (ageSec: number): PositionFreshness => {
   if (ageSec > POSITION_VISIBLE_SEC) return 'hidden'

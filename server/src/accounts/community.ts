@@ -15,7 +15,7 @@ export const communityOf = (context: Context, db: Db) => {
   return { context, db, now, actorOf }
 }
 
-export type Community = ReturnType<typeof communityOf>
+type Community = ReturnType<typeof communityOf>
 export type CommunityRoutes = FastifyPluginAsyncZod<Community>
 
 /** The reply of an action that has nothing to give back. */

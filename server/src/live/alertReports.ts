@@ -4,7 +4,7 @@ import { convert, type FormatCallback, type SelectorDefinition } from 'html-to-t
 
 import { instantIn, type EntityReader } from './feedMessage'
 
-export type Period = { startSec: number | null; endSec: number | null }
+type Period = { startSec: number | null; endSec: number | null }
 
 type Link = { text: string; url: string }
 

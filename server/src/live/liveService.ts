@@ -10,13 +10,13 @@ import { advance, type LiveState } from './liveState'
 import { emptySnapshot } from './snapshot'
 
 /** Polling starts with the first `refresh`. */
-export type LiveService = LiveSource & {
+type LiveService = LiveSource & {
   stop: () => Promise<void>
   /** The stamp of each feed's latest good message, in epoch seconds. */
   feedTimes: () => Record<FeedName, number | null>
 }
 
-export type LiveOptions = {
+type LiveOptions = {
   feedUrl: string
   clock: Clock
   timetable: Pick<TimetableSource, 'current' | 'onSwap'>

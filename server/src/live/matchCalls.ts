@@ -1,6 +1,6 @@
 import type { StopReport } from './updateReports'
 
-export type MatchedCall = { call: number; report: StopReport }
+type MatchedCall = { call: number; report: StopReport }
 
 const matchFrom = (stopIds: readonly string[], reports: readonly StopReport[], start: number) => {
   const matches: MatchedCall[] = []
