@@ -62,6 +62,15 @@ describe.skipIf(!data)('on real data (skipped without REAL_DATA_DIR)', () => {
     expect((await walk(station, stop)).meters).toBeLessThan(330)
   })
 
+  test('a distance beyond 1,500 m follows streets too, and a flood of them is refused', async () => {
+    const ends = { from: await find('city'), to: await find('glenelg') }
+    const replies = await Promise.all(Array.from({ length: 25 }, () => stack.post('/walk', ends)))
+    expect(replies[0].walk.approximate).toBe(false)
+    expect(replies[0].walk.meters / 1000).toBeCloseTo(10.5, 0)
+    expect(replies.at(-1).error.code).toBe('walks_busy')
+    expect(await stack.post('/walk', ends)).toEqual(replies[0])
+  })
+
   test('a walk that leaves the region is refused', async () => {
     const { error } = await stack.post('/walk', {
       from: await find('zoo'),

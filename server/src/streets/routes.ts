@@ -3,9 +3,12 @@ import { inRegion, OUTSIDE_REGION_MESSAGE } from '@halfpast/contract/region'
 import { walkReplySchema, walkRequestSchema } from '@halfpast/contract/walk'
 
 import type { Routes } from '../http/routes'
-import { walkBetween } from './walk'
+import { createWalker } from './walker'
 
 export const streetRoutes: Routes = async (app, { context }) => {
+  const walker = createWalker(context.streets)
+  app.addHook('onClose', walker.close)
+
   app.post(
     '/walk',
     {
@@ -15,11 +18,11 @@ export const streetRoutes: Routes = async (app, { context }) => {
         response: { 200: walkReplySchema },
       },
     },
-    ({ body: { from, to } }) => {
+    async ({ body: { from, to } }) => {
       if (!inRegion(from) || !inRegion(to)) {
         throw new ApiError(422, 'outside_region', OUTSIDE_REGION_MESSAGE)
       }
-      return { walk: walkBetween(context.streets, from, to) }
+      return { walk: await walker.walk({ from, to }) }
     },
   )
 }
