@@ -1,16 +1,19 @@
 import type { PlanReply } from '@halfpast/contract/plan'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 
-import { ItineraryActions } from '@/components/itinerary/ItineraryActions'
 import { ItineraryMap } from '@/components/itinerary/ItineraryMap'
 import { OptionPage } from '@/components/itinerary/OptionPage'
 import { Pager } from '@/components/itinerary/Pager'
+import { SaveAndAlert } from '@/components/itinerary/SaveAndAlert'
+import { StartGuidance } from '@/components/itinerary/StartGuidance'
 import { Header } from '@/components/kit/Header'
 import { Screen } from '@/components/kit/Screen'
 import { Freshness } from '@/components/transit/Freshness'
 import { useFollowedOptions } from '@/hooks/itinerary/useFollowedOptions'
 import type { LiveQuery } from '@/hooks/useLiveQuery'
+import { useTextScale } from '@/hooks/useTextScale'
 import type { OpenedOptions } from '@/stores/itinerary'
 import { replan } from '@/stores/plan'
 import { isCurrentLocation } from '@/utils/plan/places'
@@ -20,6 +23,9 @@ interface Props extends OpenedOptions {
   saved?: { id: string; label: string }
 }
 
+/** On a shorter screen three fixed buttons would crowd out the steps, so two scroll with them. */
+const ROOMY_HEIGHT = 700
+
 export const ItineraryView = ({ chosenId, journey, options, plan, saved }: Props) => {
   const { t } = useTranslation('plan')
   const [shownAt, setShownAt] = useState(options.findIndex(({ id }) => id === chosenId))
@@ -27,17 +33,28 @@ export const ItineraryView = ({ chosenId, journey, options, plan, saved }: Props
   const shown = followed[shownAt]?.option
   const ends = { destination: journey.destination.name, origin: journey.origin.name }
   const from = isCurrentLocation(journey.origin) ? 'itinerary.fromHere' : 'itinerary.from'
+  const hasRoom = useWindowDimensions().height / useTextScale() >= ROOMY_HEIGHT
   if (!shown) return null
+
+  const saveAndAlert = (
+    <SaveAndAlert
+      journey={journey}
+      option={shown}
+      plan={plan.data}
+      savedRouteId={saved?.id}
+    />
+  )
 
   return (
     <Screen
       footer={
-        <ItineraryActions
-          journey={journey}
-          option={shown}
-          plan={plan.data}
-          savedRouteId={saved?.id}
-        />
+        <>
+          {hasRoom && saveAndAlert}
+          <StartGuidance
+            option={shown}
+            to={journey.destination}
+          />
+        </>
       }
       header={
         <Header
@@ -56,7 +73,9 @@ export const ItineraryView = ({ chosenId, journey, options, plan, saved }: Props
             liveAvailable={plan.data?.liveAvailable ?? true}
             onReplan={() => replan(journey)}
             {...each}
-          />
+          >
+            {!hasRoom && each.option === shown && saveAndAlert}
+          </OptionPage>
         ))}
         shownAt={shownAt}
         status={<Freshness query={plan} />}

@@ -1,4 +1,5 @@
 import { adelaideDate } from '@halfpast/contract/time'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
@@ -14,9 +15,16 @@ import { leaveText, timesText } from '@/utils/plan/card'
 import { departMs } from '@/utils/plan/options'
 import { dayName, factsText, spanText } from '@/utils/plan/wording'
 
-type Props = FollowedOption & { liveAvailable: boolean; onReplan: () => void }
+type Props = FollowedOption & { liveAvailable: boolean; onReplan: () => void; children: ReactNode }
 
-export const OptionPage = ({ liveAvailable, onReplan, option, outdated, problem }: Props) => {
+export const OptionPage = ({
+  children,
+  liveAvailable,
+  onReplan,
+  option,
+  outdated,
+  problem,
+}: Props) => {
   const { t } = useTranslation(['plan', 'common'])
   const distanceText = useDistanceText()
   const nowMs = useNow()
@@ -69,6 +77,7 @@ export const OptionPage = ({ liveAvailable, onReplan, option, outdated, problem 
         option={option}
         outdated={outdated}
       />
+      {children}
     </ScrollView>
   )
 }

@@ -17,7 +17,8 @@ interface Props {
   children: ReactNode
 }
 
-const TIME_WIDTH = 48
+/** Drawn unseen in every row, it makes the time column as wide as a time at any text size. */
+const WIDEST_TIME = '00:00'
 const HALF_LINE = 11
 const PADDING = 6
 
@@ -55,10 +56,14 @@ export const StepRow = ({ above, below, children, ring, time }: Props) => {
   const ringY = PADDING + HALF_LINE * fontScale
   return (
     <View className="flex-row gap-2.5">
-      <View
-        className="items-end py-1.5"
-        style={{ width: TIME_WIDTH * fontScale }}
-      >
+      <View className="items-end py-1.5">
+        <Text
+          aria-hidden
+          className="h-0 overflow-hidden tabular-nums opacity-0"
+          weight="semibold"
+        >
+          {WIDEST_TIME}
+        </Text>
         {time}
       </View>
       <View

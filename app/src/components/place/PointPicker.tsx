@@ -1,4 +1,4 @@
-import type { LatLon } from '@halfpast/contract/geo'
+import { metersBetween, type LatLon } from '@halfpast/contract/geo'
 import { inRegion, OUTSIDE_REGION_MESSAGE } from '@halfpast/contract/region'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -21,6 +21,8 @@ interface Props {
   onBack: () => void
 }
 
+const SAME_SPOT_METERS = 8
+
 /** Its point is the middle of the map. */
 const Pin = () => (
   <View
@@ -39,7 +41,7 @@ export const PointPicker = ({ onBack, onPick, rider, start }: Props) => {
   const [camera] = useState({ center: start, zoom: 14.5 })
   const [point, setPoint] = useState(start)
   const supported = inRegion(point)
-  const named = usePointName(supported ? point : null)
+  const { isNaming, named } = usePointName(supported ? point : null)
   const place = named ?? { ...point, name: t('picker.point'), stopId: null }
 
   const choose = () => {
@@ -57,6 +59,7 @@ export const PointPicker = ({ onBack, onPick, rider, start }: Props) => {
             title={supported ? place.name : OUTSIDE_REGION_MESSAGE}
           />
           <Button
+            busy={isNaming}
             disabled={!supported}
             label={t('picker.choose')}
             onPress={choose}
@@ -74,7 +77,9 @@ export const PointPicker = ({ onBack, onPick, rider, start }: Props) => {
     >
       <MapCanvas
         camera={camera}
-        onSettle={setPoint}
+        onSettle={(center) => {
+          if (metersBetween(center, point) > SAME_SPOT_METERS) setPoint(center)
+        }}
         sources={[riderSource(rider)]}
       />
       <Pin />

@@ -8,6 +8,6 @@ import { isCurrentLocation } from '@/utils/plan/places'
 export const useLastingPlace = (place: Place): Place => {
   const { t } = useTranslation('plan')
   const isHere = isCurrentLocation(place)
-  const named = usePointName(isHere ? place : null)
+  const { named } = usePointName(isHere ? place : null)
   return isHere ? { ...place, name: named?.name ?? t('picker.point') } : place
 }

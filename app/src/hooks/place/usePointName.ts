@@ -4,15 +4,16 @@ import { skipToken, useQuery } from '@tanstack/react-query'
 
 import { request } from '@/api/client'
 
-/** A point under the name of what lies nearest it. Undefined until the server has said. */
+/** A point under the name of what lies nearest it. */
 export const usePointName = (at: LatLon | null) => {
   const point = at && { lat: at.lat, lon: at.lon }
-  return useQuery({
+  const { data, isLoading } = useQuery({
     queryFn: point
       ? ({ signal }) =>
           request(placeNameReplySchema, '/places/name', { json: { point }, method: 'post', signal })
       : skipToken,
     queryKey: ['places', 'name', point],
     staleTime: Infinity,
-  }).data?.place
+  })
+  return { isNaming: isLoading, named: data?.place }
 }

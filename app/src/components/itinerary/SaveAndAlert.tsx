@@ -1,0 +1,54 @@
+import type { Itinerary, PlanReply } from '@halfpast/contract/plan'
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Button } from '@/components/kit/Button'
+import { SaveRouteButton } from '@/components/saved/SaveRouteButton'
+import { useLastingPlace } from '@/hooks/place/useLastingPlace'
+import type { Journey } from '@/utils/plan/journey'
+import { ridesOf } from '@/utils/plan/options'
+
+interface Props {
+  journey: Journey
+  option: Itinerary
+  plan: PlanReply | undefined
+  savedRouteId?: string
+}
+
+export const SaveAndAlert = ({ journey, option, plan, savedRouteId }: Props) => {
+  const { t } = useTranslation('plan')
+  const { modeFilter, priority } = journey
+  const origin = useLastingPlace(journey.origin)
+  const destination = useLastingPlace(journey.destination)
+  const [ride] = ridesOf(option)
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <SaveRouteButton
+        itinerary={option}
+        journey={{ destination, modeFilter, origin, priority }}
+        plan={plan}
+      />
+      {ride && (
+        <Button
+          className="grow"
+          icon="bell"
+          label={t('itinerary.setAlert')}
+          onPress={() =>
+            router.push({
+              params: {
+                routeId: ride.routeId,
+                savedRouteId,
+                stopId: ride.fromStopId,
+                toStopId: ride.toStopId,
+              },
+              pathname: '/alert',
+            })
+          }
+          variant="soft"
+        />
+      )}
+    </View>
+  )
+}

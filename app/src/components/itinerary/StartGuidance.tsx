@@ -1,0 +1,23 @@
+import type { Place } from '@halfpast/contract/network'
+import type { Itinerary } from '@halfpast/contract/plan'
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '@/components/kit/Button'
+import { useLastingPlace } from '@/hooks/place/useLastingPlace'
+import { startGuidance } from '@/stores/guidance'
+
+export const StartGuidance = ({ option, to }: { option: Itinerary; to: Place }) => {
+  const { t } = useTranslation('plan')
+  const destination = useLastingPlace(to)
+  return (
+    <Button
+      icon="navigation"
+      label={t('itinerary.start')}
+      onPress={() => {
+        startGuidance(option, destination)
+        router.push('/guidance')
+      }}
+    />
+  )
+}
