@@ -142,3 +142,15 @@ test('a stop with nothing due says so', async () => {
   const { app } = await open({ path: '/stop/C' })
   await app.see('No services in the next 2 hours.')
 })
+
+test('a position from long ago does not pass for where the rider is', async () => {
+  const { app, map } = await open()
+  await expect.poll(() => map.features('rider')).toHaveLength(1)
+
+  await app.page.evaluate(() => {
+    navigator.geolocation.getCurrentPosition = (_, fail) => fail(new Error('No signal'))
+  })
+  await app.advance(6 * 60_000)
+
+  await expect.poll(() => map.features('rider')).toHaveLength(0)
+})

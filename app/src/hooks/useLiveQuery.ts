@@ -20,7 +20,7 @@ export const useLiveQuery = <Data>(options: UseQueryOptions<Data>) => {
   })
   const old = useClock((now) => now - dataUpdatedAt > OUTDATED_AFTER_MS)
   const failed = error !== null || failureCount > 0
-  const outdated = data !== undefined && !isPlaceholderData && (old || failed)
+  const outdated = data !== undefined && (failed || (old && !isPlaceholderData))
 
   return { data, dataUpdatedAt, error, outdated, refetch }
 }

@@ -1,17 +1,17 @@
 import { useQuery } from '@tanstack/react-query'
-import {
-  getForegroundPermissionsAsync,
-  PermissionStatus,
-  requestForegroundPermissionsAsync,
-} from 'expo-location'
+import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location'
 
+let hasAsked = false
+
+// Once "Only this time" has run out, Android calls the permission denied but lets the app ask again.
 const checkAccess = async () => {
-  const { granted, status } = await getForegroundPermissionsAsync()
-  if (status !== PermissionStatus.UNDETERMINED) return granted
+  const { canAskAgain, granted } = await getForegroundPermissionsAsync()
+  if (granted || !canAskAgain || hasAsked) return granted
+  hasAsked = true
   return (await requestForegroundPermissionsAsync()).granted
 }
 
-/** Asks once, and looks again on each return to the app, perhaps from system settings. */
+/** Asks once a launch, and looks again on each return to the app, perhaps from system settings. */
 export const useLocationAccess = () => {
   const { data, isPending } = useQuery({ queryFn: checkAccess, queryKey: ['location', 'access'] })
   if (isPending) return 'asking'
