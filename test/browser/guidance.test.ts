@@ -136,3 +136,15 @@ test('a failed reroute keeps the old path, and a cancellation offers a new plan'
   await app.tap('Find a new plan')
   await optionCards(app.page).first().waitFor()
 })
+
+test('a position too rough to follow is said to be so', async () => {
+  const { app, legs } = await startGuidance()
+  const { lat: latitude, lon: longitude } = legs[0].from
+
+  await app.page.context().setGeolocation({ accuracy: 2000, latitude, longitude })
+  await app.see(/too rough to follow/)
+  await app.screenshot('guidance-rough')
+
+  await app.moveTo(legs[0].from)
+  await app.gone(/too rough to follow/)
+})

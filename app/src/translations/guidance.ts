@@ -59,6 +59,8 @@ export const guidance = {
     slight_right: 'Bear right',
     straight: 'Continue',
   },
+  vague:
+    'Your location is too rough to follow. Move into the open, and check that precise location is on.',
   voice: 'Voice',
   waitAt: 'Wait at {{stop}}',
 } as const

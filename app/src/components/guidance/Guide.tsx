@@ -10,6 +10,7 @@ import { Screen } from '@/components/kit/Screen'
 import { useGuidance } from '@/hooks/guidance/useGuidance'
 import type { GuidedJourney } from '@/stores/guidance'
 import { openPlan } from '@/stores/plan'
+import { isSharpEnough } from '@/utils/guidance/progress'
 
 export const Guide = ({ journey }: { journey: GuidedJourney }) => {
   const { t } = useTranslation('guidance')
@@ -39,10 +40,10 @@ export const Guide = ({ journey }: { journey: GuidedJourney }) => {
       />
       <View className="gap-2 px-3 pt-4">
         <CueCard cue={cue} />
-        {!fix && (
+        {stage !== 'arrived' && !(fix && isSharpEnough(fix, progress)) && (
           <Banner
             icon="locate"
-            text={t('finding')}
+            text={t(fix ? 'vague' : 'finding')}
           />
         )}
         {lost && (

@@ -86,10 +86,13 @@ const ride = (progress: Progress, leg: RideLeg, alongMeters: number, fix: Fix): 
   }
 }
 
+/** A vaguer fix, as indoors or with precise location off, moves nothing on. */
+export const isSharpEnough = (fix: Fix, { aboard }: Progress) =>
+  fix.accuracyMeters <= (aboard ? PLATFORM_METERS : OFF_PATH_METERS)
+
 export const advance = (progress: Progress, fix: Fix): Progress => {
   const leg = progress.legs[progress.legIndex]
-  if (!leg || fix.accuracyMeters > (progress.aboard ? PLATFORM_METERS : OFF_PATH_METERS))
-    return progress
+  if (!leg || !isSharpEnough(fix, progress)) return progress
 
   const { alongMeters, offMeters } = locate(leg.polyline, fix, progress.alongMeters)
   if (hasReachedEnd(leg, alongMeters, fix, isRide(leg) ? RIDE_END_METERS : WALK_END_METERS))
