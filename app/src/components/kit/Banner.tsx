@@ -23,7 +23,12 @@ export const Banner = ({ action, icon = 'info', text, tone = 'faint' }: Props) =
       tone={tone}
     />
     <View className="flex-1 items-start">
-      <Text size="detail">{text}</Text>
+      <Text
+        aria-live={tone === 'warn' || tone === 'bad' ? 'polite' : undefined}
+        size="detail"
+      >
+        {text}
+      </Text>
       {action && (
         <Button
           className="-mb-2 -ml-2"

@@ -28,9 +28,9 @@ export const Input = ({ className, error, hint, label, labelHidden, ...props }: 
     <TextInput
       aria-label={label}
       className={cn(
-        'bg-surface font-regular text-ink min-h-12 rounded-xl border px-3.5 py-3 text-[16px] outline-none',
+        'bg-surface font-regular text-ink min-h-12 rounded-xl border px-3.5 py-3 text-[16px] web:outline-none',
         error ? 'border-bad' : 'border-line focus:border-accent',
-        props.multiline && 'max-h-40 resize-none field-sizing-content',
+        props.multiline && 'max-h-40 web:resize-none web:field-sizing-content',
       )}
       placeholderTextColor={useThemeColor('faint')}
       {...props}

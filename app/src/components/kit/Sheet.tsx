@@ -1,5 +1,5 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet'
-import { useEffect, useRef, useState, type ReactNode } from 'react'
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react'
 import { ScrollView, useWindowDimensions } from 'react-native'
 
 import { Heading } from '@/components/kit/Heading'
@@ -15,6 +15,7 @@ interface Props {
 
 export const Sheet = ({ children, onClose, open, title }: Props) => {
   const sheet = useRef<TrueSheet>(null)
+  const scroller = useRef<ScrollView>(null)
   const backgroundColor = useThemeColor('raised')
   const { height } = useWindowDimensions()
   // Outlives `open` by the closing animation.
@@ -22,8 +23,12 @@ export const Sheet = ({ children, onClose, open, title }: Props) => {
   if (open && !mounted) setMounted(true)
 
   useEffect(() => {
-    if (!open) void sheet.current?.dismiss()
+    // One that is closed before it has appeared reports no dismissal.
+    if (!open) void sheet.current?.dismiss().then(() => setMounted(false))
   }, [open])
+
+  // iOS leaves an unmounted sheet on screen, as when its own button deletes the row that holds it.
+  useLayoutEffect(() => () => void sheet.current?.dismiss().catch(() => {}), [])
 
   if (!mounted) return null
   return (
@@ -39,8 +44,10 @@ export const Sheet = ({ children, onClose, open, title }: Props) => {
         setMounted(false)
         if (open) onClose()
       }}
+      scrollableRef={scroller}
     >
       <ScrollView
+        ref={scroller}
         contentContainerClassName="gap-3 px-4 pt-8 pb-4"
         keyboardShouldPersistTaps="handled"
         nestedScrollEnabled

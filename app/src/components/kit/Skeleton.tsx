@@ -5,6 +5,7 @@ export const Skeleton = ({ height = 56, rows = 4 }: { height?: number; rows?: nu
   const { t } = useTranslation()
   return (
     <View
+      accessible
       aria-label={t('loading')}
       className="gap-2"
       role="progressbar"

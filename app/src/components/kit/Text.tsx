@@ -1,6 +1,9 @@
 import { Text as NativeText, type TextProps } from 'react-native'
 import { tv, type VariantProps } from 'tailwind-variants'
 
+import { useAnnouncement } from '@/hooks/useAnnouncement'
+import { LARGEST_TEXT_SCALE } from '@/hooks/useTextScale'
+
 const text = tv({
   defaultVariants: { size: 'body', tone: 'ink', weight: 'regular' },
   variants: {
@@ -29,10 +32,22 @@ const text = tv({
 type Variants = VariantProps<typeof text>
 export type Tone = NonNullable<Variants['tone']>
 
-export const Text = ({ className, size, struck, tone, weight, ...props }: TextProps & Variants) => (
-  <NativeText
-    className={text({ className, size, struck, tone, weight })}
-    maxFontSizeMultiplier={2}
-    {...props}
-  />
-)
+const AnnouncedText = (props: TextProps) => {
+  useAnnouncement(typeof props.children === 'string' ? props.children : null)
+
+  return <NativeText {...props} />
+}
+
+type Props = TextProps & Variants & { 'aria-live'?: 'polite' }
+
+export const Text = ({ className, size, struck, tone, weight, ...props }: Props) => {
+  const Base = props.role === 'alert' || props['aria-live'] ? AnnouncedText : NativeText
+
+  return (
+    <Base
+      className={text({ className, size, struck, tone, weight })}
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      {...props}
+    />
+  )
+}

@@ -1,12 +1,15 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { cn } from 'tailwind-variants'
 
 import { Icon } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
 import { TABS } from '@/constants/tabs'
+
+/** VoiceOver has no tab role, and would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
 
 export const TabBar = ({ insets, navigation, state }: BottomTabBarProps) => {
   const { t } = useTranslation()
@@ -26,7 +29,7 @@ export const TabBar = ({ insets, navigation, state }: BottomTabBarProps) => {
             aria-selected={active}
             className="flex-1 items-center gap-0.5 pt-2 pb-1.5"
             onPress={() => navigation.navigate(name)}
-            role="tab"
+            role={TAB_ROLE}
           >
             <View
               className={cn(
