@@ -30,6 +30,11 @@ test('the nearest station gives way to a pair that is kept, swapped, changed and
   await app.tap('Edit Adelaide to Elizabeth')
   await app.tap('Remove this pair')
   await app.see(/^Nearest station/)
+  await app.see('08:10')
+
+  await app.setOffline(true)
+  await app.advance(180 * MINUTE_MS)
+  await app.see(/The trains last seen here have left/)
 })
 
 test('a normal peak, with an express, from the pair to the diagram and a station', async () => {

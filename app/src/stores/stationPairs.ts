@@ -8,7 +8,6 @@ const pairStationSchema = z.object({
   mode: z.enum(['train', 'tram']),
   lineIds: z.array(z.string()),
 })
-export type PairStation = z.infer<typeof pairStationSchema>
 
 const stationPairSchema = z.object({ from: pairStationSchema, to: pairStationSchema })
 export type StationPair = z.infer<typeof stationPairSchema>

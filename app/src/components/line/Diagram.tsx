@@ -43,7 +43,7 @@ export const Diagram = ({ diagram, outdated, ownIds, scale }: Props) => (
           className="text-center"
           maxFontSizeMultiplier={scale.textScale}
           numberOfLines={2}
-          size={lane > 0 ? 'detail' : 'body'}
+          size={scale.narrow || lane > 0 ? 'detail' : 'body'}
           {...(ownIds.includes(id) && { tone: 'accent', weight: 'semibold' })}
         >
           {name}

@@ -41,26 +41,32 @@ export const LineView = ({ diagram, outdated }: { diagram: DiagramReply; outdate
         line={line}
         outdated={outdated}
       />
-      <View className="flex-row justify-between gap-4 pt-3 pb-2">
-        {[...stations.slice(-1), ...stations.slice(0, 1)].map(({ id, name }, side) => (
-          <Text
-            key={id}
-            className={side === 0 ? 'shrink' : 'shrink text-right'}
-            maxFontSizeMultiplier={scale.textScale}
-            size="detail"
-            tone="faint"
-            weight="medium"
-          >
-            {t('diagram.towards', { station: name })}
-          </Text>
-        ))}
-      </View>
       <ScrollView
         ref={scroller}
         className="-mx-4 flex-1"
-        contentContainerClassName="gap-3 px-4 pb-8"
+        contentContainerClassName="px-4 pb-8"
+        stickyHeaderIndices={[1]}
       >
-        <ServiceAlerts folded={alerts} />
+        <View className={alerts.length > 0 ? 'pt-3' : undefined}>
+          <ServiceAlerts folded={alerts} />
+        </View>
+        <View className="bg-canvas">
+          {' '}
+          <View className="flex-row justify-between gap-4 pt-3 pb-2">
+            {[...stations.slice(-1), ...stations.slice(0, 1)].map(({ id, name }, side) => (
+              <Text
+                key={id}
+                className={side === 0 ? 'shrink' : 'shrink text-right'}
+                maxFontSizeMultiplier={scale.textScale}
+                size="detail"
+                tone="faint"
+                weight="medium"
+              >
+                {t('diagram.towards', { station: name })}
+              </Text>
+            ))}
+          </View>
+        </View>
         <View
           className="pt-3"
           onLayout={showOwnStation}
@@ -72,13 +78,15 @@ export const LineView = ({ diagram, outdated }: { diagram: DiagramReply; outdate
             scale={scale}
           />
         </View>
-        {line.comingReplacements.map((works) => (
-          <Banner
-            key={works.from}
-            icon="construction"
-            text={replacementText(works, line.mode, now)}
-          />
-        ))}
+        <View className="gap-3">
+          {line.comingReplacements.map((works) => (
+            <Banner
+              key={works.from}
+              icon="construction"
+              text={replacementText(works, line.mode, now)}
+            />
+          ))}
+        </View>
       </ScrollView>
     </>
   )

@@ -50,7 +50,7 @@ export const TrainMarker = ({ mode, outdated, scale, train }: Props) => {
     <Animated.View
       style={[
         {
-          [down ? 'left' : 'right']: -clearance,
+          ...(down ? { left: -clearance } : { right: -clearance }),
           position: 'absolute',
           top: 0,
           width: scale.railInset + MARKER_SIZE / 2 + clearance,

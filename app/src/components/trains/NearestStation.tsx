@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@halfpast/contract/time'
 import type { ListedStation } from '@halfpast/contract/trains'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -11,7 +12,9 @@ import { PairNotice } from '@/components/trains/PairNotice'
 import { useBoard } from '@/hooks/stop/useBoard'
 import { useLineTint } from '@/hooks/trains/useLineTint'
 import { useDistanceText } from '@/hooks/useDistanceText'
+import { useNow } from '@/hooks/useNow'
 import { openStop } from '@/utils/links'
+import { stillToLeave } from '@/utils/stop/board'
 
 const ROWS = 3
 
@@ -19,6 +22,7 @@ export const NearestStation = ({ meters, station }: { meters: number; station: L
   const { t } = useTranslation(['trains', 'stop'])
   const query = useBoard(station.id)
   const distanceText = useDistanceText()
+  const now = useNow(MINUTE_MS)
   const tint = useLineTint(station.lineIds.length === 1 ? station.lineIds : [])
 
   return (
@@ -42,19 +46,29 @@ export const NearestStation = ({ meters, station }: { meters: number; station: L
           </View>
         }
       >
-        {({ departures }) =>
-          departures.length > 0 ? (
+        {({ departures }) => {
+          if (departures.length === 0)
+            return (
+              <PairNotice
+                icon="moon"
+                text={t('stop:empty')}
+              />
+            )
+          const coming = query.outdated ? stillToLeave(departures, now) : departures
+          if (coming.length === 0)
+            return (
+              <PairNotice
+                icon="clock"
+                text={t('pair.allLeft', { mode: station.mode })}
+              />
+            )
+          return (
             <DepartureList
-              departures={departures.slice(0, ROWS)}
+              departures={coming.slice(0, ROWS)}
               outdated={query.outdated}
             />
-          ) : (
-            <PairNotice
-              icon="moon"
-              text={t('stop:empty')}
-            />
           )
-        }
+        }}
       </Loaded>
     </Card>
   )

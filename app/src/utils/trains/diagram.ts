@@ -1,12 +1,18 @@
 import type { DiagramPoint, DiagramReply, DiagramTrain } from '@halfpast/contract/trains'
 
 /** At normal size the names just fit between the rails on this, so text grows only as far as the screen allows. */
-const NARROWEST_SCREEN = 320
+const SNUG_SCREEN_WIDTH = 340
 
 /** Sizes in points. Each direction has a rail, `railInset` from its own edge of the diagram. */
 export const diagramScale = (fontScale: number, screenWidth: number) => {
-  const textScale = Math.max(1, Math.min(fontScale, screenWidth / NARROWEST_SCREEN))
-  return { laneWidth: 20, railInset: 20 + 48 * textScale, rowHeight: 48 * textScale, textScale }
+  const textScale = Math.max(1, Math.min(fontScale, screenWidth / SNUG_SCREEN_WIDTH))
+  return {
+    laneWidth: 20,
+    narrow: screenWidth < SNUG_SCREEN_WIDTH,
+    railInset: 20 + 48 * textScale,
+    rowHeight: 48 * textScale,
+    textScale,
+  }
 }
 export type DiagramScale = ReturnType<typeof diagramScale>
 
