@@ -1,6 +1,7 @@
-const { getDefaultConfig } = require('expo/metro-config')
+const { getSentryExpoConfig } = require('@sentry/react-native/metro')
 const { withUniwindConfig } = require('uniwind/metro')
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
+// Expo's own config, plus the debug ids by which Sentry finds a crash's source map.
+module.exports = withUniwindConfig(getSentryExpoConfig(__dirname), {
   cssEntryFile: './src/global.css',
 })
