@@ -97,4 +97,11 @@ export const halfpastConfig = (assets: string): ExpoConfig => {
   })
 }
 
-export default halfpastConfig('./src/assets')
+export default () => {
+  if (new URL(readSettings().EXPO_PUBLIC_API_URL).protocol !== 'https:') {
+    throw new Error(
+      'EXPO_PUBLIC_API_URL must start with https://, since phones block plain HTTP in a release.',
+    )
+  }
+  return halfpastConfig('./src/assets')
+}

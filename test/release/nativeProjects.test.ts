@@ -8,7 +8,7 @@ import { APP, expo, ROOT, temporaryFolder } from './expo'
 const folder = join(await temporaryFolder(), 'app')
 const read = (path) => readFile(join(folder, path), 'utf8')
 const captures = (text: string, pattern: RegExp) =>
-  [...text.matchAll(pattern)].map((match) => match[1]).toSorted()
+  [...text.matchAll(pattern)].map((match) => match[1]).toSorted((a, b) => a.localeCompare(b))
 const plistArray = (text, key) =>
   captures(text.split(`<key>${key}</key>`)[1].split('</array>')[0], /<string>(.*?)</g)
 
@@ -73,4 +73,10 @@ test.each([
   await expect(expo(folder, ['export'], { [name]: value })).rejects.toThrow(
     new RegExp(`Halfpast cannot be built yet[^]*Set it to[^]*${name}`),
   )
+})
+
+test('a release is refused a server address that phones would block', async () => {
+  await expect(
+    expo(folder, ['export'], { EXPO_PUBLIC_API_URL: 'http://halfpast.example.org' }),
+  ).rejects.toThrow('must start with https://')
 })

@@ -50,6 +50,7 @@ export const RouteList = () => {
         contentContainerStyle={{ paddingHorizontal: 16 }}
         data={routes}
         initialNumToRender={6}
+        keyboardShouldPersistTaps="handled"
         keyExtractor={({ id }) => id}
         ListEmptyComponent={
           <EmptyState
