@@ -63,11 +63,9 @@ export type NearbyStop = z.infer<typeof nearbyStopSchema>
 
 /** `POST /stops/nearby` takes a `LatLon`. Nearest first, and each station once. */
 export const nearbyStopsReplySchema = z.object({ stops: z.array(nearbyStopSchema) })
-export type NearbyStopsReply = z.infer<typeof nearbyStopsReplySchema>
 
 /** `[id, name, lat, lon, mode]` */
 export const mapStopSchema = z.tuple([z.string(), z.string(), z.number(), z.number(), modeSchema])
-export type MapStop = z.infer<typeof mapStopSchema>
 
 /** `GET /stops`: every stop that has a service, and each station once. */
 export const mapStopsReplySchema = z.object({ version: z.string(), stops: z.array(mapStopSchema) })

@@ -67,3 +67,18 @@ test('impossible and far-off dates are refused', () => {
   expect(instantSchema.safeParse('9999-12-31T23:59:59Z').success).toBe(false)
   expect(instantSchema.safeParse('2027-03-02T08:00:00.000Z').success).toBe(true)
 })
+
+test('every half hour around ten years of clock changes is the instant that Temporal gives', () => {
+  for (let year = 2027; year < 2037; year++) {
+    for (const month of [4, 10]) {
+      const first = Temporal.PlainDateTime.from({ year, month, day: 1 })
+      const sunday = first.add({ days: 7 - first.dayOfWeek })
+      for (let halfHours = -48; halfHours < 96; halfHours++) {
+        const wall = sunday.add({ minutes: 30 * halfHours })
+        expect(adelaideInstant(wall.toPlainDate().toString(), wall.toPlainTime().toString())).toBe(
+          wall.toZonedDateTime(TIME_ZONE).epochMilliseconds,
+        )
+      }
+    }
+  }
+})

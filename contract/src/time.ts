@@ -1,4 +1,3 @@
-import { Temporal } from 'temporal-polyfill'
 import { z } from 'zod'
 
 import { memoize } from './memoize'
@@ -24,12 +23,19 @@ export const dateSchema = z.iso.date().refine(inThisCentury, CENTURY_MESSAGE)
 /** "HH:mm" */
 export const clockTimeSchema = z.iso.time({ precision: -1 })
 
-// Temporal takes tens of microseconds a call, which is more than a whole board does.
+// Time zone libraries read `formatToParts`, whose parts Hermes mislabels on iOS.
+const clockFormat = new Intl.DateTimeFormat('en-AU', {
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZone: TIME_ZONE,
+})
+
+/** Adelaide is under 12 hours ahead of UTC, so a 12-hour clock serves as well as a 24-hour one. */
 const offsetOfStep = memoize((step: number) => {
-  const zoned = Temporal.Instant.fromEpochMilliseconds(step * OFFSET_STEP_MS).toZonedDateTimeISO(
-    TIME_ZONE,
-  )
-  return { ms: zoned.offsetNanoseconds / 1e6, text: zoned.offset }
+  const utcMs = step * OFFSET_STEP_MS
+  const [hours = 0, minutes = 0] = clockFormat.format(utcMs).split(/\D/).map(Number)
+  const ms = (hours * HOUR_MS + minutes * MINUTE_MS - (utcMs % DAY_MS) + DAY_MS) % (DAY_MS / 2)
+  return { ms, text: `+${new Date(ms).toISOString().slice(11, 16)}` }
 }, REMEMBERED)
 
 const offsetAt = (ms: number) => offsetOfStep(Math.floor(ms / OFFSET_STEP_MS))
@@ -63,8 +69,11 @@ export const clockTime = (ms: number) => {
  * The epoch milliseconds at which Adelaide's clocks show `time` ("HH:mm" or "HH:mm:ss") on `date`.
  * A time that a clock change skips moves an hour on, and one that it repeats means the first.
  */
-export const adelaideInstant = (date: string, time: string) =>
-  Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(TIME_ZONE).epochMilliseconds
+export const adelaideInstant = (date: string, time: string) => {
+  const wallMs = Date.parse(`${date}T${time}Z`)
+  const [before, after] = [offsetAt(wallMs - DAY_MS).ms, offsetAt(wallMs + DAY_MS).ms]
+  return wallMs - ([before, after].find((ms) => offsetAt(wallMs - ms).ms === ms) ?? before)
+}
 
 /** The epoch seconds that GTFS times count from: noon minus 12 hours, which is not midnight when clocks change. */
 export const serviceDayStartSec = memoize(
