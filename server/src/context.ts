@@ -11,7 +11,7 @@ export type Clock = { now: () => number }
 export type TimetableSource = {
   /** Throws a 503 until the first timetable is loaded, which is after every plugin is registered. */
   current: () => Timetable
-  /** Calls the listener with each timetable as it becomes current, the first included. */
+  /** Listeners get each timetable, the first included, one after another. The live state's is first. */
   onSwap: (listener: (timetable: Timetable) => void | Promise<void>) => void
   /** Checks the feed's version now, and waits for any import and its listeners. It never rejects. */
   refresh: () => Promise<void>

@@ -45,9 +45,12 @@ export const createTimetableService = ({
     log.info({ from, version: origin.version, trips: timetable.trips.count }, 'Loaded a timetable')
     if (cacheError) log.warn({ err: cacheError }, 'Could not cache the timetable')
 
-    const results = await Promise.allSettled(listeners.map(async (listener) => listener(timetable)))
-    for (const { reason } of results.filter((result) => result.status === 'rejected')) {
-      log.error({ err: reason }, 'Could not prepare for the new timetable')
+    for (const listener of listeners) {
+      try {
+        await listener(timetable)
+      } catch (error) {
+        log.error({ err: error }, 'Could not prepare for the new timetable')
+      }
     }
   }
 
