@@ -54,6 +54,13 @@ test('a live reply is cacheable, compressed on request, and sent again only once
   expect((await app.inject({ url, headers })).statusCode).toBe(200)
 })
 
+test('any other large reply is compressed on request', async () => {
+  const url = '/openapi.json'
+  const zipped = await app.inject({ url, headers: { 'accept-encoding': 'gzip' } })
+  const plain = await app.inject({ url, headers: { 'accept-encoding': 'gzip;q=0' } })
+  expect(gunzipSync(zipped.rawPayload).toString()).toBe(plain.body)
+})
+
 const post = (payload: string, type = 'application/json') =>
   ({ method: 'POST', url: '/stops/nearby', payload, headers: { 'content-type': type } }) as const
 

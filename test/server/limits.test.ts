@@ -3,7 +3,7 @@ import { WRITES_PER_MINUTE } from '@halfpast/server/http/limits'
 import { readSettings } from '@halfpast/server/settings'
 import { afterAll, beforeAll, expect, test, vi } from 'vitest'
 
-const CARRIER = '203.0.113.7'
+const CARRIER = '2001:db8::7'
 const ELSEWHERE = '198.51.100.1'
 const PROXY = '10.0.0.2'
 
@@ -36,4 +36,12 @@ test('its riders still get their boards, and other addresses their plans', async
 test('only a trusted proxy may say where a request came from', async () => {
   expect((await send('POST', CARRIER, ELSEWHERE)).statusCode).toBe(429)
   expect((await send('POST', PROXY, `${ELSEWHERE}, ${CARRIER}`)).statusCode).toBe(429)
+})
+
+test('the addresses of one IPv6 network share a limit', async () => {
+  expect((await send('POST', PROXY, '2001:db8::8')).statusCode).toBe(429)
+})
+
+test('a forwarded address that is not one is still served', async () => {
+  expect((await send('POST', PROXY, 'unknown:thing')).statusCode).toBe(200)
 })

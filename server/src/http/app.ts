@@ -1,4 +1,3 @@
-import compress from '@fastify/compress'
 import cors from '@fastify/cors'
 import rateLimit from '@fastify/rate-limit'
 import swagger from '@fastify/swagger'
@@ -11,6 +10,7 @@ import type { ZodType } from 'zod'
 import manifest from '../../package.json' with { type: 'json' }
 import type { Settings } from '../settings'
 import { sendError } from './errors'
+import { gzipText } from './gzip'
 import { MAX_BODY_BYTES, MAX_CONNECTIONS, rateLimits, REQUEST_TIMEOUT_MS } from './limits'
 import { loggerOptions, type LogStream } from './logging'
 
@@ -21,6 +21,8 @@ export const createApp = async (settings: Settings, logStream?: LogStream) => {
     trustProxy: settings.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Node swaps the two time-outs when that for headers is the longer.
+    http: { headersTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: 1000 },
     frameworkErrors: sendError,
     return503OnClosing: false,
   })
@@ -32,6 +34,7 @@ export const createApp = async (settings: Settings, logStream?: LogStream) => {
       (data) =>
         JSON.stringify(schema.parse(data)),
   )
+  app.addHook('onSend', gzipText)
   app.setErrorHandler(sendError)
   app.setNotFoundHandler(() => {
     throw new ApiError(404, 'not_found', 'There is nothing at this address.')
@@ -44,7 +47,6 @@ export const createApp = async (settings: Settings, logStream?: LogStream) => {
     maxAge: DAY_SEC,
   })
   await app.register(rateLimit, rateLimits)
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false })
   await app.register(swagger, {
     openapi: { openapi: '3.1.0', info: { title: 'Halfpast', version: manifest.version } },
     transform: jsonSchemaTransform,

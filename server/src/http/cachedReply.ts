@@ -1,13 +1,10 @@
 import { hash } from 'node:crypto'
-import { gzipSync } from 'node:zlib'
 
 import { secFromMs } from '@halfpast/contract/time'
 import type { FastifyReply } from 'fastify'
 
 import type { Context } from '../context'
-
-/** Half the time of the default level, for a board that is 7% larger. */
-const GZIP_LEVEL = 2
+import { acceptsGzip, gzip } from './gzip'
 
 type Entry = { json: Buffer; etag: string; gzip?: Buffer }
 
@@ -40,16 +37,15 @@ const replyCache = (maxAgeSec: number, stamp: () => [source: object, second?: nu
 
   return (reply: FastifyReply, build: () => unknown): void => {
     const entry = entryFor(reply, build)
-    const { headers } = reply.request
     reply.headers({
       etag: entry.etag,
       'cache-control': `public, max-age=${maxAgeSec}`,
       vary: 'accept-encoding',
     })
-    if (headers['if-none-match']?.includes(entry.etag)) {
+    if (reply.request.headers['if-none-match']?.includes(entry.etag)) {
       reply.code(304).send()
-    } else if (/\bgzip\b(?!;\s*q=0(?:\.0*)?(?:,|$))/.test(headers['accept-encoding'] ?? '')) {
-      entry.gzip ??= gzipSync(entry.json, { level: GZIP_LEVEL })
+    } else if (acceptsGzip(reply.request)) {
+      entry.gzip ??= gzip(entry.json)
       reply
         .type('application/json; charset=utf-8')
         .header('content-encoding', 'gzip')

@@ -1,4 +1,4 @@
-import type { RateLimitPluginOptions } from '@fastify/rate-limit'
+import { normalizeIP, type RateLimitPluginOptions } from '@fastify/rate-limit'
 import { ApiError } from '@halfpast/contract/errors'
 import { MINUTE_MS } from '@halfpast/contract/time'
 import type { FastifyRequest } from 'fastify'
@@ -22,7 +22,7 @@ const isRead = ({ method }: FastifyRequest) => method === 'GET' || method === 'H
 export const rateLimits: RateLimitPluginOptions = {
   timeWindow: MINUTE_MS,
   max: (request) => (isRead(request) ? READS_PER_MINUTE : WRITES_PER_MINUTE),
-  keyGenerator: (request) => `${isRead(request)} ${request.ip}`,
+  keyGenerator: (request) => `${isRead(request)} ${normalizeIP(request.ip)}`,
   // A proxy on this machine that forwards no address stands for every rider at once.
   allowList: (request) => LOOPBACK.has(request.ip),
   cache: 50_000,
