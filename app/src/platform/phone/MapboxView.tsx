@@ -9,7 +9,7 @@ import {
   SymbolLayer,
   type CameraStop,
 } from '@rnmapbox/maps'
-import { useEffect, useEffectEvent, useRef, useState, type ComponentType } from 'react'
+import { useEffect, useEffectEvent, useRef, useState, type JSXElementConstructor } from 'react'
 import { StyleSheet } from 'react-native'
 
 import badge from '@/assets/badge.png'
@@ -23,9 +23,9 @@ import {
 } from '@/platform/map'
 import { lonLat, nearestFeature } from '@/utils/map/features'
 
-type LayerProps = { id: string; minZoomLevel?: number; sourceID?: string; style: object }
+type LayerProps = { id: string; minZoomLevel?: number; style: object }
 
-const LAYERS: Record<MapLayer['type'], ComponentType<LayerProps>> = {
+const LAYERS: Record<MapLayer['type'], JSXElementConstructor<LayerProps>> = {
   circle: CircleLayer,
   line: LineLayer,
   symbol: SymbolLayer,
