@@ -33,7 +33,8 @@ export const ItineraryView = ({ chosenId, journey, options, plan, saved }: Props
   const shown = followed[shownAt]?.option
   const ends = { destination: journey.destination.name, origin: journey.origin.name }
   const from = isCurrentLocation(journey.origin) ? 'itinerary.fromHere' : 'itinerary.from'
-  const hasRoom = useWindowDimensions().height / useTextScale() >= ROOMY_HEIGHT
+  // Decided once, or a keyboard that shrinks the window would unmount the save sheet.
+  const [hasRoom] = useState(useWindowDimensions().height / useTextScale() >= ROOMY_HEIGHT)
   if (!shown) return null
 
   const saveAndAlert = (

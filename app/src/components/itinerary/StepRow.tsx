@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg, { Line } from 'react-native-svg'
 
+import { Text } from '@/components/kit/Text'
 import { useTextScale } from '@/hooks/useTextScale'
 import { useThemeColor } from '@/hooks/useThemeColor'
 
