@@ -1,5 +1,5 @@
 /** A group of rail or tram routes that riders know by one name. */
-export type Line = {
+type Line = {
   id: string
   name: string
   mode: 'train' | 'tram'

@@ -22,7 +22,7 @@ const lineBadgeSchema = z.object({
 })
 export type LineBadge = z.infer<typeof lineBadgeSchema>
 
-export const stationSchema = z.object({
+const stationSchema = z.object({
   id: z.string(),
   name: z.string(),
   lat: z.number(),
@@ -43,7 +43,7 @@ export const stationsReplySchema = z.object({
 })
 export type StationsReply = z.infer<typeof stationsReplySchema>
 
-export const lineStateSchema = z.enum([
+const lineStateSchema = z.enum([
   'on_time',
   'minor_delays',
   'major_delays',
@@ -108,7 +108,6 @@ export type LineStatus = z.infer<typeof lineStatusSchema>
 
 /** `GET /trains/lines` */
 export const linesReplySchema = liveStampSchema.extend({ lines: z.array(lineStatusSchema) })
-export type LinesReply = z.infer<typeof linesReplySchema>
 
 /** A place on a diagram. Rows count stations from the top; lane 0 is the main line. Both can be fractions. */
 const diagramPointSchema = z.object({ row: z.number(), lane: z.number() })
@@ -186,7 +185,6 @@ const substituteRideSchema = rideSchema.extend({
   board: substituteStopSchema,
   alight: substituteStopSchema,
 })
-export type SubstituteRide = z.infer<typeof substituteRideSchema>
 
 export const betweenQuerySchema = z.object({ from: feedIdSchema, to: feedIdSchema })
 

@@ -1,6 +1,6 @@
 import { POSITION_FRESH_SEC } from '@halfpast/contract/status'
 
-import { hasPassed, scheduledTimes, stopsAt } from '../live/runTimes'
+import { hasPassed, listedDeparture, scheduledTimes } from '../live/runTimes'
 import type { LiveSnapshot, RunTimes } from '../live/snapshot'
 import { callsBetween, type ScheduledCall } from '../timetable/calls'
 import { derived } from '../timetable/derived'
@@ -46,8 +46,7 @@ export const callsAt = (
     for (const at of callsBetween(timetable, stop, fromSec - lookBackSec, toSec + lookAheadSec)) {
       if (!canBoard(timetable, at.pattern, at.position)) continue
       const live = byTrip.get(at.trip)?.find(({ serviceDate }) => serviceDate === at.day.date)
-      const sec =
-        live && stopsAt(live, at.position) ? live.departures[at.position]! : at.scheduledSec
+      const sec = live ? listedDeparture(live, at.position) : at.scheduledSec
       const hasLeft = live ? hasPassed(live, at.position, fromSec) : sec < fromSec
       if (!hasLeft && sec <= toSec) found.push({ at, live, sec })
     }

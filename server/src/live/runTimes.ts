@@ -40,6 +40,10 @@ export const runTimes = (timetable: Timetable, snapshot: LiveSnapshot, run: Run)
 export const stopsAt = (times: RunTimes, call: number) =>
   !times.cancelled && !times.skippedCalls.includes(call)
 
+/** The time under which a call is listed: the expected one, or the timetable's if it will not be made. */
+export const listedDeparture = (times: RunTimes, call: number) =>
+  (stopsAt(times, call) ? times.departures : times.scheduledDepartures)[call]!
+
 const isLive = (times: RunTimes, call: number) =>
   times.estimate !== null && call >= times.estimate.fromCall && stopsAt(times, call)
 

@@ -2,7 +2,7 @@ import { statusOf } from '@halfpast/contract/status'
 import { isoFromSec } from '@halfpast/contract/time'
 import { isExpress, type Ride } from '@halfpast/contract/trains'
 
-import { departureDelay, stopsAt } from '../live/runTimes'
+import { departureDelay, listedDeparture, stopsAt } from '../live/runTimes'
 import { canAlight, canBoard, routeOfPattern } from '../timetable/patterns'
 import { headsignOf } from '../timetable/trips'
 import { railLines } from './railLines'
@@ -15,7 +15,7 @@ export const WINDOW_SEC = 2 * HOUR_SEC
 /** A way from one stop to another without changing: two calls of one pattern. */
 export type Hop = { pattern: number; board: number; alight: number }
 
-/** The runs of some hops that have yet to leave and are due by `untilSec`, by expected departure. As on a board, one that will not stop keeps its timetable time. */
+/** The runs of some hops that have yet to leave and are due by `untilSec`, soonest first. */
 export const comingRuns = (moment: Moment, hops: Hop[], untilSec: number) =>
   hops
     .flatMap((hop) =>
@@ -24,14 +24,12 @@ export const comingRuns = (moment: Moment, hops: Hop[], untilSec: number) =>
         .map(({ times }) => ({
           ...hop,
           times,
-          departSec: (stopsAt(times, hop.board) ? times.departures : times.scheduledDepartures)[
-            hop.board
-          ]!,
+          departSec: listedDeparture(times, hop.board),
         })),
     )
     .toSorted((a, b) => a.departSec - b.departSec)
 
-export type HopRun = ReturnType<typeof comingRuns>[number]
+type HopRun = ReturnType<typeof comingRuns>[number]
 
 const skippedEnd = ({ times, board, alight }: HopRun) => {
   if (times.cancelled) return null

@@ -10,7 +10,7 @@ import { comingRuns, describeRide, WINDOW_SEC, type Hop } from './rides'
 import { HOUR_SEC, type Moment } from './runs'
 
 /** Two stations, and the trains from the first to the second. */
-export type Pair = { from: number; to: number; hops: (Hop & { line: RailLine })[] }
+type Pair = { from: number; to: number; hops: (Hop & { line: RailLine })[] }
 
 const MOST_BUSES = 3
 
