@@ -139,6 +139,7 @@ test("Monday's bus is offered on Friday night, and Friday's to a rider due early
     '2027-03-08T07:00:00+10:30',
   ])
   expect(await departures(network, 'A to B by 2027-03-08 06:00')).toEqual([
+    '2027-03-04T07:00:00+10:30',
     '2027-03-05T07:00:00+10:30',
   ])
 })

@@ -6,7 +6,7 @@ import {
   prioritySchema,
 } from '@halfpast/contract/plan'
 import { filterAllows, MAX_ITINERARIES, rankItineraries } from '@halfpast/contract/ranking'
-import { addDays, adelaideDate } from '@halfpast/contract/time'
+import { addDays, adelaideDate, clockTime } from '@halfpast/contract/time'
 
 import type { LiveSnapshot } from '../live/snapshot'
 import { stampOf } from '../live/stamp'
@@ -57,19 +57,28 @@ const optionsIn = ({ timetable }: Ground, period: Period, ends: Ends, query: Pla
   return [...options.values()]
 }
 
-/** Looks at two days, and if they have nothing, at two more, which bridges a long weekend. */
+/** A rider who must arrive before this may well set out the evening before. */
+const END_OF_NIGHT = '05:00'
+
+/** Enough to bridge a long weekend in either direction. */
+const PERIODS_AHEAD = [1]
+const PERIODS_BACK = [-1, -2]
+
+/** Looks further than the day's own period only if that has nothing. */
 const search = (ground: Ground, snapshot: LiveSnapshot, ends: Ends, query: PlanQuery) => {
-  const date = addDays(adelaideDate(query.atSec * 1000), query.arriveBy ? 1 - PERIOD_DAYS : 0)
-  const near = periodFrom(ground, snapshot, date)
-  const options = optionsIn(ground, near, ends, query)
-  if (options.length > 0 || ends.access.length === 0 || ends.egress.length === 0)
-    return { period: near, options }
-  const far = periodFrom(
-    ground,
-    snapshot,
-    addDays(date, query.arriveBy ? -PERIOD_DAYS : PERIOD_DAYS),
-  )
-  return { period: far, options: optionsIn(ground, far, ends, query) }
+  const atMs = query.atSec * 1000
+  const isOvernight = query.arriveBy && clockTime(atMs) < END_OF_NIGHT
+  const date = addDays(adelaideDate(atMs), isOvernight ? -1 : 0)
+  const searchPeriod = (offset: number) => {
+    const period = periodFrom(ground, snapshot, addDays(date, offset * PERIOD_DAYS))
+    return { period, options: optionsIn(ground, period, ends, query) }
+  }
+
+  let found = searchPeriod(0)
+  if (ends.access.length === 0 || ends.egress.length === 0) return found
+  for (const offset of query.arriveBy ? PERIODS_BACK : PERIODS_AHEAD)
+    if (found.options.length === 0) found = searchPeriod(offset)
+  return found
 }
 
 const emptyReasonOf = ({ access, egress }: Ends, options: Option[]): EmptyReason => {
