@@ -66,7 +66,7 @@ export const plan = {
       missed: 'With the latest delays, a connection on this trip no longer works.',
     },
     setAlert: 'Set alert',
-    smallerMap: 'Shrink the map',
+    smallerMap: 'Show the steps',
     start: 'Start guidance',
     stayAboard: 'Stay aboard: it becomes the {{route}}',
     stopCode: 'Stop code {{code}}',

@@ -1,10 +1,8 @@
 import { decodePolyline } from '@halfpast/contract/geo'
 import type { Itinerary } from '@halfpast/contract/plan'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { IconButton } from '@/components/kit/IconButton'
 import { MapCanvas } from '@/components/map/MapCanvas'
 import { useRiderLocation } from '@/hooks/location/useRiderLocation'
 import { useLegSources } from '@/hooks/plan/useLegSources'
@@ -18,10 +16,8 @@ const framing = ({ id, legs }: Itinerary) => ({
   id,
 })
 
-export const ItineraryMap = ({ option }: { option: Itinerary }) => {
-  const { t } = useTranslation('plan')
+export const ItineraryMap = ({ enlarged, option }: { enlarged: boolean; option: Itinerary }) => {
   const sources = [riderSource(useRiderLocation().position), ...useLegSources(option.legs)]
-  const [enlarged, setEnlarged] = useState(false)
   // Framed anew for another option or size, but never by a refresh, which would undo the rider's panning.
   const [frame, setFrame] = useState(() => framing(option))
   if (frame.id !== option.id) setFrame(framing(option))
@@ -34,13 +30,6 @@ export const ItineraryMap = ({ option }: { option: Itinerary }) => {
       <MapCanvas
         camera={frame.camera}
         sources={sources}
-      />
-      <IconButton
-        className="absolute top-2 right-2"
-        floating
-        icon={enlarged ? 'minimize-2' : 'maximize-2'}
-        label={t(enlarged ? 'itinerary.smallerMap' : 'itinerary.biggerMap')}
-        onPress={() => setEnlarged(!enlarged)}
       />
     </View>
   )

@@ -9,6 +9,7 @@ import { Pager } from '@/components/itinerary/Pager'
 import { SaveAndAlert } from '@/components/itinerary/SaveAndAlert'
 import { StartGuidance } from '@/components/itinerary/StartGuidance'
 import { Header } from '@/components/kit/Header'
+import { IconButton } from '@/components/kit/IconButton'
 import { Screen } from '@/components/kit/Screen'
 import { Freshness } from '@/components/transit/Freshness'
 import { useFollowedOptions } from '@/hooks/itinerary/useFollowedOptions'
@@ -29,6 +30,7 @@ const ROOMY_HEIGHT = 700
 export const ItineraryView = ({ chosenId, journey, options, plan, saved }: Props) => {
   const { t } = useTranslation('plan')
   const [shownAt, setShownAt] = useState(options.findIndex(({ id }) => id === chosenId))
+  const [enlarged, setEnlarged] = useState(false)
   const followed = useFollowedOptions(options, shownAt, plan)
   const shown = followed[shownAt]?.option
   const ends = { destination: journey.destination.name, origin: journey.origin.name }
@@ -61,11 +63,22 @@ export const ItineraryView = ({ chosenId, journey, options, plan, saved }: Props
         <Header
           subtitle={t(saved ? 'itinerary.between' : from, ends)}
           title={saved?.label ?? ends.destination}
+          trailing={
+            <IconButton
+              className="-mr-2.5"
+              icon={enlarged ? 'list' : 'map'}
+              label={t(enlarged ? 'itinerary.smallerMap' : 'itinerary.biggerMap')}
+              onPress={() => setEnlarged(!enlarged)}
+            />
+          }
         />
       }
       scroll={false}
     >
-      <ItineraryMap option={shown} />
+      <ItineraryMap
+        enlarged={enlarged}
+        option={shown}
+      />
       <Pager
         onShow={setShownAt}
         pages={followed.map((each) => (
