@@ -37,7 +37,17 @@ afterAll(async () => {
   await once(server, 'exit')
 })
 
-const see = async (text) => (await screen.findAllByText(text, undefined, PATIENT))[0]
+// A browser draws text anywhere, but a phone only inside a Text.
+const bareText = (node) =>
+  node.children.flatMap((child) => {
+    if (typeof child !== 'string') return bareText(child)
+    return node.type === 'Text' ? [] : [child]
+  })
+
+const see = async (text) => {
+  await screen.findAllByText(text, undefined, PATIENT)
+  expect(bareText(screen.UNSAFE_root)).toEqual([])
+}
 const tap = async (name) => {
   const [button] = await screen.findAllByRole('button', { name }, PATIENT)
   await act(async () => fireEvent.press(button))

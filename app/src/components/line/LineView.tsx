@@ -51,7 +51,6 @@ export const LineView = ({ diagram, outdated }: { diagram: DiagramReply; outdate
           <ServiceAlerts folded={alerts} />
         </View>
         <View className="bg-canvas">
-          {' '}
           <View className="flex-row justify-between gap-4 pt-3 pb-2">
             {[...stations.slice(-1), ...stations.slice(0, 1)].map(({ id, name }, side) => (
               <Text
