@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@halfpast/contract/time'
 import { z } from 'zod'
 
 import type { Service } from '@/reminders/services'
+import { runKey } from '@/utils/runs'
 
 /** A new timetable that renames a trip often retimes it a little too. */
 const RETIMED_WITHIN_MS = 3 * MINUTE_MS
@@ -16,9 +17,6 @@ export const issuedSchema = z.object({
   fireAt: z.number(),
 })
 export type Issued = z.infer<typeof issuedSchema>
-
-export const runKey = ({ tripId, serviceDate }: Pick<Service, 'tripId' | 'serviceDate'>) =>
-  `${serviceDate}/${tripId}`
 
 /** Surest first. */
 const MATCHES: ((issued: Issued, service: Service) => boolean)[] = [

@@ -3,8 +3,9 @@ import { DAY_MS, MINUTE_MS } from '@halfpast/contract/time'
 
 import { isInWindow, openingAfter } from '@/reminders/alertWindow'
 import type { AlertTiming, DepartureAlert } from '@/reminders/departureAlert'
-import { type Issued, issuedByRun, runKey } from '@/reminders/issued'
+import { type Issued, issuedByRun } from '@/reminders/issued'
 import { firstServiceFrom, type Service, servicesOf } from '@/reminders/services'
+import { runKey } from '@/utils/runs'
 
 /** Longer than any service can be late. */
 const FIRED_REMEMBERED_MS = DAY_MS

@@ -15,7 +15,7 @@ const storedStateSchema = z.object({
   setAside: z.array(setAsideSchema).default([]),
 })
 
-export type StoredState = z.infer<typeof storedStateSchema>
+type StoredState = z.infer<typeof storedStateSchema>
 
 /** Turns the state of one version into the state of the next. */
 export type Migration = (state: StoredState['state']) => StoredState['state']

@@ -1,7 +1,9 @@
-import { MINUTE_MS, TIME_ZONE } from '@halfpast/contract/time'
+import { clockTime, MINUTE_MS, TIME_ZONE } from '@halfpast/contract/time'
 import { t } from 'i18next'
 
 import { SECOND_MS } from '@/constants/time'
+
+export const clockOf = (iso: string) => clockTime(Date.parse(iso))
 
 export const durationText = (totalMinutes: number) => {
   const parts = { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 }

@@ -11,7 +11,7 @@ import { Text } from '@/components/kit/Text'
 import { Freshness } from '@/components/transit/Freshness'
 import { useComingReminders } from '@/hooks/reminders/useComingReminders'
 import type { DepartureAlert } from '@/reminders/departureAlert'
-import { runKey } from '@/reminders/issued'
+import { runKey } from '@/utils/runs'
 import { dayText } from '@/utils/timeText'
 
 const SHOWN = 3

@@ -6,8 +6,8 @@ import { Touchable } from '@/components/kit/Touchable'
 import { Rail } from '@/components/line/Rail'
 import { TrainMarker } from '@/components/line/TrainMarker'
 import { openStop } from '@/utils/links'
+import { runKey } from '@/utils/runs'
 import { MARKER_SIZE, offsetOf, spaceOut, type DiagramScale } from '@/utils/trains/diagram'
-import { runKey } from '@/utils/trains/rideText'
 
 interface Props {
   diagram: DiagramReply

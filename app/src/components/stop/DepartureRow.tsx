@@ -9,7 +9,7 @@ import { StatusLabel } from '@/components/transit/StatusLabel'
 import { useClock } from '@/hooks/useNow'
 import { openTrip } from '@/utils/links'
 import { departureLabel, departureNotes, leavesAtMs } from '@/utils/stop/board'
-import { countdownText } from '@/utils/timeText'
+import { clockOf, countdownText } from '@/utils/timeText'
 
 interface Props {
   departure: Departure
@@ -55,7 +55,7 @@ export const DepartureRow = ({ brief, departure, outdated }: Props) => {
                   struck
                   tone="faint"
                 >
-                  {clockTime(Date.parse(scheduledAt))}
+                  {clockOf(scheduledAt)}
                 </Text>
               )}
               {moved ? ` ${details}` : details}

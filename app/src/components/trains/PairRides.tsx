@@ -9,7 +9,8 @@ import { RideRow } from '@/components/trains/RideRow'
 import { Substitutes } from '@/components/trains/Substitutes'
 import { useNow } from '@/hooks/useNow'
 import { openPlan } from '@/stores/plan'
-import { rideDetail, ridesToCome, runKey } from '@/utils/trains/rideText'
+import { runKey } from '@/utils/runs'
+import { rideDetail, ridesToCome } from '@/utils/trains/rideText'
 
 interface Props {
   reply: BetweenReply

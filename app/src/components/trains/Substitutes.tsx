@@ -6,8 +6,9 @@ import { PairNotice } from '@/components/trains/PairNotice'
 import { RideRow } from '@/components/trains/RideRow'
 import { useDistanceText } from '@/hooks/useDistanceText'
 import { useNow } from '@/hooks/useNow'
+import { runKey } from '@/utils/runs'
 import { replacementText } from '@/utils/trains/lineText'
-import { ridesToCome, runKey } from '@/utils/trains/rideText'
+import { ridesToCome } from '@/utils/trains/rideText'
 
 interface Props {
   substitute: NonNullable<BetweenReply['substitute']>

@@ -15,7 +15,7 @@ const onlyPlace = ([place, rival]: FoundPlace[]): EndChoice =>
   place && !rival ? barePlace(place) : null
 
 /** Null for a question that names no place. */
-export const readingOf = ({ candidates, parsed, time }: ParseReply): Reading | null => {
+const readingOf = ({ candidates, parsed, time }: ParseReply): Reading | null => {
   if (!parsed.origin && !parsed.destination) return null
   return {
     destination: onlyPlace(candidates.destination),

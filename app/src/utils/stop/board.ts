@@ -1,18 +1,17 @@
 import type { Departure } from '@halfpast/contract/live'
-import { clockTime, MINUTE_MS } from '@halfpast/contract/time'
+import { clockTime } from '@halfpast/contract/time'
 import { t } from 'i18next'
 
+import { isYetToLeave, runKey } from '@/utils/runs'
 import { statusText } from '@/utils/statusText'
 
 export const leavesAtMs = ({ expectedAt, scheduledAt }: Departure) =>
   Date.parse(expectedAt ?? scheduledAt)
 
-export const departureKey = ({ call, serviceDate, tripId }: Departure) =>
-  `${tripId} ${serviceDate} ${call}`
+export const departureKey = (departure: Departure) => `${runKey(departure)} ${departure.call}`
 
-/** The server drops what has left. A board kept offline has to do that by the clock. */
 export const stillToLeave = (departures: Departure[], nowMs: number) =>
-  departures.filter((departure) => leavesAtMs(departure) > nowMs - MINUTE_MS)
+  departures.filter((departure) => isYetToLeave(leavesAtMs(departure), nowMs))
 
 /** In alphabetical order, so that a refresh never swaps two directions. */
 export const byDirection = (departures: Departure[]) =>

@@ -23,7 +23,7 @@ export const STATE_TONES = {
   part_closed: 'bad',
 } as const satisfies Record<LineState, string>
 
-export const listText = (items: string[]) =>
+const listText = (items: string[]) =>
   items.length < 2
     ? items.join()
     : t('trains:replacement.list', {

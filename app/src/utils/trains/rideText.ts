@@ -1,16 +1,13 @@
 import type { Mode } from '@halfpast/contract/network'
-import { MINUTE_MS } from '@halfpast/contract/time'
 import type { BetweenReply, Ride, Whereabouts } from '@halfpast/contract/trains'
 import { t } from 'i18next'
 
+import { isYetToLeave } from '@/utils/runs'
 import { statusText } from '@/utils/statusText'
 import { whenText } from '@/utils/trains/whenText'
 
 const joined = (parts: (string | false | null | undefined)[], separator: string) =>
   parts.filter(Boolean).join(separator)
-
-export const runKey = ({ serviceDate, tripId }: Pick<Ride, 'serviceDate' | 'tripId'>) =>
-  `${tripId} ${serviceDate}`
 
 export const rideState = ({ delaySec, skips, status }: Ride) => ({
   delaySec,
@@ -18,9 +15,8 @@ export const rideState = ({ delaySec, skips, status }: Ride) => ({
   status,
 })
 
-/** The server drops what has left. A list kept offline has to do that by the clock. */
 export const ridesToCome = <Each extends Ride>(rides: Each[], outdated: boolean, nowMs: number) =>
-  rides.filter(({ departAt }) => !outdated || Date.parse(departAt) > nowMs - MINUTE_MS)
+  rides.filter(({ departAt }) => !outdated || isYetToLeave(Date.parse(departAt), nowMs))
 
 export const whereText = ({ kind, station }: Whereabouts, mode: Mode) =>
   t(`trains:where.${kind}`, { mode, station })

@@ -9,15 +9,15 @@ export interface RideEnds {
 /** As a link gives them: the ids of stops or stations, and which call of a loop `from` is. */
 export type RideParams = { from?: string; to?: string; call?: string }
 
-const isStop = (stop: TripStop | undefined, id?: string) =>
+const callsAt = (stop: TripStop | undefined, id?: string) =>
   id !== undefined && (stop?.stopId === id || stop?.stationId === id)
 
 /** Without a destination, the rider goes as far as the service does. */
 export const rideEnds = (stops: TripStop[], { call, from, to }: RideParams): RideEnds => {
-  const board = isStop(stops[Number(call)], from)
+  const board = callsAt(stops[Number(call)], from)
     ? Number(call)
-    : stops.findIndex((stop) => stop.canBoard && isStop(stop, from))
-  const wanted = stops.findIndex((stop, index) => index > board && isStop(stop, to))
+    : stops.findIndex((stop) => stop.canBoard && callsAt(stop, from))
+  const wanted = stops.findIndex((stop, index) => index > board && callsAt(stop, to))
   const furthest = stops.findLastIndex(
     ({ canAlight, skipped }, index) => index > board && canAlight && !skipped,
   )
@@ -56,7 +56,7 @@ export const sortAlerts = ({ alerts, stops }: TripReply, { alight, board }: Ride
   const pressing = alerts.filter(
     ({ active, stopIds }) =>
       active &&
-      (stopIds.length === 0 || stopIds.some((id) => own.some((stop) => isStop(stop, id)))),
+      (stopIds.length === 0 || stopIds.some((id) => own.some((stop) => callsAt(stop, id)))),
   )
   return { alerts: pressing, folded: alerts.filter((alert) => !pressing.includes(alert)) }
 }

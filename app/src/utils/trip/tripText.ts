@@ -1,12 +1,10 @@
 import type { TripReply, TripStop } from '@halfpast/contract/live'
 import { statusOf } from '@halfpast/contract/status'
-import { clockTime, secFromIso } from '@halfpast/contract/time'
+import { secFromIso } from '@halfpast/contract/time'
 import { isExpress, shortStationName } from '@halfpast/contract/trains'
 import { t } from 'i18next'
 
-import { ageText } from '@/utils/timeText'
-
-const timeOf = (iso: string) => clockTime(Date.parse(iso))
+import { ageText, clockOf } from '@/utils/timeText'
 
 /** A bus stop keeps its whole name, side and zone included. */
 export const stopName = ({ route }: TripReply, { name }: TripStop) =>
@@ -17,7 +15,7 @@ export const tripTitle = (trip: TripReply) => {
   if (!first || !last) return trip.headsign
   return t('trip:title', {
     destination: trip.route.mode === 'train' ? stopName(trip, last) : trip.headsign,
-    time: timeOf(first.scheduledAt),
+    time: clockOf(first.scheduledAt),
   })
 }
 
@@ -38,19 +36,19 @@ export const callTimes = (stop: TripStop, event: 'arrival' | 'departure') => {
       : [stop.scheduledAt, stop.expectedAt]
   const cancelled = stop.status === 'cancelled'
   const delaySec = expectedAt === null ? null : secFromIso(expectedAt) - secFromIso(scheduledAt)
-  const time = timeOf(cancelled ? scheduledAt : (expectedAt ?? scheduledAt))
+  const time = clockOf(cancelled ? scheduledAt : (expectedAt ?? scheduledAt))
   return {
     delaySec: delaySec ?? 0,
     notStopping: stop.skipped,
     status: statusOf(delaySec, cancelled),
     time,
-    was: time === timeOf(scheduledAt) ? null : timeOf(scheduledAt),
+    was: time === clockOf(scheduledAt) ? null : clockOf(scheduledAt),
   }
 }
 
 export const likelyText = ({ likely }: TripStop) => {
   if (!likely) return null
-  const range = { from: timeOf(likely.from), to: timeOf(likely.to) }
+  const range = { from: clockOf(likely.from), to: clockOf(likely.to) }
   return range.from === range.to ? t('trip:likelyExact') : t('trip:likely', range)
 }
 
