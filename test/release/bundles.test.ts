@@ -21,7 +21,7 @@ beforeAll(async () => {
 
 test.each(['ios', 'android'])('the %s release holds the app and no stand-in', async (platform) => {
   const { bundle } = JSON.parse(await read('metadata.json')).fileMetadata[platform]
-  const { sources } = JSON.parse(await read(`${bundle}.map`))
+  const { debugId, sources } = JSON.parse(await read(`${bundle}.map`))
   const matching = (pattern) => sources.filter((source) => pattern.test(source))
 
   expect(matching(/^\/app\/src\/(app|platform)\//)).toEqual(
@@ -34,5 +34,6 @@ test.each(['ios', 'android'])('the %s release holds the app and no stand-in', as
   expect(matching(/^\/(dev|test|server|bench)\//)).toEqual([])
   expect(matching(/\.test\.tsx?$/)).toEqual([])
   expect(matching(/node_modules\/(maplibre-gl|react-native-web|expo-dev-client)\//)).toEqual([])
+  expect((await read(bundle)).includes(`sentry-dbid-${debugId}`)).toBe(true)
   expect((await read(bundle)).includes('https://halfpast.example.org')).toBe(true)
 })
