@@ -33,6 +33,7 @@ export const OptionPage = ({
 
   return (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       contentContainerClassName="gap-2.5 px-4 pb-4"
       tabIndex={0}
     >

@@ -59,6 +59,7 @@ export const Pager = ({ onShow, pages, shownAt, status }: Props) => {
         )}
       </View>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         ref={scroller}
         className="flex-1"
         horizontal

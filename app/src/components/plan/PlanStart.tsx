@@ -52,7 +52,7 @@ export const PlanStart = ({ locationProblem }: { locationProblem: LocationProble
       )
     return (
       <KnownPlaces
-        onPick={(place) => changePlan({ [destination ? 'origin' : 'destination']: place })}
+        onPick={(place) => changePlan(destination ? { origin: place } : { destination: place })}
       />
     )
   }
