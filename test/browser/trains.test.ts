@@ -136,6 +136,41 @@ test('offline, the last trains stay with their stamp and are no longer called li
   await app.screenshot('trains-offline')
 })
 
+test('train status survives a restart with no connection', async () => {
+  const app = await openRailway('08:04', PEAK)
+  await app.hear(/Gawler, Minor delays/)
+  await expect
+    .poll(() => app.page.evaluate(() => localStorage.getItem('halfpast.replies')))
+    .toMatch(/(?=.*"trains","lines")(?=.*"trains","between")/)
+  await app.setOffline(true)
+  await app.advance(2 * MINUTE_MS)
+
+  await app.restart('/trains')
+
+  await app.see('as of 08:04')
+  await app.see('08:20 – 08:27')
+  await app.hear(/Gawler, Minor delays/)
+  expect(await app.page.getByLabel(/, live/).count()).toBe(0)
+})
+
+test('a server that hangs leaves the last trains with their stamp, until it answers', async () => {
+  const app = await openRailway('08:04', PEAK)
+  await app.see(/just left Parafield/)
+  const hung = []
+  await app.page.route('**/trains/between?*', (route) => void hung.push(route))
+  await app.advance(15_000)
+  await expect.poll(() => hung.length).toBeGreaterThan(0)
+
+  await app.advance(8000)
+  await app.see('as of 08:04')
+  await app.see('08:20 – 08:27')
+  expect(await app.page.getByLabel(/, live/).count()).toBe(0)
+
+  await app.page.unrouteAll({ behavior: 'ignoreErrors' })
+  await app.advance(15_000)
+  await app.gone('as of 08:04')
+})
+
 const data = process.env.REAL_DATA_DIR
 
 test.skipIf(!data)(

@@ -6,6 +6,7 @@ import { Header } from '@/components/kit/Header'
 import { IconButton } from '@/components/kit/IconButton'
 import { Loaded } from '@/components/kit/Loaded'
 import { Screen } from '@/components/kit/Screen'
+import { StorageBanner } from '@/components/saved/StorageBanner'
 import { AllLines } from '@/components/trains/AllLines'
 import { Pairs } from '@/components/trains/Pairs'
 import { Freshness } from '@/components/transit/Freshness'
@@ -46,6 +47,7 @@ const TrainsScreen = () => {
           text={t('common:liveUnavailable')}
         />
       )}
+      <StorageBanner />
       <Pairs />
       <Loaded query={query}>
         {({ lines }) => (
