@@ -1,50 +1,34 @@
+import { anyOf, cue, says } from './cues'
+import { type Lead, leadOf } from './leads'
+import { namesAMode } from './modes'
 import { type Phrase, phrasesOf } from './phrases'
 import { GLUE } from './sentence'
 import { isNamingWord } from './vocabulary'
 import { TIME } from './when'
 
-export type PlaceTests = {
+type PlaceTests = {
   /** Some place answers to the text. */
   isPlace: (text: string) => boolean
   /** The text is enough, with no other word, to be taken for a place. */
   isSurelyPlace: (text: string) => boolean
 }
 
-/** What the words before a phrase say of it. The first pattern that fits decides. */
-const LEADS = {
-  from: /\b(?:from|between|apart are|out of|origin(?: is)?|(?:leav|depart|start)\w*(?: at| in)?|get on at)$/,
-  // "Need to" leads to a verb more often than to a place.
-  maybeTo: /\b(?:(?:needs?|wants?|have|has|got|like|love|how|trying|hoping|prefer|ok) to|for)$/,
-  to: /\b(?:to|into|towards?|reach|visit\w*|destination(?: is)?|(?:arrive|arriving|be|get off) (?:at|in)|(?:far|away|close|kms?|ks|kilomet\w+|walk) (?:is|are)|wheres|where is)$/,
-  riderAt:
-    /\b(?:im|i am|we are|were|landed|landing|land|arrived|staying|live|living|stuck|waiting|standing|currently)(?: \w+)? (?:at|in|on|near|by)$/,
-  at: /\b(?:at|in|on|near)$/,
-  thing: /\b(?:an?|any|some)$/,
-  via: /\b(?:via|through|avoid\w*|not)$/,
-}
-
-type Lead = keyof typeof LEADS | 'none'
-
-const NOT_PLACES = new Set<Lead>(['maybeTo', 'thing'])
+const NOT_PLACES = new Set<Lead>(['maybeTo', 'thing', 'verb'])
 
 type Mention = Omit<Phrase, 'before'> & { lead: Lead }
 
-const ASKS_THE_WAY =
-  /\b(?:(?:get|getting|go|going) there|from|route|way|directions|far|fastest|quickest|walking|transfers)\b/
-const VEHICLE = /\b(?:bus|buses|trains?|trams?)\b/
+const ASKS_THE_WAY = cue(
+  anyOf(`(?:get|getting|go|going)(?: me| us)? there, from, route, way, directions, far, fastest,
+    quickest, walking, transfers, appointment, interview`),
+)
 
 /** What may stand between the two places of "Norwood to Glenelg". */
 const ONWARD = new RegExp(
   `^(?:(?:,|at|by|on|the|${TIME}|bus|train|tram|direct|down|up|over|out|back|across|through|going|heading) )*(?:to|into|towards)\\b`,
 )
 
-const leadOf = ({ before }: Phrase): Lead => {
-  const words = before.replace(/(?: (?:the|our|nearest|closest))+$/, '')
-  const [lead] = Object.entries(LEADS).find(([, cue]) => cue.test(words)) ?? ['none']
-  return lead as Lead
-}
-
 const FROM_HERE = /\b(?:from (?:here|my|where|current|me)|(?:here|location) to)\b/
+const NAMES_A_LINE = /^(?:train |rail |tram )?line\b/
 const AT_A_VENUE = /^(?:at|in|on)(?: the)?$/
 
 /** Drops stray words from one side of a phrase that is no place, where that leaves a sure one. */
@@ -52,7 +36,8 @@ const trimmed = (text: string, side: 'start' | 'end', { isPlace, isSurelyPlace }
   if (isPlace(text)) return text
   const words = text.split(' ')
   while (words.length > 1 && !isNamingWord((side === 'start' ? words.shift() : words.pop())!)) {
-    if (!words.every(isNamingWord) && isSurelyPlace(words.join(' '))) return words.join(' ')
+    const left = words.join(' ')
+    if ((words.length > 1 || !isNamingWord(left)) && isSurelyPlace(left)) return left
   }
   return text
 }
@@ -61,7 +46,8 @@ const trimmed = (text: string, side: 'start' | 'end', { isPlace, isSurelyPlace }
 const mentionsOf = (sentence: string, tests: PlaceTests): Mention[] => {
   const mentions: Mention[] = []
   for (const phrase of phrasesOf(sentence, tests.isPlace)) {
-    const lead = leadOf(phrase)
+    if (NAMES_A_LINE.test(phrase.after)) continue
+    const lead = leadOf(phrase.before)
     const last = mentions.at(-1)
     let { text } = phrase
     if (lead !== 'none') text = trimmed(text, 'end', tests)
@@ -89,8 +75,8 @@ export const endsOf = (sentence: string, tests: PlaceTests) => {
   const mentions = mentionsOf(sentence, tests)
   const ledBy = (...leads: Lead[]) => mentions.filter(({ lead }) => leads.includes(lead))
   const sure = (some: Mention[]) => some.find(({ text }) => tests.isSurelyPlace(text))
-  const likeliest = (some: Mention[]) =>
-    sure(some) ?? some.find(({ text }) => tests.isPlace(text)) ?? some.at(-1)
+  const known = (some: Mention[]) => some.find(({ text }) => tests.isPlace(text))
+  const likeliest = (some: Mention[]) => sure(some) ?? known(some) ?? some.at(-1)
 
   let destination = likeliest(ledBy('to'))
   let origin = likeliest(ledBy('from'))
@@ -103,16 +89,16 @@ export const endsOf = (sentence: string, tests: PlaceTests) => {
   if (opener && /^to(?: the)?$/.test(opener.after) && !NOT_PLACES.has(opener.lead))
     origin ??= opener
 
-  const isTrip = origin !== undefined || ASKS_THE_WAY.test(sentence) || VEHICLE.test(sentence)
-  if (isTrip) destination ??= sure(ledBy('maybeTo'))
+  const isTrip = origin !== undefined || says(sentence, ASKS_THE_WAY)
+  if (isTrip || namesAMode(sentence)) destination ??= sure(ledBy('maybeTo'))
 
   if (destination) {
     if (!FROM_HERE.test(sentence)) origin ??= sure(ledBy('at'))
-  } else if (origin || ASKS_THE_WAY.test(sentence)) {
+  } else if (isTrip) {
     const first = mentions.find(({ text }) =>
       sentence.replaceAll(GLUE, ' ').startsWith(`${text} from`),
     )
-    destination = sure(ledBy('at', 'none')) ?? first
+    destination = sure(ledBy('at', 'none')) ?? first ?? (origin && known(ledBy('at')))
   } else if (mentions.length === 1) {
     destination = sure(ledBy('none'))
   }

@@ -5,9 +5,10 @@ import type { Places } from '../places/places'
 import type { Hit } from '../places/search'
 import { choicesOf, isConvincing, isPlausible } from './choices'
 import { endsOf } from './ends'
+import { modeFilterIn } from './modes'
 import { sentenceOf } from './sentence'
 import { takeTime } from './when'
-import { modeFilterIn, priorityIn, wantsDistanceIn } from './wishes'
+import { priorityIn, wantsDistanceIn } from './wishes'
 
 /** No question needs more, and without a limit a list of 200 words would be 200 searches. */
 const MAX_SEARCHES = 16
@@ -31,13 +32,15 @@ export const parseQuestion = (
     isPlace: (phrase) => hitsFor(phrase).some(isPlausible),
     isSurelyPlace: (phrase) => hitsFor(phrase).some(isConvincing),
   })
+  // With no trip, "change" and "bus" wish for nothing: "how do I change my password?"
+  const wishes = origin || destination ? rest : ''
   return {
     parsed: {
       origin,
       destination,
-      priority: priorityIn(rest),
-      modeFilter: modeFilterIn(rest),
-      wantsDistance: wantsDistanceIn(rest),
+      priority: priorityIn(wishes),
+      modeFilter: modeFilterIn(wishes),
+      wantsDistance: wantsDistanceIn(wishes),
     },
     time,
     candidates: {

@@ -12,15 +12,25 @@ const TOKEN = /[\p{L}\p{N}]+(?:(?:['/-]|(?<=\d)[:.](?=\d))[\p{L}\p{N}]+)*|[&@,.:
 /** Before these words, "2" is a number. */
 const BEFORE_A_NUMBER = /^(?:from|to|at|by|in|for|before|after|around|about|stop|zone|with|than)$/
 
-const tokensOf = (text: string) =>
+/** Rewords the phrases in which "stop", "end" or "point" would be taken for part of a name. */
+const withPlainWording = (text: string) =>
   text
-    .normalize('NFKC')
-    .toLowerCase()
+    .replaceAll(/\bnon[ -]?stop\b/g, 'direct')
+    .replaceAll(
+      /\b((?:does|do|will|which) (?:\w+ ){0,2}(?:bus|train|tram)\w*) stops? at\b/g,
+      '$1 go to',
+    )
+    .replaceAll(/(?<=(?:[,.]|\band|\bthen) )end\b/g, 'ending')
+    .replaceAll(/\b(start|starting|ending) point\b/g, '$1')
+
+const tokensOf = (text: string) =>
+  withPlainWording(text.normalize('NFKC').toLowerCase().replaceAll(/\s+/g, ' '))
     .replaceAll(/[’‘`]/g, "'")
+    .replaceAll(/\b(how \w+)'s\b/g, '$1 is')
     .replaceAll(/<\/?[a-z][^<>]*>/g, ' ')
     .replaceAll(/[-=]*>|[→➡]/g, ' to ')
     .replaceAll(/\b([ap])\.m\b\.?/g, '$1m')
-    .replaceAll(/\b(st|mt|pt|from|to|origin|destination|start) ?[.:]/g, '$1 ')
+    .replaceAll(/\b(st|mt|pt|from|to|origin|destination|start|ending) ?[.:]/g, '$1 ')
     .match(TOKEN) ?? []
 
 /** Reads "2", "too" and a dash as "to", where a place follows and no other "to" leads to one. */
@@ -60,7 +70,10 @@ const withNamesGlued = (tokens: string[], isName: (text: string) => boolean) => 
 export const sentenceOf = (text: string, isName: (text: string) => boolean): string =>
   withNamesGlued(withStandInsForTo(tokensOf(text).map(corrected)), isName)
     .join(' ')
-    .replaceAll(/\b(bus|train|tram|rail) (station|stn|stop|interchange|terminal)\b/g, `$1${GLUE}$2`)
+    .replaceAll(
+      /\b(bus|o-?bahn|train|tram|rail) (station|stn|stop|interchange|terminal)\b/g,
+      `$1${GLUE}$2`,
+    )
     .replaceAll(/\bone (\S+)/g, (both, next: string) =>
       mayBeName(next) ? `one${GLUE}${next}` : both,
     )

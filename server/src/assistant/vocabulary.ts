@@ -24,7 +24,7 @@ const QUESTION_WORDS = wordsOf(`
   please pls plz thanks thank thx ta cheers mate hi hey hello gday hiya ok okay yeah yes sorry lol
   way ways route routes trip trips journey directions option options service services public
   transport timetable times line origin destination location current position home work
-  bus buses busses train trains rail tram trams mixed both either
+  bus buses busses obahn o-bahn train trains rail tram trams mixed both either
   fast faster fastest quick quicker quickest quickly soon soonest asap urgent urgently hurry best
   better good easy easiest cheap cheapest simplest possible poss express late early earliest latest
   least less fewer fewest minimal minimum min minimise minimize minimising short shorter shortest
@@ -34,6 +34,15 @@ const QUESTION_WORDS = wordsOf(`
   far apart distance long km kms k ks kilometres kilometers metres meters miles
   now right today tonight tomorrow morning afternoon evening night weekend noon midday midnight
   next first last time mins minute minutes hour hours hr hrs oclock pm nearest closest
+  another other every each few several multiple such half bit heaps pretty quite kinda fairly
+  actually basically honestly exactly roughly approx approximately probably possibly hopefully
+  usually normally always never already anyway somehow sometime later earlier sooner pronto though
+  whichever whatever whenever whether unless during within outside opposite didnt wasnt hasnt
+  shouldnt thats hes shes theyre lets gimme lemme tryna dunno reckon guess think wonder wondering
+  navigate guide suggest recommend commute commuting return returning rush rushing bring bringing
+  begin begins beginning ending board boarding alight based stranded sitting keen able supposed
+  enjoy forget ignore exclude excluding um umm oi yo yep nah excuse kindly thankyou ty btw atm rn
+  eta alternative alternatives itinerary speediest efficient vehicle vehicles seat hit
 `)
 
 /** Beside a place's name, one of these makes it the name of another place. */
@@ -41,6 +50,7 @@ const NAMING_WORDS = wordsOf(`
   north south east west upper lower old new port mount height hill park garden beach bay valley vale
   creek lake down central square parade plaza village jetty oval reserve club hotel pub cafe shop
   hospital clinic school college university campus library church pool museum airport
+  dentist doctor gym office restaurant
 `)
 
 export const isNamingWord = (word: string) =>
@@ -48,17 +58,19 @@ export const isNamingWord = (word: string) =>
 
 export const isPunctuation = (token: string) => !/[\p{L}\p{N}]/u.test(token)
 
-export const isQuestionWord = (token: string) => QUESTION_WORDS.has(token.replaceAll("'", ''))
+const isQuestionWord = (token: string) => QUESTION_WORDS.has(token.replaceAll("'", ''))
 
 export const mayBeName = (token: string) => !isPunctuation(token) && !isQuestionWord(token)
 
 const SHORTHAND = {
-  from: 'frm fom fron frim fr',
+  from: 'frm fom fron frim fr fomr fmor fmro',
   to: 'ot tp',
-  the: 'teh hte th da',
+  the: 'teh hte th',
+  how: 'hw',
+  going: 'goin',
   and: '&',
   at: '@',
-  bus: 'buss bsu',
+  bus: 'buss bsu busing bussing',
   tomorrow: 'tmrw tmr tomoz tmoz tomoro tommorow 2moro 2morrow',
   tonight: 'tonite 2nite',
   afternoon: 'arvo',
@@ -68,7 +80,8 @@ const SHORTHAND = {
 
 const OFTEN_MISTYPED = wordsOf(`
   how get far from train trains buses walk walking least fewest fastest quickest transfer transfers
-  changes direct distance between tomorrow tonight please
+  changes changing connections direct directions distance between tomorrow tonight please take
+  heading leaving getting shortest without route
 `)
 
 /** The word with two letters swapped, and for a longer word, with one dropped or doubled. */

@@ -1,108 +1,83 @@
-import type { ModeFilter, Priority } from '@halfpast/contract/plan'
+import type { Priority } from '@halfpast/contract/plan'
 
-const anyOf = (words: string) =>
-  `\\b(?:${words
-    .trim()
-    .split(/\s*,\s*/)
-    .join('|')})\\b`
+import { anyOf, cue, gap, says } from './cues'
 
-/** Up to `count` words, within one clause. */
-const gap = (count: number) => `(?: (?!but\\b)[\\w']+){0,${count}}? `
-
-const pattern = (...alternatives: string[]) => new RegExp(alternatives.join('|'), 'g')
-
-const WALKING = anyOf('walk, walks, walking, on foot')
-const CHANGING = anyOf(
-  'transfer\\w*, chang(?:e|es|ing|eovers?), connections?, swap\\w*, switch\\w*',
-)
+const WALKING = anyOf('walk, walks, walking, walker, on foot, (?:my|the) (?:feet|legs)')
+const CHANGING = anyOf(`transfer\\w*, chang(?:e|es|ing|eovers?), interchanges, connections?,
+  connecting, swap\\w*, switch\\w*, on and off`)
 const EFFORT = `(?:${WALKING}|${CHANGING})`
+const DIRECT = anyOf('direct, directly, straight (?:through|thru), in one (?:go|hit|trip)')
+const VEHICLES = anyOf('bus, buses, trains?, trams?, rides?, seat, vehicles?, services?, legs?')
 const LESS = anyOf(`least, less, min, minim\\w+, short\\w*, little, hardly, barely, no, not, zero,
   avoid\\w*, without, cant, cannot, dont, doesnt, hates?, limit\\w*, reduc\\w+, low\\w*, unable,
   struggles?, trouble, cut down, save, small\\w*`)
 
-const DOES_NOT_MIND = pattern(
-  `${anyOf('dont (?:mind|care), doesnt matter, not (?:fussed|bothered|worried), no matter, regardless, even if')}${gap(5)}${EFFORT}(?: (?:or|and) ${EFFORT})?`,
-  `${anyOf('happy (?:to|with), (?:fine|ok|okay) (?:to|with), willing to, i can, any number of')}${gap(3)}${EFFORT}`,
-  `(?:\\w+ )?${EFFORT}${gap(2)}${anyOf('fine, ok, okay, alright, no (?:problem|worries|drama), (?:dont|doesnt) (?:matter|bother)')}`,
+const UNCONCERNED = anyOf(`(?:dont|doesnt|do not|wouldnt) (?:really )?(?:mind|care|matter|worry),
+  not (?:too )?(?:fussed|bothered|worried), no (?:matter|problem|issue), regardless, even if`)
+const WILLING = anyOf(`(?:happy|fine|ok|okay) (?:to|with), willing to, any (?:number|amount) of,
+  i can(?! only| barely| hardly), (?:i|we) (?:like|love|enjoy), (?:matters more|more important) than`)
+const NO_TROUBLE = anyOf(`fine, ok, okay, alright, (?:dont|doesnt) (?:matter|bother|worry),
+  (?:no|(?:not|isnt|arent) an?) (?:problem|issue|worries|drama|big deal)`)
+
+const DOES_NOT_MIND = cue(
+  `${UNCONCERNED}${gap(5)}${EFFORT}(?: (?:or|and) ${EFFORT})?`,
+  `${WILLING}(?! ${LESS})${gap(3)}${EFFORT}`,
+  `(?:\\w+ )?${EFFORT}${gap(2)}${NO_TROUBLE}`,
+  `${anyOf('rather, sooner')}${gap(1)}${EFFORT}(?=${gap(3)}than)`,
+  `${anyOf('(?:dont|doesnt|no) (?:need|have to)')}${gap(2)}${DIRECT}`,
 )
 
-const LESS_WALKING = pattern(`${LESS}(?! ${CHANGING})${gap(4)}${WALKING}`)
-
-/** Walking is brought up to ask for less of it, unless it is the journey: "can I walk to the zoo". */
-const ANY_WALKING = pattern(`${WALKING}(?! ${anyOf('to, from, there, it, directions')})`)
-
-const FEWER_TRANSFERS = pattern(
-  CHANGING,
-  anyOf('direct, directly, straight (?:through|thru), non-?stop, one go'),
-  anyOf('(?:one|1|single|same|fewest|fewer) (?:bus|buses|trains?|tram|rides?|seat|vehicle|legs?)'),
+const NO_WISH = cue(
+  `${anyOf('how (?:long|many)')}(?: (?!${LESS})[^\\s,]+)*? ${EFFORT}`,
+  anyOf('change of plans?, direct (?:me|us)'),
 )
 
 const PRIORITY_CUES: [Priority, RegExp][] = [
-  ['less_walking', LESS_WALKING],
-  ['fewer_transfers', FEWER_TRANSFERS],
+  ['less_walking', cue(`${LESS}(?! ${CHANGING})${gap(4)}${WALKING}`)],
+  [
+    'fewer_transfers',
+    cue(
+      CHANGING,
+      DIRECT,
+      `${anyOf('one, 1, single, same, few, fewer, fewest, least, less, number of')}[ -]${VEHICLES}`,
+      `${LESS}${gap(3)}${anyOf('two, three, multiple, several')} ${VEHICLES}`,
+    ),
+  ],
 ]
 
-const SPEED = pattern(anyOf('fastest, quickest, soonest, asap'))
-const HARD_TO_WALK = pattern(
-  anyOf(
-    'wheelchair, crutches, mobility, (?:bad|sore|crook|dodgy) (?:knee|hip|leg|ankle|foot|feet)s?',
-  ),
+/** Walking is brought up to ask for less of it, unless it is the journey: "can I walk to the zoo". */
+const ANY_WALKING = cue(`${WALKING}(?! ${anyOf('to(?! a minimum), from, there, it, directions')})`)
+
+const SPEED = cue(anyOf('fastest, quickest, soonest, asap'))
+const AILING = anyOf('bad, sore, crook, dodgy, broke, broken, sprained, twisted, injured, hurts?')
+const LIMB = anyOf('(?:knee|hip|leg|ankle)s?, foot, feet')
+const HARD_TO_WALK = cue(
+  anyOf('wheelchair, crutches, mobility, door to door, (?:fewest|fewer|least|less) steps'),
+  `${AILING}${gap(1)}${LIMB}`,
+  `${LIMB}${gap(2)}${AILING}`,
 )
 
-const DISTANCE = pattern(
-  anyOf('how (?:far|close), distance, far (?:away|from), is it far, how long a walk'),
+const DISTANCE = cue(
+  anyOf(`how (?:far|close), distance, (?<!walk |walking )far (?:away|from), crow flies,
+    is (?:it|that) a long way, how long (?:of |is )?(?:a|the) walk`),
+  `(?:^is|\\bis it)${gap(3)}far\\b`,
   anyOf('(?<!\\d )(?:kms?|ks|kilomet(?:re|er)s), how many (?:k|met(?:re|er)s|miles)'),
 )
-const LESS_DISTANCE = pattern(`${LESS} (?:the )?(?:walk|walking) distance`)
-
-const NO_WISH = pattern(
-  `${anyOf('how (?:long|many)')}(?: (?!${LESS})[^\\s,]+)*? ${EFFORT}`,
-  anyOf('change of plans?'),
+const NO_DISTANCE = cue(
+  `${LESS} (?:the )?(?:walk|walking) distance`,
+  `${UNCONCERNED}${gap(2)}(?:far|distance)`,
 )
 
-const says = (sentence: string, cue: RegExp) => sentence.search(cue) >= 0
-
 export const wantsDistanceIn = (sentence: string): boolean =>
-  says(sentence.replaceAll(LESS_DISTANCE, ','), DISTANCE)
+  says(sentence.replaceAll(NO_DISTANCE, ','), DISTANCE)
 
 /** Of two wishes, the one that is said first. */
 export const priorityIn = (sentence: string): Priority => {
   const wishes = sentence.replaceAll(DOES_NOT_MIND, ',').replaceAll(NO_WISH, ',')
-  const [first] = PRIORITY_CUES.filter(([, cue]) => says(wishes, cue)).toSorted(
+  const [first] = PRIORITY_CUES.filter(([, pattern]) => says(wishes, pattern)).toSorted(
     ([, a], [, b]) => wishes.search(a) - wishes.search(b),
   )
   if (first) return first[0]
   if (says(wishes, ANY_WALKING) && !wantsDistanceIn(sentence)) return 'less_walking'
   return says(wishes, HARD_TO_WALK) && !says(wishes, SPEED) ? 'less_walking' : 'fastest'
-}
-
-const MODE = /\b(?:(bus)(?:s?es)?|(tram)s?|trains?|rail)\b/g
-
-const REFUSED_BEFORE = new RegExp(
-  `${anyOf(`no, not, non, never, avoid\\w*, without, except, excluding, anything but, than,
-    instead of, over, skip\\w*, hates?, sick o[fn], cbf, dont, cant, wont`)}(?: ${anyOf(`want, wanna, like, to, take,
-    taking, catch, catching, use, using, get, getting, go, going, put, me, stand, do, on, by, a, the, any`)})* $`,
-)
-
-const REFUSED_AFTER = new RegExp(
-  `^ ${anyOf('(?:arent|isnt|(?:are |is )?not) running, (?:are|is) (?:down|out|off|cancelled|closed|on strike), makes? me')}`,
-)
-
-/** One mode when only that is asked for, or only the other is refused. */
-export const modeFilterIn = (sentence: string): ModeFilter => {
-  const asked = new Set<string>()
-  const refused = new Set<string>()
-  for (const { 0: word, 1: bus, 2: tram, index } of sentence.matchAll(MODE)) {
-    const before = sentence.slice(0, index)
-    if (/\b(?:missed|off) (?:the|my|a) $/.test(before)) continue
-    const isRefused =
-      REFUSED_BEFORE.test(before) || REFUSED_AFTER.test(sentence.slice(index + word.length))
-    const modes = isRefused ? refused : asked
-    modes.add(bus ?? tram ?? 'train')
-  }
-
-  if (/\b(?:faster|quicker|slower|better) than\b/.test(sentence)) return 'both'
-  const left = (asked.size > 0 ? [...asked] : ['bus', 'train']).filter((mode) => !refused.has(mode))
-  const only = left.length === 1 && left[0]
-  return only === 'bus' || only === 'train' ? only : 'both'
 }
