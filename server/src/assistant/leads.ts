@@ -11,7 +11,7 @@ const LEADS = {
   from: endingIn(`(?<!(?:am i|are we) )from, between, apart are, out of, (?:origin|home) is, origin,
     (?:leav|depart|start|begin)\\w*(?: at| in| is)?, (?:get on|board|boarding) at`),
   // "Need to" leads to a verb more often than to a place.
-  maybeTo: endingIn(`for,
+  maybeTo: endingIn(`for, (?:switch|speak|talk|complain) to,
     (?:needs?|wants?|have|has|got|like|love|how|trying|hoping|prefer|ok|keen|able|supposed) to`),
   to: endingIn(`to, into, towards?, reach, visit\\w*, check out, destination(?: is)?, wheres, where is,
     (?:arrive|arriving|be|get off|alight) (?:at|in), ending(?: up)?(?: at| in| is)?,

@@ -29,7 +29,7 @@ const REFUSED_AFTER = cue(
 
 /** A mode that is part of the rider's story, and not of the wish. */
 const IN_PASSING = cue(`${anyOf('missed, off, (?:usually|normally) \\w+')} (?:the|my|our|a) $`)
-const COMPARES = cue(anyOf('(?:faster|quicker|slower|better) than'))
+const COMPARES = cue(anyOf('(?:faster|quicker|slower|(?<!like (?:the )?\\w+ )better) than'))
 
 export const namesAMode = (sentence: string) => says(sentence, MODE)
 

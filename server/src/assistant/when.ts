@@ -24,6 +24,8 @@ const QUIET_HOUR = 4
 /** With no am or pm, an earlier hour than this is in the afternoon. */
 const EARLIEST_LIKELY_HOUR = 6
 
+/** Chrono takes in the "from" of "in 10 minutes from Unley". */
+const LEAD_TO_A_PLACE = / from\s*$/
 const PART_OF_TODAY = /\bthis (?:morning|afternoon|evening)\b/
 const FIRST_SERVICE = /\b(?:first|earliest) (?:bus|train|tram|service)\b/
 const LAST_SERVICE = /(?<!missed the )\blast (?:bus|train|tram|service)\b/
@@ -100,7 +102,7 @@ export const takeTime = (
   const phrases = timePhrasesIn(text, nowMs).filter((phrase) => phrase.text !== 'now')
   const rest = phrases.reduceRight(
     (left, { index, text: said }) =>
-      `${left.slice(0, index)} ${TIME} ${left.slice(index + said.length)}`,
+      `${left.slice(0, index)} ${TIME} ${left.slice(index + said.replace(LEAD_TO_A_PLACE, '').length)}`,
     text,
   )
 
