@@ -13,6 +13,7 @@ const timetable = timetableOf(`
   stop OC "Stop 4 O'Connell St - West side"
   stop MT "Stop 5 Mt Barker Rd - East side"
   stop OG "Stop 17 O.G. Rd - East side"
+  stop WV "Stop 61 Wynn Vale Dr - North side"
   station ML "Mawson Lakes Railway Station"
   stop ML1 "Mawson Lakes Railway Station" parent=ML
   stop GAW "Gawler Railway Station"
@@ -20,8 +21,8 @@ const timetable = timetableOf(`
         4E     4AE    44     OC     4W     4FAR
     t1  08:00  08:05  08:10  08:15  08:20  08:25
     t2  -      -      09:10  09:15  -      -
-        MT     OG
-    t3  10:00  10:10
+        MT     OG     WV
+    t3  10:00  10:10  10:20
   route GAWC train
     ML1    GAW
     08:00  08:30`)
@@ -36,6 +37,7 @@ const withAlerts = (...alerts: Given[]) =>
 const alertOf = async (alert: Given) => (await withAlerts(alert)).snapshot.alerts[0]!
 
 test.each([
+  ['Stop closure - Stop 61 Wynn Vale Drv - North Side', ['WV']],
   ['Stop closure - Stop 4 South Road - East side - From Monday 4 May', ['4E']],
   ['Stop closure - Stop 4 and 4A South Road - East side', ['4E', '4AE']],
   ['Stop closure - Stop 4 Stop 4A and Stop 44 South Rd - East Side', ['4E', '4AE', '44']],

@@ -1,36 +1,18 @@
 import { memoize } from '@halfpast/contract/memoize'
 
+import { termOf } from '../places/words'
 import { derived } from '../timetable/derived'
 import type { Timetable, TimetableStop } from '../timetable/timetable'
 import { BULLET, CELL_GAP, type AlertReport } from './alertReports'
 
-const SHORT_FORMS = new Map(
-  Object.entries({
-    road: 'rd',
-    street: 'st',
-    terrace: 'tce',
-    highway: 'hwy',
-    drive: 'dr',
-    drv: 'dr',
-    avenue: 'av',
-    ave: 'av',
-    crescent: 'cr',
-    cres: 'cr',
-    parade: 'pde',
-    boulevard: 'blvd',
-    bvd: 'blvd',
-    mount: 'mt',
-  }),
-)
-
-/** Lower-case words between single spaces, with a space at each end, so `includes` finds whole words. */
+/** Search terms between single spaces, with a space at each end, so `includes` finds whole words. */
 const wordsOf = (text: string) => {
   const words =
     text
       .toLowerCase()
       .replaceAll(/['’.]/g, '')
       .match(/[a-z\d]+/g) ?? []
-  return ` ${words.map((word) => SHORT_FORMS.get(word) ?? word).join(' ')} `
+  return ` ${words.map(termOf).join(' ')} `
 }
 
 const SIDE = / ((?:north |south )?(?:north|south|east|west)) side /
@@ -39,7 +21,7 @@ const NUMBER = String.raw`[a-z]{0,2}\d+[a-z]{0,2}|[a-z]`
 const NUMBERED_NAME = new RegExp(`^ stop (${NUMBER})( .+? )(?:${SIDE.source.trimStart()}.*)?$`)
 /** "Stop 2 Stop 2A and Stop 3 South Rd West side", up to the next stop that the title names. */
 const NUMBERED_MENTION = new RegExp(
-  ` stops?((?:(?: and)?(?: stop)? (?:${NUMBER})(?= ))+)(.*?)(?= stop | $)`,
+  ` stop((?:(?: and)?(?: stop)? (?:${NUMBER})(?= ))+)(.*?)(?= stop | $)`,
   'g',
 )
 
@@ -84,7 +66,7 @@ const namesPlace = (title: string, { name, mode }: TimetableStop) => {
   const bare = words.replace(/ (?:railway station|station|interchange) $/, ' ')
   if (bare === words && mode !== 'train') return words.startsWith(' stop ') && title.includes(words)
   return new RegExp(
-    `${bare}(?:railway |train )?(?:station|interchange) | at${bare}(?!north |south |east |west |central |gardens |oval |beach |meadows )`,
+    `${bare}(?:railway |train )?(?:station|interchange) | at${bare}(?!north |south |east |west |central |garden |oval |beach |meadow )`,
   ).test(title)
 }
 

@@ -7,7 +7,7 @@ const FULL_WORDS = new Map(
     close: 'cl',
     court: 'ct crt',
     crescent: 'cr cres',
-    drive: 'dr dve',
+    drive: 'dr drv dve',
     esplanade: 'esp',
     garden: 'gdn gdns',
     grove: 'gr gve',
