@@ -31,14 +31,10 @@ export const placeSearchRequestSchema = z.object({
   text: z.string().max(MAX_SEARCH_LENGTH, `Search for at most ${MAX_SEARCH_LENGTH} characters.`),
   near: latLonSchema.nullish(),
 })
-export type PlaceSearchRequest = z.infer<typeof placeSearchRequestSchema>
 
 export const placeSearchReplySchema = z.object({ places: z.array(foundPlaceSchema) })
-export type PlaceSearchReply = z.infer<typeof placeSearchReplySchema>
 
 /** `POST /places/name`: a name for a point picked on the map. The place keeps the point's coordinates. */
 export const placeNameRequestSchema = z.object({ point: latLonSchema })
-export type PlaceNameRequest = z.infer<typeof placeNameRequestSchema>
 
 export const placeNameReplySchema = z.object({ place: foundPlaceSchema })
-export type PlaceNameReply = z.infer<typeof placeNameReplySchema>

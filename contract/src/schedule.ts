@@ -29,7 +29,6 @@ export const ridesQuerySchema = scheduleQuerySchema.partial({ routeId: true })
 export type RidesQuery = z.infer<typeof ridesQuerySchema>
 
 export const ridesReplySchema = z.object({ rides: z.array(watchedRideSchema) })
-export type RidesReply = z.infer<typeof ridesReplySchema>
 
 const disruptionSchema = z.enum(['cancelled', 'not_stopping', 'skips_destination'])
 export type Disruption = z.infer<typeof disruptionSchema>

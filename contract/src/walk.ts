@@ -2,14 +2,14 @@ import { z } from 'zod'
 
 import { latLonSchema } from './geo'
 
-export const WALK_SPEED_MPS = 1.3
+const WALK_SPEED_MPS = 1.3
 
 /** The longest single walk in an itinerary. */
 export const MAX_WALK_METERS = 1500
 
 export const walkSeconds = (meters: number): number => Math.ceil(meters / WALK_SPEED_MPS)
 
-export const turnSchema = z.enum([
+const turnSchema = z.enum([
   'depart',
   'straight',
   'slight_left',
@@ -23,7 +23,7 @@ export const turnSchema = z.enum([
 export type Turn = z.infer<typeof turnSchema>
 
 /** One instruction: make `turn` at `point`, then follow `street` for `meters`. */
-export const walkStepSchema = z.object({
+const walkStepSchema = z.object({
   turn: turnSchema,
   /** Null on a path with no name, on an approximate walk, and on arrival. */
   street: z.string().nullable(),
@@ -51,4 +51,3 @@ export const walkRequestSchema = z.object({ from: latLonSchema, to: latLonSchema
 export type WalkRequest = z.infer<typeof walkRequestSchema>
 
 export const walkReplySchema = z.object({ walk: walkSchema })
-export type WalkReply = z.infer<typeof walkReplySchema>

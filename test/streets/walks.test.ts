@@ -5,11 +5,12 @@ import {
   metersPerDegreeLon,
 } from '@halfpast/contract/geo'
 import { walkSchema } from '@halfpast/contract/walk'
-import { streetGraphOf } from '@halfpast/server/streets/buildGraph'
 import { linkStops, stopFootpaths, stopsWithinWalk } from '@halfpast/server/streets/stopWalks'
 import { walkBetween } from '@halfpast/server/streets/walk'
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
+
+import { streetGraphOf } from './streetGraph'
 
 /** A point this many metres east and north of a corner. */
 const at = (east, north) => ({

@@ -23,7 +23,7 @@ export type Gazetteer = {
   numbers: string[]
 }
 
-export type PlaceRow = LatLon & { name: string; kind: string; locality: string }
+type PlaceRow = LatLon & { name: string; kind: string; locality: string }
 
 const sentenceCase = (kind: string) =>
   kind.charAt(0).toUpperCase() + kind.slice(1).replaceAll('_', ' ')

@@ -1,6 +1,7 @@
 import { type LatLon, metersBetween, pointBetween } from '@halfpast/contract/geo'
 import Flatbush from 'flatbush'
 
+import { derived } from '../timetable/derived'
 import {
   DM_PER_LAT_UNIT,
   DM_PER_LON_UNIT,
@@ -16,7 +17,7 @@ const COVER_METERS = 300
 const USUAL_METERS = 40
 
 /** The nearest spot on a street: `fraction` of the way from the point `segment` to the next one. */
-export type StreetSpot = { edge: number; segment: number; fraction: number }
+type StreetSpot = { edge: number; segment: number; fraction: number }
 
 /** Where a point joins the streets. */
 export type Anchor = {
@@ -29,14 +30,8 @@ export type Anchor = {
 
 export type LocatedAnchor = Anchor & { segment: number; at: LatLon }
 
-const indexes = new WeakMap<ArrayBufferLike, Flatbush>()
-
 /** Opens a Flatbush index that lies on a shared buffer, once per thread. */
-const openIndex = (buffer: ArrayBufferLike): Flatbush => {
-  const index = indexes.get(buffer) ?? Flatbush.from(buffer)
-  indexes.set(buffer, index)
-  return index
-}
+const openIndex = derived((buffer: ArrayBufferLike) => Flatbush.from(buffer))
 
 /** The items of an index in graph units whose boxes come within `meters` of a point, and a few more. */
 export const itemsAround = (buffer: ArrayBufferLike, point: LatLon, meters: number): number[] => {

@@ -1,16 +1,11 @@
-import type { LatLon } from '@halfpast/contract/geo'
-
 import { groupRows } from '../timetable/gtfs/columns'
 import { sharedArray, sharedCopy } from '../workers/shared'
 import { shareStrings } from '../workers/sharedStrings'
 import { type Edge, edgesOf, endsOf } from './edges'
 import { edgeNamesOf } from './footpathNames'
 import { closeGaps } from './gaps'
-import { type EdgeShapes, type StreetGraph, toUnits } from './graph'
-import { shapesOf, type WayFacts, type WaySet } from './ways'
-
-/** A way drawn by its points. Streets meet where they share one. */
-export type Street = WayFacts & { points: LatLon[] }
+import type { EdgeShapes, StreetGraph } from './graph'
+import { shapesOf, type WaySet } from './ways'
 
 /** Gives each distinct value a number, in the order in which they first appear. */
 const numbering = <Value>() => {
@@ -56,19 +51,4 @@ export const graphOfWays = (set: WaySet): StreetGraph => {
     edgeName: sharedCopy(Uint32Array, edgeNamesOf(shapes, edges).map(names.numberOf)),
     names: shareStrings([...names.numbers.keys()]),
   }
-}
-
-export const streetGraphOf = (streets: Street[]): StreetGraph => {
-  const set: WaySet = { ways: [], lat: [], lon: [] }
-  const { numberOf } = numbering<string>()
-  const vertexOf = (point: LatLon) => {
-    const [lat, lon] = [toUnits(point.lat), toUnits(point.lon)]
-    const vertex = numberOf(`${lat} ${lon}`)
-    set.lat[vertex] = lat
-    set.lon[vertex] = lon
-    return vertex
-  }
-  for (const { points, ...facts } of streets)
-    set.ways.push({ ...facts, vertices: points.map(vertexOf) })
-  return graphOfWays(set)
 }

@@ -6,7 +6,7 @@ import { DM_PER_LAT_UNIT, DM_PER_LON_UNIT, type StreetGraph, UNITS_PER_DEGREE } 
 const UNREACHED = 0x3fffffff
 
 /** The shortest ways out from one anchor. It is valid until the next search on this thread. */
-export type SearchTree = {
+type SearchTree = {
   graph: StreetGraph
   source: Anchor
   /** From the source to each node, or `UNREACHED`. */

@@ -10,7 +10,7 @@ import { dmTo, searchStreets } from './search'
 const NO_EDGE = -1
 
 /** Where each stop is. A stop is known by its position in these arrays. */
-export type StopPoints = { lat: ArrayLike<number>; lon: ArrayLike<number> }
+type StopPoints = { lat: ArrayLike<number>; lon: ArrayLike<number> }
 
 /** Stops tied to the streets. Plain data over shared buffers: build it once per timetable. */
 export type WalkNetwork = {
@@ -23,7 +23,7 @@ export type WalkNetwork = {
   stopAnchors: Int32Array
 }
 
-export type StopWalk = { stop: number; meters: number }
+type StopWalk = { stop: number; meters: number }
 
 /** The footpaths from stop s are `[first[s], first[s + 1])`, shortest first. They are symmetric. */
 export type Footpaths = { first: Uint32Array; toStop: Uint32Array; meters: Uint16Array }
