@@ -107,8 +107,8 @@ export const rideLegSchema = z.object({
   route: routeBadgeSchema,
   headsign: z.string(),
   polyline: z.string(),
-  /** Where the ride calls between `from` and `to`. */
-  stopsBetween: z.array(z.object({ stopId: z.string(), name: z.string(), at: instantSchema })),
+  /** Where the ride calls between `from` and `to`, to the minute. `/trips/:id` tells more. */
+  stopsBetween: z.array(z.object({ name: z.string(), at: instantSchema })),
 })
 export type RideLeg = z.infer<typeof rideLegSchema>
 

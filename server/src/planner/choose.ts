@@ -52,7 +52,7 @@ const addsSomething = (journey: Journey, kept: Journey) => {
 
 const rideSec = ({ run, from, to }: Ride) => arrivalOf(run, to) - departureOf(run, from)
 
-const mainRunOf = ({ journey }: Option) =>
+export const mainRunOf = ({ journey }: Option) =>
   journey.rides.toSorted((a, b) => rideSec(b) - rideSec(a))[0]?.run
 
 const bestForEachPriority = (options: Option[], choice: Omit<RankingChoice, 'priority'>) => {

@@ -13,7 +13,7 @@ import { stampOf } from '../live/stamp'
 import { derived } from '../timetable/derived'
 import { routeOfTrip } from '../timetable/trips'
 import { type Ends, endsOf, journeysIn } from './ask'
-import { worthShowing } from './choose'
+import { mainRunOf, worthShowing } from './choose'
 import { createLegDrawer } from './legs'
 import { arrivalsIfMissed } from './missed'
 import { type Option, optionOf } from './option'
@@ -98,6 +98,10 @@ export const plan = (ground: Ground, snapshot: LiveSnapshot, query: PlanQuery): 
       rankItineraries(options, { priority, modeFilter, arriveBy }),
     ),
   )
+  // Trips are numbered by pattern, so this puts like rides within reach of gzip's window.
+  const alternatives = [...new Set(everShown)]
+    .filter((option) => !listed.includes(option))
+    .toSorted((a, b) => (mainRunOf(a)?.trip ?? 0) - (mainRunOf(b)?.trip ?? 0))
 
   const arrivalIfMissed = arrivalsIfMissed(ground.timetable, period, ends)
   const legsOf = createLegDrawer({ ground, snapshot, origin, destination, arrivalIfMissed })
@@ -109,8 +113,6 @@ export const plan = (ground: Ground, snapshot: LiveSnapshot, query: PlanQuery): 
     ...stampOf(snapshot),
     emptyReason: listed.length > 0 ? null : emptyReasonOf(ends, options),
     itineraries: listed.map(itineraryOf),
-    alternatives: [...new Set(everShown)]
-      .filter((option) => !listed.includes(option))
-      .map(itineraryOf),
+    alternatives: alternatives.map(itineraryOf),
   }
 }

@@ -68,8 +68,11 @@ export const rideLegOf = (
   const stopsBetween: RideLeg['stopsBetween'] = []
   for (let position = from + 1; position < to; position++) {
     if (times.skippedCalls.includes(position)) continue
-    const { id, name } = timetable.stops[stops[position]!]!
-    stopsBetween.push({ stopId: id, name, at: isoFromSec(times.arrivals[position]!) })
+    const sec = times.arrivals[position]!
+    stopsBetween.push({
+      name: timetable.stops[stops[position]!]!.name,
+      at: isoFromSec(sec - (sec % 60)),
+    })
   }
 
   return {
