@@ -1,8 +1,9 @@
 import { DAY_MS } from '@halfpast/contract/time'
 import { expect, test } from 'vitest'
 
-import { pendingTimes, routeLabels, SAVED, startMonday } from '../saved/screens'
+import { NORWOOD, pendingTimes, routeLabels, SAVED, startMonday } from '../saved/screens'
 import { openApp } from '../support/browser'
+import { chooseEnd, optionCards } from '../support/planScreen'
 import { feedsOf } from '../support/realtime'
 
 const drag = async ({ page }, locator, across, down) => {
@@ -114,4 +115,17 @@ test('settings outlast a restart, and clearing local data cancels the reminders'
   expect(await pendingTimes(app)).toEqual([])
   expect(await app.page.getByRole('radio', { name: /Metric/ }).isChecked()).toBe(true)
   expect(await app.page.evaluate('JSON.stringify(localStorage)')).not.toMatch(/Norwood|H20/)
+})
+
+test('an alert set right after saving a route belongs to that route', async () => {
+  const app = await openApp(await startMonday(), { path: '/plan', location: NORWOOD })
+  await chooseEnd(app.page, 'to', 'Currie St')
+  await optionCards(app.page).first().click()
+  await app.tap('Save route')
+  await app.page.getByRole('textbox', { name: 'Label' }).fill('Work')
+  await app.tap('Save')
+
+  await app.tap('Set alert')
+
+  await app.see(/the first ride of Work/)
 })

@@ -21,7 +21,7 @@ import { isCurrentLocation } from '@/utils/plan/places'
 
 interface Props extends OpenedOptions {
   plan: LiveQuery<PlanReply>
-  saved?: { id: string; label: string }
+  saved?: { label: string }
 }
 
 /** On a shorter screen three fixed buttons would crowd out the steps, so two scroll with them. */
@@ -44,7 +44,6 @@ export const ItineraryView = ({ chosenId, journey, options, plan, saved }: Props
       journey={journey}
       option={shown}
       plan={plan.data}
-      savedRouteId={saved?.id}
     />
   )
 

@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import { Button } from '@/components/kit/Button'
 import { SaveRouteButton } from '@/components/saved/SaveRouteButton'
 import { useLastingPlace } from '@/hooks/place/useLastingPlace'
+import { useSavedJourney } from '@/hooks/saved/useSavedJourney'
 import type { Journey } from '@/utils/plan/journey'
 import { ridesOf } from '@/utils/plan/options'
 
@@ -13,21 +14,22 @@ interface Props {
   journey: Journey
   option: Itinerary
   plan: PlanReply | undefined
-  savedRouteId?: string
 }
 
-export const SaveAndAlert = ({ journey, option, plan, savedRouteId }: Props) => {
+export const SaveAndAlert = ({ journey, option, plan }: Props) => {
   const { t } = useTranslation('plan')
   const { modeFilter, priority } = journey
   const origin = useLastingPlace(journey.origin)
   const destination = useLastingPlace(journey.destination)
+  const lasting = { destination, modeFilter, origin, priority }
+  const savedRouteId = useSavedJourney(lasting)?.id
   const [ride] = ridesOf(option)
 
   return (
     <View className="flex-row flex-wrap gap-2">
       <SaveRouteButton
         itinerary={option}
-        journey={{ destination, modeFilter, origin, priority }}
+        journey={lasting}
         plan={plan}
       />
       {ride && (

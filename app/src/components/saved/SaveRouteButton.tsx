@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/kit/Button'
 import { LabelSheet } from '@/components/saved/LabelSheet'
+import { useSavedJourney } from '@/hooks/saved/useSavedJourney'
 import { keptPlans } from '@/stores/keptReplies'
-import { addRoute, patchRoute, useSavedRoutes } from '@/stores/savedRoutes'
-import { firstRideOf, isSameJourney, type SavedJourney } from '@/utils/saved/savedRoute'
+import { addRoute, patchRoute } from '@/stores/savedRoutes'
+import { firstRideOf, type SavedJourney } from '@/utils/saved/savedRoute'
 
 interface Props {
   journey: SavedJourney
@@ -18,7 +19,7 @@ interface Props {
 export const SaveRouteButton = ({ itinerary, journey, plan }: Props) => {
   const { t } = useTranslation('saved')
   const [isNaming, setIsNaming] = useState(false)
-  const saved = useSavedRoutes(({ routes }) => routes.find((each) => isSameJourney(each, journey)))
+  const saved = useSavedJourney(journey)
 
   const save = (label: string) => {
     if (saved) return patchRoute(saved.id, { label })
