@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StepRow, type Track } from '@/components/itinerary/StepRow'
 import { Text } from '@/components/kit/Text'
 import { Caution } from '@/components/plan/Caution'
-import { clockOf } from '@/utils/plan/wording'
+import { clockOf } from '@/utils/timeText'
 
 interface Props {
   place: LegEnd

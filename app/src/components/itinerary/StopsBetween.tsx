@@ -6,7 +6,8 @@ import { StepRow, type Track } from '@/components/itinerary/StepRow'
 import { Icon } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
-import { clockOf, spanText } from '@/utils/plan/wording'
+import { spanText } from '@/utils/plan/wording'
+import { clockOf } from '@/utils/timeText'
 
 /** "7 stops · 15 min", which unfolds into the stops. The count includes the one to get off at. */
 export const StopsBetween = ({ ride, track }: { ride: RideLeg; track: Track }) => {

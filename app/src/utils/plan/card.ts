@@ -5,16 +5,9 @@ import { getFixedT } from 'i18next'
 import { badgesOf } from '@/utils/plan/badges'
 import { askedTimeMs, type Journey } from '@/utils/plan/journey'
 import { departMs, hasLeft, ridesOf } from '@/utils/plan/options'
-import {
-  cautionsOf,
-  clockOf,
-  dayName,
-  factsText,
-  spanText,
-  tradeOffText,
-} from '@/utils/plan/wording'
+import { cautionsOf, dayName, factsText, spanText, tradeOffText } from '@/utils/plan/wording'
 import { statusText } from '@/utils/statusText'
-import { countdownText } from '@/utils/timeText'
+import { clockOf, countdownText } from '@/utils/timeText'
 
 const t = getFixedT(null, 'plan')
 

@@ -17,8 +17,6 @@ type DistanceText = (meters: number) => string
 
 const t = getFixedT(null, 'plan')
 
-export const clockOf = (iso: string) => clockTime(Date.parse(iso))
-
 /** As a rider would count them between two times on screen. */
 export const minutesBetween = (from: string, to: string) =>
   Math.floor(Date.parse(to) / MINUTE_MS) - Math.floor(Date.parse(from) / MINUTE_MS)
