@@ -12,8 +12,8 @@ import type { Timetable, TimetableStop } from '../timetable/timetable'
 import { headsignAt, patternOfTrip, routeOfTrip } from '../timetable/trips'
 import type { Ride } from './search/journey'
 
-/** A lane's width. The feed's shapes are finer, and would make up half of a long reply. */
-const SHAPE_TOLERANCE_METERS = 4
+/** A street's width. The feed's shapes are finer, and would make up half of a long reply. */
+const SHAPE_TOLERANCE_METERS = 8
 
 const polylineOf = (path: LatLon[]) => {
   const points = path.map(({ lat, lon }) => ({ x: lon, y: lat }))
