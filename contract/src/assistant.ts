@@ -17,7 +17,7 @@ export const parseRequestSchema = z.object({
 })
 export type ParseRequest = z.infer<typeof parseRequestSchema>
 
-export const parsedQuestionSchema = z.object({
+const parsedQuestionSchema = z.object({
   /** As typed, in lower case. Empty when unsaid, and for "here". */
   origin: z.string(),
   destination: z.string(),
@@ -25,9 +25,8 @@ export const parsedQuestionSchema = z.object({
   modeFilter: modeFilterSchema,
   wantsDistance: z.boolean(),
 })
-export type ParsedQuestion = z.infer<typeof parsedQuestionSchema>
 
-export const askedTimeSchema = z.object({ at: instantSchema, arriveBy: z.boolean() })
+const askedTimeSchema = z.object({ at: instantSchema, arriveBy: z.boolean() })
 export type AskedTime = z.infer<typeof askedTimeSchema>
 
 /** None for a place that is unsaid or unknown, one when it is clear, and else the choices. */
