@@ -64,9 +64,10 @@ export const startFeed = async () => {
 
 export const startServer = async (feedUrl: string, cacheDir?: string) => {
   const logs: string[] = []
+  let nowMs = Date.parse(NOW)
   const { app, context } = await buildServer({
     settings: readSettings({ FEED_URL: feedUrl, CACHE_DIR: cacheDir ?? (await scratchFolder()) }),
-    clock: { now: () => Date.parse(NOW) },
+    clock: { now: () => nowMs },
     mailer: { send: async () => {} },
     logStream: { write: (line) => logs.push(line) },
   })
@@ -74,6 +75,7 @@ export const startServer = async (feedUrl: string, cacheDir?: string) => {
   return {
     app,
     context,
+    advance: (ms: number) => (nowMs += ms),
     log: () => logs.join(''),
     version: async () => (await app.inject('/health')).json().timetable?.version,
   }

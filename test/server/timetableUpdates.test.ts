@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
+import { DAY_MS } from '@halfpast/contract/time'
 import { describe, expect, test } from 'vitest'
 
 import { gtfsZipOf, zipOf } from '../support/network'
@@ -49,6 +50,24 @@ test('no broken download replaces the last good timetable, in memory or on disk'
   expect(await (await startServer(feed.url, cacheDir)).version()).toBe('1')
 
   await feed.publish(2)
+  await server.context.timetable.refresh()
+  expect(await server.version()).toBe('2')
+})
+
+test('a version that is published ahead waits for its first day', async () => {
+  const feed = await startFeed()
+  const server = await startServer(feed.url)
+  const answers = await feed.publish(2)
+  answers[ZIP] = await gtfsZipOf(`
+    service next days=daily from=2027-03-03
+    route 100 service=next
+      A      B
+      08:00  08:30`)
+  await server.context.timetable.refresh()
+  expect(await server.version()).toBe('1')
+  expect(server.log()).toContain('version 2 does not cover 2027-03-02')
+
+  server.advance(DAY_MS)
   await server.context.timetable.refresh()
   expect(await server.version()).toBe('2')
 })

@@ -45,6 +45,16 @@ export const serviceDaysBetween = (timetable: Timetable, fromSec: number, toSec:
   return days
 }
 
+/** The first date on which any service can run. */
+export const firstServiceDate = derived(({ services }: Timetable) =>
+  services
+    .flatMap(({ weekdays, from, exceptions }) => [
+      ...(weekdays.includes(true) || exceptions.size === 0 ? [from] : []),
+      ...exceptions.keys(),
+    ])
+    .reduce((first, date) => (date < first ? date : first)),
+)
+
 /** The last date on which any service can run. */
 export const lastServiceDate = derived(({ services }: Timetable) =>
   services
@@ -54,3 +64,6 @@ export const lastServiceDate = derived(({ services }: Timetable) =>
     ])
     .reduce((last, date) => (date > last ? date : last)),
 )
+
+export const coversDate = (timetable: Timetable, date: string) =>
+  firstServiceDate(timetable) <= date && date <= lastServiceDate(timetable)

@@ -1,5 +1,5 @@
 import { ApiError } from '@halfpast/contract/errors'
-import { MINUTE_MS, secFromMs } from '@halfpast/contract/time'
+import { adelaideDate, MINUTE_MS, secFromMs } from '@halfpast/contract/time'
 import type { FastifyBaseLogger } from 'fastify'
 
 import type { Context, TimetableSource } from '../context'
@@ -8,6 +8,7 @@ import { createPoller } from '../feed/poll'
 import { runOnce } from '../workers/pool'
 import { readCachedOrigin, type Origin } from './diskCache'
 import type { Loaded, LoadTask } from './loadTimetable.task'
+import { coversDate } from './serviceDays'
 import type { Timetable } from './timetable'
 
 const LOAD_TASK = new URL('./loadTimetable.task.ts', import.meta.url)
@@ -39,7 +40,10 @@ export const createTimetableService = ({
   let isCacheDamaged = false
 
   const load = async (from: LoadTask['from'], origin: Origin, signal: AbortSignal) => {
-    const task = { from, origin, cacheDir }
+    // A version can be published before its first day, and would empty today's boards.
+    const today = adelaideDate(clock.now())
+    const neededDate = loaded && coversDate(loaded.timetable, today) ? today : null
+    const task = { from, origin, cacheDir, neededDate }
     const { timetable, cacheError } = await runOnce<LoadTask, Loaded>(LOAD_TASK, task, signal)
     loaded = { timetable, origin }
     log.info({ from, version: origin.version, trips: timetable.trips.count }, 'Loaded a timetable')
