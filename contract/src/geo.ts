@@ -32,6 +32,14 @@ export const bearingBetween = (from: LatLon, to: LatLon) => {
   return (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360
 }
 
+/** To about a metre, so that a reply carries no digits of noise. */
+export const roundPoint = ({ lat, lon }: LatLon): LatLon => ({
+  lat: Math.round(lat * 1e5) / 1e5,
+  lon: Math.round(lon * 1e5) / 1e5,
+})
+
+export const clampFraction = (fraction: number) => Math.min(1, Math.max(0, fraction))
+
 export const pointBetween = (from: LatLon, to: LatLon, fraction: number): LatLon => ({
   lat: from.lat + (to.lat - from.lat) * fraction,
   lon: from.lon + (to.lon - from.lon) * fraction,
@@ -43,7 +51,7 @@ export const projectOnSegment = (target: LatLon, from: LatLon, to: LatLon) => {
   const toTarget = offsetMeters(from, target)
   const lengthSquared = along.east ** 2 + along.north ** 2
   const dot = along.east * toTarget.east + along.north * toTarget.north
-  const fraction = lengthSquared === 0 ? 0 : Math.min(1, Math.max(0, dot / lengthSquared))
+  const fraction = lengthSquared === 0 ? 0 : clampFraction(dot / lengthSquared)
   const point = pointBetween(from, to, fraction)
   return { point, fraction, meters: metersBetween(target, point) }
 }

@@ -22,21 +22,21 @@ export const routeBadgeSchema = z.object({
 export type RouteBadge = z.infer<typeof routeBadgeSchema>
 
 /** School and industrial routes are not open to everyone. A substitute is a bus in place of trains. */
-export const routeKindSchema = z.enum(['regular', 'regional', 'substitute', 'school', 'industrial'])
+const routeKindSchema = z.enum(['regular', 'regional', 'substitute', 'school', 'industrial'])
 export type RouteKind = z.infer<typeof routeKindSchema>
 
 /** Why a rider cannot just turn up and get on. Such a call is labelled on boards, and never planned. */
 export const restrictionSchema = z.enum(['school', 'industrial', 'booking'])
 export type Restriction = z.infer<typeof restrictionSchema>
 
-export const routeSchema = routeBadgeSchema.extend({
+const routeSchema = routeBadgeSchema.extend({
   shortName: z.string(),
   longName: z.string(),
   kind: routeKindSchema,
 })
 export type Route = z.infer<typeof routeSchema>
 
-export const stopSchema = z.object({
+const stopSchema = z.object({
   id: z.string(),
   /** The number on the sign. A station has none, and gives "". */
   code: z.string(),
@@ -58,14 +58,14 @@ export type Stop = z.infer<typeof stopSchema>
 export const stopDetailSchema = stopSchema.extend({ routes: z.array(routeBadgeSchema) })
 export type StopDetail = z.infer<typeof stopDetailSchema>
 
-export const nearbyStopSchema = stopDetailSchema.extend({ distanceMeters: z.int() })
+const nearbyStopSchema = stopDetailSchema.extend({ distanceMeters: z.int() })
 export type NearbyStop = z.infer<typeof nearbyStopSchema>
 
 /** `POST /stops/nearby` takes a `LatLon`. Nearest first, and each station once. */
 export const nearbyStopsReplySchema = z.object({ stops: z.array(nearbyStopSchema) })
 
 /** `[id, name, lat, lon, mode]` */
-export const mapStopSchema = z.tuple([z.string(), z.string(), z.number(), z.number(), modeSchema])
+const mapStopSchema = z.tuple([z.string(), z.string(), z.number(), z.number(), modeSchema])
 
 /** `GET /stops`: every stop that has a service, and each station once. */
 export const mapStopsReplySchema = z.object({ version: z.string(), stops: z.array(mapStopSchema) })

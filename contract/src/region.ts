@@ -1,3 +1,4 @@
+import { ApiError } from './errors'
 import type { LatLon } from './geo'
 
 /** The box inside which journeys are planned. Stops and vehicles work beyond it. */
@@ -15,5 +16,9 @@ const isWithin = (box: typeof CITY, { lat, lon }: LatLon) =>
   lat >= box.south && lat <= box.north && lon >= box.west && lon <= box.east
 
 export const inRegion = (point: LatLon) => isWithin(REGION, point)
+
+export const requireInRegion = (...points: LatLon[]) => {
+  if (!points.every(inRegion)) throw new ApiError(422, 'outside_region', OUTSIDE_REGION_MESSAGE)
+}
 
 export const inCity = (point: LatLon) => isWithin(CITY, point)

@@ -48,7 +48,7 @@ const dateOfEpochDay = memoize(
 const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`)
 
 /** Days since 1970-01-01. */
-export const epochDayOf = memoize((date: string) => Date.parse(date) / DAY_MS, REMEMBERED)
+const epochDayOf = memoize((date: string) => Date.parse(date) / DAY_MS, REMEMBERED)
 
 export const addDays = (date: string, days: number) => dateOfEpochDay(epochDayOf(date) + days)
 

@@ -1,5 +1,6 @@
 import type { ConnectingStop } from '@halfpast/contract/live'
 
+import { isReserved } from '../timetable/patterns'
 import { describeStop, stopsWithin } from '../timetable/stops'
 import type { Timetable } from '../timetable/timetable'
 
@@ -12,7 +13,7 @@ export const connectionsOf = (timetable: Timetable, stop: number): ConnectingSto
   const from = stops[stop]!
   if (from.mode !== 'train') return []
   const isConnection = (route: number) =>
-    routes[route]!.mode !== 'train' && !['school', 'industrial'].includes(routes[route]!.kind)
+    routes[route]!.mode !== 'train' && !isReserved(routes[route]!.kind)
   const metersByStation = new Map<number, number>()
   for (const near of stopsWithin(timetable, from, CONNECTION_METERS)) {
     const { station, routes: calling } = stops[near.stop]!

@@ -1,3 +1,4 @@
+import { roundPoint } from '@halfpast/contract/geo'
 import type { VehiclePosition, VehiclesReply } from '@halfpast/contract/live'
 import { statusOf } from '@halfpast/contract/status'
 import { isoFromSec } from '@halfpast/contract/time'
@@ -7,9 +8,6 @@ import type { LiveView, RunTimes, Vehicle } from '../live/snapshot'
 import { stampOf } from '../live/stamp'
 import type { Timetable } from '../timetable/timetable'
 import { headsignAt, routeOfTrip } from '../timetable/trips'
-
-/** To about a metre. The feed's 32-bit floats would otherwise print 15 digits of noise. */
-const rounded = (degrees: number) => Math.round(degrees * 1e5) / 1e5
 
 export const vehiclePositionOf = (
   timetable: Timetable,
@@ -26,8 +24,7 @@ export const vehiclePositionOf = (
     routeId: route.id,
     route: route.badge,
     headsign: headsignAt(timetable, times.trip, call),
-    lat: rounded(vehicle.lat),
-    lon: rounded(vehicle.lon),
+    ...roundPoint(vehicle),
     bearing: vehicle.bearing === null ? null : ((Math.round(vehicle.bearing) % 360) + 360) % 360,
     updatedAt: isoFromSec(vehicle.atSec),
     status: statusOf(delaySec),

@@ -1,4 +1,4 @@
-export type DownloadLimits = { timeoutMs: number; maxBytes: number; signal?: AbortSignal }
+type DownloadLimits = { timeoutMs: number; maxBytes: number; signal?: AbortSignal }
 
 /** The whole body of a 200 reply. Any other status, or a reply that is too slow or too large, throws. */
 export const download = async (url: string, { timeoutMs, maxBytes, signal }: DownloadLimits) => {

@@ -1,4 +1,4 @@
-export type PollOptions = {
+type PollOptions = {
   /** `signal` aborts when polling stops. */
   task: (signal: AbortSignal) => Promise<void>
   onError: (error: unknown) => void
@@ -8,7 +8,7 @@ export type PollOptions = {
   maxRetryMs?: number
 }
 
-export type Poller = {
+type Poller = {
   /** Runs the task, after any run in hand, and from then on keeps running it. It never rejects. */
   poll: () => Promise<void>
   stop: () => Promise<void>

@@ -11,7 +11,7 @@ export const CONNECTION_BACKLOG = 4096
 export const REQUEST_TIMEOUT_MS = 15_000
 
 /** A rider reads about 12 times a minute, so 2,000 of them fit behind one mobile carrier's address. */
-export const READS_PER_MINUTE = 24_000
+const READS_PER_MINUTE = 24_000
 /** Plans, searches and posts. */
 export const WRITES_PER_MINUTE = 3000
 

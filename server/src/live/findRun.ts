@@ -2,6 +2,7 @@ import { DAY_SEC } from '@halfpast/contract/time'
 import type { transit_realtime } from 'gtfs-realtime-bindings'
 
 import { repeatedTripId } from '../timetable/gtfs/groupPatterns'
+import { dashedDate } from '../timetable/gtfs/values'
 import { callCount } from '../timetable/patterns'
 import { runsOn, serviceDaysBetween, type ServiceDay } from '../timetable/serviceDays'
 import type { Timetable } from '../timetable/timetable'
@@ -38,7 +39,7 @@ export const findRun = (timetable: Timetable, name: RunName, reportedSec: number
     timetable.tripIndexById.get(repeatedTripId(name.tripId, name.startTime))
   if (trip === undefined) return null
   if (!name.startDate) return nearestRun(timetable, trip, reportedSec)
-  const serviceDate = name.startDate.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
+  const serviceDate = dashedDate(name.startDate)
   const runs = daysAround(timetable, trip, reportedSec).some(({ date }) => date === serviceDate)
   return runs ? { trip, serviceDate } : null
 }

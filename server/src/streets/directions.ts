@@ -1,4 +1,4 @@
-import { bearingBetween, type LatLon, metersBetween } from '@halfpast/contract/geo'
+import { bearingBetween, type LatLon, metersBetween, roundPoint } from '@halfpast/contract/geo'
 import type { Turn, WalkStep } from '@halfpast/contract/walk'
 
 import type { Stretch } from './trace'
@@ -97,11 +97,6 @@ const mergeRuns = (runs: Run[]): Run[] => {
   }
   return merged
 }
-
-const roundPoint = ({ lat, lon }: LatLon): LatLon => ({
-  lat: Math.round(lat * 1e5) / 1e5,
-  lon: Math.round(lon * 1e5) / 1e5,
-})
 
 const wholeDegrees = (bearing: number) => Math.round(bearing) % 360
 

@@ -1,5 +1,4 @@
-import { ApiError } from '@halfpast/contract/errors'
-import { inRegion, OUTSIDE_REGION_MESSAGE } from '@halfpast/contract/region'
+import { requireInRegion } from '@halfpast/contract/region'
 import { walkReplySchema, walkRequestSchema } from '@halfpast/contract/walk'
 
 import type { Routes } from '../http/routes'
@@ -19,9 +18,7 @@ export const streetRoutes: Routes = async (app, { context }) => {
       },
     },
     async ({ body: { from, to } }) => {
-      if (!inRegion(from) || !inRegion(to)) {
-        throw new ApiError(422, 'outside_region', OUTSIDE_REGION_MESSAGE)
-      }
+      requireInRegion(from, to)
       return { walk: await walker.walk({ from, to }) }
     },
   )

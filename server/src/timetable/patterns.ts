@@ -1,4 +1,4 @@
-import type { Restriction } from '@halfpast/contract/network'
+import type { Restriction, RouteKind } from '@halfpast/contract/network'
 
 import { CallFlag, type Timetable } from './timetable'
 
@@ -30,12 +30,15 @@ export const metersAt = (timetable: Timetable, pattern: number, position: number
 export const routeOfPattern = ({ routes, patterns }: Timetable, pattern: number) =>
   routes[patterns.route[pattern]!]!
 
+/** A route that is not open to everyone. */
+export const isReserved = (kind: RouteKind) => kind === 'school' || kind === 'industrial'
+
 export const restrictionAt = (
   timetable: Timetable,
   pattern: number,
   position: number,
 ): Restriction | null => {
   const { kind } = routeOfPattern(timetable, pattern)
-  if (kind === 'school' || kind === 'industrial') return kind
+  if (isReserved(kind)) return kind
   return needsBooking(timetable, pattern, position) ? 'booking' : null
 }

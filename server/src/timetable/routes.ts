@@ -1,4 +1,4 @@
-import { latLonSchema } from '@halfpast/contract/geo'
+import { latLonSchema, roundPoint } from '@halfpast/contract/geo'
 import {
   feedIdSchema,
   mapStopsReplySchema,
@@ -16,17 +16,12 @@ import { nearbyStops } from './nearby'
 import { describeStop, requireStop, riderStops } from './stops'
 import type { Timetable } from './timetable'
 
-const toTheMetre = (degrees: number) => Math.round(degrees * 1e5) / 1e5
-
 const mapStops = (timetable: Timetable): MapStopsReply => ({
   version: timetable.version,
-  stops: riderStops(timetable).map(({ id, name, lat, lon, mode }) => [
-    id,
-    name,
-    toTheMetre(lat),
-    toTheMetre(lon),
-    mode,
-  ]),
+  stops: riderStops(timetable).map((stop) => {
+    const { lat, lon } = roundPoint(stop)
+    return [stop.id, stop.name, lat, lon, stop.mode]
+  }),
 })
 
 export const timetableRoutes: Routes = async (app, { context }) => {

@@ -1,4 +1,4 @@
-import { pointBetween, type LatLon } from '@halfpast/contract/geo'
+import { clampFraction, pointBetween, type LatLon } from '@halfpast/contract/geo'
 
 import { metersAt } from './patterns'
 import type { Timetable } from './timetable'
@@ -36,7 +36,7 @@ export const locateAlong = (distances: ArrayLike<number>, distance: number) => {
   const length = distances[segment + 1]! - start
   return {
     segment,
-    fraction: length > 0 ? Math.min(1, Math.max(0, (distance - start) / length)) : 0,
+    fraction: length > 0 ? clampFraction((distance - start) / length) : 0,
   }
 }
 

@@ -27,6 +27,10 @@ export const riderStops = derived(({ stops }: Timetable) =>
   stops.filter(({ station, routes }, index) => station === index && routes.length > 0),
 )
 
+/** Whether vehicles call at the stop itself, as they never do at a station. */
+export const isServed = ({ callsAtStop: { first } }: Timetable, stop: number) =>
+  first[stop]! < first[stop + 1]!
+
 const spatialIndexOf = derived(({ stops }: Timetable) => {
   const index = new Flatbush(stops.length)
   for (const { lat, lon } of stops) index.add(lon, lat)
@@ -36,16 +40,11 @@ const spatialIndexOf = derived(({ stops }: Timetable) => {
 
 /** The stops where vehicles call (never a station) within a straight line of a point, nearest first. */
 export const stopsWithin = (timetable: Timetable, point: LatLon, radiusMeters: number) => {
-  const { first } = timetable.callsAtStop
   const height = radiusMeters / METERS_PER_DEGREE_LAT
   const width = radiusMeters / metersPerDegreeLon(point.lat)
   return spatialIndexOf(timetable)
-    .search(
-      point.lon - width,
-      point.lat - height,
-      point.lon + width,
-      point.lat + height,
-      (stop) => first[stop]! < first[stop + 1]!,
+    .search(point.lon - width, point.lat - height, point.lon + width, point.lat + height, (stop) =>
+      isServed(timetable, stop),
     )
     .map((stop) => ({ stop, meters: metersBetween(point, timetable.stops[stop]!) }))
     .filter(({ meters }) => meters <= radiusMeters)

@@ -54,7 +54,7 @@ export type TimetableRoute = Route & { description: string; badge: RouteBadge }
  * Its trips are `firstTrip[p]` up to `firstTrip[p + 1]`, of every service day, in order of first
  * departure. One may overtake another. Its calls are `firstCall[p]` up to `firstCall[p + 1]`.
  */
-export type Patterns = {
+type Patterns = {
   count: number
   route: Int32Array
   shape: Int32Array
@@ -83,9 +83,9 @@ export const CallFlag = {
 } as const
 
 /** The calls at stop `s` are `call[first[s]]` up to `call[first[s + 1]]`. A station has none of its own. */
-export type CallsAtStop = { first: Int32Array; call: Int32Array }
+type CallsAtStop = { first: Int32Array; call: Int32Array }
 
-export type Trips = {
+type Trips = {
   count: number
   ids: string[]
   pattern: Int32Array

@@ -1,3 +1,4 @@
+import { clampFraction } from '@halfpast/contract/geo'
 import { GLIDE_SEC, type DiagramPoint, type Whereabouts } from '@halfpast/contract/trains'
 
 import type { RunTimes } from '../live/snapshot'
@@ -8,7 +9,6 @@ import type { Moment } from './runs'
 const CLOSE_METERS = 800
 const STANDING_METERS_PER_SEC = 0.5
 
-const clamp = (share: number) => Math.min(1, Math.max(0, share))
 const isStanding = ({ progress, vehicle }: RunTimes) =>
   progress?.held || (vehicle?.metersPerSec ?? Infinity) < STANDING_METERS_PER_SEC
 
@@ -16,7 +16,7 @@ const isStanding = ({ progress, vehicle }: RunTimes) =>
 const metersAlong = ({ meters, stepOfCall }: Course, next: number, share: number) => {
   const from = meters[stepOfCall[Math.max(next - 1, 0)]!]!
   const to = meters[stepOfCall[next]!]!
-  return { from, to, at: from + (to - from) * clamp(share) }
+  return { from, to, at: from + (to - from) * clampFraction(share) }
 }
 
 export const whereaboutsOf = (

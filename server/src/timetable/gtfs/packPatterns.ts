@@ -3,6 +3,7 @@ import { inCity } from '@halfpast/contract/region'
 
 import { sharedArray, sharedCopy } from '../../workers/shared'
 import { patternsAt } from '../calls'
+import { isReserved } from '../patterns'
 import { CallFlag, type Calls, type Timetable, type TimetableStop } from '../timetable'
 import { groupRows, startsOf } from './columns'
 import type { PatternDraft } from './groupPatterns'
@@ -68,7 +69,7 @@ export const packPatterns = (
 export const noteRoutesAtStops = (timetable: Timetable) => {
   const { stops, routes, patterns } = timetable
   const collator = new Intl.Collator('en-AU', { numeric: true })
-  const isClosed = (route: number) => Number(['school', 'industrial'].includes(routes[route]!.kind))
+  const isClosed = (route: number) => Number(isReserved(routes[route]!.kind))
   for (const [index, stop] of stops.entries()) {
     const calling = new Set(
       patternsAt(timetable, index).map(({ pattern }) => patterns.route[pattern]!),

@@ -3,12 +3,12 @@ import { csvParseRows } from 'd3-dsv'
 /** The text files of a GTFS feed, by name. */
 export type GtfsFiles = ReadonlyMap<string, Uint8Array>
 
-export type Row = readonly string[]
+type Row = readonly string[]
 
 /** Reads one column of a row, without the spaces around it. */
-export type Column = (row: Row) => string
+type Column = (row: Row) => string
 
-export type Header = {
+type Header = {
   /** A column that must be there, with a value in every row. */
   required: (name: string) => Column
   /** A column that gives "" when it is absent or empty. */

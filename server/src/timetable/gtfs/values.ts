@@ -21,14 +21,16 @@ export const formatTime = (sec: number) =>
     .join(':')
 
 /** "YYYYMMDD" as "YYYY-MM-DD". */
+export const dashedDate = (text: string) => text.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
+
 export const parseDate = (text: string) => {
-  const date = text.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
+  const date = dashedDate(text)
   if (!anyDateSchema.safeParse(date).success)
     throw new Error(`"${text}" is not a date like 20270302`)
   return date
 }
 
-export const parseNumber = (text: string, min: number, max: number) => {
+const parseNumber = (text: string, min: number, max: number) => {
   const value = Number(text)
   if (!(value >= min && value <= max))
     throw new Error(`"${text}" is not a number from ${min} to ${max}`)
