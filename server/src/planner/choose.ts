@@ -14,9 +14,6 @@ const LEAST_GAIN_SEC = 60
 const LEAST_GAIN_PER_TRANSFER_SEC = 120
 const SHARE_OF_LOSS = 1 / 8
 
-/** Not even a rider who wants the least walking changes vehicles to save less than this. */
-const LEAST_METERS_PER_TRANSFER = 100
-
 /** Any more, and ways of reaching one train crowd out the next. */
 const OPTIONS_PER_MAIN_RIDE = 2
 
@@ -57,13 +54,9 @@ export const mainRunOf = ({ journey }: Option) =>
 
 const bestForEachPriority = (options: Option[], choice: Omit<RankingChoice, 'priority'>) => {
   const fastest = rankItineraries(options, { ...choice, priority: 'fastest' })
-  const handicapped = options.map((option) => ({
-    ...option,
-    walkMeters: option.walkMeters + option.transfers * LEAST_METERS_PER_TRANSFER,
-  }))
   return [
     choice.arriveBy ? latestToLeave(fastest) : fastest[0],
-    rankItineraries(handicapped, { ...choice, priority: 'less_walking' })[0],
+    rankItineraries(options, { ...choice, priority: 'less_walking' })[0],
     rankItineraries(options, { ...choice, priority: 'fewer_transfers' })[0],
   ].map((option) => option?.id)
 }
