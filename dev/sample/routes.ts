@@ -66,7 +66,7 @@ export const SAMPLE_ROUTES: SampleRoute[] = [
     skips: /North Adelaide|Ovingham|Dudley Park|Islington|Kilburn|Dry Creek/,
   }),
   train('GAW', 'C23B33', [RAIL.salisbury, RAIL.gawler], every(30, 6, 'Gawler')),
-  train('SALIS', 'C23B33', [RAIL.salisbury], every(30, 18, 'Salisbury')),
+  train('SALIS', 'C23B33', [RAIL.salisbury], every(30, 26, 'Salisbury')),
   train('SEAFRD', 'FE5000', [...south, RAIL.noarlunga, RAIL.seaford], every(20, 2, 'Seaford')),
   train('NOAR', 'FE5000', [...south, RAIL.noarlunga], every(60, 12, 'Noarlunga')),
   train('FLNDRS', 'FE5000', [...south, RAIL.flinders], every(30, 7, 'Flinders')),
