@@ -31,7 +31,7 @@ export const serviceAlertSchema = z.object({
 export type ServiceAlert = z.infer<typeof serviceAlertSchema>
 
 /** When a run is at one of its stops. */
-const callTimeSchema = z.object({
+export const callTimeSchema = z.object({
   scheduledAt: instantSchema,
   expectedAt: instantSchema.nullable(),
   status: statusSchema,

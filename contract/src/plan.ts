@@ -1,7 +1,8 @@
 import { z } from 'zod'
 
+import { latLonSchema } from './geo'
+import { type CallTime, callTimeSchema, liveStampSchema } from './live'
 import { modeSchema, routeBadgeSchema } from './network'
-import { statusSchema } from './status'
 import { dateSchema, instantSchema } from './time'
 import { walkSchema } from './walk'
 
@@ -13,10 +14,8 @@ export const prioritySchema = z.enum(['fastest', 'less_walking', 'fewer_transfer
 export type Priority = z.infer<typeof prioritySchema>
 
 /** A `Place`, of which only the coordinates are required. */
-const journeyEndSchema = z.object({
+const journeyEndSchema = latLonSchema.extend({
   name: z.string().max(300).optional(),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
   stopId: z.string().max(100).nullish(),
 })
 export type JourneyEnd = z.infer<typeof journeyEndSchema>
@@ -36,7 +35,7 @@ export const planRequestSchema = z
   })
 export type PlanRequest = z.input<typeof planRequestSchema>
 
-export const legEndSchema = z.object({
+const legEndSchema = z.object({
   name: z.string(),
   /** The code on the stop's sign; null where the end is not a stop. */
   code: z.string().nullable(),
@@ -53,7 +52,7 @@ const legFields = {
   endAt: instantSchema,
 }
 
-export const walkLegSchema = z.object({
+const walkLegSchema = z.object({
   kind: z.literal('walk'),
   fromStopId: z.string().nullable(),
   toStopId: z.string().nullable(),
@@ -65,23 +64,17 @@ export const walkLegSchema = z.object({
 export type WalkLeg = z.infer<typeof walkLegSchema>
 
 /** When a ride is at one of its ends, in the terms of a `Departure`. */
-export const rideTimeSchema = z.object({
-  scheduledAt: instantSchema,
-  expectedAt: instantSchema.nullable(),
-  status: statusSchema,
-  delaySec: z.int(),
-})
-export type RideTime = z.infer<typeof rideTimeSchema>
+export type RideTime = CallTime
 
 /** A service alert that closes or moves the stop where the rider gets on or off. */
-export const stopWarningSchema = z.object({
+const stopWarningSchema = z.object({
   alertId: z.string(),
   stopId: z.string(),
   header: z.string(),
 })
 export type StopWarning = z.infer<typeof stopWarningSchema>
 
-export const tightChangeSchema = z.object({
+const tightChangeSchema = z.object({
   /** From reaching the stop until the ride leaves. */
   spareSec: z.int(),
   /** When a rider who misses this ride reaches the destination; null when nothing follows soon. */
@@ -89,7 +82,7 @@ export const tightChangeSchema = z.object({
 })
 export type TightChange = z.infer<typeof tightChangeSchema>
 
-export const rideLegSchema = z.object({
+const rideLegSchema = z.object({
   kind: modeSchema,
   fromStopId: z.string(),
   toStopId: z.string(),
@@ -97,8 +90,8 @@ export const rideLegSchema = z.object({
   tripId: z.string(),
   serviceDate: dateSchema,
   ...legFields,
-  departure: rideTimeSchema,
-  arrival: rideTimeSchema,
+  departure: callTimeSchema,
+  arrival: callTimeSchema,
   /** The vehicle of the previous ride carries on as this one, so this is not a transfer. */
   stayAboard: z.boolean(),
   /** Set on the ride that a tight change leads to. */
@@ -112,12 +105,12 @@ export const rideLegSchema = z.object({
 })
 export type RideLeg = z.infer<typeof rideLegSchema>
 
-export const legSchema = z.discriminatedUnion('kind', [walkLegSchema, rideLegSchema])
+const legSchema = z.discriminatedUnion('kind', [walkLegSchema, rideLegSchema])
 export type Leg = z.infer<typeof legSchema>
 
 export const isRide = (leg: Leg): leg is RideLeg => leg.kind !== 'walk'
 
-export const itinerarySchema = z.object({
+const itinerarySchema = z.object({
   /** The same for the same runs between the same stops, so it outlasts a refresh. */
   id: z.string(),
   /** When the rider must start walking. */
@@ -132,7 +125,7 @@ export const itinerarySchema = z.object({
 })
 export type Itinerary = z.infer<typeof itinerarySchema>
 
-export const emptyReasonSchema = z.enum([
+const emptyReasonSchema = z.enum([
   'no_stop_near_origin',
   'no_stop_near_destination',
   /** The filter leaves nothing, but `alternatives` holds journeys by other modes. */
@@ -141,10 +134,7 @@ export const emptyReasonSchema = z.enum([
 ])
 export type EmptyReason = z.infer<typeof emptyReasonSchema>
 
-export const planReplySchema = z.object({
-  asOf: instantSchema,
-  /** False when the plan rests on the timetable alone because live data is unavailable. */
-  liveAvailable: z.boolean(),
+export const planReplySchema = liveStampSchema.extend({
   /** Why `itineraries` is empty; null when it is not. */
   emptyReason: emptyReasonSchema.nullable(),
   /** At most five, ranked for the request's priority and filter. */
@@ -155,7 +145,7 @@ export const planReplySchema = z.object({
 export type PlanReply = z.infer<typeof planReplySchema>
 
 /** The `error.code` of a refused plan: 503 for `planner_busy`, else 422. */
-export const planErrorCodeSchema = z.enum([
+const planErrorCodeSchema = z.enum([
   'outside_region',
   'same_place',
   'beyond_timetable',

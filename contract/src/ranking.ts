@@ -46,7 +46,7 @@ export const filterAllows = (modeFilter: ModeFilter, kind: Leg['kind']) =>
   modeFilter === 'both' || kind === 'walk' || kind === modeFilter
 
 /** The options that a mode filter leaves. */
-export const optionsUnder = <T extends Rankable>(options: readonly T[], modeFilter: ModeFilter) =>
+const optionsUnder = <T extends Rankable>(options: readonly T[], modeFilter: ModeFilter) =>
   options.filter(
     ({ offeredUnder, legs }) =>
       offeredUnder.includes(modeFilter) && legs.every(({ kind }) => filterAllows(modeFilter, kind)),

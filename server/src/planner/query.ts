@@ -2,12 +2,11 @@ import { ApiError } from '@halfpast/contract/errors'
 import { metersBetween } from '@halfpast/contract/geo'
 import type { JourneyEnd, PlanErrorCode, planRequestSchema } from '@halfpast/contract/plan'
 import type { RankingChoice } from '@halfpast/contract/ranking'
-import { inRegion, OUTSIDE_REGION_MESSAGE } from '@halfpast/contract/region'
+import { requireInRegion } from '@halfpast/contract/region'
 import { adelaideDate, DAY_SEC, secFromIso, serviceDayStartSec } from '@halfpast/contract/time'
 import type { z } from 'zod'
 
-import { derived } from '../timetable/derived'
-import { lastServiceDate } from '../timetable/serviceDays'
+import { firstServiceDate, lastServiceDate } from '../timetable/serviceDays'
 import type { Timetable } from '../timetable/timetable'
 import { stopsOfPlace } from './walks'
 
@@ -22,15 +21,6 @@ export type PlanQuery = RankingChoice & {
 const SAME_PLACE_METERS = 15
 
 const refusal = (code: PlanErrorCode, message: string) => new ApiError(422, code, message)
-
-const firstServiceDate = derived(({ services }: Timetable) =>
-  services
-    .flatMap(({ weekdays, from, exceptions }) => [
-      ...(weekdays.includes(true) ? [from] : []),
-      ...exceptions.keys(),
-    ])
-    .reduce((first, date) => (date < first ? date : first)),
-)
 
 const longDate = new Intl.DateTimeFormat('en-AU', { dateStyle: 'long', timeZone: 'UTC' })
 
@@ -53,8 +43,7 @@ export const queryOf = (
   nowSec: number,
 ): PlanQuery => {
   const { origin, destination, departAt, arriveBy, modeFilter, priority } = request
-  if (!inRegion(origin) || !inRegion(destination))
-    throw refusal('outside_region', OUTSIDE_REGION_MESSAGE)
+  requireInRegion(origin, destination)
 
   const originStops = stopsOfPlace(timetable, origin)
   const sharesStop = stopsOfPlace(timetable, destination).some((stop) => originStops.includes(stop))

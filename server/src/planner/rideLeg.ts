@@ -1,9 +1,10 @@
 import { encodePolyline, type LatLon, METERS_PER_DEGREE_LAT } from '@halfpast/contract/geo'
-import type { LegEnd, RideLeg, RideTime, StopWarning } from '@halfpast/contract/plan'
-import { statusOf } from '@halfpast/contract/status'
-import { isoFromSec, secFromIso } from '@halfpast/contract/time'
+import type { LegEnd, RideLeg, StopWarning } from '@halfpast/contract/plan'
+import { isoFromSec } from '@halfpast/contract/time'
 import simplify from 'simplify-js'
 
+import { callTimeOf } from '../live/callTime'
+import { changesStop } from '../live/changesStop'
 import { arrivalDelay, departureDelay, runTimes } from '../live/runTimes'
 import type { LiveSnapshot } from '../live/snapshot'
 import { stopsOfPattern } from '../timetable/patterns'
@@ -28,13 +29,6 @@ const endOf = ({ name, code, lat, lon }: TimetableStop): LegEnd => ({
   lon,
 })
 
-const rideTimeOf = (scheduledSec: number, delaySec: number | null): RideTime => ({
-  scheduledAt: isoFromSec(scheduledSec),
-  expectedAt: delaySec === null ? null : isoFromSec(scheduledSec + delaySec),
-  status: statusOf(delaySec),
-  delaySec: delaySec ?? 0,
-})
-
 const warningsAt = (
   { alerts }: LiveSnapshot,
   routeId: string,
@@ -42,14 +36,8 @@ const warningsAt = (
   sec: number,
 ): StopWarning[] =>
   alerts
-    .filter(
-      ({ stopIds, routeIds, activeFrom, activeTo }) =>
-        stopIds.includes(stopId) &&
-        (routeIds.length === 0 || routeIds.includes(routeId)) &&
-        secFromIso(activeFrom) <= sec &&
-        (activeTo === null || sec <= secFromIso(activeTo)),
-    )
-    .filter(({ kind }) => kind !== 'notice')
+    .filter((alert) => changesStop(alert, stopId, sec))
+    .filter(({ routeIds }) => routeIds.length === 0 || routeIds.includes(routeId))
     .map(({ id, header }) => ({ alertId: id, stopId, header }))
 
 export const rideLegOf = (
@@ -86,8 +74,8 @@ export const rideLegOf = (
     to: endOf(last),
     startAt: isoFromSec(times.departures[from]!),
     endAt: isoFromSec(times.arrivals[to]!),
-    departure: rideTimeOf(times.scheduledDepartures[from]!, departureDelay(times, from)),
-    arrival: rideTimeOf(times.scheduledArrivals[to]!, arrivalDelay(times, to)),
+    departure: callTimeOf(times.scheduledDepartures[from]!, departureDelay(times, from)),
+    arrival: callTimeOf(times.scheduledArrivals[to]!, arrivalDelay(times, to)),
     stayAboard,
     tightChange: null,
     warnings: [

@@ -11,6 +11,7 @@ import {
   type WalkNetwork,
 } from '../streets/stopWalks'
 import { walkBetween } from '../streets/walk'
+import { isServed } from '../timetable/stops'
 import type { Timetable } from '../timetable/timetable'
 import { sharedCopy } from '../workers/shared'
 import type { Approach } from './search/question'
@@ -22,9 +23,6 @@ export type Ground = { timetable: Timetable; walkNetwork: WalkNetwork; changes: 
 
 /** A place that names a stop further from it than this was saved before the stop moved. */
 const AT_STOP_METERS = 300
-
-const isServed = ({ callsAtStop: { first } }: Timetable, stop: number) =>
-  first[stop]! < first[stop + 1]!
 
 const changesOf = (timetable: Timetable, footpaths: Footpaths): Changes => {
   const first = [0]

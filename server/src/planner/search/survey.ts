@@ -10,7 +10,7 @@ import {
 import { type Raptor, raptorOn } from './raptor'
 import { MAX_HEAD_START_SEC, NEVER, type Span } from './rules'
 
-export type Window = {
+type Window = {
   fromSec: number
   /** The last departure of interest, given the first of the fastest journeys. */
   lastDeparture: (first: Span) => number
