@@ -54,9 +54,9 @@ test('no broken download replaces the last good timetable, in memory or on disk'
   expect(await server.version()).toBe('2')
 })
 
-test('a version that is published ahead waits for its first day', async () => {
-  const feed = await startFeed()
-  const server = await startServer(feed.url)
+test('a version that is published ahead waits for its first day, also over a restart', async () => {
+  const [feed, cacheDir] = [await startFeed(), await scratchFolder()]
+  const server = await startServer(feed.url, cacheDir)
   const answers = await feed.publish(2)
   answers[ZIP] = await gtfsZipOf(`
     service next days=daily from=2027-03-03
@@ -66,6 +66,7 @@ test('a version that is published ahead waits for its first day', async () => {
   await server.context.timetable.refresh()
   expect(await server.version()).toBe('1')
   expect(server.log()).toContain('version 2 does not cover 2027-03-02')
+  expect(await (await startServer(feed.url, cacheDir)).version()).toBe('1')
 
   server.advance(DAY_MS)
   await server.context.timetable.refresh()

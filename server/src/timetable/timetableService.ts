@@ -37,12 +37,15 @@ export const createTimetableService = ({
   const listeners: Parameters<TimetableSource['onSwap']>[0][] = []
   let loaded: { timetable: Timetable; origin: Origin } | null = null
   let confirmedSec: number | null = null
-  let isCacheDamaged = false
+  let cache: 'none' | 'held' | 'damaged' = 'none'
 
   const load = async (from: LoadTask['from'], origin: Origin, signal: AbortSignal) => {
     // A version can be published before its first day, and would empty today's boards.
     const today = adelaideDate(clock.now())
-    const neededDate = loaded && coversDate(loaded.timetable, today) ? today : null
+    const canWait = loaded
+      ? coversDate(loaded.timetable, today)
+      : from === 'feed' && cache === 'held'
+    const neededDate = canWait ? today : null
     const task = { from, origin, cacheDir, neededDate }
     const { timetable, cacheError } = await runOnce<LoadTask, Loaded>(LOAD_TASK, task, signal)
     loaded = { timetable, origin }
@@ -60,12 +63,13 @@ export const createTimetableService = ({
 
   /** With `wanted`, only a zip from that origin will do. */
   const loadCached = async (signal: AbortSignal, wanted?: Origin) => {
-    if (loaded || isCacheDamaged || signal.aborted) return
+    if (loaded || cache === 'damaged' || signal.aborted) return
     try {
       const origin = await readCachedOrigin(cacheDir)
+      if (origin?.feedUrl === feedUrl) cache = 'held'
       if (origin && isSame(origin, wanted ?? origin)) await load('cache', origin, signal)
     } catch (error) {
-      isCacheDamaged = true
+      cache = 'damaged'
       log.warn({ err: error }, 'Could not read the cached timetable')
     }
   }
