@@ -3,10 +3,13 @@ import { gzipSync } from 'node:zlib'
 import type { FastifyRequest, onSendHookHandler } from 'fastify'
 
 /** Half the time of the default level, for a board that is 7% larger. */
-const LEVEL = 2
+const QUICK_LEVEL = 2
+/** Larger replies, such as plans, are few enough to be worth the default level. */
+const QUICK_UP_TO_BYTES = 32 * 1024
 const WORTH_IT_CHARACTERS = 1024
 
-export const gzip = (body: string | Buffer) => gzipSync(body, { level: LEVEL })
+export const gzip = (body: string | Buffer) =>
+  gzipSync(body, body.length <= QUICK_UP_TO_BYTES ? { level: QUICK_LEVEL } : {})
 
 export const acceptsGzip = ({ headers }: FastifyRequest) =>
   /\bgzip\b(?!;\s*q=0(?:\.0*)?(?:,|$))/i.test(headers['accept-encoding'] ?? '')
