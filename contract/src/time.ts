@@ -45,7 +45,7 @@ const dateOfEpochDay = memoize(
   REMEMBERED,
 )
 
-const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`)
+export const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`)
 
 /** Days since 1970-01-01. */
 const epochDayOf = memoize((date: string) => Date.parse(date) / DAY_MS, REMEMBERED)

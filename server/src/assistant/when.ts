@@ -6,6 +6,7 @@ import {
   clockTime,
   isoFromSec,
   MINUTE_MS,
+  twoDigits,
   secFromMs,
 } from '@halfpast/contract/time'
 import { GB, type ParsedResult } from 'chrono-node/en'
@@ -33,10 +34,8 @@ const HALF_OF_DAY_GIVEN = /\d ?[ap]m\b|\b0\d:|\b(?:noon|midday|midnight)\b/
 const ARRIVAL =
   /\b(?:by|for|(?<!leave |leaving )before|no later than)(?: about| around)? $|\b(?:arriv\w+|be (?:at|in|there)|get(?:ting)? (?:there|in)|starts?|appointment|flight|meeting|class|exam|interview)\b(?!.*\b(?:leav|depart|land))/
 
-const twoDigits = (value: number | null) => String(value).padStart(2, '0')
-
 const dateOf = ({ start }: ParsedResult) =>
-  `${start.get('year')}-${twoDigits(start.get('month'))}-${twoDigits(start.get('day'))}`
+  `${start.get('year')}-${twoDigits(start.get('month')!)}-${twoDigits(start.get('day')!)}`
 
 const namesADay = ({ start }: ParsedResult) => start.isCertain('day') || start.isCertain('weekday')
 
