@@ -21,9 +21,6 @@ const textsOf = (outcomes) =>
     )
     .toSorted()
 
-/** A transfer must save 100 m to count as less walking. */
-const walkingOf = (meters, transfers) => meters + 100 * transfers
-
 /** What each priority should put first, by the measure that it is about. */
 const bestAmong = (outcomes, arriveBy) => {
   const lateness = (outcome) => (arriveBy ? -outcome.departSec : outcome.arriveSec)
@@ -39,7 +36,7 @@ const bestAmong = (outcomes, arriveBy) => {
   const least = (measure) => Math.min(...compared.map(measure))
   return {
     time: least(lateness),
-    meters: least(({ meters, transfers }) => walkingOf(meters, transfers)),
+    meters: least(({ meters }) => meters),
     transfers: least(({ transfers }) => transfers),
   }
 }
@@ -53,9 +50,7 @@ const bestShown = (reply, query) => {
         query.arriveBy ? -secFromIso(shown.departAt) : secFromIso(shown.arriveAt),
       ),
     ),
-    meters: Math.min(
-      ...list('less_walking').map(({ walkMeters, transfers }) => walkingOf(walkMeters, transfers)),
-    ),
+    meters: list('less_walking')[0]?.walkMeters ?? Infinity,
     transfers: list('fewer_transfers')[0]?.transfers ?? Infinity,
   }
 }
