@@ -5,8 +5,9 @@ import { FEED_NAMES, FEED_PATHS } from '@halfpast/server/live/feedMessage'
 import { createLive } from '@halfpast/server/live/liveService'
 import { expect, onTestFinished, test, vi } from 'vitest'
 
+import { encodeFeed } from '../../dev/simulator/feeds'
 import { timetableOf } from '../support/network'
-import { encodeFeed, feedsOf, pointOnTrip, secOf, type LiveDescription } from '../support/realtime'
+import { feedsOf, pointOnTrip, secOf, type LiveDescription } from '../support/realtime'
 import { serveOnLoopback } from '../support/staticFeed'
 import { printedBoard } from './printed'
 

@@ -23,7 +23,9 @@ import { callMeters } from '@halfpast/server/live/tracks'
 import { pointAlong, shapeOfPattern } from '@halfpast/server/timetable/shapes'
 import type { Timetable } from '@halfpast/server/timetable/timetable'
 import { patternOfTrip } from '@halfpast/server/timetable/trips'
-import bindings, { type transit_realtime } from 'gtfs-realtime-bindings'
+import bindings from 'gtfs-realtime-bindings'
+
+import { encodeFeed } from '../../dev/simulator/feeds'
 
 const { CANCELED } = bindings.transit_realtime.TripDescriptor.ScheduleRelationship
 const { SKIPPED } = bindings.transit_realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship
@@ -72,15 +74,6 @@ export const pointOnTrip = (timetable: Timetable, tripId: string, calls: number)
     from + (to - from) * (calls % 1),
   )
 }
-
-export const encodeFeed = (
-  timestamp: number,
-  entities: Omit<transit_realtime.IFeedEntity, 'id'>[],
-) =>
-  bindings.transit_realtime.FeedMessage.encode({
-    header: { gtfsRealtimeVersion: '1.0', timestamp },
-    entity: entities.map((entity, index) => ({ id: String(index), ...entity })),
-  }).finish()
 
 const runOf = ({ tripId, date, vehicleId }: RunDescription, cancelled = false) => ({
   trip: {
