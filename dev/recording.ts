@@ -5,7 +5,7 @@
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { FEED_NAMES, type FeedName } from '@halfpast/server/live/feedMessage'
+import { FEED_NAMES, type FeedName } from '@halfpast/server/live/decode/message'
 
 const TIMETABLE_FILE = 'google_transit.zip'
 

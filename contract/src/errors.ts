@@ -13,16 +13,27 @@ export const errorReplySchema = z.object({
 })
 export type ErrorReply = z.infer<typeof errorReplySchema>
 
-/** A refusal with its HTTP status. The server throws it, and sends it as an `ErrorReply`. */
-export class ApiError extends Error {
-  override readonly name = 'ApiError'
-  readonly status: number
+/** Why a request cannot be met. The server's HTTP layer has a status for each. */
+export type RefusalKind =
+  | 'invalid'
+  | 'signed_out'
+  | 'forbidden'
+  | 'missing'
+  | 'impossible'
+  | 'too_often'
+  | 'undelivered'
+  | 'unavailable'
+
+/** The server throws it, and sends it as an `ErrorReply`. */
+export class Refusal extends Error {
+  override readonly name = 'Refusal'
+  readonly kind: RefusalKind
   readonly code: string
   readonly retryAfterSec: number | undefined
 
-  constructor(status: number, code: string, message: string, retryAfterSec?: number) {
+  constructor(kind: RefusalKind, code: string, message: string, retryAfterSec?: number) {
     super(message)
-    this.status = status
+    this.kind = kind
     this.code = code
     this.retryAfterSec = retryAfterSec
   }

@@ -39,6 +39,10 @@ export const callTimeSchema = z.object({
 })
 export type CallTime = z.infer<typeof callTimeSchema>
 
+/** Why a call will not be made, or a ride cannot be taken. */
+export const disruptionSchema = z.enum(['cancelled', 'not_stopping', 'skips_destination'])
+export type Disruption = z.infer<typeof disruptionSchema>
+
 const departureSchema = z.object({
   tripId: z.string(),
   serviceDate: dateSchema,

@@ -1,10 +1,11 @@
-/** Remembers the results of a pure function, and starts afresh once it holds `limit` of them. */
+import QuickLRU from 'quick-lru'
+
+/** Remembers the results of a pure function for at least the `limit` keys used last. */
 export const memoize = <Key, Value>(compute: (key: Key) => Value, limit: number) => {
-  const known = new Map<Key, Value>()
+  const known = new QuickLRU<Key, Value>({ maxSize: limit })
   return (key: Key): Value => {
     let value = known.get(key)
     if (value === undefined) {
-      if (known.size >= limit) known.clear()
       value = compute(key)
       known.set(key, value)
     }

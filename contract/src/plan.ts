@@ -90,6 +90,9 @@ const rideLegSchema = z.object({
   tripId: z.string(),
   serviceDate: dateSchema,
   ...legFields,
+  /** Indexes into the stops of `/trips/:id`. Null in a plan that version 1.0 kept on the phone. */
+  fromCall: z.int().nullable().default(null),
+  toCall: z.int().nullable().default(null),
   departure: callTimeSchema,
   arrival: callTimeSchema,
   /** The vehicle of the previous ride carries on as this one, so this is not a transfer. */

@@ -1,4 +1,4 @@
-import { ApiError } from './errors'
+import { Refusal } from './errors'
 import type { LatLon } from './geo'
 
 /** The box inside which journeys are planned. Stops and vehicles work beyond it. */
@@ -18,7 +18,8 @@ const isWithin = (box: typeof CITY, { lat, lon }: LatLon) =>
 export const inRegion = (point: LatLon) => isWithin(REGION, point)
 
 export const requireInRegion = (...points: LatLon[]) => {
-  if (!points.every(inRegion)) throw new ApiError(422, 'outside_region', OUTSIDE_REGION_MESSAGE)
+  if (!points.every(inRegion))
+    throw new Refusal('impossible', 'outside_region', OUTSIDE_REGION_MESSAGE)
 }
 
 export const inCity = (point: LatLon) => isWithin(CITY, point)

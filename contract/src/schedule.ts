@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { liveStampSchema } from './live'
+import { disruptionSchema, liveStampSchema } from './live'
 import { feedIdSchema, routeBadgeSchema } from './network'
 import { dateSchema } from './time'
 
@@ -29,9 +29,6 @@ export const ridesQuerySchema = scheduleQuerySchema.partial({ routeId: true })
 export type RidesQuery = z.infer<typeof ridesQuerySchema>
 
 export const ridesReplySchema = z.object({ rides: z.array(watchedRideSchema) })
-
-const disruptionSchema = z.enum(['cancelled', 'not_stopping', 'skips_destination'])
-export type Disruption = z.infer<typeof disruptionSchema>
 
 /** A week of one ride's timetable, compact enough to keep on a phone, and what is known live. */
 export const scheduleSchema = liveStampSchema.extend({

@@ -7,6 +7,7 @@ export const TIME_ZONE = 'Australia/Adelaide'
 export const MINUTE_MS = 60_000
 export const HOUR_MS = 60 * MINUTE_MS
 export const DAY_MS = 24 * HOUR_MS
+export const HOUR_SEC = HOUR_MS / 1000
 export const DAY_SEC = DAY_MS / 1000
 
 /** Adelaide's clocks only ever change on a UTC half hour. */

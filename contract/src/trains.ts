@@ -166,7 +166,7 @@ export const diagramReplySchema = liveStampSchema.extend({
 export type DiagramReply = z.infer<typeof diagramReplySchema>
 
 /** One run from one stop to another. Its status is that of the departure. */
-const rideSchema = runStatusSchema.extend({
+const pairRideSchema = runStatusSchema.extend({
   route: routeBadgeSchema,
   /** Expected times, which are the timetable's when the status is `scheduled`. */
   departAt: instantSchema,
@@ -176,12 +176,12 @@ const rideSchema = runStatusSchema.extend({
   /** It runs, but today misses this end of the ride. Its status is `cancelled`. */
   skips: z.enum(['from', 'to']).nullable(),
 })
-export type Ride = z.infer<typeof rideSchema>
+export type PairRide = z.infer<typeof pairRideSchema>
 
 /** `meters` is the straight line from the station that the stop stands in for. */
 const substituteStopSchema = z.object({ id: z.string(), name: z.string(), meters: z.int() })
 
-const substituteRideSchema = rideSchema.extend({
+const substituteRideSchema = pairRideSchema.extend({
   board: substituteStopSchema,
   alight: substituteStopSchema,
 })
@@ -197,9 +197,9 @@ export const betweenReplySchema = liveStampSchema.extend({
   /** With no direct train: a station that has one from `from` and one to `to`. */
   changeAt: z.string().nullable(),
   /** The next few within 2 hours, by expected departure. */
-  trains: z.array(rideSchema),
+  trains: z.array(pairRideSchema),
   /** The first train that runs after those, when there are none or the last is cancelled. */
-  later: rideSchema.nullable(),
+  later: pairRideSchema.nullable(),
   /** Set when buses replace trains on the way. */
   substitute: replacementSchema
     .extend({

@@ -1,4 +1,3 @@
-import { derived } from '@halfpast/server/timetable/derived'
 import { callCount } from '@halfpast/server/timetable/patterns'
 import { runsOn, serviceDaysBetween, type ServiceDay } from '@halfpast/server/timetable/serviceDays'
 import { NONE, type Timetable } from '@halfpast/server/timetable/timetable'
@@ -9,6 +8,7 @@ import {
   previousTripInBlock,
   routeOfTrip,
 } from '@halfpast/server/timetable/trips'
+import { derived } from '@halfpast/server/util/derived'
 
 import { randomFor } from './random'
 

@@ -1,4 +1,4 @@
-import type { LiveSnapshot } from './live/snapshot'
+import type { LiveSnapshot } from './live/read'
 import type { Mailer } from './mail/mailer'
 import type { Places } from './places/places'
 import type { Settings } from './settings'

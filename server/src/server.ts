@@ -5,18 +5,17 @@ import { communityRoutes } from './groups/routes'
 import { createApp } from './http/app'
 import { healthRoutes } from './http/health'
 import type { LogStream } from './http/logging'
-import { createLive } from './live/liveService'
-import type { Gazetteer } from './places/gazetteer'
+import { createLive } from './live/service'
+import { openGazetteer } from './places/openGazetteer'
 import { createPlaces } from './places/places'
 import { placeRoutes } from './places/routes'
 import { plannerRoutes } from './planner/routes'
 import { scheduleRoutes } from './schedule/routes'
-import type { StreetGraph } from './streets/graph'
+import { openStreets } from './streets/openStreets'
 import { streetRoutes } from './streets/routes'
 import { timetableRoutes } from './timetable/routes'
 import { createTimetableService } from './timetable/timetableService'
 import { trainRoutes } from './trains/routes'
-import { runOnce } from './workers/pool'
 
 const ROUTES = [
   timetableRoutes,
@@ -30,12 +29,6 @@ const ROUTES = [
   communityRoutes,
 ]
 
-const STREETS_TASK = new URL('./loadStreets.task.ts', import.meta.url)
-const PLACES_TASK = new URL('./loadPlaces.task.ts', import.meta.url)
-
-const loadOptional = async <Output>(task: URL, file: string | undefined) =>
-  file ? runOnce<string, Output>(task, file) : null
-
 export type ServerOptions = Pick<Context, 'settings' | 'clock' | 'mailer'> & {
   /** Standard output, unless given. */
   logStream?: LogStream
@@ -47,8 +40,8 @@ export type ServerOptions = Pick<Context, 'settings' | 'clock' | 'mailer'> & {
  */
 export const buildServer = async ({ settings, clock, mailer, logStream }: ServerOptions) => {
   // One at a time, since each needs far more memory to load than to keep.
-  const streets = await loadOptional<StreetGraph>(STREETS_TASK, settings.streetsFile)
-  const gazetteer = await loadOptional<Gazetteer>(PLACES_TASK, settings.placesFile)
+  const streets = await openStreets(settings.streetsFile)
+  const gazetteer = await openGazetteer(settings.placesFile)
   const app = await createApp(settings, logStream)
   const { log } = app
   const timetable = createTimetableService({ settings, clock, log })

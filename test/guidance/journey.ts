@@ -42,6 +42,7 @@ export const bus = {
   departure: scheduled('08:08'),
   endAt: time('08:16'),
   from: walkToStop.to,
+  fromCall: 0,
   fromStopId: 'A',
   headsign: 'Norwood',
   kind: 'bus',
@@ -50,6 +51,7 @@ export const bus = {
   startAt: time('08:08'),
   stayAboard: false,
   to: end('Stop C', at(2200, 200)),
+  toCall: 2,
   toStopId: 'C',
 }
 

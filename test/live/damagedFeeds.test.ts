@@ -4,9 +4,9 @@ import {
   vehiclesReplySchema,
 } from '@halfpast/contract/live'
 import { vehiclesOf } from '@halfpast/server/boards/vehicles'
-import { FEED_NAMES } from '@halfpast/server/live/feedMessage'
-import { withFeed } from '@halfpast/server/live/feeds'
-import { advance } from '@halfpast/server/live/liveState'
+import { advance } from '@halfpast/server/live/advance'
+import { withFeed } from '@halfpast/server/live/decode/feeds'
+import { FEED_NAMES } from '@halfpast/server/live/decode/message'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 

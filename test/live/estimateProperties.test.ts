@@ -1,5 +1,5 @@
 import { tripReplySchema } from '@halfpast/contract/live'
-import type { LiveState } from '@halfpast/server/live/liveState'
+import type { LiveState } from '@halfpast/server/live/advance'
 import { runTimes } from '@halfpast/server/live/runTimes'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'

@@ -1,8 +1,8 @@
 import type { ServerResponse } from 'node:http'
 
 import { vehiclesOf } from '@halfpast/server/boards/vehicles'
-import { FEED_NAMES, FEED_PATHS } from '@halfpast/server/live/feedMessage'
-import { createLive } from '@halfpast/server/live/liveService'
+import { FEED_NAMES, FEED_PATHS } from '@halfpast/server/live/decode/message'
+import { createLive } from '@halfpast/server/live/service'
 import { expect, onTestFinished, test, vi } from 'vitest'
 
 import { encodeFeed } from '../../dev/simulator/feeds'

@@ -1,5 +1,5 @@
 import { vehiclesOf } from '@halfpast/server/boards/vehicles'
-import type { LiveState } from '@halfpast/server/live/liveState'
+import type { LiveState } from '@halfpast/server/live/advance'
 import { expect, test } from 'vitest'
 
 import { timetableOf } from '../support/network'

@@ -4,7 +4,7 @@ import {
   vehiclesReplySchema,
 } from '@halfpast/contract/live'
 import { vehiclesOf } from '@halfpast/server/boards/vehicles'
-import type { LiveState } from '@halfpast/server/live/liveState'
+import type { LiveState } from '@halfpast/server/live/advance'
 import { routeOfTrip } from '@halfpast/server/timetable/trips'
 import { beforeAll, describe, expect, test } from 'vitest'
 

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 
-import { FEED_NAMES, FEED_PATHS } from '@halfpast/server/live/feedMessage'
+import { FEED_NAMES, FEED_PATHS } from '@halfpast/server/live/decode/message'
 import { expect, onTestFinished, test } from 'vitest'
 
 import { coverageOf, scoreOf } from '../../bench/replay/score'

@@ -16,10 +16,10 @@
  * of `at`. A bare `at` is on Tuesday 2 March 2027.
  */
 import { adelaideDate, adelaideInstant, secFromMs } from '@halfpast/contract/time'
-import { FEED_NAMES, type FeedName } from '@halfpast/server/live/feedMessage'
-import { withFeed } from '@halfpast/server/live/feeds'
-import { advance, type LiveState } from '@halfpast/server/live/liveState'
-import { callMeters } from '@halfpast/server/live/tracks'
+import { advance, type LiveState } from '@halfpast/server/live/advance'
+import { withFeed } from '@halfpast/server/live/decode/feeds'
+import { FEED_NAMES, type FeedName } from '@halfpast/server/live/decode/message'
+import { callMeters } from '@halfpast/server/live/match/tracks'
 import { pointAlong, shapeOfPattern } from '@halfpast/server/timetable/shapes'
 import type { Timetable } from '@halfpast/server/timetable/timetable'
 import { patternOfTrip } from '@halfpast/server/timetable/trips'

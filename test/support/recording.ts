@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { FEED_NAMES, FEED_PATHS, type FeedName } from '@halfpast/server/live/feedMessage'
-import { withFeed, type Feeds } from '@halfpast/server/live/feeds'
-import { advance } from '@halfpast/server/live/liveState'
+import { advance } from '@halfpast/server/live/advance'
+import { withFeed, type Feeds } from '@halfpast/server/live/decode/feeds'
+import { FEED_NAMES, FEED_PATHS, type FeedName } from '@halfpast/server/live/decode/message'
 import type { Timetable } from '@halfpast/server/timetable/timetable'
 
 import { secOf } from './realtime'

@@ -1,6 +1,6 @@
 import { adelaideInstant, clockTime } from '@halfpast/contract/time'
-import { callsBetween } from '@halfpast/server/timetable/calls'
-import { canBoard } from '@halfpast/server/timetable/patterns'
+import { boardingsAt, runsDue } from '@halfpast/server/timetable/calls'
+import { stopAt } from '@halfpast/server/timetable/patterns'
 import { requireStop } from '@halfpast/server/timetable/stops'
 import type { Timetable } from '@halfpast/server/timetable/timetable'
 
@@ -12,8 +12,14 @@ export const scheduledBoard = (
   time: string,
 ) => {
   const nowSec = adelaideInstant(date, time) / 1000
-  return callsBetween(timetable, requireStop(timetable, stopId), nowSec, nowSec + 7200)
-    .filter(({ pattern, position }) => canBoard(timetable, pattern, position))
+  const boardings = boardingsAt(timetable, requireStop(timetable, stopId))
+  return runsDue(timetable, boardings, nowSec, nowSec + 7200)
+    .map(({ at: { pattern, board }, ...run }) => ({
+      ...run,
+      pattern,
+      position: board,
+      stop: stopAt(timetable, pattern, board),
+    }))
     .toSorted((a, b) => a.scheduledSec - b.scheduledSec)
 }
 

@@ -13,7 +13,9 @@ test("a train at 24:20 runs early on the next day, under its own day's date", ()
       24:20  25:10  days=fri`)
   expect(boardTimes(timetable, '6665', '2027-03-05', '00:10')).toEqual([])
   expect(boardTimes(timetable, '6665', '2027-03-06', '00:10')).toEqual(['00:20'])
-  expect(scheduledBoard(timetable, '6665', '2027-03-06', '00:10')[0]?.day.date).toBe('2027-03-05')
+  expect(scheduledBoard(timetable, '6665', '2027-03-06', '00:10')[0]?.serviceDate).toBe(
+    '2027-03-05',
+  )
 })
 
 test("a board before midnight reaches into the next day's trips", () => {

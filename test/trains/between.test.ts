@@ -126,6 +126,8 @@ test("one line's buses are not offered where another line's trains still run", a
 })
 
 test('an unknown station, or the same one twice, is refused', async () => {
-  await expect(between('nowhere', 'ADL', { at: '08:00' })).rejects.toMatchObject({ status: 404 })
-  await expect(between('MAW1', 'MAW', { at: '08:00' })).rejects.toMatchObject({ status: 400 })
+  await expect(between('nowhere', 'ADL', { at: '08:00' })).rejects.toMatchObject({
+    kind: 'missing',
+  })
+  await expect(between('MAW1', 'MAW', { at: '08:00' })).rejects.toMatchObject({ kind: 'invalid' })
 })

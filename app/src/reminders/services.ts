@@ -1,4 +1,5 @@
-import type { Disruption, Schedule } from '@halfpast/contract/schedule'
+import type { Disruption } from '@halfpast/contract/live'
+import type { Schedule } from '@halfpast/contract/schedule'
 import { serviceDayStartSec } from '@halfpast/contract/time'
 
 /** One run's departure from a watched stop. Times are epoch milliseconds. */

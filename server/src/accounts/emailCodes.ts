@@ -1,5 +1,5 @@
 import { CODE_LIFETIME_MIN } from '@halfpast/contract/accounts'
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import { DAY_MS, MINUTE_MS } from '@halfpast/contract/time'
 import { sql } from 'kysely'
 
@@ -36,7 +36,7 @@ const tooManyCodes = (waitMs: number) => {
   const minutes = Math.ceil(waitMs / MINUTE_MS)
   const wait = minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : `${minutes} min`
   const message = `Too many codes were sent to this address. Try again in ${wait}.`
-  return new ApiError(429, 'too_many_codes', message, Math.ceil(waitMs / 1000))
+  return new Refusal('too_often', 'too_many_codes', message, Math.ceil(waitMs / 1000))
 }
 
 const reserveSend = (db: Db, emailHash: Buffer, now: Date) =>
@@ -75,7 +75,7 @@ export const sendCode = async (db: Db, mailer: Mailer, request: CodeRequest, now
   } catch (cause) {
     await db.deleteFrom('codeSends').where('id', '=', send.id).execute()
     const message = "The code couldn't be sent. Check the address, or try again soon."
-    throw Object.assign(new ApiError(502, 'mail_failed', message), { cause })
+    throw Object.assign(new Refusal('undelivered', 'mail_failed', message), { cause })
   }
   // Stored only now: a send that failed is not counted, so it must not buy more guesses.
   await db
@@ -106,7 +106,7 @@ export const redeemCode = async (db: Db, request: CodeRequest & { code: string }
       .executeTakeFirst())
   if (!redeemed) {
     const message = 'That code is wrong or no longer works. Check it, or ask for a new one.'
-    throw new ApiError(400, 'wrong_code', message)
+    throw new Refusal('invalid', 'wrong_code', message)
   }
   await db.deleteFrom('codeSends').where('emailHash', '=', emailHash).execute()
 }

@@ -4,7 +4,7 @@ import {
   type PasskeyRegistration,
   passkeyRequestOptionsSchema,
 } from '@halfpast/contract/accounts'
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import { MINUTE_MS } from '@halfpast/contract/time'
 import {
   generateAuthenticationOptions,
@@ -25,7 +25,7 @@ const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS
 const ALGORITHMS = [-7, -257]
 
 const refused = () =>
-  new ApiError(400, 'passkey_refused', "That passkey didn't work. An e-mail code always does.")
+  new Refusal('invalid', 'passkey_refused', "That passkey didn't work. An e-mail code always does.")
 
 const keepChallenge = (db: Db, challenge: string, userId: string | null, now: Date) =>
   db

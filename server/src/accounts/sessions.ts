@@ -1,4 +1,4 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import { DAY_MS } from '@halfpast/contract/time'
 
 import type { Db } from '../database/database'
@@ -10,7 +10,7 @@ const IDLE_LIFETIME_MS = 90 * DAY_MS
 /** Who is asking, and when. */
 export type Actor = { userId: string; sessionId: string; now: Date }
 
-export const signedOut = () => new ApiError(401, 'signed_out', 'Sign in to continue.')
+export const signedOut = () => new Refusal('signed_out', 'signed_out', 'Sign in to continue.')
 
 const expiryFrom = (now: Date) => new Date(now.getTime() + IDLE_LIFETIME_MS)
 

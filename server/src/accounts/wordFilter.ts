@@ -1,4 +1,4 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import {
   DataSet,
   englishDataset,
@@ -41,8 +41,8 @@ const isOffensive = (text: string) =>
 /** For whatever other riders will read: names and posts. */
 export const refuseOffensive = (text: string) => {
   if (isOffensive(text)) {
-    throw new ApiError(
-      422,
+    throw new Refusal(
+      'impossible',
       'offensive',
       "That includes a word that isn't allowed here. Please reword it.",
     )

@@ -1,12 +1,13 @@
 import type { DeparturesReply } from '@halfpast/contract/live'
 import { memoize } from '@halfpast/contract/memoize'
 
-import type { LiveView } from '../live/snapshot'
-import { stampOf } from '../live/stamp'
-import { derived } from '../timetable/derived'
+import { stampOf, type LiveView } from '../live/read'
+import { comingRuns } from '../rides/coming'
+import { boardingOf } from '../rides/ride'
+import { boardingsAt } from '../timetable/calls'
 import { describeStop, requireStop } from '../timetable/stops'
 import type { Timetable } from '../timetable/timetable'
-import { callsAt } from './calls'
+import { derived } from '../util/derived'
 import { connectionsOf } from './connections'
 import { departureOf } from './departure'
 
@@ -28,19 +29,22 @@ const placesOf = derived((timetable: Timetable) =>
 )
 
 /** The next departures from one stop, or from a whole station. */
-export const boardOf = (
-  { timetable, snapshot }: LiveView,
-  stopId: string,
-  nowSec: number,
-): DeparturesReply => {
+export const boardOf = (view: LiveView, stopId: string, nowSec: number): DeparturesReply => {
+  const { timetable, snapshot } = view
   const stop = requireStop(timetable, stopId)
   const { detail, stopIds, routeIds, connections } = placesOf(timetable)(stop)
-  const calls = callsAt(timetable, snapshot, [stop], nowSec, nowSec + BOARD_SEC, BOARD_LENGTH)
+  const runs = comingRuns(
+    view,
+    boardingsAt(timetable, stop),
+    nowSec,
+    nowSec + BOARD_SEC,
+    BOARD_LENGTH,
+  )
   const alerts = snapshot.alerts.filter((alert) => alert.stopIds.some((id) => stopIds.has(id)))
   return {
     ...stampOf(snapshot),
     stop: detail,
-    departures: calls.map((call) => departureOf(timetable, call)),
+    departures: runs.map((run) => departureOf(timetable, boardingOf(run))),
     alerts,
     routeAlerts: snapshot.alerts.filter(
       (alert) => !alerts.includes(alert) && alert.routeIds.some((id) => routeIds.has(id)),

@@ -1,12 +1,11 @@
 import type { Departure } from '@halfpast/contract/live'
 import { inCity } from '@halfpast/contract/region'
 
-import { callTimeOf } from '../live/callTime'
-import { departureDelay, stopsAt } from '../live/runTimes'
+import { departureTimeOf } from '../rides/callTime'
+import { disruptionAt, type Call } from '../rides/ride'
 import { isCityAhead, restrictionAt, routeOfPattern, stopAt } from '../timetable/patterns'
 import type { Timetable } from '../timetable/timetable'
 import { headsignAt, headsignOf, patternOfTrip } from '../timetable/trips'
-import type { RunCall } from './calls'
 
 /** Every line runs to or from the city, but trams also cross it. */
 const directionOf = (timetable: Timetable, trip: number, call: number) => {
@@ -18,12 +17,13 @@ const directionOf = (timetable: Timetable, trip: number, call: number) => {
   return crossesCity ? `To ${headsignOf(timetable, trip)}` : 'From City'
 }
 
-export const departureOf = (timetable: Timetable, { times, call }: RunCall): Departure => {
+export const departureOf = (timetable: Timetable, at: Call): Departure => {
+  const { times, call } = at
   const { trip } = times
   const pattern = patternOfTrip(timetable, trip)
   const route = routeOfPattern(timetable, pattern)
   const stop = timetable.stops[stopAt(timetable, pattern, call)]!
-  const delaySec = departureDelay(times, call)
+  const time = departureTimeOf(at)
   return {
     tripId: timetable.trips.ids[trip]!,
     serviceDate: times.serviceDate,
@@ -34,9 +34,9 @@ export const departureOf = (timetable: Timetable, { times, call }: RunCall): Dep
     zone: stop.zone,
     headsign: headsignAt(timetable, trip, call),
     direction: directionOf(timetable, trip, call),
-    ...callTimeOf(times.scheduledDepartures[call]!, delaySec, !stopsAt(times, call)),
-    realtime: delaySec !== null,
-    notStopping: !times.cancelled && times.skippedCalls.includes(call),
+    ...time,
+    realtime: time.expectedAt !== null,
+    notStopping: disruptionAt(at) === 'not_stopping',
     restriction: restrictionAt(timetable, pattern, call),
     waitingForIncoming: times.waitingForIncoming,
   }

@@ -1,17 +1,17 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import type { OnwardReply, OnwardService } from '@halfpast/contract/live'
 import { walkSeconds } from '@halfpast/contract/walk'
 
-import { stopsAt } from '../live/runTimes'
-import type { LiveView } from '../live/snapshot'
-import { stampOf } from '../live/stamp'
+import { stampOf, stopsAt, type LiveView } from '../live/read'
+import { comingRuns } from '../rides/coming'
+import { boardingOf, type Call } from '../rides/ride'
 import type { StreetGraph } from '../streets/graph'
 import { walkBetween } from '../streets/walk'
+import { boardingsAt } from '../timetable/calls'
 import { stopAt, stopsOfPattern } from '../timetable/patterns'
 import { stopsWithin } from '../timetable/stops'
 import type { Timetable } from '../timetable/timetable'
 import { patternOfTrip, routeOfTrip } from '../timetable/trips'
-import { callsAt, type RunCall } from './calls'
 import { CONNECTION_METERS } from './connections'
 import { departureOf } from './departure'
 
@@ -35,14 +35,15 @@ const goesElsewhere = (timetable: Timetable, trip: number, other: number) => {
 
 /** For each other route and destination near a call, the first service that a rider can reach. */
 export const onwardFrom = (
-  { timetable, snapshot }: LiveView,
+  view: LiveView,
   streets: StreetGraph | null,
-  { times, call }: RunCall,
+  { times, call }: Call,
   nowSec: number,
 ): OnwardReply => {
+  const { timetable, snapshot } = view
   const arrivalSec = times.arrivals[call]
   if (arrivalSec === undefined)
-    throw new ApiError(404, 'not_found', 'This service has no such stop.')
+    throw new Refusal('missing', 'not_found', 'This service has no such stop.')
   const from = timetable.stops[stopAt(timetable, patternOfTrip(timetable, times.trip), call)]!
   const nearby = stopsAt(times, call) ? stopsWithin(timetable, from, CONNECTION_METERS) : []
 
@@ -52,15 +53,10 @@ export const onwardFrom = (
     const to = timetable.stops[stop]!
     const walkMeters = walkBetween(streets, from, to).meters
     const readySec = Math.max(arrivalSec, nowSec) + walkSeconds(walkMeters)
-    for (const next of callsAt(
-      timetable,
-      snapshot,
-      [stop],
-      readySec,
-      readySec + LONGEST_WAIT_SEC,
-    )) {
-      const leavesSec = next.times.departures[next.call]!
-      const departure = departureOf(timetable, next)
+    const boardings = boardingsAt(timetable, stop)
+    for (const next of comingRuns(view, boardings, readySec, readySec + LONGEST_WAIT_SEC)) {
+      const leavesSec = next.departSec
+      const departure = departureOf(timetable, boardingOf(next))
       const key = `${departure.route.name} ${departure.headsign}`
       const isOpen = departure.status !== 'cancelled' && departure.restriction === null
       if (!isOpen || leavesSec < readySec || services.has(key)) continue

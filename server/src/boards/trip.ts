@@ -1,23 +1,27 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import { encodePolyline } from '@halfpast/contract/geo'
 import type { ServiceAlert, TripReply, TripStop } from '@halfpast/contract/live'
 import { memoize } from '@halfpast/contract/memoize'
 import { isoFromSec } from '@halfpast/contract/time'
 
-import { callTimeOf } from '../live/callTime'
-import { changesStop } from '../live/changesStop'
-import { nearestRun } from '../live/findRun'
-import { likelyRange } from '../live/likelyRange'
-import { callDelay, hasPassed, runTimes, stopsAt } from '../live/runTimes'
-import type { LiveView, RunTimes } from '../live/snapshot'
-import { stampOf } from '../live/stamp'
-import { derived } from '../timetable/derived'
+import {
+  changesStop,
+  hasPassed,
+  likelyRange,
+  nearestRun,
+  runTimes,
+  stampOf,
+  type LiveView,
+  type RunTimes,
+} from '../live/read'
+import { arrivalTimeOf, departureTimeOf } from '../rides/callTime'
 import { callCount, canAlight, canBoard, stopAt, stopsOfPattern } from '../timetable/patterns'
 import { runsOn, serviceDay } from '../timetable/serviceDays'
 import { pathBetween } from '../timetable/shapes'
 import { stationOf } from '../timetable/stops'
 import type { Timetable } from '../timetable/timetable'
 import { headsignOf, patternOfTrip, routeOfTrip } from '../timetable/trips'
+import { derived } from '../util/derived'
 import { vehiclePositionOf } from './vehicles'
 
 const REMEMBERED_SHAPES = 1000
@@ -39,11 +43,11 @@ export const requireRun = (
 ) => {
   const trip = timetable.tripIndexById.get(tripId)
   if (trip === undefined) {
-    throw new ApiError(404, 'not_found', 'This service is not in the current timetable.')
+    throw new Refusal('missing', 'not_found', 'This service is not in the current timetable.')
   }
   const serviceDate = date ?? nearestRun(timetable, trip, nowSec)?.serviceDate
   if (!serviceDate || !runsOn(timetable, trip, serviceDay(timetable, serviceDate))) {
-    throw new ApiError(404, 'not_found', 'This service does not run on that day.')
+    throw new Refusal('missing', 'not_found', 'This service does not run on that day.')
   }
   return runTimes(timetable, snapshot, { trip, serviceDate })
 }
@@ -73,11 +77,11 @@ const tripStopOf = (
   const stop = stopAt(timetable, pattern, call)
   const { id, name, lat, lon } = timetable.stops[stop]!
   const isLast = call === times.arrivals.length - 1
-  const scheduledSec = (isLast ? times.scheduledArrivals : times.scheduledDepartures)[call]!
-  const delaySec = callDelay(times, call)
+  const time = (isLast ? arrivalTimeOf : departureTimeOf)({ times, call })
+  const isLive = time.expectedAt !== null
   const passed = !times.cancelled && hasPassed(times, call, nowSec)
   const likely =
-    delaySec === null || passed
+    !isLive || passed
       ? null
       : likelyRange(routeOfTrip(timetable, times.trip).mode, times.arrivals[call]!, nowSec)
   return {
@@ -86,9 +90,9 @@ const tripStopOf = (
     name,
     lat,
     lon,
-    ...callTimeOf(scheduledSec, delaySec, !stopsAt(times, call)),
+    ...time,
     scheduledArrivalAt: isoFromSec(times.scheduledArrivals[call]!),
-    expectedArrivalAt: delaySec === null ? null : isoFromSec(times.arrivals[call]!),
+    expectedArrivalAt: isLive ? isoFromSec(times.arrivals[call]!) : null,
     likely: likely && { from: isoFromSec(likely.fromSec), to: isoFromSec(likely.toSec) },
     passed,
     skipped: times.skippedCalls.includes(call),

@@ -3,9 +3,14 @@ import type { VehiclePosition, VehiclesReply } from '@halfpast/contract/live'
 import { statusOf } from '@halfpast/contract/status'
 import { isoFromSec } from '@halfpast/contract/time'
 
-import { currentDelay, nextCall } from '../live/runTimes'
-import type { LiveView, RunTimes, Vehicle } from '../live/snapshot'
-import { stampOf } from '../live/stamp'
+import {
+  currentDelay,
+  nextCall,
+  stampOf,
+  type LiveView,
+  type RunTimes,
+  type Vehicle,
+} from '../live/read'
 import type { Timetable } from '../timetable/timetable'
 import { headsignAt, routeOfTrip } from '../timetable/trips'
 

@@ -1,10 +1,11 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import type { Role } from '@halfpast/contract/groups'
 
 import type { Actor } from '../accounts/sessions'
 import type { Db } from '../database/database'
 
-export const noSuchGroup = () => new ApiError(404, 'no_such_group', 'This group no longer exists.')
+export const noSuchGroup = () =>
+  new Refusal('missing', 'no_such_group', 'This group no longer exists.')
 
 const groupRow = (db: Db, groupId: string) =>
   db.selectFrom('groups').select('id').where('id', '=', groupId)
@@ -25,9 +26,9 @@ export const requireRole = async (db: Db, { userId }: Actor, groupId: string, le
     .select('role')
     .where('id', '=', groupId)
     .executeTakeFirstOrThrow(noSuchGroup)
-  if (!role) throw new ApiError(403, 'not_member', "You're not a member of this group.")
+  if (!role) throw new Refusal('forbidden', 'not_member', "You're not a member of this group.")
   if (least === 'moderator' && role !== least) {
-    throw new ApiError(403, 'not_moderator', "Only the group's moderator can do that.")
+    throw new Refusal('forbidden', 'not_moderator', "Only the group's moderator can do that.")
   }
   return role
 }
@@ -40,5 +41,5 @@ export const holdUser = (trx: Db, userId: string) =>
     .where('id', '=', userId)
     .forKeyShare()
     .executeTakeFirstOrThrow(
-      () => new ApiError(404, 'no_such_user', 'This account no longer exists.'),
+      () => new Refusal('missing', 'no_such_user', 'This account no longer exists.'),
     )

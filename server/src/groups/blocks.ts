@@ -1,4 +1,4 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import type { Rider } from '@halfpast/contract/groups'
 
 import { actAs, type Actor } from '../accounts/sessions'
@@ -17,7 +17,7 @@ export const listBlocked = (db: Db, { userId }: Actor): Promise<Rider[]> =>
 export const block = (db: Db, actor: Actor, blockedId: string) =>
   actAs(db, actor, async (trx) => {
     if (blockedId === actor.userId)
-      throw new ApiError(400, 'own_account', "You can't block yourself.")
+      throw new Refusal('invalid', 'own_account', "You can't block yourself.")
     await holdUser(trx, blockedId)
     await trx
       .insertInto('blocks')

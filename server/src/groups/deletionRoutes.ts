@@ -1,10 +1,11 @@
 import formBody from '@fastify/formbody'
 import { emailSchema, verifyRequestSchema } from '@halfpast/contract/accounts'
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import { z, ZodError } from 'zod'
 
 import { type CommunityRoutes, MAIL_LIMIT } from '../accounts/community'
 import { sendCode } from '../accounts/emailCodes'
+import { REFUSAL_STATUS } from '../http/errors'
 import { deleteAccountWithCode } from './accountDeletion'
 import { addressPage, codePage, deletedPage } from './deletionPages'
 
@@ -38,10 +39,12 @@ export const deletionRoutes: CommunityRoutes = async (app, { context, db, now })
     { config: MAIL_LIMIT, schema: { hide: true, body: formSchema } },
     async ({ body }, reply) => {
       const html = await submit(body).catch((error: unknown) => {
-        if (!(error instanceof ApiError || error instanceof ZodError)) throw error
+        if (!(error instanceof Refusal || error instanceof ZodError)) throw error
         const refusal =
-          error instanceof ApiError ? error : { status: 400, message: error.issues[0]?.message }
-        reply.code(refusal.status)
+          error instanceof Refusal
+            ? error
+            : ({ kind: 'invalid', message: error.issues[0]?.message } as const)
+        reply.code(REFUSAL_STATUS[refusal.kind])
         return (body.code === undefined ? addressPage : codePage)(body.email, refusal.message)
       })
       return reply.headers(PAGE_HEADERS).send(html)

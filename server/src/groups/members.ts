@@ -1,4 +1,4 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import type { Member } from '@halfpast/contract/groups'
 
 import { actAs, type Actor } from '../accounts/sessions'
@@ -31,7 +31,11 @@ export const admit = async (trx: Db, { userId, now }: Actor, groupId: string) =>
     .where((eb) => eb.and({ groupId, userId }))
     .executeTakeFirst()
   if (removal) {
-    throw new ApiError(403, 'removed', "The moderator removed you, so you can't rejoin this group.")
+    throw new Refusal(
+      'forbidden',
+      'removed',
+      "The moderator removed you, so you can't rejoin this group.",
+    )
   }
   await trx
     .insertInto('memberships')
@@ -66,7 +70,7 @@ export const removeMember = (db: Db, actor: Actor, groupId: string, userId: stri
     await lockMembers(trx, groupId)
     await requireRole(trx, actor, groupId, 'moderator')
     if (userId === actor.userId) {
-      throw new ApiError(400, 'own_membership', 'To remove yourself, leave the group.')
+      throw new Refusal('invalid', 'own_membership', 'To remove yourself, leave the group.')
     }
     await holdUser(trx, userId)
     await dismiss(trx, groupId, userId)

@@ -1,4 +1,4 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import { type Post, REPORTS_TO_HIDE, type Role } from '@halfpast/contract/groups'
 
 import { actAs, type Actor } from '../accounts/sessions'
@@ -13,7 +13,7 @@ const EVENT_OF_STATE = {
   removed: 'post.removed',
 } as const
 
-const noSuchPost = () => new ApiError(404, 'no_such_post', 'This post is no longer there.')
+const noSuchPost = () => new Refusal('missing', 'no_such_post', 'This post is no longer there.')
 
 const lockPost = async (trx: Db, actor: Actor, postId: string, least: Role) => {
   const post = trx
@@ -42,7 +42,7 @@ export const reportPost = (db: Db, actor: Actor, postId: string) =>
   actAs(db, actor, async (trx) => {
     const post = await lockPost(trx, actor, postId, 'member')
     if (post.userId === actor.userId)
-      throw new ApiError(400, 'own_post', "You can't report your own post.")
+      throw new Refusal('invalid', 'own_post', "You can't report your own post.")
     await trx
       .insertInto('reports')
       .values({ postId, userId: actor.userId })

@@ -1,4 +1,4 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import { type NewPost, POST_INTERVAL_SEC } from '@halfpast/contract/groups'
 
 import { actAs, type Actor, type User } from '../accounts/sessions'
@@ -10,14 +10,19 @@ import { postsAsSeenBy, toPost } from './feed'
 
 const refuseUnready = ({ displayName, rulesAcceptedAt, lastPostAt }: User, now: Date) => {
   if (!displayName)
-    throw new ApiError(403, 'name_required', 'Choose a display name before you post.')
+    throw new Refusal('forbidden', 'name_required', 'Choose a display name before you post.')
   if (!rulesAcceptedAt)
-    throw new ApiError(403, 'rules_required', 'Accept the group rules before you post.')
+    throw new Refusal('forbidden', 'rules_required', 'Accept the group rules before you post.')
   if (!lastPostAt) return
   const sinceSec = Math.max(0, (now.getTime() - lastPostAt.getTime()) / 1000)
   const waitSec = Math.ceil(POST_INTERVAL_SEC - sinceSec)
   if (waitSec > 0) {
-    throw new ApiError(429, 'posting_too_fast', `Wait ${waitSec} s before posting again.`, waitSec)
+    throw new Refusal(
+      'too_often',
+      'posting_too_fast',
+      `Wait ${waitSec} s before posting again.`,
+      waitSec,
+    )
   }
 }
 

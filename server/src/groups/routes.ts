@@ -1,5 +1,5 @@
 import websocket from '@fastify/websocket'
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import { MINUTE_MS } from '@halfpast/contract/time'
 import fastifyPlugin from 'fastify-plugin'
 
@@ -20,7 +20,12 @@ const SWEEP_EVERY_MS = MINUTE_MS
 const MAX_SOCKET_MESSAGE_BYTES = 1024
 
 const unavailable = () =>
-  new ApiError(503, 'groups_unavailable', 'Accounts and groups are unavailable. Try again soon.', 5)
+  new Refusal(
+    'unavailable',
+    'groups_unavailable',
+    'Accounts and groups are unavailable. Try again soon.',
+    5,
+  )
 
 /** The routes that need PostgreSQL. They answer 503 without it, and nothing else waits for it. */
 const databaseRoutes: Routes = async (app, { context }) => {
@@ -45,7 +50,7 @@ const databaseRoutes: Routes = async (app, { context }) => {
     await migrated().catch(() => Promise.reject(unavailable()))
   })
   app.setErrorHandler((error, request) => {
-    if (error instanceof ApiError && error.cause instanceof Error) {
+    if (error instanceof Refusal && error.cause instanceof Error) {
       request.log.error(traceOf(error.cause), error.code)
     }
     throw isOutage(error) ? unavailable() : error

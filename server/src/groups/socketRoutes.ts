@@ -1,5 +1,5 @@
 import type { WebSocket } from '@fastify/websocket'
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import {
   CLOSE_CODES,
   groupIdOf,
@@ -21,8 +21,8 @@ export const MAX_SOCKETS_PER_USER = 20
 
 const closeCodeOf = (error: unknown) => {
   if (error instanceof SyntaxError || error instanceof ZodError) return CLOSE_CODES.badMessage
-  if (!(error instanceof ApiError)) return CLOSE_CODES.tryLater
-  return error.status === 401 ? CLOSE_CODES.signedOut : CLOSE_CODES.notMember
+  if (!(error instanceof Refusal)) return CLOSE_CODES.tryLater
+  return error.kind === 'signed_out' ? CLOSE_CODES.signedOut : CLOSE_CODES.notMember
 }
 
 /** Keeps a quiet socket open through proxies, and drops one whose phone has gone. */

@@ -1,10 +1,10 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import type { GroupMatch, GroupSearch } from '@halfpast/contract/groups'
 import { lineKey } from '@halfpast/contract/lines'
 import MiniSearch from 'minisearch'
 
-import { derived } from '../timetable/derived'
 import type { Timetable, TimetableRoute } from '../timetable/timetable'
+import { derived } from '../util/derived'
 
 /** What a group can be about: a bus route, or a whole rail line. */
 export type Topic = Omit<GroupMatch, 'group'>
@@ -49,6 +49,6 @@ export const findTopics = (timetable: Timetable, search: GroupSearch): Topic[] =
 
 export const topicOfRoute = (timetable: Timetable, routeId: string) => {
   const [topic] = findTopics(timetable, { routeId })
-  if (!topic) throw new ApiError(404, 'no_such_route', 'The timetable has no such route.')
+  if (!topic) throw new Refusal('missing', 'no_such_route', 'The timetable has no such route.')
   return topic
 }

@@ -1,7 +1,7 @@
 import cors from '@fastify/cors'
 import rateLimit from '@fastify/rate-limit'
 import swagger from '@fastify/swagger'
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import { DAY_SEC } from '@halfpast/contract/time'
 import Fastify from 'fastify'
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod'
@@ -37,7 +37,7 @@ export const createApp = async (settings: Settings, logStream?: LogStream) => {
   app.addHook('onSend', gzipText)
   app.setErrorHandler(sendError)
   app.setNotFoundHandler(() => {
-    throw new ApiError(404, 'not_found', 'There is nothing at this address.')
+    throw new Refusal('missing', 'not_found', 'There is nothing at this address.')
   })
 
   // Any origin may call: sessions travel in a header, so a browser adds no credentials of its own.

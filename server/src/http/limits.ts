@@ -1,5 +1,5 @@
 import { normalizeIP, type RateLimitPluginOptions } from '@fastify/rate-limit'
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import { MINUTE_MS } from '@halfpast/contract/time'
 import type { FastifyRequest } from 'fastify'
 
@@ -33,8 +33,8 @@ export const rateLimits: RateLimitPluginOptions = {
     'x-ratelimit-reset': false,
   },
   errorResponseBuilder: (_, { ttl }) =>
-    new ApiError(
-      429,
+    new Refusal(
+      'too_often',
       'too_many_requests',
       'Too many requests. Try again in a minute.',
       Math.ceil(ttl / 1000),

@@ -69,6 +69,9 @@ export type LiveSnapshot = {
 /** A snapshot with the timetable whose indexes it uses. */
 export type LiveView = { timetable: Timetable; snapshot: LiveSnapshot }
 
+/** A view, and the time at which it is read. */
+export type Moment = LiveView & { nowSec: number }
+
 export const emptySnapshot = (asOfSec: number): LiveSnapshot => ({
   revision: 0,
   asOfSec,

@@ -1,8 +1,8 @@
 import { metersBetween } from '@halfpast/contract/geo'
 
-import { derived } from '../timetable/derived'
 import { riderStops } from '../timetable/stops'
 import type { Timetable, TimetableStop } from '../timetable/timetable'
+import { derived } from '../util/derived'
 import { FAME } from './fame'
 import { FAR_PLACES, type Landmark, LANDMARKS } from './landmarks'
 import { detailOf, type PlaceRecord, placeTableOf } from './table'

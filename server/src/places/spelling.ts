@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap'
 
-import { derived } from '../timetable/derived'
+import { derived } from '../util/derived'
 import type { PlaceTable } from './table'
 import { termOf } from './words'
 

@@ -1,6 +1,6 @@
 import { latestToLeave, type RankingChoice, rankItineraries } from '@halfpast/contract/ranking'
 
-import { runKey } from '../live/snapshot'
+import { runKey } from '../live/read'
 import type { Option } from './option'
 import type { Journey, Ride } from './search/journey'
 import { arrivalOf, departureOf } from './search/lanes'

@@ -1,3 +1,4 @@
+import { isTightChange } from '@halfpast/contract/change'
 import type {
   JourneyEnd,
   Leg,
@@ -9,14 +10,11 @@ import type {
 import { isoFromSec, secFromIso } from '@halfpast/contract/time'
 import { type Walk, walkSeconds } from '@halfpast/contract/walk'
 
-import type { LiveSnapshot } from '../live/snapshot'
+import type { LiveSnapshot } from '../live/read'
 import { walkBetween } from '../streets/walk'
 import { rideLegOf } from './rideLeg'
 import type { Journey } from './search/journey'
 import { type Ground, stopsOfPlace } from './walks'
-
-/** A change is tight when no more than this is left after its walk. The margin is part of it. */
-const TIGHT_CHANGE_SEC = 180
 
 type Setting = {
   ground: Ground
@@ -64,7 +62,7 @@ export const createLegDrawer = ({
 
   const tightChangeOf = (reachedAt: string, ride: RideLeg): TightChange | null => {
     const spareSec = secFromIso(ride.startAt) - secFromIso(reachedAt)
-    if (spareSec > TIGHT_CHANGE_SEC) return null
+    if (!isTightChange(spareSec)) return null
     const arriveSec = arrivalIfMissed(ride)
     return { spareSec, arriveAtIfMissed: arriveSec === null ? null : isoFromSec(arriveSec) }
   }

@@ -1,9 +1,9 @@
 import { memoize } from '@halfpast/contract/memoize'
 import { addDays, serviceDayStartSec } from '@halfpast/contract/time'
 
-import type { LiveSnapshot } from '../live/snapshot'
-import { derived } from '../timetable/derived'
+import type { LiveSnapshot } from '../live/read'
 import { serviceDaysBetween } from '../timetable/serviceDays'
+import { derived } from '../util/derived'
 import { lanesOf } from './runs'
 import { packSchedule, type Schedule } from './search/schedule'
 import type { Ground } from './walks'

@@ -3,7 +3,7 @@ import { deserialize } from 'node:v8'
 import { planReplySchema } from '@halfpast/contract/plan'
 import { workerData } from 'piscina'
 
-import type { LiveSnapshot } from '../live/snapshot'
+import type { LiveSnapshot } from '../live/read'
 import { plan } from './plan'
 import type { PlanQuery } from './query'
 import type { Ground } from './walks'

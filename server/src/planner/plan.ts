@@ -8,10 +8,9 @@ import {
 import { filterAllows, MAX_ITINERARIES, rankItineraries } from '@halfpast/contract/ranking'
 import { addDays, adelaideDate, clockTime } from '@halfpast/contract/time'
 
-import type { LiveSnapshot } from '../live/snapshot'
-import { stampOf } from '../live/stamp'
-import { derived } from '../timetable/derived'
+import { stampOf, type LiveSnapshot } from '../live/read'
 import { routeOfTrip } from '../timetable/trips'
+import { derived } from '../util/derived'
 import { type Ends, endsOf, journeysIn } from './ask'
 import { mainRunOf, worthShowing } from './choose'
 import { createLegDrawer } from './legs'

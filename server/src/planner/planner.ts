@@ -1,13 +1,13 @@
 import { availableParallelism } from 'node:os'
 import { serialize } from 'node:v8'
 
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import type { PlanErrorCode } from '@halfpast/contract/plan'
 
-import type { LiveSnapshot, LiveView } from '../live/snapshot'
+import type { LiveSnapshot, LiveView } from '../live/read'
 import type { StreetGraph } from '../streets/graph'
-import { derived } from '../timetable/derived'
 import type { Timetable } from '../timetable/timetable'
+import { derived } from '../util/derived'
 import { createPool, type Pool, runOnce } from '../workers/pool'
 import { sharedCopy } from '../workers/shared'
 import type { PackedSnapshot, PlanTask } from './plan.task'
@@ -82,7 +82,7 @@ export const createPlanner = (streets: StreetGraph | null, task = PLAN_TASK) => 
       const { pool, owed } = crewFor(timetable)
       if (owed.size >= MAX_PLANS_IN_HAND) {
         const code: PlanErrorCode = 'planner_busy'
-        throw new ApiError(503, code, 'The planner is busy. Try again in a moment.', 2)
+        throw new Refusal('unavailable', code, 'The planner is busy. Try again in a moment.', 2)
       }
       const reply = pool.then(({ run }) => run({ query, packed: pack(snapshot) }))
       owed.add(reply)

@@ -1,4 +1,4 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import { metersBetween } from '@halfpast/contract/geo'
 import type { JourneyEnd, PlanErrorCode, planRequestSchema } from '@halfpast/contract/plan'
 import type { RankingChoice } from '@halfpast/contract/ranking'
@@ -20,7 +20,7 @@ export type PlanQuery = RankingChoice & {
 /** Closer than this, a phone cannot tell two points apart. */
 const SAME_PLACE_METERS = 15
 
-const refusal = (code: PlanErrorCode, message: string) => new ApiError(422, code, message)
+const refusal = (code: PlanErrorCode, message: string) => new Refusal('impossible', code, message)
 
 const longDate = new Intl.DateTimeFormat('en-AU', { dateStyle: 'long', timeZone: 'UTC' })
 

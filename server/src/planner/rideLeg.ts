@@ -3,10 +3,8 @@ import type { LegEnd, RideLeg, StopWarning } from '@halfpast/contract/plan'
 import { isoFromSec } from '@halfpast/contract/time'
 import simplify from 'simplify-js'
 
-import { callTimeOf } from '../live/callTime'
-import { changesStop } from '../live/changesStop'
-import { arrivalDelay, departureDelay, runTimes } from '../live/runTimes'
-import type { LiveSnapshot } from '../live/snapshot'
+import { changesStop, runTimes, type LiveSnapshot } from '../live/read'
+import { arrivalTimeOf, departureTimeOf } from '../rides/callTime'
 import { stopsOfPattern } from '../timetable/patterns'
 import { pathBetween } from '../timetable/shapes'
 import type { Timetable, TimetableStop } from '../timetable/timetable'
@@ -74,8 +72,10 @@ export const rideLegOf = (
     to: endOf(last),
     startAt: isoFromSec(times.departures[from]!),
     endAt: isoFromSec(times.arrivals[to]!),
-    departure: callTimeOf(times.scheduledDepartures[from]!, departureDelay(times, from)),
-    arrival: callTimeOf(times.scheduledArrivals[to]!, arrivalDelay(times, to)),
+    fromCall: from,
+    toCall: to,
+    departure: departureTimeOf({ times, call: from }),
+    arrival: arrivalTimeOf({ times, call: to }),
     stayAboard,
     tightChange: null,
     warnings: [

@@ -1,7 +1,6 @@
 import { type Mode, modeSchema } from '@halfpast/contract/network'
 
-import type { LiveSnapshot, RunTimes } from '../live/snapshot'
-import { derived } from '../timetable/derived'
+import type { LiveSnapshot, RunTimes } from '../live/read'
 import {
   callCount,
   canAlight,
@@ -14,6 +13,7 @@ import { runsOn, type ServiceDay } from '../timetable/serviceDays'
 import { runsThrough } from '../timetable/through'
 import { NONE, type Timetable } from '../timetable/timetable'
 import { nextTripInBlock, patternOfTrip } from '../timetable/trips'
+import { derived } from '../util/derived'
 import {
   ALIGHT,
   arrivalOf,

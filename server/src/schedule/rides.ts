@@ -1,35 +1,24 @@
 import { lineKey } from '@halfpast/contract/lines'
 import type { RidesQuery, WatchedRide } from '@halfpast/contract/schedule'
 
-import { patternsAt, type PatternCall } from '../timetable/calls'
-import { canAlight, canBoard, routeOfPattern, stopsOfPattern } from '../timetable/patterns'
+import { boardingsAt, hopsBetween, type Boarding, type Hop } from '../timetable/calls'
+import { routeOfPattern, stopAt } from '../timetable/patterns'
 import { requireStop, stationOf } from '../timetable/stops'
 import type { Timetable } from '../timetable/timetable'
 import { headsignAt } from '../timetable/trips'
 
-type Boarding = PatternCall & { alightPosition: number | null }
-
 /** Where a rider can get on the ride that a query describes. A stop that is gone has none. */
-export const boardingsOf = (timetable: Timetable, query: RidesQuery): Boarding[] => {
+export const boardingsOf = (timetable: Timetable, query: RidesQuery): (Boarding | Hop)[] => {
   const { stopId, routeId, toStopId } = query
   const from = timetable.stopIndexById.get(stopId)
   const to = toStopId === undefined ? null : timetable.stopIndexById.get(toStopId)
   if (from === undefined || to === undefined) return []
 
-  return patternsAt(timetable, from).flatMap((call): Boarding[] => {
-    const { pattern, position } = call
-    const isOnLine = !routeId || lineKey(routeOfPattern(timetable, pattern).id) === lineKey(routeId)
-    if (!isOnLine || !canBoard(timetable, pattern, position)) return []
-    if (to === null) return [{ ...call, alightPosition: null }]
-
-    const alightPosition = stopsOfPattern(timetable, pattern).findIndex(
-      (stop, at) =>
-        at > position &&
-        stationOf(timetable, stop) === stationOf(timetable, to) &&
-        canAlight(timetable, pattern, at),
-    )
-    return alightPosition === -1 ? [] : [{ ...call, alightPosition }]
-  })
+  const boardings = to === null ? boardingsAt(timetable, from) : hopsBetween(timetable, from, to)
+  return boardings.filter(
+    ({ pattern }) =>
+      !routeId || lineKey(routeOfPattern(timetable, pattern).id) === lineKey(routeId),
+  )
 }
 
 /** Each line that can be watched from each stop of a station, so each direction by itself. */
@@ -42,7 +31,8 @@ export const ridesFrom = (timetable: Timetable, query: RidesQuery): WatchedRide[
   // The busiest pattern comes last, so that it is the one to name the ride.
   const boardings = boardingsOf(timetable, query).toSorted((a, b) => tripCount(a) - tripCount(b))
   const rides = new Map<string, WatchedRide>()
-  for (const { stop, pattern, position } of boardings) {
+  for (const { pattern, board } of boardings) {
+    const stop = stopAt(timetable, pattern, board)
     const { id: stopId, name: stopName } = timetable.stops[stop]!
     const route = routeOfPattern(timetable, pattern).badge
     const routeId = lineKey(route.id)
@@ -52,7 +42,7 @@ export const ridesFrom = (timetable: Timetable, query: RidesQuery): WatchedRide[
       toStopId: query.toStopId ?? null,
       route,
       stopName,
-      towards: to?.name ?? headsignAt(timetable, firstTrip[pattern]!, position),
+      towards: to?.name ?? headsignAt(timetable, firstTrip[pattern]!, board),
     })
   }
   return [...rides.values()].toSorted((a, b) =>

@@ -1,22 +1,15 @@
-import type { Disruption, Schedule, ScheduleQuery } from '@halfpast/contract/schedule'
-import { addDays, adelaideDate } from '@halfpast/contract/time'
+import type { Schedule, ScheduleQuery } from '@halfpast/contract/schedule'
+import { addDays, adelaideDate, serviceDayStartSec } from '@halfpast/contract/time'
 
-import { departureDelay, runTimes, stopsAt } from '../live/runTimes'
-import type { LiveSnapshot, RunTimes } from '../live/snapshot'
-import { stampOf } from '../live/stamp'
-import { runsOn, serviceDay } from '../timetable/serviceDays'
+import { departureDelay, runTimes, stampOf, type LiveSnapshot } from '../live/read'
+import { boardingOf, disruptionAt, disruptionOf } from '../rides/ride'
+import { runsDue } from '../timetable/calls'
 import type { Timetable } from '../timetable/timetable'
 import { departureSec, headsignAt } from '../timetable/trips'
 import { boardingsOf } from './rides'
 
 /** Yesterday, whose trips can run past midnight, then today and a whole week. */
 const DAYS_FROM_TODAY = [-1, 0, 1, 2, 3, 4, 5, 6, 7]
-
-const disruptionOf = (times: RunTimes, board: number, alight: number | null): Disruption | null => {
-  if (times.cancelled) return 'cancelled'
-  if (!stopsAt(times, board)) return 'not_stopping'
-  return alight === null || stopsAt(times, alight) ? null : 'skips_destination'
-}
 
 export const scheduleOf = (
   timetable: Timetable,
@@ -25,35 +18,31 @@ export const scheduleOf = (
   nowMs: number,
 ): Schedule => {
   const dates = DAYS_FROM_TODAY.map((days) => addDays(adelaideDate(nowMs), days))
-  const serviceDays = dates.map((date) => serviceDay(timetable, date))
-  const { firstTrip } = timetable.patterns
+  const fromSec = serviceDayStartSec(dates[0]!)
+  const toSec = serviceDayStartSec(dates.at(-1)!) + timetable.times.latestSec
   const calls: Schedule['calls'] = []
+  const callIndexes = new Map<string, number>()
   const changes: Schedule['changes'] = []
 
-  for (const { pattern, position, alightPosition } of boardingsOf(timetable, query)) {
-    for (let trip = firstTrip[pattern]!; trip < firstTrip[pattern + 1]!; trip++) {
-      const days = [...dates.keys()].filter((day) => runsOn(timetable, trip, serviceDays[day]!))
-      if (days.length === 0) continue
-
-      for (const day of days) {
-        const times = runTimes(timetable, snapshot, { trip, serviceDate: dates[day]! })
-        const delaySec = departureDelay(times, position)
-        const disruption = disruptionOf(times, position, alightPosition)
-        if (delaySec !== null || disruption)
-          changes.push({ call: calls.length, day, delaySec, disruption })
-      }
-      calls.push({
-        tripId: timetable.trips.ids[trip]!,
-        headsign: headsignAt(timetable, trip, position),
-        departureSec: departureSec(timetable, trip, position),
-        days,
-      })
+  for (const due of runsDue(timetable, boardingsOf(timetable, query), fromSec, toSec)) {
+    const { at, trip } = due
+    const day = dates.indexOf(due.serviceDate)
+    if (day === -1) continue
+    const key = `${trip} ${at.board}`
+    const call = callIndexes.get(key) ?? calls.length
+    callIndexes.set(key, call)
+    calls[call] ??= {
+      tripId: timetable.trips.ids[trip]!,
+      headsign: headsignAt(timetable, trip, at.board),
+      departureSec: departureSec(timetable, trip, at.board),
+      days: [],
     }
+    calls[call].days.push(day)
+
+    const run = { ...at, times: runTimes(timetable, snapshot, due) }
+    const delaySec = departureDelay(run.times, at.board)
+    const disruption = 'alight' in run ? disruptionOf(run) : disruptionAt(boardingOf(run))
+    if (delaySec !== null || disruption) changes.push({ call, day, delaySec, disruption })
   }
-  return {
-    ...stampOf(snapshot),
-    dates,
-    calls,
-    changes,
-  }
+  return { ...stampOf(snapshot), dates, calls, changes }
 }

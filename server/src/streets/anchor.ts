@@ -1,7 +1,7 @@
 import { type LatLon, metersBetween, pointBetween } from '@halfpast/contract/geo'
 import Flatbush from 'flatbush'
 
-import { derived } from '../timetable/derived'
+import { derived } from '../util/derived'
 import {
   DM_PER_LAT_UNIT,
   DM_PER_LON_UNIT,

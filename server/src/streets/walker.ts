@@ -1,4 +1,4 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import { metersBetween } from '@halfpast/contract/geo'
 import type { Walk, WalkRequest } from '@halfpast/contract/walk'
 
@@ -20,7 +20,12 @@ export const createWalker = (streets: StreetGraph | null) => {
   const walk = async ({ from, to }: WalkRequest): Promise<Walk> => {
     if (!streets || metersBetween(from, to) < SHORT_METERS) return walkBetween(streets, from, to)
     if (inHand >= MAX_WALKS_IN_HAND) {
-      throw new ApiError(503, 'walks_busy', 'The server is busy. Try again in a moment.', 2)
+      throw new Refusal(
+        'unavailable',
+        'walks_busy',
+        'The server is busy. Try again in a moment.',
+        2,
+      )
     }
     pool ??= createPool(TASK, { workerData: streets })
     inHand++

@@ -1,16 +1,9 @@
-import { runsOn, serviceDaysBetween, type ServiceDay } from './serviceDays'
+import { canAlight, canBoard, stopsOfPattern } from './patterns'
+import { runsOn, serviceDaysBetween } from './serviceDays'
 import type { Timetable } from './timetable'
 import { departureSec } from './trips'
 
 export type PatternCall = { stop: number; pattern: number; position: number }
-
-/** One run of a trip at one stop. */
-export type ScheduledCall = PatternCall & {
-  trip: number
-  day: ServiceDay
-  /** The departure, in epoch seconds. */
-  scheduledSec: number
-}
 
 /** Where patterns call at a stop, or at any stop of a station. A loop appears once for each visit. */
 export const patternsAt = (timetable: Timetable, stopOrStation: number) => {
@@ -26,27 +19,51 @@ export const patternsAt = (timetable: Timetable, stopOrStation: number) => {
   return found
 }
 
-/**
- * Every call at a stop or station that is scheduled between two instants, both included, in no
- * order. Among them are calls where nobody can get on.
- */
-export const callsBetween = (
+/** Where a rider can get on a pattern: `board` is the position of the call. */
+export type Boarding = { pattern: number; board: number }
+
+/** A way from one stop to another without changing: two calls of one pattern. */
+export type Hop = Boarding & { alight: number }
+
+export const boardingsAt = (timetable: Timetable, stopOrStation: number): Boarding[] =>
+  patternsAt(timetable, stopOrStation)
+    .filter(({ pattern, position }) => canBoard(timetable, pattern, position))
+    .map(({ pattern, position }) => ({ pattern, board: position }))
+
+/** Every hop from a stop or station, with the station at which it ends. */
+export const hopsFrom = (timetable: Timetable, stopOrStation: number) =>
+  boardingsAt(timetable, stopOrStation).flatMap(({ pattern, board }) => {
+    const hops = new Map<number, Hop & { to: number }>()
+    stopsOfPattern(timetable, pattern).forEach((stop, alight) => {
+      const to = timetable.stops[stop]!.station
+      // On a loop, nobody stays aboard for a second visit.
+      if (alight > board && !hops.has(to) && canAlight(timetable, pattern, alight))
+        hops.set(to, { pattern, board, alight, to })
+    })
+    return [...hops.values()]
+  })
+
+/** The hops of any route from a stop or station to the station that holds `to`. */
+export const hopsBetween = (timetable: Timetable, from: number, to: number): Hop[] =>
+  hopsFrom(timetable, from).filter((hop) => hop.to === timetable.stops[to]!.station)
+
+/** The runs that the timetable has leaving some boardings between two instants, both included, in no order. */
+export const runsDue = <At extends Boarding>(
   timetable: Timetable,
-  stopOrStation: number,
+  boardings: readonly At[],
   fromSec: number,
   toSec: number,
 ) => {
   const { firstTrip } = timetable.patterns
   const days = serviceDaysBetween(timetable, fromSec, toSec)
-  const found: ScheduledCall[] = []
-  for (const { stop, pattern, position } of patternsAt(timetable, stopOrStation)) {
-    for (let trip = firstTrip[pattern]!; trip < firstTrip[pattern + 1]!; trip++) {
-      const offsetSec = departureSec(timetable, trip, position)
+  const found: { at: At; trip: number; serviceDate: string; scheduledSec: number }[] = []
+  for (const at of boardings) {
+    for (let trip = firstTrip[at.pattern]!; trip < firstTrip[at.pattern + 1]!; trip++) {
+      const offsetSec = departureSec(timetable, trip, at.board)
       for (const day of days) {
         const scheduledSec = day.startSec + offsetSec
-        if (scheduledSec >= fromSec && scheduledSec <= toSec && runsOn(timetable, trip, day)) {
-          found.push({ stop, pattern, position, trip, day, scheduledSec })
-        }
+        if (scheduledSec >= fromSec && scheduledSec <= toSec && runsOn(timetable, trip, day))
+          found.push({ at, trip, serviceDate: day.date, scheduledSec })
       }
     }
   }

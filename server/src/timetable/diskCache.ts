@@ -1,7 +1,9 @@
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { mkdir, readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import { z } from 'zod'
+
+import { replaceFile } from '../util/replaceFile'
 
 const originSchema = z.object({ feedUrl: z.string(), version: z.string() })
 
@@ -10,17 +12,6 @@ export type Origin = z.infer<typeof originSchema>
 
 const zipPath = (dir: string) => join(dir, 'timetable.zip')
 const originPath = (dir: string) => join(dir, 'timetable.json')
-
-/** A full disk or a crash leaves the old file whole. */
-const replaceFile = async (path: string, contents: Uint8Array | string) => {
-  const partial = `${path}.partial`
-  try {
-    await writeFile(partial, contents, { flush: true })
-    await rename(partial, path)
-  } finally {
-    await rm(partial, { force: true })
-  }
-}
 
 /** The zip goes first, so that a failure between the two costs a download and never mislabels an old zip as new. */
 export const writeCache = async (dir: string, origin: Origin, zip: Uint8Array) => {

@@ -1,7 +1,7 @@
 import { memoize } from '@halfpast/contract/memoize'
 import { addDays, adelaideDate, serviceDayStartSec, weekdayOf } from '@halfpast/contract/time'
 
-import { derived } from './derived'
+import { derived } from '../util/derived'
 import type { Timetable } from './timetable'
 
 export type ServiceDay = {
@@ -31,6 +31,15 @@ export const serviceDay = (timetable: Timetable, date: string) => daysOf(timetab
 
 export const runsOn = ({ trips }: Timetable, trip: number, day: ServiceDay) =>
   day.services[trips.service[trip]!] === 1
+
+export const tripsOn = (timetable: Timetable, pattern: number, day: ServiceDay) => {
+  const { firstTrip } = timetable.patterns
+  const trips: number[] = []
+  for (let trip = firstTrip[pattern]!; trip < firstTrip[pattern + 1]!; trip++) {
+    if (runsOn(timetable, trip, day)) trips.push(trip)
+  }
+  return trips
+}
 
 /** The service days, in order, whose trips can be scheduled between two instants. */
 export const serviceDaysBetween = (timetable: Timetable, fromSec: number, toSec: number) => {

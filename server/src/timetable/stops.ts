@@ -1,4 +1,4 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import {
   METERS_PER_DEGREE_LAT,
   metersBetween,
@@ -8,14 +8,14 @@ import {
 import type { StopDetail } from '@halfpast/contract/network'
 import Flatbush from 'flatbush'
 
-import { derived } from './derived'
+import { derived } from '../util/derived'
 import type { Timetable } from './timetable'
 
 /** The index of a stop or station that a request names. An unknown id is a 404. */
 export const requireStop = (timetable: Timetable, stopId: string) => {
   const stop = timetable.stopIndexById.get(stopId)
   if (stop === undefined)
-    throw new ApiError(404, 'not_found', 'This stop is not in the current timetable.')
+    throw new Refusal('missing', 'not_found', 'This stop is not in the current timetable.')
   return stop
 }
 

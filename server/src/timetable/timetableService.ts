@@ -1,4 +1,4 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import { adelaideDate, MINUTE_MS, secFromMs } from '@halfpast/contract/time'
 import type { FastifyBaseLogger } from 'fastify'
 
@@ -92,7 +92,12 @@ export const createTimetableService = ({
   const source: TimetableSource = {
     current: () => {
       if (!loaded)
-        throw new ApiError(503, 'no_timetable', 'The timetable is still loading.', FIRST_RETRY_SEC)
+        throw new Refusal(
+          'unavailable',
+          'no_timetable',
+          'The timetable is still loading.',
+          FIRST_RETRY_SEC,
+        )
       return loaded.timetable
     },
     onSwap: (listener) => void listeners.push(listener),

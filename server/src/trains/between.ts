@@ -1,30 +1,25 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import { metersBetween } from '@halfpast/contract/geo'
 
-import { patternsAt } from '../timetable/calls'
-import { canAlight, canBoard, stopsOfPattern } from '../timetable/patterns'
+import type { Moment } from '../live/read'
+import { comingRuns } from '../rides/coming'
+import { canRide } from '../rides/ride'
+import { hopsFrom } from '../timetable/calls'
 import { requireStop } from '../timetable/stops'
 import type { Timetable } from '../timetable/timetable'
 import { railLines, stationName } from './railLines'
-import { canRide, comingRuns, describeRide, WINDOW_SEC } from './rides'
-import { searchAhead, type Moment } from './runs'
+import { describeRide, WINDOW_SEC } from './rides'
+import { searchAhead } from './searchAhead'
 import { describeStation } from './stations'
 import { substituteFor } from './substitutes'
 
 const MOST_TRAINS = 10
 
 /** Every ride that one train or tram offers from a station. */
-const hopsFrom = (timetable: Timetable, from: number) =>
-  patternsAt(timetable, from).flatMap(({ pattern, position: board }) => {
-    const line = railLines(timetable).find(({ courses }) => courses.has(pattern))
-    if (!line || !canBoard(timetable, pattern, board)) return []
-    return Array.from(stopsOfPattern(timetable, pattern), (stop, alight) => ({
-      line,
-      pattern,
-      board,
-      alight,
-      to: timetable.stops[stop]!.station,
-    })).filter(({ alight }) => alight > board && canAlight(timetable, pattern, alight))
+const railHopsFrom = (timetable: Timetable, from: number) =>
+  hopsFrom(timetable, from).flatMap((hop) => {
+    const line = railLines(timetable).find(({ courses }) => courses.has(hop.pattern))
+    return line ? { ...hop, line } : []
   })
 
 /** The station with a train from one end and to the other that is least out of the way. */
@@ -32,9 +27,9 @@ const changeStation = (timetable: Timetable, from: number, to: number) => {
   const { stops } = timetable
   const metersVia = (via: number) =>
     metersBetween(stops[from]!, stops[via]!) + metersBetween(stops[via]!, stops[to]!)
-  const via = [...new Set(hopsFrom(timetable, from).map((hop) => hop.to))]
+  const via = [...new Set(railHopsFrom(timetable, from).map((hop) => hop.to))]
     .toSorted((a, b) => metersVia(a) - metersVia(b))
-    .find((station) => hopsFrom(timetable, station).some((hop) => hop.to === to))
+    .find((station) => railHopsFrom(timetable, station).some((hop) => hop.to === to))
   return via === undefined ? null : stationName(timetable, via)
 }
 
@@ -42,16 +37,16 @@ export const trainsBetween = (moment: Moment, fromId: string, toId: string) => {
   const { timetable, nowSec } = moment
   const from = timetable.stops[requireStop(timetable, fromId)]!.station
   const to = timetable.stops[requireStop(timetable, toId)]!.station
-  if (from === to) throw new ApiError(400, 'same_station', 'Choose two different stations.')
+  if (from === to) throw new Refusal('invalid', 'same_station', 'Choose two different stations.')
 
-  const hops = hopsFrom(timetable, from).filter((hop) => hop.to === to)
-  const runs = comingRuns(moment, hops, nowSec + WINDOW_SEC).slice(0, MOST_TRAINS)
+  const hops = railHopsFrom(timetable, from).filter((hop) => hop.to === to)
+  const runs = comingRuns(moment, hops, nowSec, nowSec + WINDOW_SEC, MOST_TRAINS)
   const last = runs.at(-1)
   const later =
     last && canRide(last)
       ? undefined
       : searchAhead(nowSec, (untilSec) =>
-          comingRuns(moment, hops, untilSec).slice(runs.length).find(canRide),
+          comingRuns(moment, hops, nowSec, untilSec).slice(runs.length).find(canRide),
         )
   const nextTrainSec = (runs.find(canRide) ?? later)?.departSec ?? Infinity
 

@@ -1,16 +1,17 @@
 import { metersBetween } from '@halfpast/contract/geo'
 import { memoize } from '@halfpast/contract/memoize'
-import { addDays, adelaideDate, isoFromSec } from '@halfpast/contract/time'
+import { addDays, adelaideDate, HOUR_SEC, isoFromSec } from '@halfpast/contract/time'
 import type { Replacement } from '@halfpast/contract/trains'
 
-import { derived } from '../timetable/derived'
+import type { Moment } from '../live/read'
 import { callCount, routeOfPattern, stopsOfPattern } from '../timetable/patterns'
-import { serviceDay } from '../timetable/serviceDays'
+import { serviceDay, tripsOn } from '../timetable/serviceDays'
 import type { Timetable } from '../timetable/timetable'
 import { arrivalSec, departureSec } from '../timetable/trips'
+import { derived } from '../util/derived'
 import { rowsBetween } from './layout'
 import { linksAlong, patternsWhere, sectionOf, type RailLine } from './railLines'
-import { HOUR_SEC, LOOK_AHEAD_DAYS, tripsOn, type Moment } from './runs'
+import { LOOK_AHEAD_DAYS } from './searchAhead'
 
 /** A stretch of time in which the timetable has buses in place of a line's trains. */
 export type Closure = {

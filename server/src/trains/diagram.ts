@@ -1,10 +1,10 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
 import type { DiagramTrain } from '@halfpast/contract/trains'
 
+import type { Moment } from '../live/read'
 import { alertsOfLine, lineStatus } from './lineStatus'
 import { ABOUT_TO_LEAVE_SEC, trainsOfLine } from './lineTrains'
 import { railLines, stationName, type RailLine } from './railLines'
-import type { Moment } from './runs'
 import { placeOnDiagram, whereaboutsOf } from './whereabouts'
 
 /** The trains under way, and those seen waiting to leave their first station. */
@@ -31,7 +31,7 @@ export const lineDiagram = (moment: Moment, lineId: string) => {
   const line = railLines(timetable).find(
     ({ badge }) => badge.id.toLowerCase() === lineId.toLowerCase(),
   )
-  if (!line) throw new ApiError(404, 'not_found', 'This line is not in the current timetable.')
+  if (!line) throw new Refusal('missing', 'not_found', 'This line is not in the current timetable.')
 
   const { status, closedLinks } = lineStatus(moment, line)
   return {

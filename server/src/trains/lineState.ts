@@ -1,10 +1,10 @@
-import { isoFromSec } from '@halfpast/contract/time'
+import { HOUR_SEC, isoFromSec } from '@halfpast/contract/time'
 import type { LineReason, LineState } from '@halfpast/contract/trains'
 
+import type { Moment } from '../live/read'
 import { closesWholeLine, describeClosure, type Closure } from './closures'
 import { countTrains, nextStartSec, type LineTrain } from './lineTrains'
 import { linksOfCalls, sectionOf, type RailLine } from './railLines'
-import { HOUR_SEC, type Moment } from './runs'
 
 type Verdict = { state: LineState; reason: LineReason; closedLinks?: number[] }
 

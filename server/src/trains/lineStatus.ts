@@ -1,11 +1,12 @@
 import type { ServiceAlert } from '@halfpast/contract/live'
+import { HOUR_SEC } from '@halfpast/contract/time'
 import type { LineState, LineStatus } from '@halfpast/contract/trains'
 
+import type { Moment } from '../live/read'
 import { closuresOf, describeClosure } from './closures'
 import { judgeLine } from './lineState'
 import { countTrains, trainsOfLine } from './lineTrains'
 import { railLines, type RailLine } from './railLines'
-import { HOUR_SEC, type Moment } from './runs'
 
 const ABOUT_DISRUPTION = /\b(?:delay|disrupt|incident|signal|cancel|suspend|break ?down)/i
 

@@ -1,16 +1,32 @@
 import { statusOf } from '@halfpast/contract/status'
+import { HOUR_SEC } from '@halfpast/contract/time'
 
-import { currentDelay } from '../live/runTimes'
+import { currentDelay, nextCall, runTimes, type Moment } from '../live/read'
+import { runsDue } from '../timetable/calls'
 import { stopAt } from '../timetable/patterns'
 import { stationName, type RailLine } from './railLines'
-import { searchAhead, unfinishedRuns, type Moment } from './runs'
+import { searchAhead } from './searchAhead'
 
 export const ABOUT_TO_LEAVE_SEC = 600
+
+/** How long ago a train can have been due to start, and still be under way. */
+const LOOK_BACK_SEC = 4 * HOUR_SEC
+
+const unfinishedRuns = (
+  { timetable, snapshot, nowSec }: Moment,
+  pattern: number,
+  untilSec: number,
+) =>
+  runsDue(timetable, [{ pattern, board: 0 }], nowSec - LOOK_BACK_SEC, untilSec).flatMap((run) => {
+    const times = runTimes(timetable, snapshot, run)
+    const next = nextCall(times, nowSec)
+    return next < times.arrivals.length ? { times, next } : []
+  })
 
 /** A line's trains that are under way or due to start by `untilSec`, cancelled ones included. */
 export const trainsOfLine = (moment: Moment, line: RailLine, untilSec: number) =>
   [...line.courses].flatMap(([pattern, course]) =>
-    unfinishedRuns(moment, pattern, 0, untilSec).map(({ times, next }) => {
+    unfinishedRuns(moment, pattern, untilSec).map(({ times, next }) => {
       const { timetable, nowSec } = moment
       const served = [...times.arrivals.keys()].filter((call) => !times.skippedCalls.includes(call))
       const cancelled = times.cancelled || served.length < 2

@@ -2,10 +2,10 @@ import { metersBetween } from '@halfpast/contract/geo'
 import { LINES } from '@halfpast/contract/lines'
 import { shortStationName, type LineBadge, type Section } from '@halfpast/contract/trains'
 
-import { derived } from '../timetable/derived'
 import { routeOfPattern, stopsOfPattern } from '../timetable/patterns'
 import { stationOf } from '../timetable/stops'
 import type { Timetable, TimetableRoute } from '../timetable/timetable'
+import { derived } from '../util/derived'
 import { layOut, rowsBetween, type Layout } from './layout'
 
 /** The way of one pattern over a layout, in steps from station to station, called at or not. */

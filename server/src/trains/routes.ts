@@ -11,11 +11,10 @@ import type { FastifyReply } from 'fastify'
 
 import { liveReplies, timetableReplies } from '../http/cachedReply'
 import type { Routes } from '../http/routes'
-import { stampOf } from '../live/stamp'
+import { stampOf, type Moment } from '../live/read'
 import { trainsBetween } from './between'
 import { lineDiagram } from './diagram'
 import { allLines } from './lineStatus'
-import type { Moment } from './runs'
 import { listStations } from './stations'
 
 export const trainRoutes: Routes = async (app, { context }) => {

@@ -1,7 +1,7 @@
 import type { Station, StationsReply } from '@halfpast/contract/trains'
 
-import { derived } from '../timetable/derived'
 import type { Timetable } from '../timetable/timetable'
+import { derived } from '../util/derived'
 import { railLines, stationName } from './railLines'
 
 export const describeStation = (timetable: Timetable, station: number): Station => {

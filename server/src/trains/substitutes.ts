@@ -1,13 +1,15 @@
 import { metersBetween } from '@halfpast/contract/geo'
-import { DAY_SEC } from '@halfpast/contract/time'
+import { DAY_SEC, HOUR_SEC } from '@halfpast/contract/time'
 import type { BetweenReply } from '@halfpast/contract/trains'
 
+import type { Moment } from '../live/read'
+import { comingRuns } from '../rides/coming'
+import type { Hop } from '../timetable/calls'
 import { canAlight, canBoard, stopAt, stopsOfPattern } from '../timetable/patterns'
 import type { Timetable } from '../timetable/timetable'
 import { closuresOf, describeClosure, SUBSTITUTE_REACH_METERS } from './closures'
 import { linksOfCalls, stationName, type RailLine } from './railLines'
-import { comingRuns, describeRide, WINDOW_SEC, type Hop } from './rides'
-import { HOUR_SEC, type Moment } from './runs'
+import { describeRide, WINDOW_SEC } from './rides'
 
 /** Two stations, and the trains from the first to the second. */
 type Pair = { from: number; to: number; hops: (Hop & { line: RailLine })[] }
@@ -85,7 +87,12 @@ export const substituteFor = (
 
   const busPatterns = [...new Set(closures.flatMap(({ closure }) => closure.busPatterns))]
   const hops = busPatterns.flatMap((pattern) => busHops(timetable, pair, pattern))
-  const runs = comingRuns(moment, hops, Math.max(first.closure.fromSec, moment.nowSec) + DAY_SEC)
+  const runs = comingRuns(
+    moment,
+    hops,
+    moment.nowSec,
+    Math.max(first.closure.fromSec, moment.nowSec) + DAY_SEC,
+  )
   const lastBusHasLeft = hops.length > 0 && runs.length === 0
   const anotherLineIsOpen = closures.length < new Set(pair.hops.map(({ line }) => line)).size
   const trainIsAsSoon = nextTrainSec < (runs[0]?.departSec ?? Infinity) + HOUR_SEC

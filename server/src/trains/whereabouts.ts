@@ -1,9 +1,8 @@
 import { clampFraction } from '@halfpast/contract/geo'
 import { GLIDE_SEC, type DiagramPoint, type Whereabouts } from '@halfpast/contract/trains'
 
-import type { RunTimes } from '../live/snapshot'
+import type { Moment, RunTimes } from '../live/read'
 import { stationName, type Course, type RailLine } from './railLines'
-import type { Moment } from './runs'
 
 /** A train this close to a station it calls at has just left it, or is approaching it. */
 const CLOSE_METERS = 800

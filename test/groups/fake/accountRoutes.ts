@@ -48,7 +48,7 @@ export const addAccountRoutes = (app: FastifyInstance, state: State) => {
   app.post('/auth/verify', ({ body }) => {
     const { email, code } = verifyRequestSchema.parse(body)
     const sent = codes.get(email)
-    if (sent?.code !== code || sent.expiresAt <= now()) refuse(400, 'wrong_code')
+    if (sent?.code !== code || sent.expiresAt <= now()) refuse('invalid', 'wrong_code')
     codes.delete(email)
     return signIn([...users.values()].find((user) => user.email === email) ?? newUser(email))
   })
@@ -89,7 +89,7 @@ export const addAccountRoutes = (app: FastifyInstance, state: State) => {
   }))
   app.post('/auth/passkey/assert', ({ body }) => {
     const userId = passkeys.get(passkeyAssertionSchema.parse(body).id) ?? ''
-    return signIn(users.get(userId) ?? refuse(400, 'passkey_refused'))
+    return signIn(users.get(userId) ?? refuse('invalid', 'passkey_refused'))
   })
 
   app.get('/me', (request) => profileSchema.parse(userOf(request)))

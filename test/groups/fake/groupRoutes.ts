@@ -46,10 +46,10 @@ export const addGroupRoutes = (app: FastifyInstance, state: State) => {
     })
 
   const groupFor = (user: FakeUser, id: string, least?: Role) => {
-    const group = groups.get(id) ?? refuse(404, 'no_such_group')
+    const group = groups.get(id) ?? refuse('missing', 'no_such_group')
     const role = roleIn(group, user)
-    if (least && !role) refuse(403, 'not_member')
-    if (least === 'moderator' && role !== least) refuse(403, 'not_moderator')
+    if (least && !role) refuse('forbidden', 'not_member')
+    if (least === 'moderator' && role !== least) refuse('forbidden', 'not_moderator')
     return group
   }
   const livePosts = () =>
@@ -59,7 +59,7 @@ export const addGroupRoutes = (app: FastifyInstance, state: State) => {
         now() - Date.parse(post.createdAt) <= POST_LIFETIME_HOURS * HOUR_MS,
     )
   const postFor = (user: FakeUser, postId: string, least: Role) => {
-    const post = livePosts().find(({ id }) => id === postId) ?? refuse(404, 'no_such_post')
+    const post = livePosts().find(({ id }) => id === postId) ?? refuse('missing', 'no_such_post')
     groupFor(user, post.groupId, least)
     return post
   }
@@ -69,7 +69,7 @@ export const addGroupRoutes = (app: FastifyInstance, state: State) => {
     emitter.emit(EVENTS[next], { type: EVENTS[next], channel: channelOf(post.groupId), ...about })
   }
   const admit = (group: FakeGroup, user: FakeUser) => {
-    if (group.removed.has(user.userId)) refuse(403, 'removed')
+    if (group.removed.has(user.userId)) refuse('forbidden', 'removed')
     if (!roleIn(group, user)) group.members.push(user.userId)
     groups.set(group.id, group)
     return showGroup(group, user)
@@ -121,10 +121,10 @@ export const addGroupRoutes = (app: FastifyInstance, state: State) => {
     groupFor(user, groupId, 'member')
     const earlier = posts.get(id)
     if (earlier) return showPost(earlier)
-    const displayName = user.displayName ?? refuse(403, 'name_required')
-    if (!user.rulesAccepted) refuse(403, 'rules_required')
+    const displayName = user.displayName ?? refuse('forbidden', 'name_required')
+    if (!user.rulesAccepted) refuse('forbidden', 'rules_required')
     const waitSec = Math.ceil(POST_INTERVAL_SEC - (now() - user.lastPostAt) / 1000)
-    if (waitSec > 0) refuse(429, 'posting_too_fast', waitSec)
+    if (waitSec > 0) refuse('too_often', 'posting_too_fast', waitSec)
     user.lastPostAt = now()
     const author = { userId: user.userId, displayName, createdAt: new Date(now()).toISOString() }
     const unreported = { state: 'visible' as const, reportCount: 0, reporters: new Set<string>() }
@@ -135,7 +135,7 @@ export const addGroupRoutes = (app: FastifyInstance, state: State) => {
   })
   route('POST', '/posts/:id/report', (user, { id }) => {
     const post = postFor(user, id, 'member')
-    if (post.userId === user.userId) refuse(400, 'own_post')
+    if (post.userId === user.userId) refuse('invalid', 'own_post')
     if (post.reporters.has(user.userId)) return
     post.reporters.add(user.userId)
     if (++post.reportCount === REPORTS_TO_HIDE) setState(post, 'reported')

@@ -1,4 +1,5 @@
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal } from '@halfpast/contract/errors'
+import { sendError } from '@halfpast/server/http/errors'
 import Fastify from 'fastify'
 import { ZodError } from 'zod'
 
@@ -13,12 +14,12 @@ export const startFake = async (): Promise<Backend> => {
   let nowMs = Date.parse('2027-03-02T08:00:00+10:30')
   const state = createState(() => nowMs)
   const app = Fastify({ forceCloseConnections: true })
-  app.setErrorHandler((thrown, _, reply) => {
+  app.setErrorHandler((thrown, request, reply) => {
     const error =
-      thrown instanceof ZodError ? new ApiError(400, 'invalid_request', thrown.message) : thrown
-    if (!(error instanceof ApiError)) throw error
-    const { status, code, message, retryAfterSec } = error
-    return reply.code(status).send({ error: { code, message, retryAfterSec } })
+      thrown instanceof ZodError
+        ? new Refusal('invalid', 'invalid_request', thrown.message)
+        : thrown
+    sendError(error, request, reply)
   })
   addAccountRoutes(app, state)
   addGroupRoutes(app, state)

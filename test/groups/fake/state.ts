@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events'
 
 import type { Profile } from '@halfpast/contract/accounts'
-import { ApiError } from '@halfpast/contract/errors'
+import { Refusal, type RefusalKind } from '@halfpast/contract/errors'
 import type { Group, Post } from '@halfpast/contract/groups'
 import type { FastifyRequest } from 'fastify'
 
@@ -13,8 +13,8 @@ export type FakeGroup = Omit<Group, 'memberCount' | 'role'> & {
 }
 export type FakePost = Omit<Post, 'reportedByMe'> & { reporters: Set<string> }
 
-export const refuse = (status: number, code: string, retryAfterSec?: number): never => {
-  throw new ApiError(status, code, code, retryAfterSec)
+export const refuse = (kind: RefusalKind, code: string, retryAfterSec?: number): never => {
+  throw new Refusal(kind, code, code, retryAfterSec)
 }
 
 export const createState = (now: () => number) => {
@@ -31,7 +31,7 @@ export const createState = (now: () => number) => {
     emitter: new EventEmitter().setMaxListeners(0),
     tokenOf,
     userOf: (request: FastifyRequest) =>
-      sessions.get(tokenOf(request)) ?? refuse(401, 'signed_out'),
+      sessions.get(tokenOf(request)) ?? refuse('signed_out', 'signed_out'),
   }
 }
 

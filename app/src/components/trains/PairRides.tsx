@@ -1,5 +1,5 @@
 import { adelaideDate, MINUTE_MS } from '@halfpast/contract/time'
-import type { BetweenReply, LineBadge, Ride, Station } from '@halfpast/contract/trains'
+import type { BetweenReply, LineBadge, PairRide, Station } from '@halfpast/contract/trains'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -30,7 +30,7 @@ export const PairRides = ({ mode, outdated, reply, rows }: Props) => {
   const trains = ridesToCome(reply.trains, outdated, now)
   const stranded = substitute !== null || reply.trains.every(({ status }) => status === 'cancelled')
 
-  const rowOf = (ride: Ride) => (
+  const rowOf = (ride: PairRide) => (
     <RideRow
       key={runKey(ride)}
       detail={rideDetail(ride, reply, outdated, adelaideDate(now))}

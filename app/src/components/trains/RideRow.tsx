@@ -1,5 +1,5 @@
 import { clockTime } from '@halfpast/contract/time'
-import type { Ride } from '@halfpast/contract/trains'
+import type { PairRide } from '@halfpast/contract/trains'
 import { View } from 'react-native'
 
 import { Divider } from '@/components/kit/Divider'
@@ -13,7 +13,7 @@ import { rideLabel, rideState } from '@/utils/trains/rideText'
 import { waitText } from '@/utils/trains/whenText'
 
 interface Props {
-  ride: Ride
+  ride: PairRide
   detail: string
   /** The stops or stations at each end. */
   ends: { from: string; to: string }

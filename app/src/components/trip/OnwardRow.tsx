@@ -1,3 +1,4 @@
+import { isTightChange } from '@halfpast/contract/change'
 import type { OnwardService } from '@halfpast/contract/live'
 import { clockTime } from '@halfpast/contract/time'
 import { useTranslation } from 'react-i18next'
@@ -10,8 +11,6 @@ import { StatusLabel } from '@/components/transit/StatusLabel'
 import { useDistanceText } from '@/hooks/useDistanceText'
 import { openTrip } from '@/utils/links'
 import { leavesAtMs } from '@/utils/stop/board'
-
-const TIGHT_UNDER_MINUTES = 2
 
 export const OnwardRow = ({ service }: { service: OnwardService }) => {
   const { t } = useTranslation('trip')
@@ -45,7 +44,7 @@ export const OnwardRow = ({ service }: { service: OnwardService }) => {
         >
           <Text
             size="detail"
-            tone={minutes < TIGHT_UNDER_MINUTES ? 'warn' : 'ink'}
+            tone={isTightChange(spareSec) ? 'warn' : 'ink'}
             weight="medium"
           >
             {spare}

@@ -9,16 +9,10 @@ import type { Progress } from '@/utils/guidance/progress'
 /** How long after its time a service counts as gone. An untracked one may only be late. */
 const GONE_AFTER_MS = { live: 2 * MINUTE_MS, scheduled: 5 * MINUTE_MS }
 
-const sameInstant = (a: string, b: string) => Date.parse(a) === Date.parse(b)
-
 /** A ride as its trip's latest data has it, or as it was planned when there is none. */
 export const liveRide = (leg: RideLeg, trip: TripReply | undefined) => {
   const stops: TripStop[] = trip?.stops ?? []
-  const onAt = stops.findIndex(
-    ({ scheduledAt, stopId }) =>
-      stopId === leg.fromStopId && sameInstant(scheduledAt, leg.departure.scheduledAt),
-  )
-  const offAt = stops.findIndex(({ stopId }, call) => call > onAt && stopId === leg.toStopId)
+  const [onAt, offAt] = [leg.fromCall ?? -1, leg.toCall ?? -1]
   const [on, off] = [stops[onAt], stops[offAt]]
   const departure = on ?? leg.departure
 

@@ -1,5 +1,5 @@
 import type { Mode } from '@halfpast/contract/network'
-import type { BetweenReply, Ride, Whereabouts } from '@halfpast/contract/trains'
+import type { BetweenReply, PairRide, Whereabouts } from '@halfpast/contract/trains'
 import { t } from 'i18next'
 
 import { isYetToLeave } from '@/utils/runs'
@@ -9,20 +9,28 @@ import { whenText } from '@/utils/trains/whenText'
 const joined = (parts: (string | false | null | undefined)[], separator: string) =>
   parts.filter(Boolean).join(separator)
 
-export const rideState = ({ delaySec, skips, status }: Ride) => ({
+export const rideState = ({ delaySec, skips, status }: PairRide) => ({
   delaySec,
   notStopping: skips !== null,
   status,
 })
 
-export const ridesToCome = <Each extends Ride>(rides: Each[], outdated: boolean, nowMs: number) =>
-  rides.filter(({ departAt }) => !outdated || isYetToLeave(Date.parse(departAt), nowMs))
+export const ridesToCome = <Each extends PairRide>(
+  rides: Each[],
+  outdated: boolean,
+  nowMs: number,
+) => rides.filter(({ departAt }) => !outdated || isYetToLeave(Date.parse(departAt), nowMs))
 
 export const whereText = ({ kind, station }: Whereabouts, mode: Mode) =>
   t(`trains:where.${kind}`, { mode, station })
 
 /** The line under a train's times. A cancelled one names the next that runs. */
-export const rideDetail = (ride: Ride, pair: BetweenReply, outdated: boolean, today: string) => {
+export const rideDetail = (
+  ride: PairRide,
+  pair: BetweenReply,
+  outdated: boolean,
+  today: string,
+) => {
   const { express, route, skips, status, stopsBetween, whereabouts } = ride
 
   if (status === 'cancelled') {
@@ -56,7 +64,7 @@ export const rideDetail = (ride: Ride, pair: BetweenReply, outdated: boolean, to
 }
 
 /** A row for a screen reader: a cancellation first, then its text as shown, which voice control needs. */
-export const rideLabel = (ride: Ride, shown: (string | null)[], outdated: boolean) => {
+export const rideLabel = (ride: PairRide, shown: (string | null)[], outdated: boolean) => {
   const status = statusText(rideState(ride))
   const cancelled = ride.status === 'cancelled'
   const live = !cancelled && !outdated && ride.status !== 'scheduled'

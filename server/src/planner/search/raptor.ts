@@ -1,4 +1,4 @@
-import { derived } from '../../timetable/derived'
+import { derived } from '../../util/derived'
 import { ALIGHT, BOARD } from './lanes'
 import { lastArrivalBefore, type Question, type Start } from './question'
 import { MAX_RIDES, NEVER } from './rules'

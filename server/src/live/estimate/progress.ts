@@ -1,0 +1,33 @@
+import { locateAlong } from '../../timetable/shapes'
+import type { Fix } from '../match/tracks'
+import type { RunProgress, RunTimes } from '../snapshot'
+import type { Habits } from './habits'
+
+const HELD_AFTER_SEC = 120
+/** A vehicle that is still moving counts as at a stop only when it is right beside it. */
+const BESIDE_METERS = 20
+
+/** Where a fix lies among a run's stops, which are at `stops` metres along its shape. */
+export const progressOf = (
+  scheduled: RunTimes,
+  stops: Float32Array,
+  fix: Fix,
+  habits: Habits,
+): RunProgress => {
+  const { segment, fraction } = locateAlong(stops, fix.meters)
+  const nearest = fix.meters <= stops[0]! ? 0 : segment + Math.round(fraction)
+  const reachMeters = fix.moving ? BESIDE_METERS : habits.platformMeters
+  const atStop = fraction === 1 || Math.abs(stops[nearest]! - fix.meters) <= reachMeters
+  const nextCall = atStop ? nearest : segment + 1
+  const dueOutSec = atStop ? scheduled.departures[nextCall]! : -Infinity
+  const hasEnded = atStop && nextCall === stops.length - 1
+  return {
+    nextCall,
+    atStop,
+    fraction: atStop ? 1 : Math.round(fraction * 1000) / 1000,
+    metersToNext: atStop ? 0 : Math.round(stops[nextCall]! - fix.meters),
+    held: !hasEnded && fix.atSec - Math.max(fix.sinceSec, dueOutSec) >= HELD_AFTER_SEC,
+    atSec: fix.atSec,
+    sinceSec: fix.sinceSec,
+  }
+}

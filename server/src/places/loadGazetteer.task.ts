@@ -1,0 +1,1 @@
+export { loadGazetteer as default } from './loadGazetteer'

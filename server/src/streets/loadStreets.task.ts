@@ -1,0 +1,1 @@
+export { loadStreetGraph as default } from './load'
