@@ -10,6 +10,10 @@ export const liveStampSchema = z.object({
   asOf: instantSchema,
   /** False when the feeds are dead or frozen, so that every time is the timetable's. */
   liveAvailable: z.boolean(),
+  /** The agency's stamp on the newest live data that was of use. Screens show its age. */
+  dataAt: instantSchema.nullable().default(null),
+  /** The timetable's last day of service is over, so an empty list does not mean that nothing runs. */
+  timetableEnded: z.boolean().default(false),
 })
 export type LiveStamp = z.infer<typeof liveStampSchema>
 
@@ -36,6 +40,11 @@ export const callTimeSchema = z.object({
   expectedAt: instantSchema.nullable(),
   status: statusSchema,
   delaySec: z.int(),
+  /**
+   * Set on a `scheduled` call whose run was late when its live data ended. The call stays listed
+   * until `scheduledAt` plus this.
+   */
+  lastSeenLateSec: z.int().optional(),
 })
 export type CallTime = z.infer<typeof callTimeSchema>
 
@@ -128,6 +137,8 @@ const tripStopSchema = z.object({
   /** The range of the arrival. Null for a passed stop and without live data. */
   likely: z.object({ from: instantSchema, to: instantSchema }).nullable(),
   passed: z.boolean(),
+  /** When live data showed the vehicle reach the stop. Without it, a passed stop only "was due". */
+  arrivedAt: instantSchema.optional(),
   skipped: z.boolean(),
   /** An alert has this stop closed or moved when the run is there. */
   disrupted: z.boolean(),

@@ -1,6 +1,8 @@
 import type { ServiceAlert } from '@halfpast/contract/live'
 import { positionFreshness } from '@halfpast/contract/status'
+import { adelaideDate } from '@halfpast/contract/time'
 
+import { lastServiceDate } from '../timetable/serviceDays'
 import type { Timetable } from '../timetable/timetable'
 import { forEachInSlices } from '../util/slices'
 import { alertsAt, serviceAlertsOf } from './alerts/serviceAlerts'
@@ -101,12 +103,13 @@ export const advance = async (
   if (feeds.alerts && feeds.alerts !== state.feeds.alerts) {
     state = { ...state, alerts: await serviceAlertsOf(timetable, feeds.alerts) }
   }
+  const stamps = [feeds.tripUpdates, feeds.positions].flatMap((feed) => feed?.atSec ?? [])
   const snapshot = {
     revision: (before?.snapshot.revision ?? 0) + 1,
     asOfSec: nowSec,
-    liveAvailable: [feeds.tripUpdates, feeds.positions].some(
-      (feed) => feed !== undefined && isUsable(feed.atSec, nowSec),
-    ),
+    liveAvailable: stamps.some((atSec) => isUsable(atSec, nowSec)),
+    dataSec: stamps.length > 0 ? Math.max(...stamps) : null,
+    timetableEnded: adelaideDate(nowSec * 1000) > lastServiceDate(timetable),
     runs: await liveRuns(state, state.snapshot.runs, nowSec),
     alerts: alertsAt(state.alerts, nowSec),
   }

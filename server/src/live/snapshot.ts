@@ -60,6 +60,9 @@ export type LiveSnapshot = {
   asOfSec: number
   /** False when both the predictions and the positions are missing or too old to use. */
   liveAvailable: boolean
+  /** The stamp of the newest predictions or positions that were of use. */
+  dataSec: number | null
+  timetableEnded: boolean
   /** Every run that the feeds say anything about, by `runKey`. Look one up with `runTimes`. */
   runs: ReadonlyMap<string, RunTimes>
   /** Current and coming alerts. */
@@ -76,6 +79,8 @@ export const emptySnapshot = (asOfSec: number): LiveSnapshot => ({
   revision: 0,
   asOfSec,
   liveAvailable: false,
+  dataSec: null,
+  timetableEnded: false,
   runs: new Map(),
   alerts: [],
 })

@@ -3,7 +3,14 @@ import { isoFromSec } from '@halfpast/contract/time'
 
 import type { LiveSnapshot } from './snapshot'
 
-export const stampOf = ({ asOfSec, liveAvailable }: LiveSnapshot): LiveStamp => ({
+export const stampOf = ({
+  asOfSec,
+  liveAvailable,
+  dataSec,
+  timetableEnded,
+}: LiveSnapshot): LiveStamp => ({
   asOf: isoFromSec(asOfSec),
   liveAvailable,
+  dataAt: dataSec === null ? null : isoFromSec(dataSec),
+  timetableEnded,
 })
