@@ -42,7 +42,7 @@ export const buildServer = async ({ settings, clock, mailer, logStream }: Server
   // One at a time, since each needs far more memory to load than to keep.
   const streets = await openStreets(settings.streetsFile)
   const gazetteer = await openGazetteer(settings.placesFile)
-  const app = await createApp(settings, logStream)
+  const app = await createApp({ settings, clock }, logStream)
   const { log } = app
   const timetable = createTimetableService({ settings, clock, log })
   const live = createLive({ feedUrl: settings.feedUrl, clock, timetable, log })

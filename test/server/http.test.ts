@@ -94,3 +94,19 @@ test('a page on another origin may send a session token', async () => {
     'access-control-allow-methods': expect.stringContaining('PATCH'),
   })
 })
+
+test.each([
+  ['GET', '/departures?stopId=6665'],
+  ['GET', '/nothing'],
+  ['GET', '/stops/%zz'],
+  ['POST', '/plan'],
+  ['OPTIONS', '/me'],
+])("the reply to %s %s is dated by the server's own clock", async (method, path) => {
+  const { headers } = await fetch(stack.url + path, { method })
+  expect(headers.get('date')).toBe(new Date(stack.clock.now()).toUTCString())
+})
+
+test("a page on another origin may read a reply's date and age", async () => {
+  const { headers } = await app.inject({ url: '/routes', headers: { origin: 'http://localhost' } })
+  expect(headers['access-control-expose-headers']).toBe('date, age, retry-after')
+})

@@ -7,7 +7,7 @@ const CARRIER = '2001:db8::7'
 const ELSEWHERE = '198.51.100.1'
 const PROXY = '10.0.0.2'
 
-const app = await createApp(readSettings({ LOG_LEVEL: 'silent' }))
+const app = await createApp({ settings: readSettings({ LOG_LEVEL: 'silent' }), clock: Date })
 app.route({ method: ['GET', 'POST'], url: '/', handler: () => ({}) })
 
 const send = (method: 'GET' | 'POST', remoteAddress: string, forwardedFor: string) =>

@@ -3,19 +3,24 @@ import rateLimit from '@fastify/rate-limit'
 import swagger from '@fastify/swagger'
 import { Refusal } from '@halfpast/contract/errors'
 import { DAY_SEC } from '@halfpast/contract/time'
-import Fastify from 'fastify'
+import Fastify, { type FastifyReply } from 'fastify'
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod'
 import type { ZodType } from 'zod'
 
 import manifest from '../../package.json' with { type: 'json' }
-import type { Settings } from '../settings'
+import type { Context } from '../context'
 import { sendError } from './errors'
 import { gzipText } from './gzip'
 import { MAX_BODY_BYTES, MAX_CONNECTIONS, rateLimits, REQUEST_TIMEOUT_MS } from './limits'
 import { loggerOptions, type LogStream } from './logging'
 
 /** A Fastify instance with what all routes share: schemas, errors, limits, CORS, compression and /openapi.json. */
-export const createApp = async (settings: Settings, logStream?: LogStream) => {
+export const createApp = async (
+  { settings, clock }: Pick<Context, 'settings' | 'clock'>,
+  logStream?: LogStream,
+) => {
+  // The app corrects a wrong phone clock by this header.
+  const dated = (reply: FastifyReply) => reply.header('date', new Date(clock.now()).toUTCString())
   const app = Fastify({
     ...loggerOptions(settings, logStream),
     trustProxy: settings.trustedProxies,
@@ -23,7 +28,7 @@ export const createApp = async (settings: Settings, logStream?: LogStream) => {
     requestTimeout: REQUEST_TIMEOUT_MS,
     // Node swaps the two time-outs when that for headers is the longer.
     http: { headersTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: 1000 },
-    frameworkErrors: sendError,
+    frameworkErrors: (error, request, reply) => sendError(error, request, dated(reply)),
     return503OnClosing: false,
   })
   app.server.maxConnections = MAX_CONNECTIONS
@@ -34,6 +39,10 @@ export const createApp = async (settings: Settings, logStream?: LogStream) => {
       (data) =>
         JSON.stringify(schema.parse(data)),
   )
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    dated(reply)
+    done()
+  })
   app.addHook('onSend', gzipText)
   app.setErrorHandler(sendError)
   app.setNotFoundHandler(() => {
@@ -43,7 +52,7 @@ export const createApp = async (settings: Settings, logStream?: LogStream) => {
   // Any origin may call: sessions travel in a header, so a browser adds no credentials of its own.
   await app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['date', 'retry-after'],
+    exposedHeaders: ['date', 'age', 'retry-after'],
     maxAge: DAY_SEC,
   })
   await app.register(rateLimit, rateLimits)
