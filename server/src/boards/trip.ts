@@ -80,10 +80,8 @@ const tripStopOf = (
   const time = (isLast ? arrivalTimeOf : departureTimeOf)({ times, call })
   const isLive = time.expectedAt !== null
   const passed = !times.cancelled && hasPassed(times, call, nowSec)
-  const likely =
-    !isLive || passed
-      ? null
-      : likelyRange(routeOfTrip(timetable, times.trip).mode, times.arrivals[call]!, nowSec)
+  const likely = passed ? null : likelyRange(times, call, nowSec)
+  const arrivedSec = times.arrived[call]
   return {
     stopId: id,
     stationId: stationOf(timetable, stop).id,
@@ -95,6 +93,7 @@ const tripStopOf = (
     expectedArrivalAt: isLive ? isoFromSec(times.arrivals[call]!) : null,
     likely: likely && { from: isoFromSec(likely.fromSec), to: isoFromSec(likely.toSec) },
     passed,
+    arrivedAt: arrivedSec ? isoFromSec(arrivedSec) : undefined,
     skipped: times.skippedCalls.includes(call),
     disrupted: alerts.some((alert) => changesStop(alert, id, times.departures[call]!)),
     canBoard: canBoard(timetable, pattern, call),

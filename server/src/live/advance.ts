@@ -10,10 +10,11 @@ import type { Feeds } from './decode/feeds'
 import type { UpdateReport } from './decode/updates'
 import { isUsable, liveRuns, type Sightings } from './estimate/allRuns'
 import { timesFromPrediction } from './estimate/fromAgency'
+import { noExperience, type Experience } from './learn/experience'
 import { findRun } from './match/findRun'
 import { linkIncoming } from './match/incoming'
 import { predictionOf, type Prediction } from './match/predictions'
-import { followVehicle } from './match/tracks'
+import { followVehicle, startTrack } from './match/tracks'
 import { scheduledTimes } from './runTimes'
 import { emptySnapshot, runKey, type LiveView } from './snapshot'
 
@@ -22,8 +23,9 @@ export type LiveState = LiveView & Sightings & { feeds: Feeds; alerts: readonly 
 
 const FINISH_SEC = 60
 
-const blankState = (timetable: Timetable, nowSec: number): LiveState => ({
+const blankState = (timetable: Timetable, experience: Experience, nowSec: number): LiveState => ({
   timetable,
+  experience,
   snapshot: emptySnapshot(nowSec),
   feeds: {},
   predictions: new Map(),
@@ -60,12 +62,7 @@ const takePositions = async (state: LiveState, { positions }: Feeds, nowSec: num
     const known = tracks.get(key)
     if (known && vehicle.atSec <= known.vehicle.atSec && isUsable(known.vehicle.atSec, nowSec))
       return
-    const track = known ?? {
-      scheduled: scheduledTimes(timetable, run),
-      vehicle,
-      fix: null,
-      misses: 0,
-    }
+    const track = known ?? startTrack(scheduledTimes(timetable, run), vehicle)
     const expected =
       snapshot.runs.get(key) ??
       timesFromPrediction(track.scheduled, predictions.get(key)?.calls ?? [])
@@ -84,16 +81,17 @@ const takePositions = async (state: LiveState, { positions }: Feeds, nowSec: num
 
 /**
  * The next state. Only the feeds that changed are matched again, unless the timetable changed or
- * the clock was set back, which start everything afresh.
+ * the clock was set back, which start everything afresh but the `experience`.
  */
 export const advance = async (
   before: LiveState | null,
   timetable: Timetable,
   feeds: Feeds,
   nowSec: number,
+  experience = before?.experience ?? noExperience(),
 ): Promise<LiveState> => {
   const carriesOn = before?.timetable === timetable && before.snapshot.asOfSec <= nowSec
-  let state = carriesOn ? before : blankState(timetable, nowSec)
+  let state = carriesOn ? before : blankState(timetable, experience, nowSec)
   if (feeds.tripUpdates !== state.feeds.tripUpdates) {
     state = { ...state, ...(await takeUpdates(state, feeds)) }
   }

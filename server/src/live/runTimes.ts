@@ -24,6 +24,8 @@ export const scheduledTimes = (timetable: Timetable, { trip, serviceDate }: Run)
     arrivals,
     departures,
     estimate: null,
+    spread: [],
+    arrived: [],
     cancelled: false,
     skippedCalls: [],
     progress: null,

@@ -7,6 +7,7 @@ import { createPoller } from '../feed/poll'
 import { advance, type LiveState } from './advance'
 import { withFeed, type Feeds } from './decode/feeds'
 import { FEED_NAMES, FEED_PATHS, type FeedName } from './decode/message'
+import type { Experience } from './learn/experience'
 import { emptySnapshot } from './snapshot'
 
 /** Polling starts with the first `refresh`. */
@@ -21,6 +22,8 @@ type LiveOptions = {
   clock: Clock
   timetable: Pick<TimetableSource, 'current' | 'onSwap'>
   log: Pick<FastifyBaseLogger, 'warn' | 'error'>
+  /** What earlier days have taught. The service adds to it. */
+  experience?: Experience
   timeoutMs?: number
 }
 
@@ -36,7 +39,7 @@ const AGEING_MS = 15_000
 export const FEED_LIMITS = { timeoutMs: 10_000, maxBytes: 20_000_000 }
 
 export const createLive = (options: LiveOptions): LiveService => {
-  const { feedUrl, clock, timetable, log, timeoutMs = FEED_LIMITS.timeoutMs } = options
+  const { feedUrl, clock, timetable, log, experience, timeoutMs = FEED_LIMITS.timeoutMs } = options
   const nowSec = () => secFromMs(clock.now())
   let feeds: Feeds = {}
   let state: LiveState | null = null
@@ -47,7 +50,8 @@ export const createLive = (options: LiveOptions): LiveService => {
   const publisher = createPoller({
     intervalMs: AGEING_MS,
     task: async () => {
-      if (hasTimetable) state = await advance(state, timetable.current(), feeds, nowSec())
+      if (!hasTimetable) return
+      state = await advance(state, timetable.current(), feeds, nowSec(), experience)
     },
     onError: (err) => log.error({ err }, 'Could not work out the live state'),
   })

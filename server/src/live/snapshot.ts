@@ -28,6 +28,9 @@ export type Estimate = {
   predictedAtSec?: number
 }
 
+/** How much sooner and later than estimated a vehicle is likely to come, by time ahead, in seconds. */
+export type Spread = readonly (readonly [soonerSec: number, laterSec: number])[]
+
 /** With the time of the position, and the time that the vehicle was first seen at that spot. */
 export type RunProgress = Progress & { atSec: number; sinceSec: number }
 
@@ -42,6 +45,10 @@ export type RunTimes = Run & {
   departures: readonly number[]
   /** Null for a run with no live times, which is `scheduled` or `cancelled`. */
   estimate: Estimate | null
+  /** Read it with `likelyRange`. Runs in a like state share one, which keeps a snapshot small. */
+  spread: Spread
+  /** When positions showed the vehicle reach each call so far, or null where they did not. */
+  arrived: readonly (number | null)[]
   cancelled: boolean
   /** Calls at which the vehicle will not stop. */
   skippedCalls: readonly number[]

@@ -4,6 +4,7 @@ import { runsThrough } from '../../timetable/through'
 import type { Timetable } from '../../timetable/timetable'
 import { routeOfTrip } from '../../timetable/trips'
 import { forEachInSlices } from '../../util/slices'
+import type { Experience } from '../learn/experience'
 import { followingRun, type Incoming } from '../match/incoming'
 import type { Prediction } from '../match/predictions'
 import { callMeters, type Track } from '../match/tracks'
@@ -17,6 +18,7 @@ import { progressOf } from './progress'
 /** What the feeds say of one timetable's runs, each by `runKey`. */
 export type Sightings = {
   timetable: Timetable
+  experience: Experience
   predictions: ReadonlyMap<string, Prediction>
   incoming: ReadonlyMap<string, Incoming>
   tracks: ReadonlyMap<string, Track>
@@ -27,9 +29,16 @@ const USABLE_SEC = 5 * 60
 /** Data from the future is as suspect as old data: frozen, it would look fresh for hours. */
 export const isUsable = (atSec: number, nowSec: number) => Math.abs(nowSec - atSec) <= USABLE_SEC
 
+const arrivalsSeen = ({ previous, progress }: Evidence) => {
+  const known = previous?.arrived ?? []
+  if (!progress?.atStop || progress.nextCall < Math.max(1, known.length)) return known
+  const unseen = Array<null>(progress.nextCall - known.length).fill(null)
+  return [...known, ...unseen, progress.sinceSec]
+}
+
 /** The times of every run that the feeds bear on. `previous` are those of the last snapshot. */
 export const liveRuns = async (
-  { timetable, predictions, incoming, tracks }: Sightings,
+  { timetable, experience, predictions, incoming, tracks }: Sightings,
   previous: ReadonlyMap<string, RunTimes>,
   nowSec: number,
 ) => {
@@ -76,6 +85,8 @@ export const liveRuns = async (
     runs.set(key, {
       ...scheduled,
       ...outcome,
+      spread: experience.spreads[wayOfRun(scheduled)],
+      arrived: arrivalsSeen(evidence),
       cancelled,
       skippedCalls,
       vehicle,

@@ -1,15 +1,12 @@
-import type { Mode } from '@halfpast/contract/network'
-
-import { wayOf, type Way } from './habits'
-
-/** How much sooner and later than its estimate a vehicle is likely to come, in seconds. */
-export type ErrorBand = readonly [soonerSec: number, laterSec: number]
+import { arrivalDelay } from '../runTimes'
+import type { RunTimes, Spread } from '../snapshot'
+import type { Way } from './habits'
 
 /** Where each row of the table ends, in seconds until the estimated arrival. */
 export const HORIZONS_SEC = [90, 180, 360, 600, 900, 1800, Infinity]
 
 /** Fitted by `bench/estimates.bench.ts --fit` to simulated days, not to real ones. */
-const ERROR_BANDS: Record<Way, readonly ErrorBand[]> = {
+export const ERROR_BANDS: Record<Way, Spread> = {
   rail: [
     [5, 21],
     [12, 29],
@@ -33,7 +30,10 @@ const ERROR_BANDS: Record<Way, readonly ErrorBand[]> = {
 export const horizonRow = (aheadSec: number) =>
   HORIZONS_SEC.findIndex((endSec) => aheadSec < endSec)
 
-export const likelyRange = (mode: Mode, expectedSec: number, nowSec: number) => {
-  const [soonerSec, laterSec] = ERROR_BANDS[wayOf(mode)][horizonRow(expectedSec - nowSec)]!
+/** When a run is likely to reach a call, in epoch seconds, or null where it has no live time. */
+export const likelyRange = (times: RunTimes, call: number, nowSec: number) => {
+  if (arrivalDelay(times, call) === null) return null
+  const expectedSec = times.arrivals[call]!
+  const [soonerSec, laterSec] = times.spread[horizonRow(expectedSec - nowSec)]!
   return { fromSec: expectedSec - soonerSec, toSec: expectedSec + laterSec }
 }

@@ -67,6 +67,14 @@ const fixAt = (meters: number, vehicle: Vehicle, last: Fix | null): Fix => {
   return { meters, atSec: vehicle.atSec, moving, sinceSec: vehicle.atSec }
 }
 
+/** A track that has yet to be placed. */
+export const startTrack = (scheduled: RunTimes, vehicle: Vehicle): Track => ({
+  scheduled,
+  vehicle,
+  fix: null,
+  misses: 0,
+})
+
 /** Moves a track on by one position, only ever forwards. */
 export const followVehicle = (
   timetable: Timetable,
