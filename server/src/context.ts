@@ -1,3 +1,4 @@
+import type { DatabaseService } from './database/service'
 import type { LiveSnapshot } from './live/read'
 import type { Mailer } from './mail/mailer'
 import type { Places } from './places/places'
@@ -29,6 +30,7 @@ export type Context = {
   settings: Settings
   clock: Clock
   mailer: Mailer
+  database: DatabaseService
   timetable: TimetableSource
   live: LiveSource
   streets: StreetGraph | null

@@ -1,6 +1,7 @@
 import { assistantRoutes } from './assistant/routes'
 import { boardRoutes } from './boards/routes'
 import type { Context } from './context'
+import { createDatabaseService } from './database/service'
 import { communityRoutes } from './groups/routes'
 import { createApp } from './http/app'
 import { healthRoutes } from './http/health'
@@ -47,12 +48,14 @@ export const buildServer = async ({ settings, clock, mailer, logStream }: Server
   const timetable = createTimetableService({ settings, clock, log })
   const live = createLive({ feedUrl: settings.feedUrl, clock, timetable, log })
   const places = createPlaces({ timetable, gazetteer })
-  const context: Context = { settings, clock, mailer, timetable, live, streets, places }
+  const database = createDatabaseService(settings.databaseUrl, log)
+  const context: Context = { settings, clock, mailer, database, timetable, live, streets, places }
 
   // Before the plugins close, or a swap could start their threads again.
   app.addHook('preClose', async () => {
     await Promise.all([timetable.stop(), live.stop()])
   })
+  app.addHook('onClose', database.close)
   app.register(healthRoutes, {
     context,
     feedTimes: () => ({ timetable: timetable.confirmedSec(), ...live.feedTimes() }),

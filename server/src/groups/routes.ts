@@ -7,7 +7,6 @@ import { communityOf } from '../accounts/community'
 import { publicRoutes } from '../accounts/publicRoutes'
 import { accountRoutes } from '../accounts/routes'
 import type { Context } from '../context'
-import { openDatabase } from '../database/database'
 import { isOutage } from '../database/outage'
 import { traceOf } from '../http/logging'
 import type { Routes } from '../http/routes'
@@ -29,31 +28,33 @@ const unavailable = () =>
 
 /** The routes that need PostgreSQL. They answer 503 without it, and nothing else waits for it. */
 const databaseRoutes: Routes = async (app, { context }) => {
-  const { db, migrated } = openDatabase(context.settings.databaseUrl)
+  const { db, isReady, reportOutage } = context.database
   const community = communityOf(context, db)
 
-  const keepHouse = () =>
-    migrated()
-      .then(() => sweep(db, community.now()))
-      .catch((error: Error) => app.log.warn(`Groups are unavailable: ${error.message}`))
+  const keepHouse = async () => {
+    if (!(await isReady())) return
+    await sweep(db, community.now()).catch((error: Error) =>
+      isOutage(error) ? reportOutage(error) : app.log.error(traceOf(error), 'A sweep failed'),
+    )
+  }
   let housekeeping = keepHouse()
-  const timer =
-    context.settings.databaseUrl && setInterval(() => (housekeeping = keepHouse()), SWEEP_EVERY_MS)
+  const timer = setInterval(() => (housekeeping = keepHouse()), SWEEP_EVERY_MS)
   app.addHook('onClose', async () => {
     clearInterval(timer)
     await housekeeping
-    await db.destroy()
   })
 
   app.addHook('onRequest', async (_, reply) => {
     reply.header('cache-control', 'no-store')
-    await migrated().catch(() => Promise.reject(unavailable()))
+    if (!(await isReady())) throw unavailable()
   })
   app.setErrorHandler((error, request) => {
     if (error instanceof Refusal && error.cause instanceof Error) {
       request.log.error(traceOf(error.cause), error.code)
     }
-    throw isOutage(error) ? unavailable() : error
+    if (!isOutage(error)) throw error
+    reportOutage(error)
+    throw unavailable()
   })
 
   // Many HTTP clients label even an empty body as JSON, and half of these routes take none.

@@ -18,7 +18,12 @@ export const healthRoutes: FastifyPluginAsyncZod<Options> = async (app, { contex
 
   app.get(
     '/health',
-    { schema: { summary: 'The age of each feed', response: { 200: healthSchema } } },
+    {
+      schema: {
+        summary: 'The state of the feeds and the database',
+        response: { 200: healthSchema },
+      },
+    },
     (_, reply) => {
       const timetable = context.timetable.current()
       const times = feedTimes()
@@ -34,6 +39,7 @@ export const healthRoutes: FastifyPluginAsyncZod<Options> = async (app, { contex
           tripUpdates: age(times.tripUpdates),
           alerts: age(times.alerts),
         },
+        database: context.database.state(),
       }
     },
   )
