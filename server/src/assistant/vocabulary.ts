@@ -1,4 +1,4 @@
-import { MINOR_WORDS, termsOf } from '../places/words'
+import { MINOR_WORDS, termsOf } from '@halfpast/contract/words'
 
 const wordsOf = (text: string) => new Set(text.trim().split(/\s+/))
 

@@ -1,6 +1,7 @@
 import type { LatLon } from '@halfpast/contract/geo'
 import type { FoundPlace } from '@halfpast/contract/places'
 import { CITY_CENTRE, inRegion } from '@halfpast/contract/region'
+import { termsOf } from '@halfpast/contract/words'
 
 import type { Timetable } from '../timetable/timetable'
 import type { Gazetteer } from './gazetteer'
@@ -9,7 +10,6 @@ import { nameAt } from './nameAt'
 import { networkPlacesOf } from './networkPlaces'
 import { type Hit, searchPlaces, tablesOf } from './search'
 import { vocabularyOf } from './spelling'
-import { termsOf } from './words'
 
 export type Places = {
   search: (text: string, near?: LatLon | null) => Hit[]

@@ -1,12 +1,12 @@
 import { type LatLon, metersBetween } from '@halfpast/contract/geo'
 import type { FoundPlace, PlaceKind } from '@halfpast/contract/places'
+import { plainWords, termsOf } from '@halfpast/contract/words'
 
 import { addressIn, splitAddress } from './addresses'
 import type { Gazetteer } from './gazetteer'
 import { type Match, matchTable, nameKeyOf, type Query } from './match'
 import { Fit, respacingsOf } from './spelling'
 import { placeAt, type PlaceTable } from './table'
-import { plainWords, termsOf } from './words'
 
 export type Sources = { network: PlaceTable; gazetteer: Gazetteer | null }
 

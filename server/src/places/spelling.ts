@@ -1,8 +1,8 @@
+import { termOf } from '@halfpast/contract/words'
 import SearchableMap from 'minisearch/SearchableMap'
 
 import { derived } from '../util/derived'
 import type { PlaceTable } from './table'
-import { termOf } from './words'
 
 /** How well a typed word fits a term, in percent. */
 export const Fit = { exact: 100, unfinished: 80, shortened: 66, oneTypo: 64, twoTypos: 50 } as const

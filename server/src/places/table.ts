@@ -1,11 +1,11 @@
 import type { LatLon } from '@halfpast/contract/geo'
 import { memoize } from '@halfpast/contract/memoize'
 import { type FoundPlace, placeKindSchema } from '@halfpast/contract/places'
+import { MINOR_WORDS, termsOf } from '@halfpast/contract/words'
 
 import { startsOf } from '../timetable/gtfs/columns'
 import { sharedCopy } from '../workers/shared'
 import { type SharedStrings, shareStrings, stringAt } from '../workers/sharedStrings'
-import { MINOR_WORDS, termsOf } from './words'
 
 export type PlaceRecord = FoundPlace & {
   /** What it can be found by. Each is matched on its own. */

@@ -1,6 +1,6 @@
 import { memoize } from '@halfpast/contract/memoize'
+import { termOf } from '@halfpast/contract/words'
 
-import { termOf } from '../../places/words'
 import type { Timetable, TimetableStop } from '../../timetable/timetable'
 import { derived } from '../../util/derived'
 import { BULLET, CELL_GAP, type AlertReport } from '../decode/alerts'
