@@ -1,7 +1,9 @@
 import { z } from 'zod'
 
+import { replacementSchema, substituteStopSchema } from './closures'
 import { feedIdSchema, restrictionSchema, routeBadgeSchema, stopDetailSchema } from './network'
 import { statusSchema } from './status'
+import { stoppingSchema } from './stopping'
 import { dateSchema, instantSchema } from './time'
 
 /** What every live reply starts with. */
@@ -65,6 +67,8 @@ const departureSchema = z.object({
   headsign: z.string(),
   /** The heading that a station's board groups trains and trams under. Null for buses. */
   direction: z.string().nullable(),
+  /** From here to its destination. Null for a bus, and when no station lies between. */
+  stopping: stoppingSchema.nullable().default(null),
   ...callTimeSchema.shape,
   realtime: z.boolean(),
   /** The service runs but skips this stop. Its status is `cancelled`. */
@@ -83,11 +87,38 @@ const connectingStopSchema = z.object({
 })
 export type ConnectingStop = z.infer<typeof connectingStopSchema>
 
-export const departuresQuerySchema = z.object({ stopId: feedIdSchema })
+const substituteDepartureSchema = departureSchema.extend({ stop: substituteStopSchema })
+export type SubstituteDeparture = z.infer<typeof substituteDepartureSchema>
+
+export const BOARD_LENGTH = 10
+export const LONGEST_BOARD = 100
+
+export const departuresQuerySchema = z.object({
+  stopId: feedIdSchema,
+  /** Only this route. A train's or tram's stands for its whole line. */
+  routeId: feedIdSchema.optional(),
+  /** Starts the list later than now. */
+  at: instantSchema.optional(),
+  /** This many within a day, in place of 10 within 2 hours. */
+  limit: z.coerce.number().int().min(1).max(LONGEST_BOARD).optional(),
+})
+export type DeparturesQuery = z.infer<typeof departuresQuerySchema>
 
 export const departuresReplySchema = liveStampSchema.extend({
   stop: stopDetailSchema,
   departures: z.array(departureSchema),
+  /** With no departures: when the next one leaves, if that is within 14 days. */
+  nextAt: instantSchema.nullable().default(null),
+  /** Set at a station while buses replace its trains, or will within 2 hours. */
+  substitute: z
+    .object({
+      closures: z.array(replacementSchema),
+      departures: z.array(substituteDepartureSchema),
+      /** The headsigns of buses that call near the station but take nobody on. */
+      setDownOnly: z.array(z.string()),
+    })
+    .nullable()
+    .default(null),
   /** Alerts that name this stop. */
   alerts: z.array(serviceAlertSchema),
   /** The other alerts on its routes, to be folded away. */

@@ -1,8 +1,10 @@
 import { z } from 'zod'
 
-import { liveStampSchema, serviceAlertSchema } from './live'
+import { replacementSchema, sectionSchema, substituteStopSchema } from './closures'
+import { callTimeSchema, liveStampSchema, serviceAlertSchema } from './live'
 import { feedIdSchema, routeBadgeSchema } from './network'
 import { statusSchema } from './status'
+import { stoppingSchema } from './stopping'
 import { dateSchema, instantSchema } from './time'
 
 /** "Mawson Lakes" for "Mawson Lakes Railway Station", where it is plain that stations are meant. */
@@ -33,6 +35,8 @@ export type Station = z.infer<typeof stationSchema>
 const listedStationSchema = stationSchema.extend({
   mode: lineModeSchema,
   lineIds: z.array(z.string()),
+  /** What else riders call it or come to it for, the likeliest first. */
+  aliases: z.array(z.string()).default([]),
 })
 export type ListedStation = z.infer<typeof listedStationSchema>
 
@@ -54,20 +58,6 @@ const lineStateSchema = z.enum([
 ])
 export type LineState = z.infer<typeof lineStateSchema>
 
-/** The names of the stations at each end of a stretch of line. */
-const sectionSchema = z.object({ from: z.string(), to: z.string() })
-export type Section = z.infer<typeof sectionSchema>
-
-/** Buses in place of trains, as the timetable has them. */
-const replacementSchema = z.object({
-  buses: z.array(z.string()),
-  /** Null for the whole line. */
-  section: sectionSchema.nullable(),
-  /** When the first bus leaves. */
-  from: instantSchema,
-  /** The service date of the last bus. */
-  lastDate: dateSchema,
-})
 export type Replacement = z.infer<typeof replacementSchema>
 
 const lineReasonSchema = z.discriminatedUnion('kind', [
@@ -83,7 +73,10 @@ const lineReasonSchema = z.discriminatedUnion('kind', [
     /** Set when all the late trains end at one station. */
     towards: z.string().nullable(),
   }),
-  /** Nothing is running. `at` is the next departure, or null when the timetable has none. */
+  /**
+   * Nothing is running. `at` is the next departure, or null when the timetable has none. The state
+   * is then `no_data` if that is because the timetable has run out.
+   */
   z.object({ kind: z.literal('next_train'), at: instantSchema.nullable() }),
   z.object({ kind: z.literal('untracked') }),
   z.object({ kind: z.literal('none_late') }),
@@ -96,9 +89,17 @@ const lineStatusSchema = lineBadgeSchema.extend({
   reason: lineReasonSchema,
   /** The title of an alert that explains the state. */
   cause: z.string().nullable(),
+  /** How many trains the diagram shows. */
   running: z.int(),
   /** How many of those running have live times. */
   tracked: z.int(),
+  /** The cancelled trains that should be running, or starting within the hour. */
+  cancellations: z.array(z.object({ departAt: instantSchema, origin: z.string() })).default([]),
+  /** Set when several trains have stood for much longer than a stop takes. `near` is in track order. */
+  standing: z
+    .object({ count: z.int(), near: z.array(z.string()) })
+    .nullable()
+    .default(null),
   /** Closures in the timetable that do not decide the state now. */
   comingReplacements: z.array(replacementSchema),
   /** The titles of alerts about closures that do not decide the state now. */
@@ -134,6 +135,7 @@ const runStatusSchema = z.object({
   serviceDate: dateSchema,
   status: statusSchema,
   delaySec: z.int(),
+  lastSeenLateSec: callTimeSchema.shape.lastSeenLateSec,
   /** Null when nothing live says where it is. */
   whereabouts: whereaboutsSchema.nullable(),
 })
@@ -173,13 +175,28 @@ const pairRideSchema = runStatusSchema.extend({
   arriveAt: instantSchema,
   stopsBetween: z.int(),
   express: z.boolean(),
+  /** Null for a bus, and when no station lies between. */
+  stopping: stoppingSchema.nullable().default(null),
+  /** Its headsign, when it goes on beyond the end of the ride. */
+  towards: z.string().nullable().default(null),
+  /** It is the night's last. The reply's `later` is then the first after it. */
+  last: z.boolean().default(false),
   /** It runs, but today misses this end of the ride. Its status is `cancelled`. */
   skips: z.enum(['from', 'to']).nullable(),
 })
 export type PairRide = z.infer<typeof pairRideSchema>
 
-/** `meters` is the straight line from the station that the stop stands in for. */
-const substituteStopSchema = z.object({ id: z.string(), name: z.string(), meters: z.int() })
+/** A few stations of a train's way: the last before the rider's, or the first stops if it starts there. */
+const approachSchema = z.object({
+  stations: z.array(z.string()),
+  /** The index of the rider's station. */
+  board: z.int(),
+  /** Stations are left out after the one with this index. */
+  gapAfter: z.int().nullable(),
+  /** In stations from the first, now and in `GLIDE_SEC`. Null when nothing live says where it is. */
+  train: z.object({ at: z.number(), soon: z.number() }).nullable(),
+})
+export type Approach = z.infer<typeof approachSchema>
 
 const substituteRideSchema = pairRideSchema.extend({
   board: substituteStopSchema,
@@ -198,7 +215,9 @@ export const betweenReplySchema = liveStampSchema.extend({
   changeAt: z.string().nullable(),
   /** The next few within 2 hours, by expected departure. */
   trains: z.array(pairRideSchema),
-  /** The first train that runs after those, when there are none or the last is cancelled. */
+  /** Of the first of those that can be ridden. */
+  approach: approachSchema.nullable().default(null),
+  /** The first train that runs after those, unless they end with an ordinary one that runs. */
   later: pairRideSchema.nullable(),
   /** Set when buses replace trains on the way. */
   substitute: replacementSchema
@@ -207,6 +226,8 @@ export const betweenReplySchema = liveStampSchema.extend({
       rides: z.array(substituteRideSchema),
       /** Where to catch one that goes the right way. `meters` counts from the station `near` it. */
       stop: substituteStopSchema.extend({ near: z.string() }).nullable(),
+      /** The headsigns of buses that go the right way, but take nobody on at `from`. */
+      setDownOnly: z.array(z.string()).default([]),
     })
     .nullable(),
 })

@@ -68,6 +68,59 @@ test("when the last train is cancelled, the morning's first is named", async () 
   expect(later.departAt).toBe('2027-03-03T06:00:00+10:30')
 })
 
+test("the night's last train is marked, with the first one after it", async () => {
+  const marks = async (at, updates) => {
+    const { trains, later } = await between('ADL', 'BEL', { at, updates })
+    return [trains.filter(({ last }) => last).map(({ tripId }) => tripId), later?.departAt]
+  }
+  const morning = '2027-03-03T06:00:00+10:30'
+  expect(await marks('21:00')).toEqual([[], undefined])
+  expect(await marks('22:50')).toEqual([['home-2330'], morning])
+  expect(await marks('22:50', [{ tripId: 'home-2330', cancelled: true }])).toEqual([
+    ['home-2300'],
+    morning,
+  ])
+})
+
+test.each([
+  [
+    'between the last stations',
+    2.5,
+    '08:12',
+    'Salisbury,Parafield,Mawson Lakes,Islington',
+    null,
+    1.5,
+  ],
+  ['further back', 0.2, '08:11', 'Elizabeth,Parafield,Mawson Lakes,Islington', 0, 0],
+])('the next train is drawn %s', async (_, calls, at, stations, gapAfter, place) => {
+  const { approach } = await between('ISL', 'ADL', { at, positions: [seenAt('in-0800', calls)] })
+  expect(approach).toMatchObject({
+    stations: stations.split(','),
+    board: 3,
+    gapAfter,
+    train: { at: place },
+  })
+})
+
+test('an untracked train is not drawn, and one that starts here shows its first stops', async () => {
+  expect((await between('SAL', 'ADL', { at: '08:02' })).approach).toEqual({
+    stations: ['Elizabeth', 'Salisbury'],
+    board: 1,
+    gapAfter: null,
+    train: null,
+  })
+  expect((await between('ADL', 'ELZ', { at: '08:02' })).approach).toMatchObject({
+    stations: ['Adelaide', 'Islington', 'Mawson Lakes', 'Elizabeth'],
+    board: 0,
+    gapAfter: 2,
+  })
+})
+
+test('a train is named by its sign only when it goes beyond the end of the ride', async () => {
+  const sign = async (to) => (await between('ADL', to, { at: '08:02' })).trains[0].towards
+  expect([await sign('SAL'), await sign('ELZ')]).toEqual(['Elizabeth', null])
+})
+
 test('a train after midnight belongs to the day before', async () => {
   expect((await between('ADL', 'MAW', { at: '2027-03-05 00:10' })).trains).toEqual([])
   expect((await between('ADL', 'MAW', { at: '2027-03-06 00:10' })).trains).toMatchObject([
@@ -82,6 +135,16 @@ test('with no direct train, the station to change at is named', async () => {
     trains: [],
     later: null,
   })
+})
+
+test('a trip with a change is told of a closure on either train', async () => {
+  const at = '2027-03-07 11:55'
+  const closure = { lines: ['Gawler'], buses: ['GA1'], rides: [] }
+  expect(await between('SAL', 'BEL', { at })).toMatchObject({
+    changeAt: 'Adelaide',
+    substitute: { ...closure, stop: { id: 'sal' } },
+  })
+  expect((await between('BEL', 'SAL', { at })).substitute).toMatchObject(closure)
 })
 
 test('a part closure gives buses across it, and leaves the open part alone', async () => {

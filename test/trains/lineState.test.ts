@@ -3,7 +3,8 @@ import { allLines } from '@halfpast/server/trains/lineStatus'
 import { expect, test } from 'vitest'
 
 import { timetableOf } from '../support/network'
-import { momentOf, seenAt } from './support'
+import { liveOf, secOf } from '../support/realtime'
+import { momentOf, railway, seenAt } from './support'
 
 // At 08:02 four Gawler trains are running: in-0740, in-0750, in-0800 and out-0750.
 const gawler = async (live) => allLines(await momentOf({ at: '08:02', ...live }))[0]
@@ -19,12 +20,14 @@ test.each([
   ['a train 121 s behind', [late('in-0800', 121)], 'minor_delays'],
   ['a train 10 minutes late', [late('in-0800', 600)], 'minor_delays'],
   ['a train over 10 minutes late', [late('in-0800', 601)], 'major_delays'],
-  ['one cancelled', [...PUNCTUAL, cancelled('in-0810')], 'on_time'],
+  ['one cancelled', [...PUNCTUAL, cancelled('in-0810')], 'minor_delays'],
+  ['one cancelled, and nothing tracked', [cancelled('in-0810')], 'minor_delays'],
+  ['a late train that has yet to start', [...PUNCTUAL, late('in-0830', 700)], 'on_time'],
   ['two cancelled within the hour', [cancelled('in-0810'), cancelled('in-0900')], 'major_delays'],
   [
     'a second cancelled beyond the hour',
     [...PUNCTUAL, cancelled('in-0810'), cancelled('in-0910')],
-    'on_time',
+    'minor_delays',
   ],
 ])('%s', async (_, updates, state) => {
   expect(await gawler({ updates })).toMatchObject({ state, running: 4 })
@@ -35,6 +38,40 @@ test('the reason counts the late trains and says which way they go', async () =>
     tracked: 2,
     reason: { kind: 'late', count: 2, leastSec: 200, mostSec: 380, towards: 'Adelaide' },
   })
+})
+
+test('a cancelled train is named, even while another is late', async () => {
+  expect(await gawler({ updates: [late('in-0800', 200), cancelled('in-0750')] })).toMatchObject({
+    reason: { kind: 'late' },
+    cancellations: [{ departAt: '2027-03-02T07:50:00+10:30', origin: 'Elizabeth' }],
+  })
+})
+
+test('several standing trains are placed, and one alone is not', async () => {
+  const standingAfter = async (...positions) => {
+    let after = null
+    for (const at of ['08:02', '08:03', '08:04', '08:05', '08:06', '08:07'])
+      after = await liveOf(railway, { at, positions }, { after })
+    return allLines({ ...after, nowSec: secOf('08:07') })[0].standing
+  }
+  const [first, second] = [seenAt('in-0750', 2.3, 0), seenAt('out-0750', 2.2, 0)]
+  expect(await standingAfter(first, second)).toEqual({
+    count: 2,
+    near: ['Mawson Lakes', 'Parafield'],
+  })
+  expect(await standingAfter(first)).toBeNull()
+})
+
+test('a timetable that has run out does not say that a line is not running', async () => {
+  const timetable = timetableOf(`
+    service summer days=daily from=2027-01-01 to=2027-02-28
+    route BEL train service=summer
+      A      B
+      08:00  08:20`)
+  const stateAt = async (at) => allLines(await momentOf({ at }, timetable))[0].state
+  expect(await stateAt('2027-02-27 23:00')).toBe('not_running')
+  expect(await stateAt('2027-02-28 23:00')).toBe('no_data')
+  expect(await stateAt('2027-03-02 08:05')).toBe('no_data')
 })
 
 test('a line with every train cancelled is closed', async () => {

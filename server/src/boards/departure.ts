@@ -6,6 +6,7 @@ import { disruptionAt, type Call } from '../rides/ride'
 import { isCityAhead, restrictionAt, routeOfPattern, stopAt } from '../timetable/patterns'
 import type { Timetable } from '../timetable/timetable'
 import { headsignAt, headsignOf, patternOfTrip } from '../timetable/trips'
+import { stoppingAhead } from '../trains/stopping'
 
 /** Every line runs to or from the city, but trams also cross it. */
 const directionOf = (timetable: Timetable, trip: number, call: number) => {
@@ -34,6 +35,7 @@ export const departureOf = (timetable: Timetable, at: Call): Departure => {
     zone: stop.zone,
     headsign: headsignAt(timetable, trip, call),
     direction: directionOf(timetable, trip, call),
+    stopping: stoppingAhead(timetable, at),
     ...time,
     realtime: time.expectedAt !== null,
     notStopping: disruptionAt(at) === 'not_stopping',

@@ -26,7 +26,8 @@ export const boardRoutes: Routes = async (app, { context }) => {
   app.get(
     '/departures',
     { schema: { querystring: departuresQuerySchema, response: { 200: departuresReplySchema } } },
-    ({ query }, reply) => sendLive(reply, () => boardOf(live.current(), query.stopId, nowSec())),
+    ({ query }, reply) =>
+      sendLive(reply, () => boardOf(live.current(), query.stopId, nowSec(), query)),
   )
 
   app.get('/vehicles', { schema: { response: { 200: vehiclesReplySchema } } }, (_, reply) =>

@@ -126,6 +126,12 @@ export const closuresOf = ({ timetable, nowSec }: Moment, line: RailLine) => {
   return closures.filter(({ toSec }) => toSec >= nowSec)
 }
 
+/** A line's first closure that touches some of its links, and starts by `untilSec`. */
+export const closureAcross = (moment: Moment, line: RailLine, links: number[], untilSec: number) =>
+  closuresOf(moment, line).find(
+    (closure) => closure.fromSec <= untilSec && closure.links.some((link) => links.includes(link)),
+  )
+
 export const closesWholeLine = (line: RailLine, closure: Closure) =>
   closure.links.length === line.layout.links.length
 
@@ -134,6 +140,7 @@ export const describeClosure = (
   line: RailLine,
   closure: Closure,
 ): Replacement => ({
+  lines: [line.badge.name],
   buses: [
     ...new Set(closure.busPatterns.map((pattern) => routeOfPattern(timetable, pattern).name)),
   ].toSorted(),

@@ -1,30 +1,45 @@
 import { Refusal } from '@halfpast/contract/errors'
-import type { DiagramTrain } from '@halfpast/contract/trains'
+import type { DiagramPoint, DiagramTrain } from '@halfpast/contract/trains'
 
 import type { Moment } from '../live/read'
+import { arrivalTimeOf } from '../rides/callTime'
 import { alertsOfLine, lineStatus } from './lineStatus'
-import { ABOUT_TO_LEAVE_SEC, trainsOfLine } from './lineTrains'
-import { railLines, stationName, type RailLine } from './railLines'
-import { placeOnDiagram, whereaboutsOf } from './whereabouts'
+import type { LineTrain } from './lineTrains'
+import {
+  headingOf,
+  nameOfCall,
+  railLines,
+  stationName,
+  type Course,
+  type RailLine,
+} from './railLines'
+import { placeOnCourse, toHundredths, whereaboutsOf } from './whereabouts'
 
-/** The trains under way, and those seen waiting to leave their first station. */
-const diagramTrains = (moment: Moment, line: RailLine): DiagramTrain[] =>
-  trainsOfLine(moment, line, moment.nowSec + ABOUT_TO_LEAVE_SEC)
-    .filter(
-      ({ running, cancelled, next, times }) =>
-        running || (!cancelled && next === 0 && times.progress?.atStop),
-    )
-    .map(({ times, next, course, status, delaySec, destination }) => ({
-      tripId: moment.timetable.trips.ids[times.trip]!,
-      serviceDate: times.serviceDate,
-      status,
-      delaySec,
-      whereabouts: whereaboutsOf(moment, line, course, times),
-      destination,
-      heading: course.rows[0]! < course.rows.at(-1)! ? ('down' as const) : ('up' as const),
-      ...placeOnDiagram(moment.nowSec, line, course, times, next),
-    }))
-    .toSorted((a, b) => a.at.row - b.at.row)
+const pointAt = ({ layout }: RailLine, { rows }: Course, steps: number): DiagramPoint => {
+  const [from, to] = [rows[Math.floor(steps)]!, rows[Math.ceil(steps)]!]
+  const blend = (a: number, b: number) => toHundredths(a + (b - a) * (steps % 1))
+  return { row: blend(from, to), lane: blend(layout.rows[from]!.lane, layout.rows[to]!.lane) }
+}
+
+const describeTrain = (
+  { timetable, nowSec }: Moment,
+  line: RailLine,
+  { times, course, next, last, status, delaySec }: LineTrain,
+): DiagramTrain => {
+  const { at, soon } = placeOnCourse(course, times, nowSec)
+  return {
+    tripId: timetable.trips.ids[times.trip]!,
+    serviceDate: times.serviceDate,
+    status,
+    delaySec,
+    lastSeenLateSec: arrivalTimeOf({ times, call: next }).lastSeenLateSec,
+    whereabouts: whereaboutsOf(course, times, nowSec),
+    destination: nameOfCall(course, last),
+    heading: headingOf(course),
+    at: pointAt(line, course, at),
+    soon: pointAt(line, course, soon),
+  }
+}
 
 export const lineDiagram = (moment: Moment, lineId: string) => {
   const { timetable } = moment
@@ -33,7 +48,7 @@ export const lineDiagram = (moment: Moment, lineId: string) => {
   )
   if (!line) throw new Refusal('missing', 'not_found', 'This line is not in the current timetable.')
 
-  const { status, closedLinks } = lineStatus(moment, line)
+  const { status, closedLinks, drawn } = lineStatus(moment, line)
   return {
     line: status,
     closedLinks,
@@ -43,7 +58,9 @@ export const lineDiagram = (moment: Moment, lineId: string) => {
       lane,
     })),
     links: line.layout.links,
-    trains: diagramTrains(moment, line),
+    trains: drawn
+      .map((train) => describeTrain(moment, line, train))
+      .toSorted((a, b) => a.at.row - b.at.row),
     alerts: alertsOfLine(moment, line),
   }
 }

@@ -1,10 +1,11 @@
-import { HOUR_SEC, isoFromSec } from '@halfpast/contract/time'
+import { adelaideDate, HOUR_SEC, isoFromSec } from '@halfpast/contract/time'
 import type { LineReason, LineState } from '@halfpast/contract/trains'
 
 import type { Moment } from '../live/read'
+import { lastServiceDate } from '../timetable/serviceDays'
 import { closesWholeLine, describeClosure, type Closure } from './closures'
-import { countTrains, nextStartSec, type LineTrain } from './lineTrains'
-import { linksOfCalls, sectionOf, type RailLine } from './railLines'
+import { isTracked, nextStartSec, type LineTrain } from './lineTrains'
+import { headingOf, linksOfCalls, nameOfCall, sectionOf, type RailLine } from './railLines'
 
 type Verdict = { state: LineState; reason: LineReason; closedLinks?: number[] }
 
@@ -14,15 +15,26 @@ const MAJOR_CANCELLATIONS = 2
 const reaches = (train: LineTrain, link: number) =>
   linksOfCalls(train.course, train.first, train.last).includes(link)
 
-/** A closure decides the state once the last train through it has finished, and its buses come next. */
+/**
+ * Whether trains still serve a closure's track. Until its first bus leaves, any train counts. After
+ * that, the last ones may still be on their way, so it takes one that has yet to start, each way.
+ */
+const isStillServed = ({ links, fromSec }: Closure, trains: LineTrain[], nowSec: number) => {
+  const covers = (some: LineTrain[]) =>
+    links.every((link) => some.some((train) => reaches(train, link)))
+  if (nowSec < fromSec) return covers(trains)
+  return ['down', 'up'].every((heading) =>
+    covers(trains.filter(({ running, course }) => !running && headingOf(course) === heading)),
+  )
+}
+
 const replaced = (
   moment: Moment,
   line: RailLine,
   trains: LineTrain[],
   closure?: Closure,
 ): Verdict | null => {
-  if (!closure || closure.links.every((link) => trains.some((train) => reaches(train, link))))
-    return null
+  if (!closure || isStillServed(closure, trains, moment.nowSec)) return null
   const closed = trains.length === 0 && closesWholeLine(line, closure)
   const busesDue = closure.fromSec <= moment.nowSec + HOUR_SEC
   if (!busesDue && !(closed && closure.toSec < (nextStartSec(moment, line) ?? Infinity)))
@@ -55,56 +67,63 @@ const cutShort = ({ timetable }: Moment, line: RailLine, trains: LineTrain[]): V
   }
 }
 
-const delayed = (trains: LineTrain[], cancelled: number): Verdict | null => {
-  if (cancelled > 0 && trains.length === 0)
-    return { state: 'closed', reason: { kind: 'all_cancelled' } }
-  if (cancelled >= MAJOR_CANCELLATIONS)
-    return { state: 'major_delays', reason: { kind: 'cancelled', count: cancelled } }
-  const late = trains.filter(({ status }) => status === 'late')
+const lateReason = (drawn: LineTrain[]) => {
+  const late = drawn.filter(({ status }) => status === 'late')
   if (late.length === 0) return null
-
   const delays = late.map(({ delaySec }) => delaySec)
-  const mostSec = Math.max(...delays)
-  const destinations = [...new Set(late.map(({ destination }) => destination))]
-  const towards = destinations.length === 1 ? destinations[0]! : null
+  const destinations = [...new Set(late.map(({ course, last }) => nameOfCall(course, last)))]
   return {
-    state: mostSec > MAJOR_DELAY_SEC ? 'major_delays' : 'minor_delays',
-    reason: { kind: 'late', count: late.length, leastSec: Math.min(...delays), mostSec, towards },
+    kind: 'late' as const,
+    count: late.length,
+    leastSec: Math.min(...delays),
+    mostSec: Math.max(...delays),
+    towards: destinations.length === 1 ? destinations[0]! : null,
   }
 }
 
-const undisturbed = (
-  moment: Moment,
-  line: RailLine,
-  trains: LineTrain[],
-  cancelled: number,
-): Verdict => {
-  const { running, tracked } = countTrains(trains, moment.nowSec)
-  const state = tracked > 0 && tracked * 2 >= running ? 'on_time' : 'no_data'
-  if (cancelled > 0) return { state, reason: { kind: 'cancelled', count: cancelled } }
-  if (running > 0)
-    return { state, reason: { kind: state === 'on_time' ? 'none_late' : 'untracked' } }
+const delayed = (due: LineTrain[], drawn: LineTrain[]): Verdict | null => {
+  const count = due.filter(({ cancelled }) => cancelled).length
+  const late = lateReason(drawn)
+  if (count > 0 && count === due.length)
+    return { state: 'closed', reason: { kind: 'all_cancelled' } }
+  if (count >= MAJOR_CANCELLATIONS)
+    return { state: 'major_delays', reason: { kind: 'cancelled', count } }
+  if (late)
+    return { state: late.mostSec > MAJOR_DELAY_SEC ? 'major_delays' : 'minor_delays', reason: late }
+  return count > 0 ? { state: 'minor_delays', reason: { kind: 'cancelled', count } } : null
+}
 
+const undisturbed = (drawn: LineTrain[]): Verdict | null => {
+  if (drawn.length === 0) return null
+  return drawn.filter(isTracked).length * 2 >= drawn.length
+    ? { state: 'on_time', reason: { kind: 'none_late' } }
+    : { state: 'no_data', reason: { kind: 'untracked' } }
+}
+
+/** A timetable that has run out says nothing of whether trains run. */
+const idle = (moment: Moment, line: RailLine, trains: LineTrain[]): Verdict => {
   const atSec = nextStartSec(moment, line)
+  const hasRunOut =
+    atSec === undefined && lastServiceDate(moment.timetable) <= adelaideDate(moment.nowSec * 1000)
   return {
-    state: trains.length === 0 ? 'not_running' : state,
+    state: trains.length > 0 || hasRunOut ? 'no_data' : 'not_running',
     reason: { kind: 'next_train', at: atSec === undefined ? null : isoFromSec(atSec) },
   }
 }
 
-/** A line's state, from its trains that are running or due within the hour, and its next closure. */
+/** A line's state, from its trains that are running or `due` within the hour, and its next closure. */
 export const judgeLine = (
   moment: Moment,
   line: RailLine,
-  due: LineTrain[],
+  { due, drawn }: { due: LineTrain[]; drawn: LineTrain[] },
   closure?: Closure,
 ): Verdict => {
   const trains = due.filter(({ cancelled }) => !cancelled)
-  const cancelled = due.length - trains.length
   return (
     replaced(moment, line, trains, closure) ??
     cutShort(moment, line, trains) ??
-    delayed(trains, cancelled) ??
-    undisturbed(moment, line, trains, cancelled)
+    delayed(due, drawn) ??
+    undisturbed(drawn) ??
+    idle(moment, line, trains)
   )
 }

@@ -1,12 +1,13 @@
 import type { ServiceAlert } from '@halfpast/contract/live'
-import { HOUR_SEC } from '@halfpast/contract/time'
+import { HOUR_SEC, isoFromSec } from '@halfpast/contract/time'
 import type { LineState, LineStatus } from '@halfpast/contract/trains'
 
 import type { Moment } from '../live/read'
 import { closuresOf, describeClosure } from './closures'
 import { judgeLine } from './lineState'
-import { countTrains, trainsOfLine } from './lineTrains'
-import { railLines, type RailLine } from './railLines'
+import { drawnTrains, isTracked, trainsOfLine, type LineTrain } from './lineTrains'
+import { nameOfCall, railLines, type RailLine } from './railLines'
+import { placeOnCourse } from './whereabouts'
 
 const ABOUT_DISRUPTION = /\b(?:delay|disrupt|incident|signal|cancel|suspend|break ?down)/i
 
@@ -23,23 +24,46 @@ const causeOf = (state: LineState, alerts: ServiceAlert[]) => {
   )
 }
 
-export const lineStatus = (
-  moment: Moment,
-  line: RailLine,
-): { status: LineStatus; closedLinks: number[] } => {
-  const trains = trainsOfLine(moment, line, moment.nowSec + HOUR_SEC)
+const cancellationsOf = (due: LineTrain[]) =>
+  due
+    .filter(({ cancelled }) => cancelled)
+    .toSorted((a, b) => a.times.scheduledDepartures[0]! - b.times.scheduledDepartures[0]!)
+    .map(({ times, course }) => ({
+      departAt: isoFromSec(times.scheduledDepartures[0]!),
+      origin: nameOfCall(course, 0),
+    }))
+
+/** One standing train is only a late one. Several mark trouble on the track. */
+const standingOf = (drawn: LineTrain[], nowSec: number) => {
+  const places = drawn
+    .filter(({ running, times }) => running && times.progress?.held)
+    .map(({ course, times }) => {
+      const step = Math.round(placeOnCourse(course, times, nowSec).at)
+      return { row: course.rows[step]!, name: course.names[step]! }
+    })
+    .toSorted((a, b) => b.row - a.row)
+  if (places.length < 2) return null
+  return { count: places.length, near: [...new Set(places.map(({ name }) => name))] }
+}
+
+export const lineStatus = (moment: Moment, line: RailLine) => {
+  const due = trainsOfLine(moment, line, moment.nowSec + HOUR_SEC)
+  const drawn = drawnTrains(due, moment.nowSec)
   const closures = closuresOf(moment, line)
   const alerts = alertsOfLine(moment, line)
-  const { state, reason, closedLinks = [] } = judgeLine(moment, line, trains, closures[0])
+  const { state, reason, closedLinks = [] } = judgeLine(moment, line, { due, drawn }, closures[0])
   const cause = causeOf(state, alerts)
 
-  const status = {
+  const status: LineStatus = {
     ...line.badge,
     routeIds: line.routeIds,
     state,
     reason,
     cause: cause?.header ?? null,
-    ...countTrains(trains, moment.nowSec),
+    running: drawn.length,
+    tracked: drawn.filter(isTracked).length,
+    cancellations: cancellationsOf(due),
+    standing: standingOf(drawn, moment.nowSec),
     comingReplacements: closures
       .slice(reason.kind === 'replaced' ? 1 : 0)
       .map((closure) => describeClosure(moment.timetable, line, closure)),
@@ -47,7 +71,7 @@ export const lineStatus = (
       .filter((alert) => alert.kind === 'closure' && alert !== cause)
       .map(({ header }) => header),
   }
-  return { status, closedLinks }
+  return { status, closedLinks, drawn }
 }
 
 export const allLines = (moment: Moment) =>

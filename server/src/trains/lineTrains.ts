@@ -3,11 +3,10 @@ import { HOUR_SEC } from '@halfpast/contract/time'
 
 import { currentDelay, nextCall, runTimes, type Moment } from '../live/read'
 import { runsDue } from '../timetable/calls'
-import { stopAt } from '../timetable/patterns'
-import { stationName, type RailLine } from './railLines'
+import type { RailLine } from './railLines'
 import { searchAhead } from './searchAhead'
 
-export const ABOUT_TO_LEAVE_SEC = 600
+const ABOUT_TO_LEAVE_SEC = 600
 
 /** How long ago a train can have been due to start, and still be under way. */
 const LOOK_BACK_SEC = 4 * HOUR_SEC
@@ -27,7 +26,7 @@ const unfinishedRuns = (
 export const trainsOfLine = (moment: Moment, line: RailLine, untilSec: number) =>
   [...line.courses].flatMap(([pattern, course]) =>
     unfinishedRuns(moment, pattern, untilSec).map(({ times, next }) => {
-      const { timetable, nowSec } = moment
+      const { nowSec } = moment
       const served = [...times.arrivals.keys()].filter((call) => !times.skippedCalls.includes(call))
       const cancelled = times.cancelled || served.length < 2
       const first = served[0] ?? 0
@@ -46,27 +45,27 @@ export const trainsOfLine = (moment: Moment, line: RailLine, untilSec: number) =
         running: !cancelled && started && next <= last,
         status: statusOf(delaySec, cancelled),
         delaySec: delaySec ?? 0,
-        destination: stationName(timetable, stopAt(timetable, pattern, last)),
       }
     }),
   )
 
 export type LineTrain = ReturnType<typeof trainsOfLine>[number]
 
-const isTracked = ({ status }: LineTrain) => status !== 'scheduled' && status !== 'cancelled'
+export const isTracked = ({ status }: LineTrain) => status !== 'scheduled' && status !== 'cancelled'
 
-/** A short line has moments with every train at a terminus. Then those about to leave are counted. */
-export const countTrains = (trains: LineTrain[], nowSec: number) => {
-  const underWay = trains.filter((train) => train.running)
+/**
+ * The trains that the diagram shows and the summary counts: those under way, and those seen waiting
+ * to leave. A short line has moments with none, and then any tracked one about to leave stands in.
+ */
+export const drawnTrains = (trains: LineTrain[], nowSec: number) => {
   const aboutToLeave = (train: LineTrain) =>
     isTracked(train) &&
     train.next === 0 &&
-    train.times.departures[0]! <= nowSec + ABOUT_TO_LEAVE_SEC
-  const running = underWay.length > 0 ? underWay : trains.filter(aboutToLeave)
-  return {
-    running: running.length,
-    tracked: running.filter(isTracked).length,
-  }
+    train.times.scheduledDepartures[0]! <= nowSec + ABOUT_TO_LEAVE_SEC
+  const seen = trains.filter(
+    (train) => train.running || (aboutToLeave(train) && train.times.progress?.atStop),
+  )
+  return seen.length > 0 ? seen : trains.filter(aboutToLeave)
 }
 
 /** When the line's next train sets out, or undefined when the timetable has none. */

@@ -1,6 +1,7 @@
+import type { Section } from '@halfpast/contract/closures'
 import { metersBetween } from '@halfpast/contract/geo'
 import { LINES } from '@halfpast/contract/lines'
-import { shortStationName, type LineBadge, type Section } from '@halfpast/contract/trains'
+import { shortStationName, type LineBadge } from '@halfpast/contract/trains'
 
 import { routeOfPattern, stopsOfPattern } from '../timetable/patterns'
 import { stationOf } from '../timetable/stops'
@@ -11,6 +12,8 @@ import { layOut, rowsBetween, type Layout } from './layout'
 /** The way of one pattern over a layout, in steps from station to station, called at or not. */
 export type Course = {
   rows: number[]
+  /** The station of each step. */
+  names: string[]
   /** In straight lines from the first step. */
   meters: number[]
   /** The link from each step to the next. */
@@ -45,6 +48,11 @@ export const linksAlong = ({ links }: Layout, rows: number[]) =>
 export const linksOfCalls = ({ links, stepOfCall }: Course, from: number, to: number) =>
   links.slice(stepOfCall[from], stepOfCall[to])
 
+export const nameOfCall = ({ names, stepOfCall }: Course, call: number) => names[stepOfCall[call]!]!
+
+/** On the diagram, which has the city at the bottom. */
+export const headingOf = ({ rows }: Course) => (rows[0]! < rows.at(-1)! ? 'down' : 'up')
+
 /** Names the two ends of some links, the city end first. */
 export const sectionOf = (timetable: Timetable, { layout }: RailLine, links: number[]): Section => {
   const rows = links.flatMap((link) => layout.links[link]!)
@@ -66,7 +74,8 @@ const courseOf = ({ stops }: Timetable, layout: Layout, stations: number[]): Cou
   const meters = places.map(
     (place, step) => (total += metersBetween(places[step - 1] ?? place, place)),
   )
-  return { rows, meters, links: linksAlong(layout, rows), stepOfCall }
+  const names = places.map(({ name }) => shortStationName(name))
+  return { rows, names, meters, links: linksAlong(layout, rows), stepOfCall }
 }
 
 const buildLine = (timetable: Timetable, id: string): RailLine => {
@@ -94,3 +103,15 @@ export const railLines = derived((timetable: Timetable) => {
   const known = LINES.map(({ id }) => id).filter((id) => present.includes(id))
   return [...new Set([...known, ...present])].map((id) => buildLine(timetable, id))
 })
+
+/** Undefined for a bus. */
+export const lineOfPattern = (timetable: Timetable, pattern: number) =>
+  routeOfPattern(timetable, pattern).lineId === null
+    ? undefined
+    : railLines(timetable).find(({ courses }) => courses.has(pattern))
+
+export const courseOfPattern = (timetable: Timetable, pattern: number) =>
+  lineOfPattern(timetable, pattern)?.courses.get(pattern)
+
+export const linesAt = (timetable: Timetable, station: number) =>
+  railLines(timetable).filter(({ layout }) => layout.rows.some((row) => row.station === station))

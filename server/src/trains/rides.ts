@@ -6,9 +6,10 @@ import { departureTimeOf } from '../rides/callTime'
 import type { Coming } from '../rides/coming'
 import { boardingOf, disruptionOf } from '../rides/ride'
 import type { Hop } from '../timetable/calls'
-import { canAlight, canBoard, routeOfPattern } from '../timetable/patterns'
+import { routeOfPattern } from '../timetable/patterns'
 import { headsignOf } from '../timetable/trips'
-import { railLines } from './railLines'
+import { courseOfPattern } from './railLines'
+import { servedCalls, stoppingBetween } from './stopping'
 import { whereaboutsOf } from './whereabouts'
 
 /** How far ahead a pair's list looks. */
@@ -19,26 +20,30 @@ const SKIPPED_END = { cancelled: null, not_stopping: 'from', skips_destination: 
 export const describeRide = (moment: Moment, run: Coming<Hop>): PairRide => {
   const { timetable } = moment
   const { pattern, board, alight, times } = run
-  const line = railLines(timetable).find(({ courses }) => courses.has(pattern))
-  const { status, delaySec } = departureTimeOf(boardingOf(run))
+  const course = courseOfPattern(timetable, pattern)
+  const { status, delaySec, lastSeenLateSec, scheduledAt, expectedAt } = departureTimeOf(
+    boardingOf(run),
+  )
   const disruption = disruptionOf(run)
-  const takesRiders = (call: number) =>
-    !times.skippedCalls.includes(call) &&
-    (canBoard(timetable, pattern, call) || canAlight(timetable, pattern, call))
+  const headsign = headsignOf(timetable, times.trip)
 
   return {
     tripId: timetable.trips.ids[times.trip]!,
     serviceDate: times.serviceDate,
     status: disruption ? 'cancelled' : status,
     delaySec,
-    whereabouts: line ? whereaboutsOf(moment, line, line.courses.get(pattern)!, times) : null,
+    lastSeenLateSec,
+    whereabouts: course ? whereaboutsOf(course, times, moment.nowSec) : null,
     route: routeOfPattern(timetable, pattern).badge,
-    departAt: isoFromSec(run.departSec),
+    departAt: expectedAt ?? scheduledAt,
     arriveAt: isoFromSec(
       (stopsAt(times, board) ? times.arrivals : times.scheduledArrivals)[alight]!,
     ),
-    stopsBetween: [...times.arrivals.keys()].slice(board + 1, alight).filter(takesRiders).length,
-    express: isExpress(headsignOf(timetable, times.trip)),
+    stopsBetween: servedCalls(timetable, run).length,
+    express: isExpress(headsign),
+    stopping: stoppingBetween(timetable, run),
+    towards: alight < times.arrivals.length - 1 ? headsign : null,
+    last: false,
     skips: disruption && SKIPPED_END[disruption],
   }
 }

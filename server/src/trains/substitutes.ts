@@ -1,49 +1,38 @@
-import { metersBetween } from '@halfpast/contract/geo'
 import { DAY_SEC, HOUR_SEC } from '@halfpast/contract/time'
 import type { BetweenReply } from '@halfpast/contract/trains'
 
 import type { Moment } from '../live/read'
 import { comingRuns } from '../rides/coming'
 import type { Hop } from '../timetable/calls'
-import { canAlight, canBoard, stopAt, stopsOfPattern } from '../timetable/patterns'
+import { canAlight, canBoard, stopsOfPattern } from '../timetable/patterns'
 import type { Timetable } from '../timetable/timetable'
-import { closuresOf, describeClosure, SUBSTITUTE_REACH_METERS } from './closures'
+import { closureAcross, describeClosure } from './closures'
 import { linksOfCalls, stationName, type RailLine } from './railLines'
 import { describeRide, WINDOW_SEC } from './rides'
+import { callNear, setDownOnly, stopFor } from './substituteStops'
 
 /** Two stations, and the trains from the first to the second. */
-type Pair = { from: number; to: number; hops: (Hop & { line: RailLine })[] }
+export type Pair = { from: number; to: number; hops: (Hop & { line: RailLine })[] }
 
 const MOST_BUSES = 3
 
-const stopFor = (timetable: Timetable, station: number, pattern: number, call: number) => {
-  const stop = timetable.stops[stopAt(timetable, pattern, call)]!
-  return {
-    id: stop.id,
-    name: stop.name,
-    meters: Math.round(metersBetween(stop, timetable.stops[station]!)),
-  }
-}
-
-const busHops = (
+/** The buses that pass near one station and then set down near another, whether or not they pick up. */
+const passingBuses = (
   timetable: Timetable,
   { from, to }: Omit<Pair, 'hops'>,
-  pattern: number,
-): Hop[] => {
-  const nearestCall = (station: number, allows: typeof canBoard) => {
-    const meters = Array.from(
-      stopsOfPattern(timetable, pattern),
-      (_, call) => stopFor(timetable, station, pattern, call).meters,
-    )
-    const call = meters.indexOf(Math.min(...meters))
-    return meters[call]! <= SUBSTITUTE_REACH_METERS && allows(timetable, pattern, call)
-      ? call
-      : null
-  }
-  const board = nearestCall(from, canBoard)
-  const alight = nearestCall(to, canAlight)
-  return board !== null && alight !== null && board < alight ? [{ pattern, board, alight }] : []
-}
+  patterns: number[],
+): Hop[] =>
+  patterns.flatMap((pattern) => {
+    const board = callNear(timetable, from, pattern)
+    const alight = callNear(timetable, to, pattern)
+    if (board === null || alight === null || board >= alight) return []
+    return canAlight(timetable, pattern, alight) ? { pattern, board, alight } : []
+  })
+
+const busHops: typeof passingBuses = (timetable, ends, patterns) =>
+  passingBuses(timetable, ends, patterns).filter(({ pattern, board }) =>
+    canBoard(timetable, pattern, board),
+  )
 
 /** Where a rider meets the buses, which need not reach both ends of the trip. */
 const firstStopOnTheWay = (timetable: Timetable, { hops }: Pair, busPatterns: number[]) => {
@@ -51,7 +40,7 @@ const firstStopOnTheWay = (timetable: Timetable, { hops }: Pair, busPatterns: nu
   const stations = [...stopsOfPattern(timetable, pattern).subarray(board, alight + 1)]
   for (const [index, from] of stations.entries()) {
     for (const to of stations.slice(index + 1)) {
-      const [hop] = busPatterns.flatMap((bus) => busHops(timetable, { from, to }, bus))
+      const [hop] = busHops(timetable, { from, to }, busPatterns)
       if (hop)
         return {
           ...stopFor(timetable, from, hop.pattern, hop.board),
@@ -67,9 +56,7 @@ const closuresBetween = (moment: Moment, { hops }: Pair, untilSec: number) =>
   [...new Map(hops.map((hop) => [hop.line, hop]))]
     .flatMap(([line, { pattern, board, alight }]) => {
       const needed = linksOfCalls(line.courses.get(pattern)!, board, alight)
-      const closure = closuresOf(moment, line).find(
-        ({ fromSec, links }) => fromSec <= untilSec && links.some((link) => needed.includes(link)),
-      )
+      const closure = closureAcross(moment, line, needed, untilSec)
       return closure ? { line, closure } : []
     })
     .toSorted((a, b) => a.closure.fromSec - b.closure.fromSec)
@@ -86,7 +73,7 @@ export const substituteFor = (
   if (!first) return null
 
   const busPatterns = [...new Set(closures.flatMap(({ closure }) => closure.busPatterns))]
-  const hops = busPatterns.flatMap((pattern) => busHops(timetable, pair, pattern))
+  const hops = busHops(timetable, pair, busPatterns)
   const runs = comingRuns(
     moment,
     hops,
@@ -100,6 +87,8 @@ export const substituteFor = (
 
   return {
     ...describeClosure(timetable, first.line, { ...first.closure, busPatterns }),
+    lines: closures.map(({ line }) => line.badge.name),
+    setDownOnly: setDownOnly(timetable, passingBuses(timetable, pair, busPatterns)),
     stop: firstStopOnTheWay(timetable, pair, busPatterns),
     rides: runs.slice(0, MOST_BUSES).map((run) => ({
       ...describeRide(moment, run),

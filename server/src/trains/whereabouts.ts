@@ -1,8 +1,8 @@
 import { clampFraction } from '@halfpast/contract/geo'
-import { GLIDE_SEC, type DiagramPoint, type Whereabouts } from '@halfpast/contract/trains'
+import { GLIDE_SEC, type Whereabouts } from '@halfpast/contract/trains'
 
-import type { Moment, RunTimes } from '../live/read'
-import { stationName, type Course, type RailLine } from './railLines'
+import { nextCall, type RunTimes } from '../live/read'
+import type { Course } from './railLines'
 
 /** A train this close to a station it calls at has just left it, or is approaching it. */
 const CLOSE_METERS = 800
@@ -19,15 +19,11 @@ const metersAlong = ({ meters, stepOfCall }: Course, next: number, share: number
 }
 
 export const whereaboutsOf = (
-  { timetable, nowSec }: Moment,
-  { layout }: RailLine,
   course: Course,
   times: RunTimes,
+  nowSec: number,
 ): Whereabouts | null => {
-  const near = (kind: Whereabouts['kind'], step: number) => ({
-    kind,
-    station: stationName(timetable, layout.rows[course.rows[step]!]!.station),
-  })
+  const near = (kind: Whereabouts['kind'], step: number) => ({ kind, station: course.names[step]! })
   const { progress } = times
   if (times.cancelled) return null
   if (times.waitingForIncoming) return near('awaiting_incoming', 0)
@@ -47,31 +43,24 @@ export const whereaboutsOf = (
     : near('approaching', course.stepOfCall[next]!)
 }
 
-const pointAt = ({ layout }: RailLine, { meters, rows }: Course, at: number): DiagramPoint => {
+const stepsAlong = ({ meters }: Course, at: number) => {
   const step = Math.max(
     0,
     meters.findLastIndex((stepMeters) => stepMeters <= at),
   )
-  const [upper, lower = upper] = rows.slice(step, step + 2) as [number, number?]
-  const share = lower === upper ? 0 : (at - meters[step]!) / (meters[step + 1]! - meters[step]!)
-  const blend = (a: number, b: number) => Math.round((a + (b - a) * share) * 100) / 100
-  return {
-    row: blend(upper, lower),
-    lane: blend(layout.rows[upper]!.lane, layout.rows[lower]!.lane),
-  }
+  const [from, to] = meters.slice(step, step + 2) as [number, number?]
+  return to === undefined ? step : step + (at - from) / (to - from)
 }
 
+/** Drawing needs no more, and longer fractions would swell every reply. */
+export const toHundredths = (value: number) => Math.round(value * 100) / 100
+
 /**
- * Where to draw a train: by its position if it has a fresh one, otherwise by its times. It never
- * glides past its next stop, and not at all while it stands.
+ * Where to draw a train, in steps along its course: by its position if it has a fresh one,
+ * otherwise by its times. It never glides past its next stop, and not at all while it stands.
  */
-export const placeOnDiagram = (
-  nowSec: number,
-  line: RailLine,
-  course: Course,
-  times: RunTimes,
-  next: number,
-) => {
+export const placeOnCourse = (course: Course, times: RunTimes, nowSec: number) => {
+  const next = nextCall(times, nowSec)
   const progress = times.progress?.nextCall === next ? times.progress : null
   const { arrivals, departures, scheduledArrivals, scheduledDepartures } = times
   const previous = Math.max(next - 1, 0)
@@ -82,6 +71,6 @@ export const placeOnDiagram = (
     progress && isStanding(times)
       ? 0
       : 1 / Math.max(1, scheduledArrivals[next]! - scheduledDepartures[previous]!)
-  const pointOf = (done: number) => pointAt(line, course, metersAlong(course, next, done).at)
+  const pointOf = (done: number) => stepsAlong(course, metersAlong(course, next, done).at)
   return { at: pointOf(share), soon: pointOf(share + pace * GLIDE_SEC) }
 }

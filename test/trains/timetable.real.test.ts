@@ -1,3 +1,4 @@
+import { boardOf } from '@halfpast/server/boards/board'
 import { trainsBetween } from '@halfpast/server/trains/between'
 import { allLines } from '@halfpast/server/trains/lineStatus'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
@@ -7,7 +8,8 @@ import { startStack } from '../support/stack'
 import { momentOf } from './support'
 
 const data = process.env.REAL_DATA_DIR
-const [ADELAIDE, MAWSON_LAKES] = ['6665', '50069']
+const [ADELAIDE, MAWSON_LAKES, SALISBURY] = ['6665', '50069', '50074']
+const [BRIGHTON, CROYDON] = ['50013', '50039']
 
 describe.skipIf(!data)('the real timetable (skipped without REAL_DATA_DIR)', () => {
   let stack
@@ -40,6 +42,62 @@ describe.skipIf(!data)('the real timetable (skipped without REAL_DATA_DIR)', () 
         .map(({ name, state, reason }) => `${name} ${state} ${reason.buses} to ${reason.lastDate}`)
         .join('; '),
     ).toBe(expected)
+  })
+
+  test.each(['20:10', '20:25', '20:45'])(
+    'at %s on 9 October the closure is in force, though the last trains are still out',
+    async (time) => {
+      const lines = allLines(await momentAt(`2026-10-09 ${time}`))
+      expect(lines.find(({ id }) => id === 'outer-harbor')).toMatchObject({
+        state: 'part_closed',
+        reason: { kind: 'replaced', buses: ['H1'] },
+        comingReplacements: [],
+      })
+    },
+  )
+
+  test("a closed station's board gives the closure, and where and when its buses leave", async () => {
+    const moment = await momentAt('2026-10-03 10:00')
+    const { departures, nextAt, substitute } = boardOf(moment, MAWSON_LAKES, moment.nowSec)
+    expect([departures, nextAt.slice(0, 10)]).toEqual([[], '2026-10-06'])
+    expect(substitute.closures).toMatchObject([{ lines: ['Gawler'], buses: ['GA1', 'GA2'] }])
+    expect(
+      new Set(
+        substitute.departures.map((bus) => `${bus.route.name} ${bus.headsign}: ${bus.stop.name}`),
+      ),
+    ).toEqual(
+      new Set([
+        'GA1 City: Stop Temp Mawson Interchange',
+        'GA2 City: Zone C Mawson Interchange',
+        'GA1 Gawler Central: Zone C Mawson Interchange',
+        'GA2 Gawler: Zone C Mawson Interchange',
+      ]),
+    )
+    expect(trainsBetween(moment, SALISBURY, BRIGHTON).substitute).toMatchObject({
+      lines: ['Gawler'],
+      stop: { name: 'Zone A Salisbury Interchange - West Side' },
+    })
+  })
+
+  test('city-bound buses only set down at Croydon', async () => {
+    const moment = await momentAt('2026-10-10 10:00')
+    expect(trainsBetween(moment, CROYDON, ADELAIDE).substitute).toMatchObject({
+      rides: [],
+      setDownOnly: ['City'],
+    })
+    expect(trainsBetween(moment, ADELAIDE, CROYDON).substitute.setDownOnly).toEqual([])
+    expect(boardOf(moment, CROYDON, moment.nowSec).substitute).toMatchObject({
+      closures: [{ lines: ['Outer Harbor', 'Port Dock'] }, { lines: ['Grange'] }],
+      setDownOnly: ['City'],
+    })
+  })
+
+  test("Adelaide's evening board can be narrowed to a line that its ten rows miss", async () => {
+    const moment = await momentAt('2027-02-10 17:10')
+    const names = (choice) =>
+      boardOf(moment, ADELAIDE, moment.nowSec, choice).departures.map(({ route }) => route.name)
+    expect(names()).not.toContain('Port Dock')
+    expect(new Set(names({ routeId: 'PTDOCK' }))).toEqual(new Set(['Port Dock']))
   })
 
   test('a closed pair names where each substitute stops, and the first train after', async () => {
