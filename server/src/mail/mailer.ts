@@ -13,6 +13,8 @@ export const smtpMailer = (url: string | undefined, from: string | undefined): M
   }
   const transport = createTransport({
     url,
+    // A password never travels in clear, even to a server that offers no STARTTLS.
+    ...(new URL(url).password !== '' && { requireTLS: true }),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
