@@ -19,9 +19,6 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  // Every thread keeps its script's text in memory. Names stay, for stack traces.
-  minifyWhitespace: true,
-  lineLimit: 200,
   legalComments: 'linked',
   sourcemap: 'linked',
   sourcesContent: false,

@@ -14,9 +14,6 @@ type PoolOptions = {
   workerData?: unknown
 }
 
-/** V8's default of 48 would stay with each idle thread. */
-const YOUNG_HEAP_MB = 12
-
 /** ".ts" when the server runs from source, and ".js" in the bundle. */
 const EXTENSION = extname(import.meta.url)
 
@@ -38,7 +35,6 @@ export const createPool = <Input, Output>(
     minThreads: threads,
     maxThreads: threads,
     execArgv,
-    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_HEAP_MB },
     workerData,
   })
   // A thread that dies between tasks is replaced, and no caller is left to tell.
