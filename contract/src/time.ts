@@ -15,7 +15,7 @@ const OFFSET_STEP_MS = 30 * MINUTE_MS
 const REMEMBERED = 2048
 
 const inThisCentury = (text: string) => text.startsWith('20')
-const CENTURY_MESSAGE = 'Expected a year from 2000 to 2099'
+const CENTURY_MESSAGE = 'Choose a date in the years 2000 to 2099.'
 
 /** An ISO 8601 instant, with `Z` or an offset. */
 export const instantSchema = z.iso.datetime({ offset: true }).refine(inThisCentury, CENTURY_MESSAGE)

@@ -1,4 +1,4 @@
-import { CONNECTION_BACKLOG } from './http/limits'
+import { CONNECTION_BACKLOG, MAX_LAG_MS } from './http/limits'
 import { smtpMailer } from './mail/mailer'
 import { buildServer } from './server'
 import { readSettings } from './settings'
@@ -12,6 +12,7 @@ const start = async () => {
     settings,
     clock: Date,
     mailer: smtpMailer(settings.smtpUrl, settings.mailFrom),
+    maxLagMs: MAX_LAG_MS,
   })
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.once(signal, () => {

@@ -3,9 +3,8 @@ import { boardRoutes } from './boards/routes'
 import type { Context } from './context'
 import { createDatabaseService } from './database/service'
 import { communityRoutes } from './groups/routes'
-import { createApp } from './http/app'
+import { createApp, type AppOptions } from './http/app'
 import { healthRoutes } from './http/health'
-import type { LogStream } from './http/logging'
 import { createLive } from './live/service'
 import { openGazetteer } from './places/openGazetteer'
 import { createPlaces } from './places/places'
@@ -30,20 +29,18 @@ const ROUTES = [
   communityRoutes,
 ]
 
-export type ServerOptions = Pick<Context, 'settings' | 'clock' | 'mailer'> & {
-  /** Standard output, unless given. */
-  logStream?: LogStream
-}
+export type ServerOptions = AppOptions & Pick<Context, 'mailer'>
 
 /**
  * A server that is ready to listen, having read each feed once. If neither the feed nor the cache
  * gave a timetable, it keeps trying and answers 503 meanwhile. `app.close()` ends all its work.
  */
-export const buildServer = async ({ settings, clock, mailer, logStream }: ServerOptions) => {
+export const buildServer = async (options: ServerOptions) => {
+  const { settings, clock, mailer } = options
   // One at a time, since each needs far more memory to load than to keep.
   const streets = await openStreets(settings.streetsFile)
   const gazetteer = await openGazetteer(settings.placesFile)
-  const app = await createApp({ settings, clock }, logStream)
+  const app = await createApp(options)
   const { log } = app
   const timetable = createTimetableService({ settings, clock, log })
   const live = createLive({ feedUrl: settings.feedUrl, clock, timetable, log })

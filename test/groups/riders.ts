@@ -9,12 +9,18 @@ export type Backend = {
   close: () => Promise<unknown>
 }
 
+let callCount = 0
+
+/** Each call comes by proxy from a network of its own, so that riders share no address's limit. */
+const newAddress = () => `2001:db8:${(++callCount).toString(16)}::1`
+
 /** Sends "METHOD /path". `outcome` is "ok", or the status and error code, as in "403 not_member". */
 export const callerOf = (url: string, token?: string) => async (route: string, json?: unknown) => {
   const [method, path] = route.split(' ')
   const response = await fetch(`${url}${path}`, {
     method,
     headers: {
+      'x-forwarded-for': newAddress(),
       ...(token && { authorization: `Bearer ${token}` }),
       ...(json !== undefined && { 'content-type': 'application/json' }),
     },

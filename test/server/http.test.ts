@@ -1,10 +1,15 @@
-import { gunzipSync } from 'node:zlib'
+import { gunzipSync, gzipSync } from 'node:zlib'
 
 import { healthSchema } from '@halfpast/contract/health'
 import { mapStopsReplySchema, routesReplySchema } from '@halfpast/contract/network'
-import { afterAll, expect, test } from 'vitest'
+import { afterAll, expect, test, vi } from 'vitest'
 
 import { startStack } from '../support/stack'
+
+vi.mock(import('node:zlib'), async (importOriginal) => {
+  const zlib = await importOriginal()
+  return { ...zlib, gzipSync: vi.fn<typeof gzipSync>(zlib.gzipSync) }
+})
 
 const stack = await startStack()
 const { app } = stack
@@ -55,10 +60,24 @@ test('a live reply is cacheable, compressed on request, and sent again only once
 })
 
 test('any other large reply is compressed on request', async () => {
-  const url = '/openapi.json'
-  const zipped = await app.inject({ url, headers: { 'accept-encoding': 'gzip' } })
-  const plain = await app.inject({ url, headers: { 'accept-encoding': 'gzip;q=0' } })
+  const request = {
+    method: 'POST',
+    url: '/stops/nearby',
+    body: { lat: -34.925, lon: 138.6 },
+  } as const
+  const zipped = await app.inject({ ...request, headers: { 'accept-encoding': 'gzip' } })
+  const plain = await app.inject({ ...request, headers: { 'accept-encoding': 'gzip;q=0' } })
   expect(gunzipSync(zipped.rawPayload).toString()).toBe(plain.body)
+})
+
+test('/openapi.json is built and compressed once, however often it is asked for', async () => {
+  const described = vi.spyOn(app, 'swagger')
+  vi.mocked(gzipSync).mockClear()
+  const request = { url: '/openapi.json', headers: { 'accept-encoding': 'gzip' } }
+  const replies = await Promise.all(Array.from({ length: 390 }, () => app.inject(request)))
+  expect(JSON.parse(gunzipSync(replies.at(-1)!.rawPayload).toString()).info.title).toBe('Halfpast')
+  expect(described).toHaveBeenCalledOnce()
+  expect(gzipSync).toHaveBeenCalledOnce()
 })
 
 const post = (payload: string, type = 'application/json') =>
@@ -76,6 +95,31 @@ test.each([
   const reply = await app.inject(request)
   expect([reply.statusCode, reply.headers['cache-control']]).toEqual([status, 'no-store'])
   expect(reply.json()).toEqual({ error: { code, message: expect.any(String) } })
+})
+
+const CITY = { lat: -34.92, lon: 138.6 }
+const plan = (fields: object) => ({ origin: CITY, destination: CITY, ...fields })
+
+test.each([
+  ['/departures', undefined, 'The field “stopId” is missing.'],
+  ['/departures?stopId=', undefined, 'The field “stopId” is empty.'],
+  ['/departures?stopId=1&stopId=2', undefined, 'The field “stopId” must be text.'],
+  ['/trips/1?date=today', undefined, 'The field “date” must be a date, like 2027-03-02.'],
+  ['/trips/1?date=1999-03-02', undefined, 'Choose a date in the years 2000 to 2099.'],
+  ['/plan', [], "The request's body must be a set of named fields."],
+  ['/plan', plan({ origin: null }), 'The field “origin” is missing.'],
+  ['/plan', plan({ origin: { lat: 'south' } }), 'The field “origin.lat” must be a number.'],
+  ['/plan', plan({ origin: { lat: -91, lon: 0 } }), 'The field “origin.lat” must be at least -90.'],
+  [
+    '/plan',
+    plan({ origin: { ...CITY, name: 'x'.repeat(301) } }),
+    'The field “origin.name” must have at most 300 characters.',
+  ],
+  ['/plan', plan({ modeFilter: 'boat' }), 'The field “modeFilter” must be both or train or bus.'],
+  ['/assistant/parse', { text: 'x'.repeat(501) }, 'Keep the question to 500 characters.'],
+])('bad input to %s gets a plain sentence (%#)', async (url, body, message) => {
+  const { error } = await (body ? stack.post(url, body) : stack.get(url))
+  expect(error).toEqual({ code: 'invalid_request', message })
 })
 
 test('a page on another origin may send a session token', async () => {

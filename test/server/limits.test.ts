@@ -1,5 +1,5 @@
 import { createApp } from '@halfpast/server/http/app'
-import { WRITES_PER_MINUTE } from '@halfpast/server/http/limits'
+import { WRITES_PER_MINUTE } from '@halfpast/server/http/rateLimits'
 import { readSettings } from '@halfpast/server/settings'
 import { afterAll, beforeAll, expect, test, vi } from 'vitest'
 

@@ -1,24 +1,33 @@
+import compress from '@fastify/compress'
 import cors from '@fastify/cors'
-import rateLimit from '@fastify/rate-limit'
+import etag from '@fastify/etag'
 import swagger from '@fastify/swagger'
 import { Refusal } from '@halfpast/contract/errors'
 import { DAY_SEC } from '@halfpast/contract/time'
 import Fastify, { type FastifyReply } from 'fastify'
-import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod'
+import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import type { ZodType } from 'zod'
 
 import manifest from '../../package.json' with { type: 'json' }
 import type { Context } from '../context'
+import { fixedReplies } from './cachedReply'
+import { compression, etags } from './encoding'
 import { sendError } from './errors'
-import { gzipText } from './gzip'
-import { MAX_BODY_BYTES, MAX_CONNECTIONS, rateLimits, REQUEST_TIMEOUT_MS } from './limits'
+import { MAX_BODY_BYTES, MAX_CONNECTIONS, REQUEST_TIMEOUT_MS } from './limits'
 import { loggerOptions, type LogStream } from './logging'
+import { shedOverload } from './overload'
+import { limitRates } from './rateLimits'
+import { validatorFor } from './validation'
+
+export type AppOptions = Pick<Context, 'settings' | 'clock'> & {
+  /** Standard output, unless given. */
+  logStream?: LogStream
+  /** For a server with a process to itself, whose lag can only mean that it is overloaded. */
+  maxLagMs?: number
+}
 
 /** A Fastify instance with what all routes share: schemas, errors, limits, CORS, compression and /openapi.json. */
-export const createApp = async (
-  { settings, clock }: Pick<Context, 'settings' | 'clock'>,
-  logStream?: LogStream,
-) => {
+export const createApp = async ({ settings, clock, logStream, maxLagMs }: AppOptions) => {
   // The app corrects a wrong phone clock by this header.
   const dated = (reply: FastifyReply) => reply.header('date', new Date(clock.now()).toUTCString())
   const app = Fastify({
@@ -32,7 +41,7 @@ export const createApp = async (
     return503OnClosing: false,
   })
   app.server.maxConnections = MAX_CONNECTIONS
-  app.setValidatorCompiler(validatorCompiler)
+  app.setValidatorCompiler(validatorFor)
   // The provider's serializer encodes, which takes three times as long, and no reply has a codec.
   app.setSerializerCompiler<ZodType>(
     ({ schema }) =>
@@ -43,7 +52,6 @@ export const createApp = async (
     dated(reply)
     done()
   })
-  app.addHook('onSend', gzipText)
   app.setErrorHandler(sendError)
   app.setNotFoundHandler(() => {
     throw new Refusal('missing', 'not_found', 'There is nothing at this address.')
@@ -55,11 +63,17 @@ export const createApp = async (
     exposedHeaders: ['date', 'age', 'retry-after'],
     maxAge: DAY_SEC,
   })
-  await app.register(rateLimit, rateLimits)
+  if (maxLagMs) await shedOverload(app, maxLagMs)
+  await limitRates(app)
+  await app.register(etag, etags)
+  await app.register(compress, compression)
   await app.register(swagger, {
     openapi: { openapi: '3.1.0', info: { title: 'Halfpast', version: manifest.version } },
     transform: jsonSchemaTransform,
   })
-  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger())
+  const sendFixed = fixedReplies(app)
+  app.get('/openapi.json', { schema: { hide: true } }, (_, reply) =>
+    sendFixed(reply, () => app.swagger()),
+  )
   return app
 }

@@ -1,21 +1,16 @@
-import { hash } from 'node:crypto'
-
 import { secFromMs } from '@halfpast/contract/time'
 import type { FastifyReply } from 'fastify'
 
 import type { Context } from '../context'
-import { acceptsGzip, gzip } from './gzip'
-
-type Entry = { json: Buffer; etag: string; gzip?: Buffer }
 
 /** `stamp` lists what a reply depends on besides its request. When any of it changes, every reply is forgotten. */
 const replyCache = (maxAgeSec: number, stamp: () => [source: object, second?: number]) => {
-  let known = { source: new WeakRef({}), second: 0, entries: new Map<string, Entry>() }
+  let known = { source: new WeakRef({}), second: 0, bodies: new Map<string, Buffer>() }
 
-  const entryFor = (reply: FastifyReply, build: () => unknown) => {
+  const bodyFor = (reply: FastifyReply, build: () => unknown) => {
     const [source, second = 0] = stamp()
     if (known.source.deref() !== source || known.second !== second) {
-      known = { source: new WeakRef(source), second, entries: new Map() }
+      known = { source: new WeakRef(source), second, bodies: new Map() }
     }
     const { routeOptions, params, query } = reply.request
     // Only what the schema lets through is in the key, so that made-up queries cannot fill the cache.
@@ -24,35 +19,22 @@ const replyCache = (maxAgeSec: number, stamp: () => [source: object, second?: nu
       params,
       routeOptions.schema?.querystring ? query : null,
     ])
-    let entry = known.entries.get(key)
-    if (!entry) {
+    let body = known.bodies.get(key)
+    if (!body) {
       const text = reply.serialize(build())
       if (typeof text !== 'string') throw new TypeError('A cached reply must be JSON')
-      const json = Buffer.from(text)
-      entry = { json, etag: `W/"${hash('sha1', json, 'base64url')}"` }
-      known.entries.set(key, entry)
+      body = Buffer.from(text)
+      known.bodies.set(key, body)
     }
-    return entry
+    return body
   }
 
   return (reply: FastifyReply, build: () => unknown): void => {
-    const entry = entryFor(reply, build)
-    reply.headers({
-      etag: entry.etag,
-      'cache-control': `public, max-age=${maxAgeSec}`,
-      vary: 'accept-encoding',
-    })
-    if (reply.request.headers['if-none-match']?.includes(entry.etag)) {
-      reply.code(304).send()
-    } else if (acceptsGzip(reply.request)) {
-      entry.gzip ??= gzip(entry.json)
-      reply
-        .type('application/json; charset=utf-8')
-        .header('content-encoding', 'gzip')
-        .send(entry.gzip)
-    } else {
-      reply.type('application/json; charset=utf-8').send(entry.json)
-    }
+    const body = bodyFor(reply, build)
+    reply
+      .type('application/json; charset=utf-8')
+      .headers({ 'cache-control': `public, max-age=${maxAgeSec}`, vary: 'accept-encoding' })
+      .send(body)
   }
 }
 
@@ -69,3 +51,6 @@ export const liveReplies = ({ live, clock }: Pick<Context, 'live' | 'clock'>) =>
 /** The same, for replies that change only with the timetable. */
 export const timetableReplies = ({ timetable }: Pick<Context, 'timetable'>) =>
   replyCache(600, () => [timetable.current()])
+
+/** The same, for replies that last as long as their server. */
+export const fixedReplies = (server: object) => replyCache(600, () => [server])

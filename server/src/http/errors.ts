@@ -31,10 +31,9 @@ const answerTo = (error: FastifyError | Refusal): Answer => {
     const { kind, code, message, retryAfterSec } = error
     return { status: REFUSAL_STATUS[kind], code, message, retryAfterSec }
   }
-  const { statusCode: status = 500, message, validation } = error
+  const { statusCode: status = 500, message } = error
   if (status < 400 || status >= 500) return OUR_FAULT
-  const code = validation ? 'invalid_request' : snakeCase(STATUS_CODES[status] ?? 'Bad Request')
-  return { status, code, message }
+  return { status, code: snakeCase(STATUS_CODES[status] ?? 'Bad Request'), message }
 }
 
 /** Sends any error as `{ error: { code, message } }`. */

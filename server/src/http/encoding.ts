@@ -1,0 +1,24 @@
+import { hash } from 'node:crypto'
+import { gzipSync } from 'node:zlib'
+
+import type { FastifyCompressOptions } from '@fastify/compress'
+import type { FastifyEtagOptions } from '@fastify/etag'
+
+import { derived } from '../util/derived'
+
+// Riders who share a reply are sent the same buffer, so it is compressed and hashed once for them all.
+const gzipOnce = derived((body: Buffer) => gzipSync(body))
+const tagOf = (body: string | Buffer) => hash('sha1', body, 'base64url')
+const tagOnce = derived<Buffer, string>(tagOf)
+
+export const compression: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  globalDecompression: false,
+  syncThreshold: Infinity,
+  zlib: { gzipSync: gzipOnce },
+}
+
+export const etags: FastifyEtagOptions = {
+  weak: true,
+  hashFn: (body) => (typeof body === 'string' ? tagOf(body) : tagOnce(body)),
+}
