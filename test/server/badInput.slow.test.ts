@@ -22,16 +22,19 @@ const stopIds = stops.map(({ id }) => id)
 const routeIds = routes.map(({ id }) => id)
 
 let riders = 0
+let senders = 0
+
+/** So that no rate limit answers in the route's place. */
+const newAddress = () => `2001:db8:${(++senders).toString(16)}::1`
 
 /** A new rider for each route, since some routes end the session or the account. */
 const signIn = async () => {
   const email = `rider${riders++}@example.com`
-  const remoteAddress = `203.0.113.${riders}`
   await stack.app.inject({
     method: 'POST',
     url: '/auth/email-code',
     body: { email },
-    remoteAddress,
+    remoteAddress: newAddress(),
   })
   const { token } = await stack.post('/auth/verify', {
     email,
@@ -79,6 +82,7 @@ test.each(operations)(
           url,
           payload,
           headers: { ...headers, ...type },
+          remoteAddress: newAddress(),
         })
         expect(reply.statusCode).toBeLessThan(500)
         expect(reply.statusCode < 400 || errorReplySchema.safeParse(reply.json()).success).toBe(
