@@ -60,6 +60,21 @@ export type ProfileChange = z.infer<typeof profileChangeSchema>
 export const signedInSchema = z.object({ token: z.string(), profile: profileSchema })
 export type SignedIn = z.infer<typeof signedInSchema>
 
+/** `GET /auth/methods`. An e-mail code is always offered. */
+export const signInMethodsSchema = z.object({ passkeys: z.boolean() })
+
+const passkeySchema = z.object({
+  id: z.uuid(),
+  /** Null for one added by version 1, which kept no dates. */
+  createdAt: z.iso.datetime().nullable(),
+  lastUsedAt: z.iso.datetime().nullable(),
+})
+export type Passkey = z.infer<typeof passkeySchema>
+
+/** `GET /me/devices` */
+export const devicesSchema = z.object({ otherSessions: z.int(), passkeys: z.array(passkeySchema) })
+export type Devices = z.infer<typeof devicesSchema>
+
 export const contactSchema = z.object({ email: z.string().nullable() })
 
 // The WebAuthn JSON forms, cut down to the members that Halfpast uses.

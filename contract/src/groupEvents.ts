@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { postSchema } from './groups'
+import { postSchema, roleSchema } from './groups'
 
 export const SOCKET_PATH = '/ws'
 
@@ -22,6 +22,13 @@ export const groupEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('post.created'), channel: channelSchema, post: postSchema }),
   z.object({ type: z.literal('post.removed'), channel: channelSchema, postId: z.uuid() }),
   z.object({ type: z.literal('post.hidden'), channel: channelSchema, postId: z.uuid() }),
+  z.object({
+    type: z.literal('members.changed'),
+    channel: channelSchema,
+    memberCount: z.int(),
+    /** The hearer's own. */
+    role: roleSchema,
+  }),
 ])
 export type GroupEvent = z.infer<typeof groupEventSchema>
 

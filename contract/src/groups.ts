@@ -8,7 +8,7 @@ export const POST_INTERVAL_SEC = 30
 export const POST_LIFETIME_HOURS = 24
 export const REPORTS_TO_HIDE = 3
 
-const roleSchema = z.enum(['member', 'moderator'])
+export const roleSchema = z.enum(['member', 'moderator'])
 export type Role = z.infer<typeof roleSchema>
 
 export const groupSchema = z.object({
@@ -21,9 +21,17 @@ export const groupSchema = z.object({
   memberCount: z.int(),
   /** The asker's role, or null for a group that they are not in. */
   role: roleSchema.nullable(),
+  /** The moderator removed the asker, who cannot rejoin. */
+  removed: z.boolean().default(false),
+  /** Hidden posts that wait for the asker's review. */
+  reviewCount: z.int().default(0),
 })
 export type Group = z.infer<typeof groupSchema>
-export const groupListSchema = z.object({ groups: z.array(groupSchema) })
+export const groupListSchema = z.object({
+  groups: z.array(groupSchema),
+  /** Beside the asker's own groups: those that removed them, until they dismiss the notice. */
+  removedFrom: z.array(groupSchema).default([]),
+})
 
 export const routeChoiceSchema = z.object({ routeId: feedIdSchema.regex(/^\P{Cc}*$/u) })
 
@@ -68,7 +76,7 @@ export const newPostSchema = z.object({
     .min(1, 'Write something first.')
     .refine((text) => characterCount(text) <= POST_MAX, TOO_LONG),
   tag: tagSchema.nullable().default(null),
-  /** Chosen by the sender. Sending the same one again gives the first post back. */
+  /** Chosen by the sender. Sent again with the same text and tag, it gives the first post back. */
   draftId: z.uuid().optional(),
 })
 export type NewPost = z.infer<typeof newPostSchema>
@@ -87,4 +95,9 @@ export const postSchema = z.object({
   reportedByMe: z.boolean(),
 })
 export type Post = z.infer<typeof postSchema>
-export const postListSchema = z.object({ posts: z.array(postSchema) })
+export const postListSchema = z.object({
+  posts: z.array(postSchema),
+  /** The asker's own posts that reports or the moderator took out of `posts`. */
+  withheld: z.array(postSchema).optional(),
+})
+export type PostList = z.infer<typeof postListSchema>

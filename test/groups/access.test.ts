@@ -14,6 +14,8 @@ GET /me                                     401         200      200            
 PATCH /me                                   401         200      200              200     200        200
 POST /auth/passkey/register/options         401         200      200              200     200        200
 POST /auth/passkey/register                 401         400      400              400     400        400
+GET /me/devices                             401         200      200              200     200        200
+DELETE /me/passkeys/{id}                    401         200      200              200     200        200
 GET /groups                                 401         200      200              200     200        200
 POST /groups/search                         401         200      200              200     200        200
 POST /groups                                401         200      403              200     200        200
@@ -22,6 +24,7 @@ POST /groups/{id}/members                   401         200      403            
 GET /groups/{id}/members                    401         403      403              403     403        200
 DELETE /groups/{id}/members/me              401         403      403              403     200        200
 DELETE /groups/{id}/members/{userId}        401         403      403              403     403        200
+DELETE /groups/{id}/removal-notice          401         200      200              200     200        200
 GET /groups/{id}/posts                      401         403      403              403     200        200
 POST /groups/{id}/posts                     401         403      403              403     200        200
 POST /posts/{id}/report                     401         403      403              403     200        200
@@ -30,15 +33,20 @@ DELETE /posts/{id}                          401         403      403            
 PUT /me/blocks/{id}                         401         200      200              200     200        200
 GET /me/blocks                              401         200      200              200     200        200
 DELETE /me/blocks/{id}                      401         200      200              200     200        200
+POST /auth/sign-out-others                  401         200      200              200     200        200
 POST /auth/sign-out                         401         200      200              200     200        200
 DELETE /me                                  401         200      200              200     200        200`
 
 const rows = TABLE.split('\n')
   .slice(2)
   .map((row) => row.split(/ {2,}/))
-const OPEN_TO_ALL = ['email-code', 'verify', 'passkey/assert/options', 'passkey/assert'].map(
-  (name) => `POST /auth/${name}`,
-)
+const OPEN_TO_ALL = [
+  'GET /auth/methods',
+  'POST /auth/email-code',
+  'POST /auth/verify',
+  'POST /auth/passkey/assert/options',
+  'POST /auth/passkey/assert',
+]
 
 test('the table names every route of accounts and groups', async () => {
   const { paths } = await server.get('/openapi.json')

@@ -17,6 +17,11 @@ test.each([
   [{ text: 'the gawler line' }, ['Gawler line', 'Gawler to Hewett']],
   [{ text: 'gawlor train' }, ['Gawler line']],
   [{ routeId: 'SALIS' }, ['Gawler line']],
+  [
+    { text: 'Modbury' },
+    ['Paradise Interchange to Modbury North', 'Modbury High School to Modbury'],
+  ],
+  [{ text: '926' }, ['Modbury High School to Modbury', 'Mount Barker to Nairne']],
   [{ text: '492' }, []],
   [{ text: '' }, []],
 ])('searching for %j finds %j', async (search, names) => {

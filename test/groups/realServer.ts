@@ -27,6 +27,9 @@ const ROUTES = [
   'SALIS train',
   'G10 long="Blair Athol to Marion"',
   '491 long="Gawler to Hewett"',
+  '926 school long="Modbury High School to Modbury"',
+  '506 long="Paradise Interchange to Modbury North"',
+  '9260 long="Mount Barker to Nairne"',
   ...Array.from({ length: 200 }, (_, index) => `B${index + 1}`),
 ]
 const NETWORK = ROUTES.map((route) => `route ${route}\n  A B\n  08:00 08:10`).join('\n')
@@ -39,7 +42,7 @@ export const startCommunity = async ({ settings, ...options }: Options = {}) => 
   const stack = await startStack({
     database: !settings?.DATABASE_URL,
     mailer: smtpMailer(inbox.smtpUrl, MAIL_FROM),
-    settings: { MAIL_FROM, ...settings },
+    settings: { MAIL_FROM, PUBLIC_URL: 'https://halfpast.test', ...settings },
     ...options,
   })
   const subscriptions: (() => void)[] = []

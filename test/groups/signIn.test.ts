@@ -8,7 +8,6 @@ import { callerOf, newEmail, newRider } from './riders'
 const FINGERPRINT = Array.from({ length: 32 }, () => 'FB').join(':')
 const server = await startReal({
   settings: {
-    PUBLIC_URL: 'https://halfpast.test',
     APPLE_APP_ID: 'TEAM123456.au.halfpast.app',
     ANDROID_PACKAGE: 'au.halfpast.app',
     ANDROID_CERT_SHA256: FINGERPRINT,
@@ -51,6 +50,44 @@ test('a mail that fails is reported, is not counted and leaves the last code wor
   for (let tries = 0; tries < 4; tries++) expect(await send(email)).toBe('502 mail_failed')
   mail.mockRestore()
   expect(await verify(email)).toBe('ok')
+})
+
+test('a code that came works, though the mail server has not answered or never does', async () => {
+  const { mailer } = server.context
+  const deliver = mailer.send.bind(mailer)
+  const [quick, patient] = [newEmail(), newEmail()]
+  const meanwhile = []
+  const mail = vi.spyOn(mailer, 'send').mockImplementation(async (message) => {
+    await deliver(message)
+    if (message.to === quick) meanwhile.push(await verify(quick))
+    throw new Error('Timeout')
+  })
+  expect([await send(quick), await send(patient)]).toEqual(['502 mail_failed', '502 mail_failed'])
+  mail.mockRestore()
+  expect([...meanwhile, await verify(patient)]).toEqual(['ok', 'ok'])
+})
+
+test('failed mails buy no more guesses', async () => {
+  const email = newEmail()
+  const mail = vi.spyOn(server.context.mailer, 'send').mockRejectedValue(new Error('Mailbox full'))
+  for (let round = 0; round < 3; round++) {
+    await send(email)
+    await verify(email, '000000')
+  }
+  mail.mockRestore()
+  expect(await send(email)).toBe('429 too_many_codes')
+})
+
+test('at the limit on sending, the newest code still works, and only it', async () => {
+  const email = newEmail()
+  await send(email)
+  const first = server.codeFor(email)
+  expect([await send(email), await send(email), await send(email)]).toEqual([
+    'ok',
+    'ok',
+    '429 too_many_codes',
+  ])
+  expect([await verify(email, first), await verify(email)]).toEqual(['400 wrong_code', 'ok'])
 })
 
 test.each(['kim', 'a@example.com, b@example.com', 'a@example.com\r\nBcc: b@example.com'])(

@@ -70,7 +70,15 @@ test('expired posts, codes, challenges and tokens are deleted', async () => {
     await sweep(db, new Date(server.clock.now() + ms))
     return tablesOfRows()
   }
-  expect(await leftAfter(0)).toHaveLength(8)
+  expect(await leftAfter(0)).toEqual([
+    'groups',
+    'memberships',
+    'passkey_challenges',
+    'posts',
+    'sessions',
+    'sign_in_codes',
+    'users',
+  ])
   expect(await leftAfter(DAY_MS + 1)).toEqual(['groups', 'memberships', 'sessions', 'users'])
   expect(await leftAfter(90 * DAY_MS)).toEqual(['groups', 'memberships', 'users'])
 })

@@ -22,6 +22,10 @@ export type CommunityRoutes = FastifyPluginAsyncZod<Community>
 export const EMPTY = { 200: z.object({}) }
 export const emptyReply = () => ({})
 
+export const idParams = z.object({ id: z.guid().toLowerCase() })
+/** A route that acts on the record with the `:id`, and has nothing to give back. */
+export const ACTION = { schema: { params: idParams, response: EMPTY } }
+
 /** For a route that sends mail, on top of the limits for each recipient. */
 export const MAIL_LIMIT = { rateLimit: { max: 30, timeWindow: 10 * MINUTE_MS } }
 /** For a route that makes the server hash or store something for a stranger. */

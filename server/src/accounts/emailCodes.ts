@@ -39,11 +39,17 @@ const tooManyCodes = (waitMs: number) => {
   return new Refusal('too_often', 'too_many_codes', message, Math.ceil(waitMs / 1000))
 }
 
-const reserveSend = (db: Db, emailHash: Buffer, now: Date) =>
+/** Stores a code, if the address may be sent another. */
+const reserveCode = (db: Db, emailHash: Buffer, codeHash: Buffer, now: Date) =>
   db.transaction().execute(async (trx) => {
     await sql`select pg_advisory_xact_lock(${emailHash.readBigInt64BE()})`.execute(trx)
+    // A failed send counts only once its code was guessed at, so it buys no more guesses.
+    await trx
+      .deleteFrom('signInCodes')
+      .where((eb) => eb.and({ emailHash, failed: true, tries: 0 }))
+      .execute()
     const sends = await trx
-      .selectFrom('codeSends')
+      .selectFrom('signInCodes')
       .select('sentAt')
       .where('emailHash', '=', emailHash)
       .orderBy('sentAt', 'desc')
@@ -54,70 +60,62 @@ const reserveSend = (db: Db, emailHash: Buffer, now: Date) =>
       if (waitMs > 0) throw tooManyCodes(waitMs)
     }
     return trx
-      .insertInto('codeSends')
-      .values({ emailHash, sentAt: now })
+      .insertInto('signInCodes')
+      .values({ emailHash, codeHash, sentAt: now })
       .returning('id')
       .executeTakeFirstOrThrow()
   })
 
-/** Never looks at the accounts, so neither its reply nor its timing tells who has one. */
+/**
+ * The code works before the mail server answers, since its mail can outrun the answer. Nothing here
+ * looks at the accounts, so neither the reply nor its timing tells who has one.
+ */
 export const sendCode = async (db: Db, mailer: Mailer, request: CodeRequest, now: Date) => {
   const emailHash = sha256(request.email)
-  const send = await reserveSend(db, emailHash, now)
   const code = newCode()
-  const fresh = {
-    codeHash: await hashFor(request, code),
-    tries: 0,
-    expiresAt: new Date(now.getTime() + CODE_LIFETIME_MIN * MINUTE_MS),
-  }
+  const { id } = await reserveCode(db, emailHash, await hashFor(request, code), now)
+  const codes = db.updateTable('signInCodes').where('emailHash', '=', emailHash)
   try {
     await mailer.send(codeMail(request, code))
   } catch (cause) {
-    await db.deleteFrom('codeSends').where('id', '=', send.id).execute()
+    await codes.set({ failed: true }).where('id', '=', id).execute()
     const message = "The code couldn't be sent. Check the address, or try again soon."
     throw Object.assign(new Refusal('undelivered', 'mail_failed', message), { cause })
   }
-  // Stored only now: a send that failed is not counted, so it must not buy more guesses.
-  await db
-    .insertInto('signInCodes')
-    .values({ emailHash, ...fresh })
-    .onConflict((conflict) => conflict.column('emailHash').doUpdateSet(fresh))
-    .execute()
+  await codes.set({ codeHash: null }).where('id', '<', id).execute()
 }
 
-/** Uses up a right code, or one try of the pending code. */
+export const forgetCodes = (db: Db, email: string) =>
+  db.deleteFrom('signInCodes').where('emailHash', '=', sha256(email)).execute()
+
+/** Uses up a right code, or one try of each code that still works. */
 export const redeemCode = async (db: Db, request: CodeRequest & { code: string }, now: Date) => {
-  const emailHash = sha256(request.email)
+  const codeHash = await hashFor(request, request.code)
   const tried = await db
     .updateTable('signInCodes')
     .set((eb) => ({ tries: eb('tries', '+', 1) }))
-    .where('emailHash', '=', emailHash)
+    .where('emailHash', '=', sha256(request.email))
     .where('tries', '<', MAX_TRIES)
-    .where('expiresAt', '>', now)
-    .returning('tries')
-    .executeTakeFirst()
+    .where('sentAt', '>', new Date(now.getTime() - CODE_LIFETIME_MIN * MINUTE_MS))
+    .returning(['id', 'codeHash'])
+    .execute()
+  const match = tried.find((code) => code.codeHash?.equals(codeHash))
   const redeemed =
-    tried &&
+    match &&
     (await db
       .deleteFrom('signInCodes')
-      .where('emailHash', '=', emailHash)
-      .where('codeHash', '=', await hashFor(request, request.code))
-      .returning('tries')
+      .where('id', '=', match.id)
+      .returning('id')
       .executeTakeFirst())
   if (!redeemed) {
     const message = 'That code is wrong or no longer works. Check it, or ask for a new one.'
     throw new Refusal('invalid', 'wrong_code', message)
   }
-  await db.deleteFrom('codeSends').where('emailHash', '=', emailHash).execute()
+  await forgetCodes(db, request.email)
 }
 
-export const forgetCodes = async (db: Db, email: string) => {
-  await db.deleteFrom('signInCodes').where('emailHash', '=', sha256(email)).execute()
-  await db.deleteFrom('codeSends').where('emailHash', '=', sha256(email)).execute()
-}
-
-export const deleteExpiredCodes = async (db: Db, now: Date) => {
-  const dayAgo = new Date(now.getTime() - DAY_MS)
-  await db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute()
-  await db.deleteFrom('codeSends').where('sentAt', '<=', dayAgo).execute()
-}
+export const deleteExpiredCodes = (db: Db, now: Date) =>
+  db
+    .deleteFrom('signInCodes')
+    .where('sentAt', '<=', new Date(now.getTime() - DAY_MS))
+    .execute()

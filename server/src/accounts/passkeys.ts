@@ -90,7 +90,7 @@ export const finishRegistration = async (
   const { id, publicKey, counter } = registrationInfo.credential
   await db
     .insertInto('passkeys')
-    .values({ id, userId, publicKey: Buffer.from(publicKey), counter })
+    .values({ id, userId, publicKey: Buffer.from(publicKey), counter, createdAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(refused)
@@ -127,7 +127,7 @@ export const signInWithPasskey = async (
   if (!verified) throw refused()
   await db
     .updateTable('passkeys')
-    .set({ counter: authenticationInfo.newCounter })
+    .set({ counter: authenticationInfo.newCounter, lastUsedAt: now })
     .where('id', '=', id)
     .execute()
   return signIn(db, userId, now)

@@ -3,7 +3,7 @@ import type { Profile, ProfileChange, SignedIn } from '@halfpast/contract/accoun
 import type { Db } from '../database/database'
 import { redeemCode } from './emailCodes'
 import { actAs, type Actor, signedOut, startSession } from './sessions'
-import { refuseOffensive } from './wordFilter'
+import { refuseOffensiveName } from './wordFilter'
 
 export const readProfile = async (db: Db, userId: string): Promise<Profile> => {
   const { createdAt, ...user } = await db
@@ -27,7 +27,7 @@ export const readProfile = async (db: Db, userId: string): Promise<Profile> => {
 export const changeProfile = (db: Db, actor: Actor, change: ProfileChange) =>
   actAs(db, actor, async (trx, user) => {
     const { displayName, pushToken, acceptRules } = change
-    if (displayName) refuseOffensive(displayName)
+    if (displayName) refuseOffensiveName(displayName)
     const rulesAcceptedAt = user.rulesAcceptedAt ?? (acceptRules ? actor.now : null)
     await trx
       .updateTable('users')

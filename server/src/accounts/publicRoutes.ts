@@ -1,9 +1,11 @@
-import { contactSchema } from '@halfpast/contract/accounts'
+import { contactSchema, signInMethodsSchema } from '@halfpast/contract/accounts'
 import addressparser from 'nodemailer/lib/addressparser'
 
 import type { Routes } from '../http/routes'
 import type { Settings } from '../settings'
+import { privacyPage } from './privacyPage'
 import { androidAssetLinks, appleAssociation } from './relyingParty'
+import { PAGE_HEADERS } from './webPage'
 
 const contactAddress = ({ contactEmail, mailFrom = '' }: Settings) =>
   contactEmail ?? addressparser(mailFrom, { flatten: true })[0]?.address ?? null
@@ -16,4 +18,10 @@ export const publicRoutes: Routes = async (app, { context: { settings } }) => {
   app.get('/contact', { schema: { response: { 200: contactSchema } } }, () => ({
     email: contactAddress(settings),
   }))
+  app.get('/auth/methods', { schema: { response: { 200: signInMethodsSchema } } }, () => ({
+    passkeys: settings.publicUrl !== undefined,
+  }))
+  app.get('/privacy', hidden, (_, reply) =>
+    reply.headers(PAGE_HEADERS).send(privacyPage(contactAddress(settings))),
+  )
 }

@@ -1,3 +1,5 @@
+import { Refusal } from '@halfpast/contract/errors'
+
 import type { Settings } from '../settings'
 
 /** The domain that passkeys belong to, and the pages and apps that may use them. */
@@ -8,7 +10,10 @@ const androidOrigin = (fingerprint: string) =>
   `android:apk-key-hash:${Buffer.from(fingerprint.replaceAll(':', ''), 'hex').toString('base64url')}`
 
 export const relyingPartyOf = (settings: Settings): RelyingParty => {
-  const { hostname, origin } = new URL(settings.publicUrl ?? `http://localhost:${settings.port}`)
+  if (!settings.publicUrl) {
+    throw new Refusal('missing', 'no_passkeys', "Passkeys aren't available. Use an e-mail code.")
+  }
+  const { hostname, origin } = new URL(settings.publicUrl)
   const apps = [`https://${hostname}`, ...settings.androidCertSha256.map(androidOrigin)]
   return { id: hostname, origins: [origin, ...apps, ...settings.passkeyOrigins] }
 }

@@ -1,5 +1,6 @@
 import {
   codeRequestSchema,
+  devicesSchema,
   passkeyAssertionSchema,
   passkeyCreationOptionsSchema,
   passkeyRegistrationSchema,
@@ -10,7 +11,15 @@ import {
   verifyRequestSchema,
 } from '@halfpast/contract/accounts'
 
-import { type CommunityRoutes, EMPTY, emptyReply, MAIL_LIMIT, STRANGER_LIMIT } from './community'
+import {
+  ACTION,
+  type CommunityRoutes,
+  EMPTY,
+  emptyReply,
+  MAIL_LIMIT,
+  STRANGER_LIMIT,
+} from './community'
+import { listDevices, removePasskey } from './devices'
 import { sendCode } from './emailCodes'
 import {
   beginAssertion,
@@ -20,10 +29,10 @@ import {
 } from './passkeys'
 import { changeProfile, readProfile, signInWithCode } from './profiles'
 import { relyingPartyOf } from './relyingParty'
-import { endSessions } from './sessions'
+import { endOtherSessions, endOwnSession } from './sessions'
 
 export const accountRoutes: CommunityRoutes = async (app, { context, db, now, actorOf }) => {
-  const party = relyingPartyOf(context.settings)
+  const party = () => relyingPartyOf(context.settings)
   const signedIn = { 200: signedInSchema }
   const profile = { 200: profileSchema }
 
@@ -39,28 +48,31 @@ export const accountRoutes: CommunityRoutes = async (app, { context, db, now, ac
     ({ body }) => signInWithCode(db, body, now()),
   )
   app.post('/auth/sign-out', { schema: { response: EMPTY } }, async (request) =>
-    endSessions(db, { id: (await actorOf(request)).sessionId }).then(emptyReply),
+    endOwnSession(db, await actorOf(request)).then(emptyReply),
+  )
+  app.post('/auth/sign-out-others', { schema: { response: EMPTY } }, async (request) =>
+    endOtherSessions(db, await actorOf(request)).then(emptyReply),
   )
 
   app.post(
     '/auth/passkey/register/options',
     { schema: { response: { 200: passkeyCreationOptionsSchema } } },
-    async (request) => beginRegistration(db, party, await actorOf(request)),
+    async (request) => beginRegistration(db, party(), await actorOf(request)),
   )
   app.post(
     '/auth/passkey/register',
     { schema: { body: passkeyRegistrationSchema, response: profile } },
-    async (request) => finishRegistration(db, party, await actorOf(request), request.body),
+    async (request) => finishRegistration(db, party(), await actorOf(request), request.body),
   )
   app.post(
     '/auth/passkey/assert/options',
     { config: STRANGER_LIMIT, schema: { response: { 200: passkeyRequestOptionsSchema } } },
-    () => beginAssertion(db, party, now()),
+    () => beginAssertion(db, party(), now()),
   )
   app.post(
     '/auth/passkey/assert',
     { config: STRANGER_LIMIT, schema: { body: passkeyAssertionSchema, response: signedIn } },
-    ({ body }) => signInWithPasskey(db, party, body, now()),
+    ({ body }) => signInWithPasskey(db, party(), body, now()),
   )
 
   app.get('/me', { schema: { response: profile } }, async (request) =>
@@ -68,5 +80,11 @@ export const accountRoutes: CommunityRoutes = async (app, { context, db, now, ac
   )
   app.patch('/me', { schema: { body: profileChangeSchema, response: profile } }, async (request) =>
     changeProfile(db, await actorOf(request), request.body),
+  )
+  app.get('/me/devices', { schema: { response: { 200: devicesSchema } } }, async (request) =>
+    listDevices(db, await actorOf(request)),
+  )
+  app.delete('/me/passkeys/:id', ACTION, async (request) =>
+    removePasskey(db, await actorOf(request), request.params.id).then(emptyReply),
   )
 }

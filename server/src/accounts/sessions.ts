@@ -1,8 +1,10 @@
 import { Refusal } from '@halfpast/contract/errors'
 import { DAY_MS } from '@halfpast/contract/time'
+import type { ExpressionOrFactory, SqlBool } from 'kysely'
 
 import type { Db } from '../database/database'
 import { announce } from '../database/notices'
+import type { Tables } from '../database/tables'
 import { newToken, sha256 } from './secrets'
 
 const IDLE_LIFETIME_MS = 90 * DAY_MS
@@ -64,24 +66,24 @@ export const actAs = <Result>(
   act: (trx: Db, user: User) => Promise<Result>,
 ) => db.transaction().execute(async (trx) => act(trx, await lockUser(trx, userId)))
 
-const announceEnded = (db: Db, sessions: { id: string }[]) =>
-  announce(
-    db,
-    sessions.map(({ id }) => ({ type: 'session.ended', sessionId: id })),
-  )
+type Filter = ExpressionOrFactory<Tables, 'sessions', SqlBool>
 
-export const endSessions = async (db: Db, which: { id: string } | { userId: string }) =>
-  announceEnded(
+const endSessions = async (db: Db, which: Filter) => {
+  const ended = await db.deleteFrom('sessions').where(which).returning('id').execute()
+  await announce(
     db,
-    await db
-      .deleteFrom('sessions')
-      .where((eb) => eb.and(which))
-      .returning('id')
-      .execute(),
+    ended.map(({ id }) => ({ type: 'session.ended', sessionId: id })),
   )
+}
 
-export const deleteExpiredSessions = async (db: Db, now: Date) =>
-  announceEnded(
-    db,
-    await db.deleteFrom('sessions').where('expiresAt', '<=', now).returning('id').execute(),
-  )
+export const endOwnSession = (db: Db, { sessionId }: Actor) =>
+  endSessions(db, (eb) => eb('id', '=', sessionId))
+
+export const endOtherSessions = (db: Db, { userId, sessionId }: Actor) =>
+  endSessions(db, (eb) => eb('userId', '=', userId).and('id', '!=', sessionId))
+
+export const endAllSessions = (db: Db, userId: string) =>
+  endSessions(db, (eb) => eb('userId', '=', userId))
+
+export const deleteExpiredSessions = (db: Db, now: Date) =>
+  endSessions(db, (eb) => eb('expiresAt', '<=', now))

@@ -1,6 +1,7 @@
 import { type Kysely, type Migration, Migrator, type RawBuilder } from 'kysely'
 
 import { accountsAndGroups } from './migrations/0001-accounts-and-groups'
+import { codesPasskeysAndRemovals } from './migrations/0002-codes-passkeys-and-removals'
 import type { Tables } from './tables'
 
 const migration = (statements: RawBuilder<unknown>): Migration => ({
@@ -12,6 +13,7 @@ const migration = (statements: RawBuilder<unknown>): Migration => ({
 /** Run in the order of their names. A released one never changes: add another. */
 const MIGRATIONS = {
   '0001-accounts-and-groups': migration(accountsAndGroups),
+  '0002-codes-passkeys-and-removals': migration(codesPasskeysAndRemovals),
 }
 
 /** Kysely runs them in one transaction under an advisory lock, so servers may start together. */

@@ -7,6 +7,7 @@ import { connectionTo, type Db } from './database'
 export type Notice =
   | { type: 'post.created' | 'post.removed' | 'post.hidden'; groupId: string; postId: string }
   | { type: 'member.gone'; groupId: string; userId: string }
+  | { type: 'members.changed'; groupId: string; memberCount: number; moderatorId: string }
   | { type: 'session.ended'; sessionId: string }
 
 const CHANNEL = 'halfpast'

@@ -13,14 +13,27 @@ export type Tables = {
     rulesAcceptedAt: Date | null
     lastPostAt: Date | null
   }
-  signInCodes: { emailHash: Buffer; codeHash: Buffer; tries: number; expiresAt: Date }
-  codeSends: { id: GeneratedAlways<string>; emailHash: Buffer; sentAt: Date }
+  /** One row for each code sent in the last day and not yet used. */
+  signInCodes: {
+    id: GeneratedAlways<string>
+    emailHash: Buffer
+    /** Null once a newer code has replaced it. */
+    codeHash: Buffer | null
+    tries: Generated<number>
+    sentAt: Date
+    /** The mail server did not confirm the message, which may have gone out all the same. */
+    failed: Generated<boolean>
+  }
   sessions: { id: Generated<string>; tokenHash: Buffer; userId: string; expiresAt: Date }
   passkeys: {
     id: string
+    /** Names it in a URL, for which the credential's own id can be too long. */
+    handle: Generated<string>
     userId: string
     publicKey: Buffer
     counter: ColumnType<string, number, number>
+    createdAt: Date | null
+    lastUsedAt: Date | null
   }
   /** `userId` is null when the challenge is for signing in. */
   passkeyChallenges: { challengeHash: Buffer; userId: string | null; expiresAt: Date }
@@ -40,7 +53,8 @@ export type Tables = {
     /** The order of joining, which the clocks of several servers cannot settle. */
     position: GeneratedAlways<string>
   }
-  removals: { groupId: string; userId: string }
+  /** `unread` until the former member dismisses the notice of it. */
+  removals: { groupId: string; userId: string; unread: boolean }
   posts: {
     id: Generated<string>
     groupId: string

@@ -1,5 +1,5 @@
 import { forgetCodes, redeemCode } from '../accounts/emailCodes'
-import { actAs, endSessions } from '../accounts/sessions'
+import { actAs, endAllSessions } from '../accounts/sessions'
 import type { Db } from '../database/database'
 import { announce } from '../database/notices'
 import { dismiss } from './members'
@@ -7,7 +7,7 @@ import { dismiss } from './members'
 /** Hands the user's groups on, then removes every row about them. */
 export const deleteAccount = (db: Db, userId: string) =>
   actAs(db, { userId }, async (trx, { email }) => {
-    await endSessions(trx, { userId })
+    await endAllSessions(trx, userId)
     const memberships = await trx
       .selectFrom('memberships')
       .select('groupId')

@@ -50,6 +50,12 @@ export const createAudience = (db: Db) => {
     if (notice.type === 'member.gone') {
       const ended = members.filter(({ userId }) => userId === notice.userId)
       close(CLOSE_CODES.notMember, ended)
+    } else if (notice.type === 'members.changed') {
+      const { type, groupId, memberCount, moderatorId } = notice
+      for (const member of members) {
+        const role = member.userId === moderatorId ? 'moderator' : 'member'
+        send({ type, channel: channelOf(groupId), memberCount, role }, [member])
+      }
     } else if (notice.type === 'post.created') {
       // Whoever misses a post must reconnect, which makes them fetch the feed again.
       await sendPost(notice.postId, members).catch(() => close(CLOSE_CODES.tryLater, members))

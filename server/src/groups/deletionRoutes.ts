@@ -5,17 +5,12 @@ import { z, ZodError } from 'zod'
 
 import { type CommunityRoutes, MAIL_LIMIT } from '../accounts/community'
 import { sendCode } from '../accounts/emailCodes'
+import { PAGE_HEADERS } from '../accounts/webPage'
 import { REFUSAL_STATUS } from '../http/errors'
 import { deleteAccountWithCode } from './accountDeletion'
 import { addressPage, codePage, deletedPage } from './deletionPages'
 
 const formSchema = z.object({ email: z.string(), code: z.string().optional() })
-
-const PAGE_HEADERS = {
-  'content-type': 'text/html; charset=utf-8',
-  'content-security-policy':
-    "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'",
-}
 
 /** The web page on which someone without the app can delete their account. */
 export const deletionRoutes: CommunityRoutes = async (app, { context, db, now }) => {

@@ -1,4 +1,4 @@
-import { type Post, POST_LIFETIME_HOURS } from '@halfpast/contract/groups'
+import { type Post, POST_LIFETIME_HOURS, type PostList } from '@halfpast/contract/groups'
 import { HOUR_MS } from '@halfpast/contract/time'
 import { sql } from 'kysely'
 
@@ -33,23 +33,28 @@ export const toPost = (row: Omit<Post, 'createdAt'> & { createdAt: Date }): Post
 })
 
 /** Newest first. The moderator also gets every post that awaits review, blocked author or not. */
-export const readFeed = async (db: Db, actor: Actor, groupId: string) => {
+export const readFeed = async (db: Db, actor: Actor, groupId: string): Promise<PostList> => {
   const role = await requireRole(db, actor, groupId, 'member')
   const blocked = db
     .selectFrom('blocks')
     .select('blockedId')
     .where('blocks.userId', '=', actor.userId)
-  const rows = await postsAsSeenBy(db, actor.userId)
+  const recent = postsAsSeenBy(db, actor.userId)
     .where('posts.createdAt', '>=', oldestLivePostTime(actor.now))
     .where('groupId', '=', groupId)
+    .orderBy('position', 'desc')
+    .limit(FEED_LIMIT)
+  const posts = await recent
     .where((eb) => {
       const visible = eb('state', '=', 'visible').and('userId', 'not in', blocked)
       return role === 'moderator' ? eb.or([visible, eb('state', '=', 'reported')]) : visible
     })
-    .orderBy('position', 'desc')
-    .limit(FEED_LIMIT)
     .execute()
-  return rows.map(toPost)
+  const withheld = await recent
+    .where('userId', '=', actor.userId)
+    .where('state', 'in', role === 'moderator' ? ['removed'] : ['removed', 'reported'])
+    .execute()
+  return { posts: posts.map(toPost), withheld: withheld.map(toPost) }
 }
 
 export const deleteExpiredPosts = (db: Db, now: Date) =>

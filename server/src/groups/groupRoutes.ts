@@ -11,21 +11,22 @@ import {
   routeChoiceSchema,
 } from '@halfpast/contract/groups'
 import { lineKey } from '@halfpast/contract/lines'
-import { z } from 'zod'
 
-import { type CommunityRoutes, EMPTY, emptyReply } from '../accounts/community'
+import {
+  ACTION,
+  type CommunityRoutes,
+  EMPTY,
+  emptyReply,
+  idParams as params,
+} from '../accounts/community'
 import { deleteAccount } from './accountDeletion'
 import { block, listBlocked, unblock } from './blocks'
 import { readFeed } from './feed'
 import { createGroup, groupsOfRoutes, joinGroup, ownGroups, readGroup, withGroups } from './groups'
-import { leaveGroup, listMembers, removeMember } from './members'
+import { dismissRemovalNotice, leaveGroup, listMembers, removeMember } from './members'
 import { removePost, reportPost, restorePost } from './moderation'
 import { createPost } from './posting'
 import { findTopics, topicOfRoute } from './topics'
-
-const id = z.guid().toLowerCase()
-const params = z.object({ id })
-const action = { schema: { params, response: EMPTY } }
 
 export const groupRoutes: CommunityRoutes = async (app, { context, db, actorOf }) => {
   app.get(
@@ -34,8 +35,8 @@ export const groupRoutes: CommunityRoutes = async (app, { context, db, actorOf }
     async (request) => {
       const actor = await actorOf(request)
       const { routeId } = request.query
-      const groups = routeId ? groupsOfRoutes(db, actor, [lineKey(routeId)]) : ownGroups(db, actor)
-      return { groups: await groups }
+      if (!routeId) return ownGroups(db, actor)
+      return { groups: await groupsOfRoutes(db, actor, [lineKey(routeId)]), removedFrom: [] }
     },
   )
   app.post(
@@ -71,47 +72,48 @@ export const groupRoutes: CommunityRoutes = async (app, { context, db, actorOf }
       members: await listMembers(db, await actorOf(request), request.params.id),
     }),
   )
-  app.delete('/groups/:id/members/me', action, async (request) =>
+  app.delete('/groups/:id/members/me', ACTION, async (request) =>
     leaveGroup(db, await actorOf(request), request.params.id).then(emptyReply),
   )
   app.delete(
     '/groups/:id/members/:userId',
-    { schema: { params: params.extend({ userId: id }), response: EMPTY } },
+    { schema: { params: params.extend({ userId: params.shape.id }), response: EMPTY } },
     async (request) =>
       removeMember(db, await actorOf(request), request.params.id, request.params.userId).then(
         emptyReply,
       ),
   )
+  app.delete('/groups/:id/removal-notice', ACTION, async (request) =>
+    dismissRemovalNotice(db, await actorOf(request), request.params.id).then(emptyReply),
+  )
 
   app.get(
     '/groups/:id/posts',
     { schema: { params, response: { 200: postListSchema } } },
-    async (request) => ({
-      posts: await readFeed(db, await actorOf(request), request.params.id),
-    }),
+    async (request) => readFeed(db, await actorOf(request), request.params.id),
   )
   app.post(
     '/groups/:id/posts',
     { schema: { params, body: newPostSchema, response: { 200: postSchema } } },
     async (request) => createPost(db, await actorOf(request), request.params.id, request.body),
   )
-  app.post('/posts/:id/report', action, async (request) =>
+  app.post('/posts/:id/report', ACTION, async (request) =>
     reportPost(db, await actorOf(request), request.params.id).then(emptyReply),
   )
-  app.post('/posts/:id/restore', action, async (request) =>
+  app.post('/posts/:id/restore', ACTION, async (request) =>
     restorePost(db, await actorOf(request), request.params.id).then(emptyReply),
   )
-  app.delete('/posts/:id', action, async (request) =>
+  app.delete('/posts/:id', ACTION, async (request) =>
     removePost(db, await actorOf(request), request.params.id).then(emptyReply),
   )
 
   app.get('/me/blocks', { schema: { response: { 200: blockListSchema } } }, async (request) => ({
     blocked: await listBlocked(db, await actorOf(request)),
   }))
-  app.put('/me/blocks/:id', action, async (request) =>
+  app.put('/me/blocks/:id', ACTION, async (request) =>
     block(db, await actorOf(request), request.params.id).then(emptyReply),
   )
-  app.delete('/me/blocks/:id', action, async (request) =>
+  app.delete('/me/blocks/:id', ACTION, async (request) =>
     unblock(db, await actorOf(request), request.params.id).then(emptyReply),
   )
   app.delete('/me', { schema: { response: EMPTY } }, async (request) =>

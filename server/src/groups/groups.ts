@@ -1,34 +1,49 @@
 import type { Group, GroupMatch } from '@halfpast/contract/groups'
+import { sql } from 'kysely'
 
 import { actAs, type Actor } from '../accounts/sessions'
 import type { Db } from '../database/database'
 import { noSuchGroup } from './access'
+import { oldestLivePostTime } from './feed'
 import { admit } from './members'
 import type { Topic } from './topics'
 
-const groupsAsSeenBy = (db: Db, { userId }: Actor) =>
+const groupsAsSeenBy = (db: Db, { userId, now }: Actor) =>
   db
     .selectFrom('groups')
     .leftJoin('memberships as mine', (join) =>
       join.onRef('mine.groupId', '=', 'id').on('mine.userId', '=', userId),
     )
+    .leftJoin('removals', (join) =>
+      join.onRef('removals.groupId', '=', 'id').on('removals.userId', '=', userId),
+    )
     .selectAll('groups')
-    .select((eb) => [
+    .select([
       'mine.role',
-      eb
-        .selectFrom('memberships')
-        .select(eb.cast<number>(eb.fn.countAll(), 'integer').as('count'))
-        .whereRef('memberships.groupId', '=', 'groups.id')
-        .$asScalar()
-        .$notNull()
-        .as('memberCount'),
+      sql<boolean>`removals.user_id is not null`.as('removed'),
+      sql<number>`(select count(*)::int from memberships where group_id = groups.id)`.as(
+        'memberCount',
+      ),
+      sql<number>`(
+        select count(*)::int from posts
+        where mine.role = 'moderator' and group_id = groups.id and state = 'reported'
+          and created_at >= ${oldestLivePostTime(now)}
+      )`.as('reviewCount'),
     ])
 
 export const readGroup = (db: Db, actor: Actor, groupId: string): Promise<Group> =>
   groupsAsSeenBy(db, actor).where('id', '=', groupId).executeTakeFirstOrThrow(noSuchGroup)
 
-export const ownGroups = (db: Db, actor: Actor): Promise<Group[]> =>
-  groupsAsSeenBy(db, actor).where('mine.role', 'is not', null).orderBy('mine.position').execute()
+export const ownGroups = async (db: Db, actor: Actor) => {
+  const groups: Group[] = await groupsAsSeenBy(db, actor)
+    .where((eb) => eb('mine.role', 'is not', null).or('removals.unread', '=', true))
+    .orderBy('mine.position')
+    .execute()
+  return {
+    groups: groups.filter(({ removed }) => !removed),
+    removedFrom: groups.filter(({ removed }) => removed),
+  }
+}
 
 export const groupsOfRoutes = (db: Db, actor: Actor, routeIds: string[]): Promise<Group[]> =>
   groupsAsSeenBy(db, actor)

@@ -1,26 +1,31 @@
 import { Refusal } from '@halfpast/contract/errors'
 import type { Member } from '@halfpast/contract/groups'
+import { sql } from 'kysely'
 
 import { actAs, type Actor } from '../accounts/sessions'
 import type { Db } from '../database/database'
 import { announce } from '../database/notices'
 import { holdUser, lockMembers, requireRole } from './access'
 
-/** The moderator is always the longest-standing member. Gives false when nobody is left. */
-const appointModerator = async (trx: Db, groupId: string) => {
-  const eldest = trx
+/** After a change of members: the longest-standing one moderates, and a group with none is deleted. */
+const settleGroup = async (trx: Db, groupId: string) => {
+  const eldest = await trx
     .selectFrom('memberships')
-    .select('userId')
+    .select(['userId as moderatorId', sql<number>`count(*) over ()::int`.as('memberCount')])
     .where('groupId', '=', groupId)
     .orderBy('position')
     .limit(1)
-  const { numUpdatedRows } = await trx
+    .executeTakeFirst()
+  if (!eldest) {
+    await trx.deleteFrom('groups').where('id', '=', groupId).execute()
+    return
+  }
+  await trx
     .updateTable('memberships')
     .set({ role: 'moderator' })
-    .where('groupId', '=', groupId)
-    .where('userId', '=', eldest)
-    .executeTakeFirst()
-  return numUpdatedRows > 0n
+    .where((eb) => eb.and({ groupId, userId: eldest.moderatorId }))
+    .execute()
+  await announce(trx, [{ type: 'members.changed', groupId, ...eldest }])
 }
 
 export const admit = async (trx: Db, { userId, now }: Actor, groupId: string) => {
@@ -37,26 +42,26 @@ export const admit = async (trx: Db, { userId, now }: Actor, groupId: string) =>
       "The moderator removed you, so you can't rejoin this group.",
     )
   }
-  await trx
+  const joined = await trx
     .insertInto('memberships')
     .values({ groupId, userId, role: 'member', joinedAt: now })
     .onConflict((conflict) => conflict.doNothing())
-    .execute()
-  await appointModerator(trx, groupId)
+    .returning('userId')
+    .executeTakeFirst()
+  if (joined) await settleGroup(trx, groupId)
 }
 
-/** Ends a membership, if there is one, and deletes the group when it was the last. */
+/** Ends a membership. Gives false if there was none. */
 export const dismiss = async (trx: Db, groupId: string, userId: string) => {
   await lockMembers(trx, groupId)
   const { numDeletedRows } = await trx
     .deleteFrom('memberships')
     .where((eb) => eb.and({ groupId, userId }))
     .executeTakeFirst()
-  if (numDeletedRows === 0n) return
+  if (numDeletedRows === 0n) return false
   await announce(trx, [{ type: 'member.gone', groupId, userId }])
-  if (!(await appointModerator(trx, groupId))) {
-    await trx.deleteFrom('groups').where('id', '=', groupId).execute()
-  }
+  await settleGroup(trx, groupId)
+  return true
 }
 
 export const leaveGroup = (db: Db, actor: Actor, groupId: string) =>
@@ -73,14 +78,21 @@ export const removeMember = (db: Db, actor: Actor, groupId: string, userId: stri
       throw new Refusal('invalid', 'own_membership', 'To remove yourself, leave the group.')
     }
     await holdUser(trx, userId)
-    await dismiss(trx, groupId, userId)
+    const wasMember = await dismiss(trx, groupId, userId)
     // Also for someone who has just left, or leaving first would dodge a removal.
     await trx
       .insertInto('removals')
-      .values({ groupId, userId })
+      .values({ groupId, userId, unread: wasMember })
       .onConflict((conflict) => conflict.doNothing())
       .execute()
   })
+
+export const dismissRemovalNotice = (db: Db, { userId }: Actor, groupId: string) =>
+  db
+    .updateTable('removals')
+    .set({ unread: false })
+    .where((eb) => eb.and({ groupId, userId }))
+    .execute()
 
 export const listMembers = async (db: Db, actor: Actor, groupId: string): Promise<Member[]> => {
   await requireRole(db, actor, groupId, 'moderator')

@@ -63,7 +63,14 @@ export const restorePost = (db: Db, actor: Actor, postId: string) =>
     await setState(trx, post, 'visible')
   })
 
+/** An author's own post is deleted outright. One that the moderator removes stays, to tell its author. */
 export const removePost = (db: Db, actor: Actor, postId: string) =>
-  actAs(db, actor, async (trx) =>
-    setState(trx, await lockPost(trx, actor, postId, 'moderator'), 'removed'),
-  )
+  actAs(db, actor, async (trx) => {
+    const own = await trx
+      .deleteFrom('posts')
+      .where((eb) => eb.and({ id: postId, userId: actor.userId }))
+      .returning('groupId')
+      .executeTakeFirst()
+    if (own) await announce(trx, [{ type: 'post.removed', groupId: own.groupId, postId }])
+    else await setState(trx, await lockPost(trx, actor, postId, 'moderator'), 'removed')
+  })

@@ -2,7 +2,7 @@ import { Refusal } from '@halfpast/contract/errors'
 import { type NewPost, POST_INTERVAL_SEC } from '@halfpast/contract/groups'
 
 import { actAs, type Actor, type User } from '../accounts/sessions'
-import { refuseOffensive } from '../accounts/wordFilter'
+import { refuseOffensivePost } from '../accounts/wordFilter'
 import type { Db } from '../database/database'
 import { announce } from '../database/notices'
 import { holdMembers, requireRole } from './access'
@@ -35,10 +35,13 @@ export const createPost = (db: Db, actor: Actor, groupId: string, draft: NewPost
 
     const earlier =
       draft.draftId && (await own.where('draftId', '=', draft.draftId).executeTakeFirst())
-    if (earlier) return toPost(earlier)
+    if (earlier && earlier.text === draft.text && earlier.tag === draft.tag) return toPost(earlier)
 
     refuseUnready(user, now)
-    refuseOffensive(draft.text)
+    refuseOffensivePost(draft.text)
+    if (earlier) {
+      await trx.updateTable('posts').set({ draftId: null }).where('id', '=', earlier.id).execute()
+    }
     const { id } = await trx
       .insertInto('posts')
       .values({ ...draft, groupId, userId, createdAt: now })

@@ -1,8 +1,9 @@
 import { Refusal } from '@halfpast/contract/errors'
 import type { GroupMatch, GroupSearch } from '@halfpast/contract/groups'
 import { lineKey } from '@halfpast/contract/lines'
-import MiniSearch from 'minisearch'
+import MiniSearch, { type SearchResult } from 'minisearch'
 
+import { isReserved } from '../timetable/patterns'
 import type { Timetable, TimetableRoute } from '../timetable/timetable'
 import { derived } from '../util/derived'
 
@@ -20,7 +21,7 @@ const catalogueOf = derived((timetable: Timetable) => {
   const topics = new Map<string, Topic>()
   const index = new MiniSearch<TimetableRoute>({
     fields: ['name', 'shortName', 'longName', 'description', 'mode'],
-    storeFields: ['mode'],
+    storeFields: ['mode', 'kind', 'name'],
     processTerm: (term) => (/^(the|line|route)$/i.test(term) ? null : term.toLowerCase()),
     searchOptions: {
       prefix: true,
@@ -39,10 +40,19 @@ const catalogueOf = derived((timetable: Timetable) => {
   return { topics, index }
 })
 
+/** Best first, but a school or industrial route follows every public one unless its number was typed. */
+const searchRoutes = (index: MiniSearch<TimetableRoute>, text: string) => {
+  const rankOf = ({ kind, name, queryTerms }: SearchResult) =>
+    Number(isReserved(kind) && !queryTerms.includes(name.toLowerCase()))
+  return index
+    .search(text)
+    .toSorted((a, b) => rankOf(a) - rankOf(b))
+    .map(({ id }) => String(id))
+}
+
 export const findTopics = (timetable: Timetable, search: GroupSearch): Topic[] => {
   const { topics, index } = catalogueOf(timetable)
-  const routeIds =
-    'routeId' in search ? [search.routeId] : index.search(search.text).map(({ id }) => String(id))
+  const routeIds = 'routeId' in search ? [search.routeId] : searchRoutes(index, search.text)
   const keys = new Set(routeIds.map(lineKey))
   return [...keys].slice(0, MAX_MATCHES).flatMap((key) => topics.get(key) ?? [])
 }

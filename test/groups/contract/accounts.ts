@@ -1,4 +1,5 @@
 import {
+  devicesSchema,
   passkeyCreationOptionsSchema,
   passkeyRequestOptionsSchema,
   signedInSchema,
@@ -6,7 +7,16 @@ import {
 import { expect, test } from 'vitest'
 
 import { newPasskey } from '../authenticator'
-import { type Backend, callerOf, newEmail, newRider, signIn } from '../riders'
+import {
+  type Backend,
+  callerOf,
+  follow,
+  groupOf,
+  newEmail,
+  newRider,
+  newRiders,
+  signIn,
+} from '../riders'
 
 export const accountContract = (backend: Backend) => {
   const stranger = callerOf(backend.url)
@@ -74,8 +84,21 @@ export const accountContract = (backend: Backend) => {
     expect((await tablet.call('GET /me')).outcome).toBe('ok')
   })
 
-  test('a passkey signs in until its account is deleted', async () => {
-    const { call, userId } = await newRider(backend)
+  test('a phone signs out the others, whose sockets close, and nobody else', async () => {
+    const [phone, neighbour] = await newRiders(backend, 2)
+    const lost = await signIn(backend, phone.email)
+    const { heard } = await follow(backend, lost, await groupOf([phone]))
+    const others = async () => (await phone.call('GET /me/devices')).body.otherSessions
+    expect(await others()).toBe(1)
+    await phone.call('POST /auth/sign-out-others')
+    expect(await others()).toBe(0)
+    expect((await lost.call('GET /me')).outcome).toBe('401 signed_out')
+    expect((await neighbour.call('GET /me')).outcome).toBe('ok')
+    await expect.poll(() => heard, { timeout: 15_000 }).toEqual(['joined', 'signedOut'])
+  })
+
+  /** Registers a passkey, and gives the function that signs in with it. */
+  const addPasskey = async ({ call }) => {
     const passkey = newPasskey()
     const options = passkeyCreationOptionsSchema.parse(
       (await call('POST /auth/passkey/register/options')).body,
@@ -83,16 +106,40 @@ export const accountContract = (backend: Backend) => {
     expect(
       (await call('POST /auth/passkey/register', passkey.create(options))).body.hasPasskey,
     ).toBe(true)
-
-    const assert = async () => {
+    return async () => {
       const { body } = await stranger('POST /auth/passkey/assert/options')
       return stranger(
         'POST /auth/passkey/assert',
         passkey.assert(passkeyRequestOptionsSchema.parse(body)),
       )
     }
-    expect((await assert()).body.profile.userId).toBe(userId)
-    await call('DELETE /me')
+  }
+
+  test('a passkey signs in until its account is deleted', async () => {
+    expect((await stranger('GET /auth/methods')).body).toEqual({ passkeys: true })
+    const ann = await newRider(backend)
+    const assert = await addPasskey(ann)
+    expect((await assert()).body.profile.userId).toBe(ann.userId)
+    await ann.call('DELETE /me')
     expect((await assert()).outcome).toBe('400 passkey_refused')
+  })
+
+  test('only its owner removes a passkey, and their others still work', async () => {
+    const [ann, bob] = await newRiders(backend, 2)
+    const useOld = await addPasskey(ann)
+    await backend.advance(1000)
+    const useNew = await addPasskey(ann)
+    await useNew()
+    const [old, recent] = devicesSchema.parse((await ann.call('GET /me/devices')).body).passkeys
+    expect([old.lastUsedAt, recent.lastUsedAt]).toEqual([null, recent.createdAt])
+
+    await bob.call(`DELETE /me/passkeys/${recent.id}`)
+    await ann.call(`DELETE /me/passkeys/${old.id}`)
+    expect([(await useOld()).outcome, (await useNew()).outcome]).toEqual([
+      '400 passkey_refused',
+      'ok',
+    ])
+    await ann.call(`DELETE /me/passkeys/${recent.id}`)
+    expect((await ann.call('GET /me')).body.hasPasskey).toBe(false)
   })
 }

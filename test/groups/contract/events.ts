@@ -38,6 +38,24 @@ export const eventContract = (backend: Backend) => {
     await soon(heard).toEqual(['joined', `post.created ${longest}`])
   })
 
+  test('members hear the count and their own role whenever someone comes or goes', async () => {
+    const [ann, bob, cat] = await newRiders(backend, 3)
+    const id = await groupOf([ann, bob])
+    const heard: string[] = []
+    backend.events(id, bob.token, {
+      onEvent: (event) =>
+        heard.push('role' in event ? `${event.role} of ${event.memberCount}` : event.type),
+      onDrop: () => heard.push('dropped'),
+      onEnd: (reason) => heard.push(reason),
+    })
+    await soon(heard).toEqual(['joined'])
+    await cat.call(`POST /groups/${id}/members`)
+    await cat.call(`POST /groups/${id}/members`)
+    await ann.call('DELETE /me')
+    await bob.call(`DELETE /groups/${id}/members/${cat.userId}`)
+    await soon(heard).toEqual(['joined', 'member of 3', 'moderator of 2', 'moderator of 1'])
+  })
+
   test('strangers and non-members are turned away', async () => {
     const [ann, bob] = await newRiders(backend, 2)
     const id = await groupOf([ann])

@@ -51,6 +51,23 @@ export const memberContract = (backend: Backend) => {
     }
   })
 
+  test('a removed member is told until they dismiss it, and someone who never joined is not', async () => {
+    const [ann, bob, cat] = await newRiders(backend, 3)
+    const id = await groupOf([ann, bob])
+    for (const { userId } of [bob, cat]) await ann.call(`DELETE /groups/${id}/members/${userId}`)
+    const nothing = { groups: [], removedFrom: [] }
+    expect((await bob.call('GET /groups')).body).toMatchObject({
+      groups: [],
+      removedFrom: [{ id }],
+    })
+    expect((await cat.call('GET /groups')).body).toEqual(nothing)
+
+    await bob.call(`DELETE /groups/${id}/removal-notice`)
+    expect((await bob.call('GET /groups')).body).toEqual(nothing)
+    expect((await bob.call(`GET /groups/${id}`)).body).toMatchObject({ role: null, removed: true })
+    expect((await bob.call(`POST /groups/${id}/members`)).outcome).toBe('403 removed')
+  })
+
   test('deleting an account removes its profile, memberships and posts', async () => {
     const [ann, bob] = await newRiders(backend, 2)
     const id = await groupOf([ann, bob])

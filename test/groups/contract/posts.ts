@@ -4,7 +4,7 @@ import { postSchema } from '@halfpast/contract/groups'
 import { DAY_MS } from '@halfpast/contract/time'
 import { expect, test } from 'vitest'
 
-import { type Backend, feedOf, groupOf, newRiders, post, signIn, textsOf } from '../riders'
+import { type Backend, feedOf, follow, groupOf, newRiders, post, signIn, textsOf } from '../riders'
 
 export const postContract = (backend: Backend) => {
   test('the feed is newest first, and drops posts older than 24 hours', async () => {
@@ -43,6 +43,19 @@ export const postContract = (backend: Backend) => {
     await backend.advance(60_000)
     await post(ann, id, 'Once', draft)
     expect(await textsOf(ann, id)).toEqual(['Once'])
+  })
+
+  test('other words or another tag under a used draft id are a new post', async () => {
+    const [ann] = await newRiders(backend, 1)
+    const id = await groupOf([ann])
+    const draft = { draftId: randomUUID() }
+    await post(ann, id, 'Stopped', draft)
+    expect((await post(ann, id, 'Moving', draft)).outcome).toBe('429 posting_too_fast')
+    for (const tag of [null, null, 'info']) {
+      await backend.advance(30_000)
+      await post(ann, id, 'Moving', { ...draft, tag })
+    }
+    expect(await textsOf(ann, id)).toEqual(['Moving', 'Moving', 'Stopped'])
   })
 
   test('posting needs a name and the rules', async () => {
@@ -85,6 +98,37 @@ export const postContract = (backend: Backend) => {
     await moderator.call(`POST /posts/${postId}/restore`)
     for (const rider of others) await report(rider)
     expect(await feedOf(author, id)).toMatchObject([{ state: 'visible', reportCount: 0 }])
+  })
+
+  test('the moderator sees that a hidden post waits, and its author what became of it', async () => {
+    const [moderator, author, ...others] = await newRiders(backend, 5)
+    const id = await groupOf([moderator, author, ...others])
+    const postId = (await post(author, id, 'Disputed')).body.id
+    const told = () =>
+      Promise.all(
+        [moderator, author, others[0]].map(async ({ call }) => [
+          (await call('GET /groups')).body.groups[0].reviewCount,
+          ...(await call(`GET /groups/${id}/posts`)).body.withheld.map(({ state }) => state),
+        ]),
+      )
+
+    for (const rider of others) await rider.call(`POST /posts/${postId}/report`)
+    expect(await told()).toEqual([[1], [0, 'reported'], [0]])
+    await moderator.call(`DELETE /posts/${postId}`)
+    expect(await told()).toEqual([[0], [0, 'removed'], [0]])
+    await author.call(`DELETE /posts/${postId}`)
+    expect(await told()).toEqual([[0], [0], [0]])
+  })
+
+  test('a member deletes their own post, which does not shorten the wait for the next', async () => {
+    const [ann, bob] = await newRiders(backend, 2)
+    const id = await groupOf([ann, bob])
+    const postId = (await post(bob, id, 'Wrong group')).body.id
+    const { heard } = await follow(backend, ann, id)
+    expect((await bob.call(`DELETE /posts/${postId}`)).outcome).toBe('ok')
+    expect((await bob.call(`GET /groups/${id}/posts`)).body).toEqual({ posts: [], withheld: [] })
+    expect((await post(bob, id, 'Again')).outcome).toBe('429 posting_too_fast')
+    await expect.poll(() => heard.at(-1), { timeout: 15_000 }).toBe('post.removed')
   })
 
   test('a removed post is gone for good', async () => {

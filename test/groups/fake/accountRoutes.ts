@@ -10,33 +10,42 @@ import {
   verifyRequestSchema,
 } from '@halfpast/contract/accounts'
 import { MINUTE_MS } from '@halfpast/contract/time'
-import type { FastifyInstance } from 'fastify'
+import type { FastifyInstance, FastifyRequest } from 'fastify'
 
 import { type FakeUser, refuse, type State } from './state'
 
+const showProfile = (user: FakeUser) =>
+  profileSchema.parse({ ...user, hasPasskey: user.passkeys.size > 0 })
+
 /** Passkeys are matched by id alone: the fake checks no signature. */
 export const addAccountRoutes = (app: FastifyInstance, state: State) => {
-  const { now, users, sessions, codes, emitter, userOf } = state
-  const passkeys = new Map<string, string>()
+  const { now, nowIso, users, sessions, codes, emitter, userOf } = state
 
   const signIn = (user: FakeUser) => {
     const token = randomUUID()
     users.set(user.userId, user)
     sessions.set(token, user)
-    return { token, profile: profileSchema.parse(user) }
+    return { token, profile: showProfile(user) }
   }
   const newUser = (email: string): FakeUser => ({
     userId: randomUUID(),
     email,
     displayName: null,
-    createdAt: new Date(now()).toISOString(),
+    createdAt: nowIso(),
     pushToken: null,
     rulesAccepted: false,
-    hasPasskey: false,
+    passkeys: new Map(),
     lastPostAt: 0,
     blocked: new Set(),
   })
+  const otherTokens = (request: FastifyRequest) => {
+    const user = userOf(request)
+    return [...sessions.keys()].filter(
+      (token) => sessions.get(token) === user && token !== state.tokenOf(request),
+    )
+  }
 
+  app.get('/auth/methods', () => ({ passkeys: true }))
   app.post('/auth/email-code', ({ body }) => {
     const code = String(randomInt(100_000, 1_000_000))
     codes.set(codeRequestSchema.parse(body).email, {
@@ -55,6 +64,11 @@ export const addAccountRoutes = (app: FastifyInstance, state: State) => {
   app.post('/auth/sign-out', (request) => {
     userOf(request)
     sessions.delete(state.tokenOf(request))
+    emitter.emit('access.changed')
+    return {}
+  })
+  app.post('/auth/sign-out-others', (request) => {
+    for (const token of otherTokens(request)) sessions.delete(token)
     emitter.emit('access.changed')
     return {}
   })
@@ -77,9 +91,9 @@ export const addAccountRoutes = (app: FastifyInstance, state: State) => {
   })
   app.post('/auth/passkey/register', (request) => {
     const user = userOf(request)
-    passkeys.set(passkeyRegistrationSchema.parse(request.body).id, user.userId)
-    user.hasPasskey = true
-    return profileSchema.parse(user)
+    const passkey = { id: randomUUID(), createdAt: nowIso(), lastUsedAt: null }
+    user.passkeys.set(passkeyRegistrationSchema.parse(request.body).id, passkey)
+    return showProfile(user)
   })
   app.post('/auth/passkey/assert/options', () => ({
     challenge: randomUUID(),
@@ -88,15 +102,30 @@ export const addAccountRoutes = (app: FastifyInstance, state: State) => {
     timeout: MINUTE_MS,
   }))
   app.post('/auth/passkey/assert', ({ body }) => {
-    const userId = passkeys.get(passkeyAssertionSchema.parse(body).id) ?? ''
-    return signIn(users.get(userId) ?? refuse('invalid', 'passkey_refused'))
+    const { id } = passkeyAssertionSchema.parse(body)
+    for (const user of users.values()) {
+      const passkey = user.passkeys.get(id)
+      if (!passkey) continue
+      passkey.lastUsedAt = nowIso()
+      return signIn(user)
+    }
+    return refuse('invalid', 'passkey_refused')
   })
 
-  app.get('/me', (request) => profileSchema.parse(userOf(request)))
+  app.get('/me', (request) => showProfile(userOf(request)))
   app.patch('/me', (request) => {
     const user = userOf(request)
     const { acceptRules = false, ...change } = profileChangeSchema.parse(request.body)
     user.rulesAccepted ||= acceptRules
-    return profileSchema.parse(Object.assign(user, change))
+    return showProfile(Object.assign(user, change))
+  })
+  app.get('/me/devices', (request) => ({
+    otherSessions: otherTokens(request).length,
+    passkeys: [...userOf(request).passkeys.values()],
+  }))
+  app.delete<{ Params: { id: string } }>('/me/passkeys/:id', (request) => {
+    const { passkeys } = userOf(request)
+    for (const [key, { id }] of passkeys) if (id === request.params.id) passkeys.delete(key)
+    return {}
   })
 }

@@ -2,7 +2,8 @@ import { channelOf, type GroupEvent } from '@halfpast/contract/groupEvents'
 
 import type { GroupEvents } from '@/api/groupEvents'
 
-import type { State } from './state'
+import { roleIn } from './groupRules'
+import type { FakeGroup, State } from './state'
 
 const EVENT_NAMES = ['post.created', 'post.removed', 'post.hidden']
 
@@ -15,9 +16,15 @@ export const emitterEvents =
       const blocked = 'post' in event && sessions.get(token)?.blocked.has(event.post.userId)
       if (event.channel === channel && !blocked) onEvent(event)
     }
+    const passMembers = (group: FakeGroup) => {
+      const user = sessions.get(token)
+      const role = user && group.id === groupId && roleIn(group, user)
+      if (role)
+        onEvent({ type: 'members.changed', channel, memberCount: group.members.length, role })
+    }
     const stop = () => {
       for (const name of EVENT_NAMES) emitter.off(name, pass)
-      emitter.off('access.changed', checkAccess)
+      emitter.off('members.changed', passMembers).off('access.changed', checkAccess)
     }
     const checkAccess = () => {
       const user = sessions.get(token)
@@ -28,7 +35,7 @@ export const emitterEvents =
     }
 
     for (const name of EVENT_NAMES) emitter.on(name, pass)
-    emitter.on('access.changed', checkAccess)
+    emitter.on('members.changed', passMembers).on('access.changed', checkAccess)
     if (checkAccess()) onEvent({ type: 'joined', channel })
     return stop
   }

@@ -7,6 +7,7 @@ import type { Backend } from '../riders'
 import { addAccountRoutes } from './accountRoutes'
 import { emitterEvents } from './events'
 import { addGroupRoutes } from './groupRoutes'
+import { addPostRoutes } from './postRoutes'
 import { createState } from './state'
 
 /** The accounts and groups routes in memory. contract.test.ts holds it to the real server. */
@@ -23,6 +24,7 @@ export const startFake = async (): Promise<Backend> => {
   })
   addAccountRoutes(app, state)
   addGroupRoutes(app, state)
+  addPostRoutes(app, state)
 
   return {
     url: await app.listen({ host: '127.0.0.1', port: 0 }),

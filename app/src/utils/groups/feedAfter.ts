@@ -3,7 +3,7 @@ import type { Post } from '@halfpast/contract/groups'
 
 /** A member's feed after an event. Hearing of a post twice, by reply and by socket, adds it once. */
 export const feedAfter = (posts: Post[], event: GroupEvent): Post[] => {
-  if (event.type === 'joined') return posts
+  if (event.type === 'joined' || event.type === 'members.changed') return posts
   if (event.type !== 'post.created') return posts.filter(({ id }) => id !== event.postId)
 
   const { post } = event
