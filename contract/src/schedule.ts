@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { disruptionSchema, liveStampSchema } from './live'
+import { callTimeSchema, disruptionSchema, liveStampSchema } from './live'
 import { feedIdSchema, routeBadgeSchema } from './network'
 import { dateSchema } from './time'
 
@@ -44,7 +44,7 @@ export const scheduleSchema = liveStampSchema.extend({
       days: z.array(z.int()),
     }),
   ),
-  /** The runs that have a prediction or will not serve the ride. */
+  /** The runs that have a prediction, were last seen late, or will not serve the ride. */
   changes: z.array(
     z.object({
       /** Index into `calls`. */
@@ -53,6 +53,7 @@ export const scheduleSchema = liveStampSchema.extend({
       day: z.int(),
       delaySec: z.int().nullable(),
       disruption: disruptionSchema.nullable(),
+      lastSeenLateSec: callTimeSchema.shape.lastSeenLateSec,
     }),
   ),
 })

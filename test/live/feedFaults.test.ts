@@ -70,7 +70,7 @@ const startLive = async (timeoutMs?: number) => {
 
 test('a frozen feed loses its predictions, then its vehicles, keeps its cancellations, and recovers', async () => {
   const { lookAt } = await startLive()
-  const board = ['t1 08:30 scheduled', 't2 08:40 cancelled']
+  const board = ['t1 08:30 scheduled, last seen late 4', 't2 08:40 cancelled']
 
   expect(await lookAt('08:04')).toMatchObject({
     board: LIVE_BOARD,
@@ -131,14 +131,11 @@ test('a feed stamped far ahead is not trusted, and does not shut out the next go
   })
 })
 
-test('a message with nothing in it keeps cancellations, and one that lists the run lifts them', async () => {
+test('a message with nothing in it withdraws nothing, and one that lists a cancelled run brings it back', async () => {
   const { lookAt } = await startLive()
   const reinstated = { at: '08:02', updates: [{ tripId: 't2', stops: 'A 08:40' }] }
 
-  expect((await lookAt('08:01', { at: '08:01' })).board).toEqual([
-    't1 08:30 on_time',
-    't2 08:40 cancelled',
-  ])
+  expect((await lookAt('08:01', { at: '08:01' })).board).toEqual(LIVE_BOARD)
   expect((await lookAt('08:02', reinstated)).board).toContain('t2 08:40 on_time')
 })
 

@@ -13,7 +13,9 @@ export const boardNow = (live: LiveView, stopId: string) =>
 /** A board, with a line such as "t1 08:04 late 4" for each departure. */
 export const printedBoard = (live: LiveView, stopId: string) =>
   boardNow(live, stopId).departures.map(
-    ({ tripId, expectedAt, scheduledAt, status, delaySec, notStopping }) => {
+    ({ tripId, expectedAt, scheduledAt, status, delaySec, notStopping, lastSeenLateSec }) => {
+      if (lastSeenLateSec)
+        return `${tripId} ${timeOf(scheduledAt)} ${status}, last seen late ${delayMinutes(lastSeenLateSec)}`
       const minutes = status === 'late' || status === 'early' ? ` ${delayMinutes(delaySec)}` : ''
       return `${tripId} ${timeOf(expectedAt ?? scheduledAt)} ${notStopping ? 'not stopping' : status}${minutes}`
     },

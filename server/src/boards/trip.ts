@@ -11,6 +11,7 @@ import {
   nearestRun,
   runTimes,
   stampOf,
+  stopsAt,
   type LiveView,
   type RunTimes,
 } from '../live/read'
@@ -81,7 +82,7 @@ const tripStopOf = (
   const isLive = time.expectedAt !== null
   const passed = !times.cancelled && hasPassed(times, call, nowSec)
   const likely = passed ? null : likelyRange(times, call, nowSec)
-  const arrivedSec = times.arrived[call]
+  const arrivedSec = stopsAt(times, call) && times.arrived[call]
   return {
     stopId: id,
     stationId: stationOf(timetable, stop).id,

@@ -1,88 +1,65 @@
-import type { ServiceAlert } from '@halfpast/contract/live'
-import { positionFreshness } from '@halfpast/contract/status'
-import { adelaideDate } from '@halfpast/contract/time'
-
-import { lastServiceDate } from '../timetable/serviceDays'
+import { hasEnded } from '../timetable/serviceDays'
 import type { Timetable } from '../timetable/timetable'
-import { forEachInSlices } from '../util/slices'
 import { alertsAt, serviceAlertsOf } from './alerts/serviceAlerts'
 import type { Feeds } from './decode/feeds'
-import type { UpdateReport } from './decode/updates'
-import { isUsable, liveRuns, type Sightings } from './estimate/allRuns'
-import { timesFromPrediction } from './estimate/fromAgency'
+import { isUsable, liveRuns } from './estimate/allRuns'
 import { noExperience, type Experience } from './learn/experience'
-import { findRun } from './match/findRun'
-import { linkIncoming } from './match/incoming'
-import { predictionOf, type Prediction } from './match/predictions'
-import { followVehicle, startTrack } from './match/tracks'
-import { scheduledTimes } from './runTimes'
-import { emptySnapshot, runKey, type LiveView } from './snapshot'
+import { isQuiet, takeQuiet } from './match/quiet'
+import { NO_RECEPTION } from './match/reception'
+import { takePositions } from './match/takePositions'
+import { takeUpdates } from './match/takeUpdates'
+import { rebase } from './recall/rebase'
+import { recall } from './recall/recall'
+import { emptySnapshot } from './snapshot'
+import type { LiveState } from './state'
 
-/** A snapshot, with what must be remembered to make the next. */
-export type LiveState = LiveView & Sightings & { feeds: Feeds; alerts: readonly ServiceAlert[] }
-
-const FINISH_SEC = 60
+export type { LiveState }
 
 const blankState = (timetable: Timetable, experience: Experience, nowSec: number): LiveState => ({
   timetable,
   experience,
   snapshot: emptySnapshot(nowSec),
   feeds: {},
+  reception: { tripUpdates: NO_RECEPTION, positions: NO_RECEPTION },
   predictions: new Map(),
   incoming: new Map(),
   tracks: new Map(),
   alerts: [],
 })
 
-const takeUpdates = async ({ timetable, incoming }: LiveState, { tripUpdates }: Feeds) => {
-  const matched: Prediction[] = []
-  const unknown: UpdateReport[] = []
-  await forEachInSlices(tripUpdates?.reports ?? [], (report) => {
-    const prediction = predictionOf(timetable, report)
-    if (prediction) matched.push(prediction)
-    else unknown.push(report)
-  })
-  const predictions = new Map<string, Prediction>()
-  await forEachInSlices(
-    matched.toSorted((a, b) => a.scheduled.departures[0]! - b.scheduled.departures[0]!),
-    (prediction) => predictions.set(runKey(prediction.scheduled), prediction),
+/** Matches those of the feeds that the state has not seen. */
+const takeFeeds = async (before: LiveState, feeds: Feeds, nowSec: number) => {
+  const { tripUpdates, positions, alerts } = feeds
+  let state = { ...before, feeds }
+  if (tripUpdates && tripUpdates !== before.feeds.tripUpdates)
+    state = await takeUpdates(state, tripUpdates)
+  if (positions && positions !== before.feeds.positions)
+    state = await takePositions(state, positions, nowSec)
+  if (alerts && alerts !== before.feeds.alerts)
+    state = { ...state, alerts: await serviceAlertsOf(state.timetable, alerts) }
+  return state
+}
+
+/** The state to go on from. A new timetable inherits what was known, even during an outage. */
+const startingFrom = async (before: LiveState | null, blank: LiveState, nowSec: number) => {
+  if (!before || before.snapshot.asOfSec > nowSec) return blank
+  if (before.timetable === blank.timetable) return before
+  const { tripUpdates, positions } = before.reception
+  return takeFeeds(
+    { ...blank, snapshot: await rebase(before, blank.timetable) },
+    { tripUpdates: tripUpdates.used, positions: positions.used },
+    nowSec,
   )
-  return { predictions, incoming: await linkIncoming(timetable, predictions, unknown, incoming) }
 }
 
-const takePositions = async (state: LiveState, { positions }: Feeds, nowSec: number) => {
-  const { timetable, snapshot, predictions } = state
-  const tracks = new Map(state.tracks)
-  const unreported = new Set(tracks.keys())
-  await forEachInSlices(positions?.reports ?? [], ({ run: name, vehicle }) => {
-    const run = findRun(timetable, name, vehicle.atSec)
-    if (!run) return
-    const key = runKey(run)
-    unreported.delete(key)
-    const known = tracks.get(key)
-    if (known && vehicle.atSec <= known.vehicle.atSec && isUsable(known.vehicle.atSec, nowSec))
-      return
-    const track = known ?? startTrack(scheduledTimes(timetable, run), vehicle)
-    const expected =
-      snapshot.runs.get(key) ??
-      timesFromPrediction(track.scheduled, predictions.get(key)?.calls ?? [])
-    tracks.set(key, followVehicle(timetable, expected, track, vehicle))
-  })
-  // A vehicle that drops out mid-run fades where it was. One that is about due has finished.
-  for (const key of unreported) {
-    const { vehicle, scheduled } = tracks.get(key)!
-    const hasFinished =
-      (snapshot.runs.get(key) ?? scheduled).arrivals.at(-1)! <= nowSec + FINISH_SEC
-    const isHidden = positionFreshness(Math.abs(nowSec - vehicle.atSec)) === 'hidden'
-    if (hasFinished || isHidden) tracks.delete(key)
-  }
-  return { tracks }
+const dataSecOf = ({ reception: { tripUpdates, positions } }: LiveState, nowSec: number) => {
+  const stamps = [tripUpdates, positions].flatMap(({ dataSec }) =>
+    dataSec !== null && dataSec <= nowSec ? dataSec : [],
+  )
+  return stamps.length > 0 ? Math.max(...stamps) : null
 }
 
-/**
- * The next state. Only the feeds that changed are matched again, unless the timetable changed or
- * the clock was set back, which start everything afresh but the `experience`.
- */
+/** The next state. A clock that was set back starts everything afresh but the `experience`. */
 export const advance = async (
   before: LiveState | null,
   timetable: Timetable,
@@ -90,26 +67,20 @@ export const advance = async (
   nowSec: number,
   experience = before?.experience ?? noExperience(),
 ): Promise<LiveState> => {
-  const carriesOn = before?.timetable === timetable && before.snapshot.asOfSec <= nowSec
-  let state = carriesOn ? before : blankState(timetable, experience, nowSec)
-  if (feeds.tripUpdates !== state.feeds.tripUpdates) {
-    state = { ...state, ...(await takeUpdates(state, feeds)) }
-  }
-  if (feeds.positions !== state.feeds.positions) {
-    state = { ...state, ...(await takePositions(state, feeds, nowSec)) }
-  }
-  if (feeds.alerts && feeds.alerts !== state.feeds.alerts) {
-    state = { ...state, alerts: await serviceAlertsOf(timetable, feeds.alerts) }
-  }
-  const stamps = [feeds.tripUpdates, feeds.positions].flatMap((feed) => feed?.atSec ?? [])
+  const start = await startingFrom(before, blankState(timetable, experience, nowSec), nowSec)
+  const taken = await takeFeeds(start, feeds, nowSec)
+  const quiet = isQuiet(taken, nowSec)
+  const state = quiet ? takeQuiet(taken) : taken
+  const dataSec = dataSecOf(state, nowSec)
+  const estimated = await liveRuns(state, state.snapshot.runs, nowSec)
   const snapshot = {
     revision: (before?.snapshot.revision ?? 0) + 1,
     asOfSec: nowSec,
-    liveAvailable: stamps.some((atSec) => isUsable(atSec, nowSec)),
-    dataSec: stamps.length > 0 ? Math.max(...stamps) : null,
-    timetableEnded: adelaideDate(nowSec * 1000) > lastServiceDate(timetable),
-    runs: await liveRuns(state, state.snapshot.runs, nowSec),
+    liveAvailable: quiet || (dataSec !== null && isUsable(dataSec, nowSec)),
+    dataSec,
+    timetableEnded: hasEnded(timetable, nowSec),
+    ...(await recall(state, estimated, dataSec, nowSec)),
     alerts: alertsAt(state.alerts, nowSec),
   }
-  return { ...state, feeds, snapshot }
+  return { ...state, snapshot }
 }

@@ -1,9 +1,10 @@
-import { positionFreshness } from '@halfpast/contract/status'
+import { positionFreshness, statusOf } from '@halfpast/contract/status'
 import { serviceDayStartSec } from '@halfpast/contract/time'
 
 import { callCount } from '../timetable/patterns'
 import type { Timetable } from '../timetable/timetable'
 import { arrivalSec, departureSec, patternOfTrip } from '../timetable/trips'
+import { derived } from '../util/derived'
 import { runKey, type LiveSnapshot, type Run, type RunTimes } from './snapshot'
 
 /** A run as the timetable alone has it. */
@@ -26,7 +27,9 @@ export const scheduledTimes = (timetable: Timetable, { trip, serviceDate }: Run)
     estimate: null,
     spread: [],
     arrived: [],
+    blindCalls: [],
     cancelled: false,
+    unlisted: false,
     skippedCalls: [],
     progress: null,
     vehicle: null,
@@ -34,20 +37,37 @@ export const scheduledTimes = (timetable: Timetable, { trip, serviceDate }: Run)
   }
 }
 
+/** Every run of which more is known than the timetable says, by `runKey`. */
+export const knownRuns = derived(
+  ({ runs, remembered }: LiveSnapshot): ReadonlyMap<string, RunTimes> =>
+    new Map([...runs, ...remembered]),
+)
+
 /** A run's scheduled and expected times. Everything that shows or plans with a time asks here. */
 export const runTimes = (timetable: Timetable, snapshot: LiveSnapshot, run: Run): RunTimes =>
-  snapshot.runs.get(runKey(run)) ?? scheduledTimes(timetable, run)
+  knownRuns(snapshot).get(runKey(run)) ?? scheduledTimes(timetable, run)
 
 /** False when the run is cancelled or skips the call. */
 export const stopsAt = (times: RunTimes, call: number) =>
   !times.cancelled && !times.skippedCalls.includes(call)
 
-/** The time under which a call is listed: the expected one, or the timetable's if it will not be made. */
-export const listedDeparture = (times: RunTimes, call: number) =>
-  (stopsAt(times, call) ? times.departures : times.scheduledDepartures)[call]!
-
 const isLive = (times: RunTimes, call: number) =>
-  times.estimate !== null && call >= times.estimate.fromCall && stopsAt(times, call)
+  times.estimate !== null &&
+  call >= times.estimate.fromCall &&
+  stopsAt(times, call) &&
+  !times.blindCalls.includes(call)
+
+/** The time under which a call is listed: the live one, or else the timetable's. */
+export const listedDeparture = (times: RunTimes, call: number) =>
+  (isLive(times, call) ? times.departures : times.scheduledDepartures)[call]!
+
+/** At a call with no live time, how late the run was last seen. Null unless that was late. */
+export const lastSeenLate = (times: RunTimes, call: number) => {
+  const delaySec = times.departures[call]! - times.scheduledDepartures[call]!
+  return statusOf(delaySec) === 'late' && stopsAt(times, call) && !isLive(times, call)
+    ? delaySec
+    : null
+}
 
 /** In seconds, or null where the call has no live time. */
 export const arrivalDelay = (times: RunTimes, call: number) =>
@@ -70,6 +90,9 @@ export const hasPassed = ({ progress, departures }: RunTimes, call: number, nowS
   }
   return departures[call]! < nowSec
 }
+
+export const hasFinished = (times: RunTimes, nowSec: number) =>
+  hasPassed(times, times.departures.length - 1, nowSec)
 
 /** The first call not yet passed, or the number of calls once the run has ended. */
 export const nextCall = (times: RunTimes, nowSec: number) => {

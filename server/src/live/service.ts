@@ -13,7 +13,7 @@ import { emptySnapshot } from './snapshot'
 /** Polling starts with the first `refresh`. */
 type LiveService = LiveSource & {
   stop: () => Promise<void>
-  /** The stamp of each feed's latest good message, in epoch seconds. */
+  /** The stamp of each feed's latest data that was of use, in epoch seconds. */
   feedTimes: () => Record<FeedName, number | null>
 }
 
@@ -95,8 +95,8 @@ export const createLive = (options: LiveOptions): LiveService => {
       await Promise.all([...pollers, publisher].map(({ stop }) => stop()))
     },
     feedTimes: () => ({
-      positions: feeds.positions?.atSec ?? null,
-      tripUpdates: feeds.tripUpdates?.atSec ?? null,
+      positions: state?.reception.positions.dataSec ?? null,
+      tripUpdates: state?.reception.tripUpdates.dataSec ?? null,
       alerts: feeds.alerts?.atSec ?? null,
     }),
   }

@@ -36,7 +36,8 @@ export type RunProgress = Progress & { atSec: number; sinceSec: number }
 
 /**
  * All that is known of one run. The arrays hold epoch seconds, one for each call of the trip.
- * Expected times never run backwards, and equal the scheduled ones while `estimate` is null.
+ * Expected times never run backwards. At a call with no live time they are the scheduled ones, or
+ * as late as the run was last seen.
  */
 export type RunTimes = Run & {
   scheduledArrivals: readonly number[]
@@ -49,7 +50,11 @@ export type RunTimes = Run & {
   spread: Spread
   /** When positions showed the vehicle reach each call so far, or null where they did not. */
   arrived: readonly (number | null)[]
+  /** Calls for which the agency says that it has no times, though the run has an `estimate`. */
+  blindCalls: readonly number[]
   cancelled: boolean
+  /** Cancelled, and the agency asks that it be left off every list. */
+  unlisted: boolean
   /** Calls at which the vehicle will not stop. */
   skippedCalls: readonly number[]
   /** Null unless a position under 2 minutes old lies on the trip's shape. */
@@ -65,13 +70,15 @@ export type LiveSnapshot = {
   /** Counts up with every new snapshot, so it can key whatever is derived from one. */
   revision: number
   asOfSec: number
-  /** False when both the predictions and the positions are missing or too old to use. */
+  /** False when neither predictions nor positions have been of use lately, unless nothing is running. */
   liveAvailable: boolean
   /** The stamp of the newest predictions or positions that were of use. */
   dataSec: number | null
   timetableEnded: boolean
   /** Every run that the feeds say anything about, by `runKey`. Look one up with `runTimes`. */
   runs: ReadonlyMap<string, RunTimes>
+  /** How runs ended or were last seen, once they have no live times. These come before `runs`. */
+  remembered: ReadonlyMap<string, RunTimes>
   /** Current and coming alerts. */
   alerts: readonly ServiceAlert[]
 }
@@ -89,5 +96,12 @@ export const emptySnapshot = (asOfSec: number): LiveSnapshot => ({
   dataSec: null,
   timetableEnded: false,
   runs: new Map(),
+  remembered: new Map(),
   alerts: [],
+})
+
+/** Plans rest on live times or else the timetable, so their threads are spared what is only remembered. */
+export const forPlanning = (snapshot: LiveSnapshot): LiveSnapshot => ({
+  ...snapshot,
+  remembered: new Map(),
 })

@@ -4,7 +4,7 @@ import { serialize } from 'node:v8'
 import { Refusal } from '@halfpast/contract/errors'
 import type { PlanErrorCode } from '@halfpast/contract/plan'
 
-import type { LiveSnapshot, LiveView } from '../live/read'
+import { forPlanning, type LiveSnapshot, type LiveView } from '../live/read'
 import type { StreetGraph } from '../streets/graph'
 import type { Timetable } from '../timetable/timetable'
 import { derived } from '../util/derived'
@@ -33,7 +33,7 @@ type Crew = {
 
 const pack = derived((snapshot: LiveSnapshot): PackedSnapshot => ({
   revision: snapshot.revision,
-  bytes: sharedCopy(Uint8Array, serialize(snapshot)),
+  bytes: sharedCopy(Uint8Array, serialize(forPlanning(snapshot))),
 }))
 
 const dismiss = async ({ pool, owed }: Crew) => {

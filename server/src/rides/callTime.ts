@@ -2,7 +2,7 @@ import type { CallTime } from '@halfpast/contract/live'
 import { statusOf } from '@halfpast/contract/status'
 import { isoFromSec } from '@halfpast/contract/time'
 
-import { arrivalDelay, departureDelay } from '../live/read'
+import { arrivalDelay, departureDelay, lastSeenLate } from '../live/read'
 import { disruptionAt, type Call } from './ride'
 
 const timeOf = (at: Call, scheduledSec: number, delaySec: number | null): CallTime => ({
@@ -10,6 +10,7 @@ const timeOf = (at: Call, scheduledSec: number, delaySec: number | null): CallTi
   expectedAt: delaySec === null ? null : isoFromSec(scheduledSec + delaySec),
   status: statusOf(delaySec, disruptionAt(at) !== null),
   delaySec: delaySec ?? 0,
+  lastSeenLateSec: lastSeenLate(at.times, at.call) ?? undefined,
 })
 
 /** When a run leaves a call, and its status there, as every reply gives them. */

@@ -2,6 +2,7 @@ import { POSITION_FRESH_SEC } from '@halfpast/contract/status'
 
 import {
   hasPassed,
+  knownRuns,
   listedDeparture,
   scheduledTimes,
   type LiveSnapshot,
@@ -11,15 +12,15 @@ import {
 import { runsDue, type Boarding } from '../timetable/calls'
 import { derived } from '../util/derived'
 
-/** The live runs of each trip, and how far any of them strays from the timetable. */
-const indexOf = derived(({ runs, asOfSec }: LiveSnapshot) => {
+/** The known runs of each trip, and how far any of them strays from the timetable. */
+const indexOf = derived((snapshot: LiveSnapshot) => {
   const byTrip = new Map<number, RunTimes[]>()
   let mostLateSec = 0
   let mostEarlySec = 0
-  for (const times of runs.values()) {
+  for (const times of knownRuns(snapshot).values()) {
     byTrip.set(times.trip, [...(byTrip.get(times.trip) ?? []), times])
     for (let call = times.departures.length - 1; call >= 0; call--) {
-      if (hasPassed(times, call, asOfSec)) break
+      if (hasPassed(times, call, snapshot.asOfSec)) break
       const delaySec = times.departures[call]! - times.scheduledDepartures[call]!
       mostLateSec = Math.max(mostLateSec, delaySec)
       mostEarlySec = Math.max(mostEarlySec, -delaySec)
@@ -34,7 +35,8 @@ export type Coming<At extends Boarding> = At & { times: RunTimes; departSec: num
 
 /**
  * The runs of some boardings or hops that have not left by `fromSec` and are expected by `toSec`,
- * soonest first. Cancelled and skipped ones stand at their scheduled time.
+ * soonest first. One with no live time stands at its scheduled time, which is before `fromSec`
+ * while a run that was last seen late is still awaited.
  *
  *     comingRuns(view, hopsBetween(timetable, from, to), nowSec, nowSec + HOUR_SEC)
  */
@@ -51,7 +53,7 @@ export const comingRuns = <At extends Boarding>(
     const live = byTrip.get(due.trip)?.find(({ serviceDate }) => serviceDate === due.serviceDate)
     const departSec = live ? listedDeparture(live, due.at.board) : due.scheduledSec
     const hasLeft = live ? hasPassed(live, due.at.board, fromSec) : departSec < fromSec
-    if (!hasLeft && departSec <= toSec) found.push({ due, live, departSec })
+    if (!hasLeft && !live?.unlisted && departSec <= toSec) found.push({ due, live, departSec })
   }
   return found
     .toSorted((a, b) => a.departSec - b.departSec || a.due.trip - b.due.trip)

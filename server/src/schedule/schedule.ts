@@ -1,7 +1,7 @@
 import type { Schedule, ScheduleQuery } from '@halfpast/contract/schedule'
 import { addDays, adelaideDate, serviceDayStartSec } from '@halfpast/contract/time'
 
-import { departureDelay, runTimes, stampOf, type LiveSnapshot } from '../live/read'
+import { departureDelay, lastSeenLate, runTimes, stampOf, type LiveSnapshot } from '../live/read'
 import { boardingOf, disruptionAt, disruptionOf } from '../rides/ride'
 import { runsDue } from '../timetable/calls'
 import type { Timetable } from '../timetable/timetable'
@@ -42,7 +42,9 @@ export const scheduleOf = (
     const run = { ...at, times: runTimes(timetable, snapshot, due) }
     const delaySec = departureDelay(run.times, at.board)
     const disruption = 'alight' in run ? disruptionOf(run) : disruptionAt(boardingOf(run))
-    if (delaySec !== null || disruption) changes.push({ call, day, delaySec, disruption })
+    const lastSeenLateSec = lastSeenLate(run.times, at.board) ?? undefined
+    if (delaySec !== null || disruption || lastSeenLateSec)
+      changes.push({ call, day, delaySec, disruption, lastSeenLateSec })
   }
   return { ...stampOf(snapshot), dates, calls, changes }
 }

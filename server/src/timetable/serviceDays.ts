@@ -76,3 +76,6 @@ export const lastServiceDate = derived(({ services }: Timetable) =>
 
 export const coversDate = (timetable: Timetable, date: string) =>
   firstServiceDate(timetable) <= date && date <= lastServiceDate(timetable)
+
+export const hasEnded = (timetable: Timetable, nowSec: number) =>
+  adelaideDate(nowSec * 1000) > lastServiceDate(timetable)

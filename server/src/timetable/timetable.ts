@@ -21,6 +21,8 @@ export type Timetable = {
   callsAtStop: CallsAtStop
   trips: Trips
   tripIndexById: Map<string, number>
+  /** The trips made of each one that frequencies.txt repeats, by the feed's id of that one. */
+  repeatsById: Map<string, number[]>
   times: Times
   headsigns: string[]
   services: Service[]
@@ -101,7 +103,13 @@ type Trips = {
 }
 
 /** Seconds after the start of the service day. They never fall along a trip. */
-export type Times = { arrival: Int32Array; departure: Int32Array; latestSec: number }
+export type Times = {
+  arrival: Int32Array
+  departure: Int32Array
+  /** The feed's `stop_sequence` of each. */
+  sequence: Int32Array
+  latestSec: number
+}
 
 /** The days on which a trip runs. Dates are "YYYY-MM-DD", and `weekdays[0]` is Sunday. */
 export type Service = {

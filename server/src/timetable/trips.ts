@@ -19,6 +19,22 @@ export const arrivalSec = ({ times, trips }: Timetable, trip: number, position: 
 export const departureSec = ({ times, trips }: Timetable, trip: number, position: number) =>
   times.departure[trips.firstTime[trip]! + position]!
 
+export const sequenceAt = ({ times, trips }: Timetable, trip: number, position: number) =>
+  times.sequence[trips.firstTime[trip]! + position]!
+
+/** A route's trips, of any service day, that leave their first stop at a time of that day. */
+export const tripsStartingAt = (timetable: Timetable, routeId: string, startSec: number) => {
+  const { route, firstTrip, count } = timetable.patterns
+  const wanted = timetable.routeIndexById.get(routeId)
+  const trips: number[] = []
+  for (let pattern = 0; pattern < count; pattern++) {
+    if (route[pattern] !== wanted) continue
+    for (let trip = firstTrip[pattern]!; trip < firstTrip[pattern + 1]!; trip++)
+      if (departureSec(timetable, trip, 0) === startSec) trips.push(trip)
+  }
+  return trips
+}
+
 export const headsignOf = ({ headsigns, trips }: Timetable, trip: number) =>
   headsigns[trips.headsign[trip]!]!
 

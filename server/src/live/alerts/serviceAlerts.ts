@@ -6,7 +6,7 @@ import { isoFromSec, secFromIso } from '@halfpast/contract/time'
 import type { Timetable } from '../../timetable/timetable'
 import { forEachInSlices } from '../../util/slices'
 import type { AlertReport } from '../decode/alerts'
-import type { Feed } from '../decode/message'
+import type { Feed } from '../decode/feeds'
 import { stopsNamedIn } from './namedStops'
 
 /** The feed's cause and effect are always unknown, so the title has to tell. The first match wins. */

@@ -90,8 +90,8 @@ const pairPeriods = (ranges: readonly transit_realtime.ITimeRange[]) => {
   return periods
 }
 
-export const readAlert: EntityReader<AlertReport> = ({ alert, isDeleted }) => {
-  if (!alert || isDeleted) return null
+export const readAlert: EntityReader<AlertReport> = ({ alert }) => {
+  if (!alert) return null
   const header = plainTextOf(englishOf(alert.headerText)).text.replace(/[\s-]+$/, '')
   const { text: body, links } = plainTextOf(englishOf(alert.descriptionText))
   if (!header && !body) return null

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto'
+
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings'
 import protobuf from 'protobufjs'
 
@@ -13,17 +15,15 @@ export const FEED_PATHS = {
 export type FeedName = keyof typeof FEED_PATHS
 export const FEED_NAMES: readonly FeedName[] = ['tripUpdates', 'positions', 'alerts']
 
-export type Feed<Report> = { atSec: number; reports: readonly Report[] }
-
 /** A FeedMessage with its parts left as bytes, so that a large one can be decoded in slices. */
 const Envelope = protobuf
   .parse('message Envelope { required bytes header = 1; repeated bytes entities = 2; }')
   .root.lookupType('Envelope')
 
 /** The bindings give an absent number as 0, from the prototype. This gives null instead. */
-export const numberIn = <Message extends object>(
-  message: Message | null | undefined,
-  field: keyof Message,
+export const numberIn = <Part extends object>(
+  message: Part | null | undefined,
+  field: keyof Part,
 ) => {
   if (!message || !Object.hasOwn(message, field)) return null
   const raw: unknown = message[field]
@@ -50,18 +50,45 @@ export type EntityReader<Report> = (
   bytes: Uint8Array,
 ) => Report | null
 
-/** Rejects bytes that are not a whole GTFS-Realtime message. */
-export const readFeed = async <Report>(
-  bytes: Uint8Array,
-  readEntity: EntityReader<Report>,
-  nowSec: number,
-): Promise<Feed<Report>> => {
-  const { header, entities } = Envelope.toObject(Envelope.decode(bytes), { arrays: true })
-  const atSec = instantIn(FeedHeader.decode(header), 'timestamp') ?? nowSec
-  const reports: Report[] = []
-  await forEachInSlices<Uint8Array>(entities, (entity) => {
-    const report = readEntity(FeedEntity.decode(entity), atSec, entity)
-    if (report) reports.push(report)
+export type Message = {
+  /** The header's own time. */
+  stampSec: number
+  /** Its entities change those of earlier messages, and do not replace them all. */
+  isDifferential: boolean
+  entities: Uint8Array[]
+  /** Tells whether two messages differ in more than their headers. */
+  digest: string
+}
+
+/** Throws on bytes that are not a whole GTFS-Realtime message. */
+export const openMessage = (bytes: Uint8Array, nowSec: number): Message => {
+  const envelope = Envelope.toObject(Envelope.decode(bytes), { arrays: true })
+  const header = FeedHeader.decode(envelope.header)
+  return {
+    stampSec: instantIn(header, 'timestamp') ?? nowSec,
+    isDifferential: header.incrementality === FeedHeader.Incrementality.DIFFERENTIAL,
+    entities: envelope.entities,
+    digest: hash('sha1', Buffer.concat(envelope.entities)),
+  }
+}
+
+/** A report, with its entity's id and the time of the message that brought it. */
+export type Entry<Report> = { id: string; atSec: number; report: Report }
+
+/** A message's entries, after those of `standing` that it neither replaces nor deletes. */
+export const readEntries = async <Report>(
+  { entities }: Message,
+  read: EntityReader<Report>,
+  atSec: number,
+  standing: readonly Entry<Report>[],
+) => {
+  const entries: Entry<Report>[] = []
+  const ids = new Set<string>()
+  await forEachInSlices(entities, (bytes) => {
+    const entity = FeedEntity.decode(bytes)
+    const report = entity.isDeleted ? null : read(entity, atSec, bytes)
+    ids.add(entity.id)
+    if (report) entries.push({ id: entity.id, atSec, report })
   })
-  return { atSec, reports }
+  return [...standing.filter(({ id }) => !ids.has(id)), ...entries]
 }

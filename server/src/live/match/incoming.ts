@@ -28,7 +28,7 @@ const neighbourRun =
     return neighbour === NONE ? null : { trip: neighbour, serviceDate }
   }
 
-const previousRun = neighbourRun(previousTripInBlock)
+export const previousRun = neighbourRun(previousTripInBlock)
 export const followingRun = neighbourRun(nextTripInBlock)
 
 const originDelayOf = ({ calls }: Prediction) => (calls[0]?.call === 0 ? calls[0].arrival : null)

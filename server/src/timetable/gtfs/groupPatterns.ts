@@ -9,6 +9,8 @@ import { formatTime } from './values'
 export type TripDraft = Pick<TripRow, 'id' | 'service' | 'headsign' | 'direction' | 'blockId'> & {
   rows: Int32Array
   startSec: number
+  /** The feed's id of the trip that this one repeats. */
+  repeatOf?: string
 }
 
 /** `rows` are those of any one of its trips. */
@@ -17,15 +19,14 @@ export type PatternDraft = { route: number; shapeId: string; rows: Int32Array; t
 /** A few trips with no stop times are left out. More than this means that the file was cut off. */
 const MAX_EMPTY_TRIP_SHARE = 0.01
 
-/** Each run of a trip in frequencies.txt becomes a trip of its own. `startTime` is "HH:MM:SS". */
-export const repeatedTripId = (tripId: string, startTime: string) => `${tripId}_${startTime}`
-
+/** Each run of a trip in frequencies.txt becomes a trip of its own. */
 const runsOf = (trip: TripDraft, repeatsAt: number[] | null) =>
   repeatsAt === null
     ? [trip]
     : Array.from(new Set(repeatsAt), (startSec) => ({
         ...trip,
-        id: repeatedTripId(trip.id, formatTime(startSec)),
+        id: `${trip.id}_${formatTime(startSec)}`,
+        repeatOf: trip.id,
         blockId: '',
         startSec,
       }))

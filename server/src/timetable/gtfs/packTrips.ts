@@ -7,17 +7,19 @@ import type { StopTimeRows } from './readStopTimes'
 const packTimes = (trips: TripDraft[], timeCount: number, stopTimes: StopTimeRows): Times => {
   const arrival = sharedArray(Int32Array, timeCount)
   const departure = sharedArray(Int32Array, timeCount)
+  const sequence = sharedArray(Int32Array, timeCount)
   let time = 0
   let latestSec = 0
   for (const { rows, startSec } of trips) {
     const shiftSec = startSec - stopTimes.departure[rows[0]!]!
     for (const row of rows) {
+      sequence[time] = stopTimes.sequence[row]!
       arrival[time] = stopTimes.arrival[row]! + shiftSec
       departure[time++] = stopTimes.departure[row]! + shiftSec
     }
     latestSec = Math.max(latestSec, departure[time - 1]!)
   }
-  return { arrival, departure, latestSec }
+  return { arrival, departure, sequence, latestSec }
 }
 
 const linkBlocks = (trips: TripDraft[]) => {
@@ -39,10 +41,20 @@ const linkBlocks = (trips: TripDraft[]) => {
   return { previousInBlock, nextInBlock }
 }
 
+const repeatsOf = (trips: TripDraft[]) => {
+  const repeatsById = new Map<string, number[]>()
+  for (const [trip, { repeatOf }] of trips.entries()) {
+    if (repeatOf === undefined) continue
+    if (!repeatsById.has(repeatOf)) repeatsById.set(repeatOf, [])
+    repeatsById.get(repeatOf)!.push(trip)
+  }
+  return repeatsById
+}
+
 export const packTrips = (
   patterns: PatternDraft[],
   stopTimes: StopTimeRows,
-): Pick<Timetable, 'trips' | 'tripIndexById' | 'times' | 'headsigns'> => {
+): Pick<Timetable, 'trips' | 'tripIndexById' | 'repeatsById' | 'times' | 'headsigns'> => {
   const trips = patterns.flatMap((pattern) => pattern.trips)
   const headsigns = [...new Set(trips.map(({ headsign }) => headsign))]
   const headsignIndex = new Map(headsigns.map((headsign, index) => [headsign, index]))
@@ -50,6 +62,7 @@ export const packTrips = (
   return {
     headsigns,
     tripIndexById: new Map(trips.map(({ id }, trip) => [id, trip])),
+    repeatsById: repeatsOf(trips),
     times: packTimes(trips, firstTime.at(-1)!, stopTimes),
     trips: {
       count: trips.length,

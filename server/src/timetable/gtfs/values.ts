@@ -8,9 +8,11 @@ const digitAt = (text: string, index: number) => (index < 0 ? 0 : text.charCodeA
 const pairBefore = (text: string, end: number) =>
   digitAt(text, end - 2) * 10 + digitAt(text, end - 1)
 
+export const isTime = (text: string) => TIME.test(text)
+
 /** "H:MM:SS" or "HH:MM:SS", which may be past 24:00, as seconds. */
 export const parseTime = (text: string) => {
-  if (!TIME.test(text)) throw new Error(`"${text}" is not a time like 08:30:00`)
+  if (!isTime(text)) throw new Error(`"${text}" is not a time like 08:30:00`)
   const end = text.length
   return pairBefore(text, end - 6) * 3600 + pairBefore(text, end - 3) * 60 + pairBefore(text, end)
 }
