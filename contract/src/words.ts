@@ -21,17 +21,19 @@ const FULL_WORDS = new Map(
     parade: 'pde',
     place: 'pl',
     port: 'pt',
-    road: 'rd',
+    road: 'rd rds',
     south: 'sth',
     square: 'sq',
     station: 'stn',
     // "St" stands for both, and no name differs from another only by which it means.
-    street: 'st saint',
+    street: 'st sts saint',
     terrace: 'tce',
     theatre: 'theater',
     university: 'uni',
-    mcdonald: 'maccas',
-    woolworth: 'woolies',
+    commonwealth: 'cba commbank',
+    hungry: 'hj hjs',
+    mcdonald: 'macca maccas maccies mcds',
+    woolworth: 'woolies woollies',
   }).flatMap(([word, forms]) => forms.split(' ').map((form) => [form, word] as const)),
 )
 

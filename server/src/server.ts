@@ -6,8 +6,8 @@ import { communityRoutes } from './groups/routes'
 import { createApp, type AppOptions } from './http/app'
 import { healthRoutes } from './http/health'
 import { createLive } from './live/service'
-import { openGazetteer } from './places/openGazetteer'
 import { createPlaces } from './places/places'
+import { openGazetteer } from './places/read/openGazetteer'
 import { placeRoutes } from './places/routes'
 import { plannerRoutes } from './planner/routes'
 import { scheduleRoutes } from './schedule/routes'
@@ -39,7 +39,7 @@ export const buildServer = async (options: ServerOptions) => {
   const { settings, clock, mailer } = options
   // One at a time, since each needs far more memory to load than to keep.
   const streets = await openStreets(settings.streetsFile)
-  const gazetteer = await openGazetteer(settings.placesFile)
+  const gazetteer = await openGazetteer(settings, streets)
   const app = await createApp(options)
   const { log } = app
   const timetable = createTimetableService({ settings, clock, log })

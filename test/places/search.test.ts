@@ -1,6 +1,6 @@
 import { inRegion } from '@halfpast/contract/region'
 import { FAR_PLACES, LANDMARKS } from '@halfpast/server/places/landmarks'
-import { loadGazetteer } from '@halfpast/server/places/loadGazetteer'
+import { loadGazetteer } from '@halfpast/server/places/read/loadGazetteer'
 import { describe, expect, test } from 'vitest'
 
 import { timetableOf } from '../support/network'
@@ -33,7 +33,8 @@ Wattle Street,street,Seaford,-35.19,138.48
 Bean There,cafe,Norwood,-34.925,138.635
 `
 
-const placesFrom = async (csv) => placesOn(timetable, await loadGazetteer(await fileOf(csv)))
+const placesFrom = async (csv) =>
+  placesOn(timetable, await loadGazetteer({ placesFile: await fileOf(csv) }))
 const listed = (places, text, near?) =>
   places.search(text, near).map(({ place }) => `${place.name} (${place.detail})`)
 
@@ -47,6 +48,8 @@ describe('with no places file', () => {
     ['airprot', 'Adelaide Airport (Terminal)'],
     ['centrl markets', 'Adelaide Central Market (Adelaide)'],
     ['O’CONNELL ST', "O'Connell Street (North Adelaide)"],
+    ['the footy', 'Adelaide Oval (North Adelaide)'],
+    ['the races', 'Morphettville Racecourse (Morphettville)'],
     ['north tce', 'North Terrace (Adelaide)'],
     ['saint peters', 'St Peters (Suburb)'],
     ['mawson lakes train st', 'Mawson Lakes Railway Station (Train station · Mawson Lakes)'],
@@ -131,6 +134,76 @@ describe('with a places file', () => {
   test('a bad row is refused by its line', async () => {
     await expect(placesFrom(`${CSV}Swapped,cafe,Hove,138.5,-35`)).rejects.toThrow(
       /line 11: "138.5"/,
+    )
+  })
+})
+
+describe('as Australians type', () => {
+  const SHOPS = `name,kind,locality,lat,lon
+Norwood,suburb,Norwood,-34.921,138.632
+Goodwood,suburb,Goodwood,-34.951,138.59
+Port Adelaide,suburb,Port Adelaide,-34.846,138.503
+Portrush Road,street,Norwood,-34.921,138.641
+Woolworths,supermarket,Leabrook,-34.927,138.65
+Woolworths,supermarket,Seaford,-35.19,138.48
+Coles,supermarket,Stepney,-34.919,138.631
+Coles,supermarket,Norwood,-34.922,138.639
+Kmart,department_store,Modbury,-34.831,138.692
+Kmart,department_store,Firle,-34.904,138.655
+Bunnings Warehouse,doityourself,Kent Town,-34.92,138.62
+Hungry Jack's,fast_food,Norwood,-34.922,138.63
+Ampol,fuel,Norwood,-34.923,138.63
+Cellarbrations,alcohol,Norwood,-34.924,138.63
+Footy Banners,sports,Angle Vale,-34.639,138.635
+`
+
+  test.each([
+    ['woolies norwood', 'Woolworths (Supermarket · Leabrook)'],
+    ['norwood woolies', 'Woolworths (Supermarket · Leabrook)'],
+    ['coles norwood', 'Coles (Supermarket · Norwood)'],
+    ['kmart near ttp', 'Kmart (Department store · Modbury)'],
+    ['bunnos', 'Bunnings Warehouse (Hardware · Kent Town)'],
+    ['goody', 'Goodwood (Suburb)'],
+    ["HJ's norwood", "Hungry Jack's (Fast food · Norwood)"],
+    ['servo norwood', 'Ampol (Petrol station · Norwood)'],
+    ['bottle-o', 'Cellarbrations (Bottle shop · Norwood)'],
+    ['the port', 'Port Adelaide (Suburb)'],
+    ['the footy', 'Adelaide Oval (North Adelaide)'],
+    ['woolies port adelaide', undefined],
+  ])('"%s" finds %s', async (text, first) => {
+    expect(listed(await placesFrom(SHOPS), text)[0]).toBe(first)
+  })
+})
+
+describe('streets of one name', () => {
+  const STREETS = `name,kind,locality,lat,lon
+St Georges,suburb,St Georges,-34.95,138.648
+George Street,street,Adelaide,-34.933,138.6
+10 George Street,address,Gawler,-34.6,138.75
+10 George Street,address,Salisbury,-34.76,138.64
+North Terrace,street,Gawler,-34.59,138.75
+`
+  const RIDERS = {
+    Gawler: { lat: -34.61, lon: 138.74 },
+    Elizabeth: { lat: -34.72, lon: 138.67 },
+  }
+
+  test.each([
+    [
+      'george st',
+      'Gawler',
+      ['George Street (Gawler)', 'George Street (Adelaide)', 'George Street (Salisbury)'],
+    ],
+    ['george st', 'Elizabeth', ['George Street (Adelaide)', 'George Street (Salisbury)']],
+    ['10 george st', 'Gawler', ['10 George Street (Gawler)', 'George Street (Adelaide)']],
+    ['10 george st', 'Elizabeth', ['George Street (Adelaide)', '10 George Street (Salisbury)']],
+    ['200 george st', 'Gawler', ['George Street (Adelaide)']],
+    ['george st salisbury', 'Gawler', ['George Street (Salisbury)']],
+    ['north tce', 'Gawler', ['North Terrace (Gawler)', 'North Terrace (Adelaide)']],
+    ['north tce', 'Elizabeth', ['North Terrace (Adelaide)']],
+  ])('"%s" in %s starts with %j', async (text, rider, first) => {
+    expect(listed(await placesFrom(STREETS), text, RIDERS[rider]).slice(0, first.length)).toEqual(
+      first,
     )
   })
 })

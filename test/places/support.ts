@@ -2,7 +2,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
-import { createPlaces } from '@halfpast/server/places/places'
+import { indexTimetable, outlineOf } from '@halfpast/server/places/indexTimetable'
+import { placesOf } from '@halfpast/server/places/places'
 import { onTestFinished } from 'vitest'
 
 /** A file that lasts as long as the test. */
@@ -13,5 +14,7 @@ export const fileOf = async (content) => {
   return join(folder, 'file')
 }
 
-export const placesOn = (timetable, gazetteer = null) =>
-  createPlaces({ timetable: { current: () => timetable, onSwap: () => {} }, gazetteer })
+export const placesOn = (timetable, gazetteer = null) => {
+  const index = indexTimetable(outlineOf(timetable))
+  return placesOf(() => ({ ...index, timetable, gazetteer }))
+}

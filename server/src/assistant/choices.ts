@@ -3,7 +3,7 @@ import { metersBetween } from '@halfpast/contract/geo'
 import type { FoundPlace, PlaceKind } from '@halfpast/contract/places'
 import { inRegion } from '@halfpast/contract/region'
 
-import type { Hit } from '../places/search'
+import type { Hit } from '../places/hits'
 import { Fit } from '../places/spelling'
 
 /** A place that scores within this of the best might be the one meant. */

@@ -1,8 +1,7 @@
 import type { ParseReply, ParseRequest } from '@halfpast/contract/assistant'
-import { memoize } from '@halfpast/contract/memoize'
 
+import type { Hit } from '../places/hits'
 import type { Places } from '../places/places'
-import type { Hit } from '../places/search'
 import { choicesOf, isConvincing, isPlausible } from './choices'
 import { endsOf } from './ends'
 import { modeFilterIn } from './modes'
@@ -27,7 +26,7 @@ export const parseQuestion = (
     return searches.get(phrase) ?? []
   }
 
-  const { time, rest } = takeTime(sentenceOf(text, memoize(places.isName, Infinity)), nowMs)
+  const { time, rest } = takeTime(sentenceOf(text, places.isName), nowMs)
   const { origin, destination } = endsOf(rest, {
     isPlace: (phrase) => hitsFor(phrase).some(isPlausible),
     isSurelyPlace: (phrase) => hitsFor(phrase).some(isConvincing),

@@ -1,3 +1,5 @@
+import { termsOf } from '@halfpast/contract/words'
+
 import { corrected, isPunctuation, mayBeName } from './vocabulary'
 
 /** Joins the words of a name into one token, in which no other rule finds a word of its own. */
@@ -48,26 +50,30 @@ const withStandInsForTo = (tokens: string[]) => {
 }
 
 /** Keeps "One Tree Hill" and "May Street" from being read as a number of rides and a month. */
-const withNamesGlued = (tokens: string[], isName: (text: string) => boolean) => {
-  const isWholeName = (words: string[]) =>
-    !NEVER_AT_AN_END.has(words[0]!) &&
-    !NEVER_AT_AN_END.has(words.at(-1)!) &&
-    words.some(mayBeName) &&
-    !words.some((word) => isPunctuation(word) || NEVER_IN_A_NAME.has(word)) &&
-    isName(words.join(' '))
+const withNamesGlued = (tokens: string[], isName: (terms: string[]) => boolean) => {
+  const facts = tokens.map((token) => ({
+    terms: NEVER_AT_AN_END.has(token) ? [] : termsOf(token),
+    mayBeName: mayBeName(token),
+    endsNames: isPunctuation(token) || NEVER_IN_A_NAME.has(token),
+  }))
+  const isWholeName = (words: typeof facts) =>
+    words[0]!.terms.length > 0 &&
+    words.at(-1)!.terms.length > 0 &&
+    words.some((word) => word.mayBeName) &&
+    !words.some((word) => word.endsNames) &&
+    isName(words.flatMap((word) => word.terms))
 
   const glued: string[] = []
   for (let start = 0; start < tokens.length;) {
-    const words = tokens.slice(start, start + LONGEST_NAME_WORDS)
+    const words = facts.slice(start, start + LONGEST_NAME_WORDS)
     while (words.length > 1 && !isWholeName(words)) words.pop()
-    glued.push(words.join(GLUE))
-    start += words.length
+    glued.push(tokens.slice(start, (start += words.length)).join(GLUE))
   }
   return glued
 }
 
 /** A question as the rules read it: lower-case tokens with one space between them. */
-export const sentenceOf = (text: string, isName: (text: string) => boolean): string =>
+export const sentenceOf = (text: string, isName: (terms: string[]) => boolean): string =>
   withNamesGlued(withStandInsForTo(tokensOf(text).map(corrected)), isName)
     .join(' ')
     .replaceAll(

@@ -39,6 +39,8 @@ export const healthRoutes: FastifyPluginAsyncZod<Options> = async (app, { contex
           tripUpdates: age(times.tripUpdates),
           alerts: age(times.alerts),
         },
+        streets: { loaded: context.streets !== null },
+        places: { fileLoaded: Boolean(context.settings.placesFile), ...context.places.counts },
         database: context.database.state(),
       }
     },

@@ -1,17 +1,22 @@
-import type { LatLon } from '@halfpast/contract/geo'
+import { type LatLon, metersBetween } from '@halfpast/contract/geo'
+import type { PlaceKind } from '@halfpast/contract/places'
 
 import { toUnits } from '../streets/graph'
 import { groupRows, GrowingArray } from '../timetable/gtfs/columns'
+import { listIn } from '../util/listIn'
 import { sharedCopy } from '../workers/shared'
 import { FAME, fameOfVenue } from './fame'
-import { detailOf, type PlaceRecord, type PlaceTable, placeTableOf } from './table'
+import { namesOfSuburb } from './landmarks'
+import { detailOf, kindAt, type PlaceRecord, type PlaceTable, placeTableOf } from './table'
+import { sortOfVenue } from './venueSorts'
 
 /**
- * The places file, as plain data in shared memory. An address is not indexed: it is a "house" of
- * 12 bytes, found through its street.
+ * The places of both files, as plain data in shared memory. An address is not indexed: it is a
+ * "house" of 12 bytes, found through its street.
  */
 export type Gazetteer = {
   table: PlaceTable
+  corners: PlaceTable
   /** The houses of place p are `[houseFirst[p], houseFirst[p + 1])`. */
   houseFirst: Int32Array
   /** An index into `numbers`. */
@@ -23,40 +28,60 @@ export type Gazetteer = {
   numbers: string[]
 }
 
-type PlaceRow = LatLon & { name: string; kind: string; locality: string }
+/** A place as a file gives it. The locality may be empty. */
+export type PlaceRow = LatLon & {
+  name: string
+  kind: string
+  locality: string
+  otherNames?: string[]
+}
 
-const sentenceCase = (kind: string) =>
-  kind.charAt(0).toUpperCase() + kind.slice(1).replaceAll('_', ' ')
+/** Leaves room in a `Place` for a house number or "Near". */
+const MAX_NAME_LENGTH = 160
 
-const recordOf = ({ name, kind, locality, lat, lon }: PlaceRow): PlaceRecord => {
-  const place = { name, names: [name], lat, lon, stopId: null, sort: '', locality }
-  if (kind === 'suburb') return { ...place, kind, detail: 'Suburb', fame: FAME.suburb }
+/** Two streets of one name are one when this near each other, or in one suburb. */
+export const SAME_STREET_METERS = 2000
+
+const recordOf = ({ name, kind, locality, lat, lon, otherNames = [] }: PlaceRow): PlaceRecord => {
+  const place = {
+    name: name.slice(0, MAX_NAME_LENGTH),
+    names: [name, ...otherNames],
+    lat,
+    lon,
+    stopId: null,
+    sort: '',
+    locality,
+  }
+  if (kind === 'suburb')
+    return { ...place, kind, names: namesOfSuburb(name), detail: 'Suburb', fame: FAME.suburb }
   if (kind === 'street') return { ...place, kind, detail: locality, fame: FAME.street }
-  const sort = sentenceCase(kind)
+  const { label, words } = sortOfVenue(kind)
   return {
     ...place,
     kind: 'venue',
-    sort,
-    detail: detailOf(sort, locality),
+    sort: words,
+    detail: detailOf(label, locality),
     fame: fameOfVenue(kind),
   }
 }
 
 const column = () => new GrowingArray<Int32Array>(Int32Array)
 
-/** Takes the rows of a places file one at a time, in any order. */
+/** Takes rows one at a time, in any order. */
 export const gazetteerBuilder = () => {
   const places: PlaceRow[] = []
-  const streets = new Map<string, number>()
+  const streets = new Map<string, number[]>()
   const numbers = new Map<string, number>()
   const house = { street: column(), number: column(), lat: column(), lon: column() }
 
   const streetOf = (name: string, { locality, lat, lon }: PlaceRow) => {
-    const key = `${name},${locality}`.toLowerCase()
-    if (!streets.has(key)) {
-      streets.set(key, places.push({ name, kind: 'street', locality, lat, lon }) - 1)
-    }
-    return streets.get(key)!
+    const namesakes = listIn(streets, `${name},${locality}`.toLowerCase())
+    const known = namesakes.find(
+      (street) => locality || metersBetween(places[street]!, { lat, lon }) <= SAME_STREET_METERS,
+    )
+    if (known !== undefined) return known
+    namesakes.push(places.length)
+    return places.push({ name, kind: 'street', locality, lat, lon }) - 1
   }
 
   const add = (row: PlaceRow) => {
@@ -75,7 +100,7 @@ export const gazetteerBuilder = () => {
     }
   }
 
-  const finish = (): Gazetteer => {
+  const finish = (corners: PlaceRow[]): Gazetteer => {
     const { first, rows } = groupRows(house.street.filled(), places.length)
     const byStreet = ({ values }: GrowingArray<Int32Array>) =>
       sharedCopy(
@@ -84,6 +109,7 @@ export const gazetteerBuilder = () => {
       )
     return {
       table: placeTableOf(places.map(recordOf)),
+      corners: placeTableOf(corners.map(recordOf)),
       houseFirst: first,
       houseNumber: byStreet(house.number),
       houseLat: byStreet(house.lat),
@@ -93,4 +119,17 @@ export const gazetteerBuilder = () => {
   }
 
   return { add, finish }
+}
+
+/** What the two files gave, for `/health`. */
+export const countsOf = (gazetteer: Gazetteer | null) => {
+  const countOf = (kind: PlaceKind) =>
+    gazetteer?.table.kind.filter((_, place) => kindAt(gazetteer.table, place) === kind).length ?? 0
+  return {
+    suburbs: countOf('suburb'),
+    streets: countOf('street'),
+    corners: gazetteer?.corners.kind.length ?? 0,
+    venues: countOf('venue'),
+    addresses: gazetteer?.houseNumber.length ?? 0,
+  }
 }

@@ -21,6 +21,7 @@ export const LANDMARKS: readonly Landmark[] = [
   ['Whitmore Square', 'Adelaide', -34.9335, 138.5942, 'Iparrityi'],
   ['Hurtle Square', 'Adelaide', -34.9322, 138.6064, 'Tangkaira'],
   ['Royal Adelaide Hospital', 'Adelaide', -34.9216, 138.5872, 'RAH', 'Royal Adelaide', 'New RAH'],
+  ['SAHMRI', 'Adelaide', -34.9215, 138.5897, 'Cheese Grater'],
   ['Calvary Adelaide Hospital', 'Adelaide', -34.9297, 138.6056],
   ["St Andrew's Hospital", 'Adelaide', -34.9347, 138.615],
   ['Adelaide Convention Centre', 'Adelaide', -34.9214, 138.5946, 'Convention Centre'],
@@ -40,25 +41,28 @@ export const LANDMARKS: readonly Landmark[] = [
   ['Botanic Park', 'Adelaide', -34.9152, 138.6095, 'WOMADelaide', 'WOMAD'],
   ['National Wine Centre', 'Adelaide', -34.9198, 138.6141, 'Wine Centre'],
   ['Adelaide Zoo', 'Adelaide', -34.9152, 138.6065, 'Zoo'],
-  ['Rundle Park', 'Adelaide', -34.9221, 138.6115, 'Garden of Unearthly Delights', 'Kadlitpina'],
+  ['Rundle Park', 'Adelaide', -34.9221, 138.6115, 'Garden of Unearthly Delights', 'Fringe', 'Adelaide Fringe', 'Kadlitpina'],
   ['Rymill Park', 'Adelaide', -34.9229, 138.6117, 'Gluttony', 'Murlawirrapurka'],
-  ['Elder Park', 'Adelaide', -34.9183, 138.5984, 'Riverbank'],
+  ['Elder Park', 'Adelaide', -34.9183, 138.5984, 'Riverbank', 'Popeye'],
   ['Victoria Park', 'Adelaide', -34.929, 138.6195, 'Pakapakanthi'],
   ["Her Majesty's Theatre", 'Adelaide', -34.9286, 138.5973, 'Her Maj'],
-  ['Adelaide Central Bus Station', 'Adelaide', -34.9275, 138.5952, 'Central Bus Station', 'Franklin Street bus station', 'Bus station'],
+  ['Adelaide Central Bus Station', 'Adelaide', -34.9275, 138.5952, 'Central Bus Station', 'Franklin Street bus station', 'Bus station', 'Coach terminal'],
 
   // North Adelaide and the inner suburbs
-  ['Adelaide Oval', 'North Adelaide', -34.9169, 138.5963, 'Oval'],
+  ['Adelaide Oval', 'North Adelaide', -34.9169, 138.5963, 'Oval', 'Footy', 'Football', 'AFL', 'Crows game', 'Cricket'],
+  ['Memorial Drive Tennis Centre', 'North Adelaide', -34.9174, 138.5947, 'Tennis'],
   ["St Peter's Cathedral", 'North Adelaide', -34.9129, 138.5982],
-  ["Women's and Children's Hospital", 'North Adelaide', -34.9116, 138.5996, 'WCH', "Women's and Children's", "Women's and Kids"],
+  ["Women's and Children's Hospital", 'North Adelaide', -34.9116, 138.5996, 'WCH', "Women's and Children's", "Women's and Kids", "Children's Hospital", 'Kids Hospital'],
   ["O'Connell Street", 'North Adelaide', -34.9052, 138.5953],
   ['Melbourne Street', 'North Adelaide', -34.9075, 138.6065],
   ['Adelaide Aquatic Centre', 'North Adelaide', -34.9014, 138.5916, 'Aquatic Centre'],
-  ['Adelaide Entertainment Centre', 'Hindmarsh', -34.9076, 138.5742, 'Entertainment Centre', 'Ent Cent'],
-  ['Coopers Stadium', 'Hindmarsh', -34.9077, 138.5689, 'Hindmarsh Stadium'],
+  ['Adelaide Entertainment Centre', 'Hindmarsh', -34.9076, 138.5742, 'Entertainment Centre', 'Ent Cent', 'Ent Centre', 'Basketball'],
+  ['Governor Hindmarsh Hotel', 'Hindmarsh', -34.9069, 138.5757, 'The Gov'],
+  ['Coopers Stadium', 'Hindmarsh', -34.9077, 138.5689, 'Hindmarsh Stadium', 'Soccer'],
+  ['Netball SA Stadium', 'Mile End South', -34.9325, 138.5785, 'Netball'],
   ['Thebarton Theatre', 'Torrensville', -34.9236, 138.5689, 'Thebby'],
-  ['Adelaide Parklands Terminal', 'Keswick Terminal', -34.9372, 138.581, 'Parklands Terminal'],
-  ['Adelaide Showground', 'Wayville', -34.9452, 138.5888, 'Showground', 'Wayville Showground', 'Royal Adelaide Show', 'Royal Show'],
+  ['Adelaide Parklands Terminal', 'Keswick Terminal', -34.9372, 138.581, 'Parklands Terminal', 'The Ghan', 'The Overland', 'Indian Pacific'],
+  ['Adelaide Showground', 'Wayville', -34.9452, 138.5888, 'Showground', 'Wayville Showground', 'Royal Adelaide Show', 'Royal Show', 'The Show'],
   ['Ashford Hospital', 'Ashford', -34.9476, 138.5768],
 
   // The east and the hills
@@ -109,7 +113,7 @@ export const LANDMARKS: readonly Landmark[] = [
   // The south
   ['Westfield Marion', 'Oaklands Park', -35.0158, 138.5443, 'Marion Shopping Centre', 'Marion shops'],
   ['SA Aquatic and Leisure Centre', 'Oaklands Park', -35.0122, 138.5422, 'Marion pool'],
-  ['Morphettville Racecourse', 'Morphettville', -34.9755, 138.5395],
+  ['Morphettville Racecourse', 'Morphettville', -34.9755, 138.5395, 'The Races'],
   ['Castle Plaza', 'Edwardstown', -34.9806, 138.5728],
   ['Flinders Medical Centre', 'Bedford Park', -35.0205, 138.5685, 'FMC', 'Flinders Hospital'],
   ['Flinders University', 'Bedford Park', -35.025, 138.5722],
@@ -117,6 +121,21 @@ export const LANDMARKS: readonly Landmark[] = [
   ['Colonnades', 'Noarlunga Centre', -35.1405, 138.4962, 'Colonnades Shopping Centre'],
   ['Noarlunga Hospital', 'Noarlunga Centre', -35.1396, 138.5006],
 ]
+
+const SHORT_SUBURB_NAMES = new Map(
+  Object.entries({
+    'Christies Beach': ['Christies'],
+    Elizabeth: ['Lizzy'],
+    'Henley Beach': ['Henley'],
+    'Mawson Lakes': ['Mawson'],
+    'Port Adelaide': ['The Port'],
+    'Port Noarlunga': ['Porties'],
+    Tanunda: ['The Barossa', 'Barossa Valley'],
+    'Victor Harbor': ['Victor'],
+  }),
+)
+
+export const namesOfSuburb = (name: string) => [name, ...(SHORT_SUBURB_NAMES.get(name) ?? [])]
 
 /** Places that riders ask for beyond the region, so that they are told so, and not sent to a street of that name. */
 export const FAR_PLACES: readonly Landmark[] = [

@@ -1,7 +1,9 @@
 import { type LatLon, metersBetween } from '@halfpast/contract/geo'
 import type { PlaceKind } from '@halfpast/contract/places'
+import { inCity } from '@halfpast/contract/region'
 
-import { Fit, meaningsOf, vocabularyOf } from './spelling'
+import { indexInSorted } from '../util/sorted'
+import { Fit, meaningsOf } from './spelling'
 import { kindAt, type PlaceTable, pointOf, Role } from './table'
 
 /** An entry in which every typed word found a term of its own. */
@@ -23,9 +25,14 @@ const ROLE_WEIGHT = [1, 0.3, 0, 0]
 const COVERAGE_POINTS = 40
 const FIRST_WORD_POINTS = 6
 const OUT_OF_ORDER_POINTS = 8
+/** "George St" is not St Georges. */
+const ENDING_AS_START_POINTS = 25
 const POINTS_PER_DOUBLED_DISTANCE = 3
 
 const MAX_MATCHES = 60
+
+/** A street this near the rider comes before the city's, and the city's before any other. */
+export const LOCAL_METERS = 3000
 
 const matchEntry = (table: PlaceTable, entry: number, fits: Uint8Array[]): Match | null => {
   const { entryTerm, entryRole } = table
@@ -61,6 +68,8 @@ const matchEntry = (table: PlaceTable, entry: number, fits: Uint8Array[]): Match
     worstFit = Math.min(worstFit, bestFit)
   }
   if (onlyLocality) return null
+  if (previous === first && entryRole[first] === Role.minor && typedWeight > 1)
+    score -= ENDING_AS_START_POINTS
 
   let wholeWeight = 0
   for (let at = first; at < end; at++) wholeWeight += ROLE_WEIGHT[entryRole[at]!]!
@@ -74,9 +83,21 @@ const entryCountOf = ({ termFirst }: PlaceTable, meanings: Map<number, number>) 
   return count
 }
 
+const metersTo = (table: PlaceTable, place: number, near: LatLon) => {
+  const point = pointOf(table, place)
+  const meters = metersBetween(near, point)
+  return meters > LOCAL_METERS && inCity(point) && kindAt(table, place) === 'street'
+    ? LOCAL_METERS
+    : meters
+}
+
 /** The best matches in one table, best first. */
 export const matchTable = (table: PlaceTable, { words, near, kind }: Query): Match[] => {
-  const meanings = words.map((word, i) => meaningsOf(table, word, i === words.length - 1))
+  const meanings: Map<number, number>[] = []
+  for (const [i, word] of words.entries()) {
+    meanings.push(meaningsOf(table, word, i === words.length - 1))
+    if (meanings[i]!.size === 0) return []
+  }
   const fits = meanings.map((fitByTerm) => {
     const fitOfTerm = new Uint8Array(table.terms.length)
     for (const [term, fit] of fitByTerm) fitOfTerm[term] = fit
@@ -96,7 +117,7 @@ export const matchTable = (table: PlaceTable, { words, near, kind }: Query): Mat
       const toBeat = best[MAX_MATCHES - 1]?.score ?? -Infinity
       match.score += table.fame[place]!
       if (match.score <= toBeat) continue
-      const kilometers = metersBetween(near, pointOf(table, place)) / 1000
+      const kilometers = metersTo(table, place, near) / 1000
       match.score -= POINTS_PER_DOUBLED_DISTANCE * Math.log2(1 + kilometers)
       if (match.score <= toBeat) continue
       best.splice(best.findLastIndex(({ score }) => score >= match.score) + 1, 0, match)
@@ -115,11 +136,14 @@ export const nameKeyOf = (table: PlaceTable, entry: number): string => {
   return terms.join(' ')
 }
 
-/** Whether the terms are the whole name of a place. It is far quicker than a search. */
-export const hasName = (table: PlaceTable, terms: string[]): boolean => {
-  const { entryFirst, entryRole, entryTerm, termEntry, termFirst } = table
-  const ids = terms.flatMap((term) => vocabularyOf(table).get(term) ?? [])
-  if (ids.length < terms.length) return false
+/** The places of which the terms are a whole name. It is far quicker than a search. */
+export const placesNamed = (table: PlaceTable, terms: string[]): number[] => {
+  const { entryFirst, entryPlace, entryRole, entryTerm, termEntry, termFirst } = table
+  const ids: number[] = []
+  for (const term of terms) {
+    ids.push(indexInSorted(table.terms, term))
+    if (ids.at(-1)! < 0) return []
+  }
 
   const isNamed = (entry: number) => {
     const first = entryFirst[entry]!
@@ -130,5 +154,5 @@ export const hasName = (table: PlaceTable, terms: string[]): boolean => {
   const [fewest] = ids
     .map((id) => termEntry.subarray(termFirst[id], termFirst[id + 1]))
     .toSorted((a, b) => a.length - b.length)
-  return fewest?.some(isNamed) ?? false
+  return Array.from(fewest?.filter(isNamed) ?? [], (entry) => entryPlace[entry]!)
 }

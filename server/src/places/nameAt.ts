@@ -4,7 +4,7 @@ import type { FoundPlace, PlaceKind } from '@halfpast/contract/places'
 import { toUnits, UNITS_PER_DEGREE } from '../streets/graph'
 import { houseAt } from './addresses'
 import type { Gazetteer } from './gazetteer'
-import { type Sources, tablesOf } from './search'
+import { type Sources, tablesOf } from './hits'
 import { kindAt, placeAt, type PlaceTable, pointOf } from './table'
 
 /** How far away each kind of place still says where a point is. The one least far for its kind names it. */

@@ -1,10 +1,9 @@
 import { metersBetween } from '@halfpast/contract/geo'
 
-import { riderStops } from '../timetable/stops'
-import type { Timetable, TimetableStop } from '../timetable/timetable'
-import { derived } from '../util/derived'
+import type { TimetableStop } from '../timetable/timetable'
+import { listIn } from '../util/listIn'
 import { FAME } from './fame'
-import { FAR_PLACES, type Landmark, LANDMARKS } from './landmarks'
+import { FAR_PLACES, type Landmark, LANDMARKS, namesOfSuburb } from './landmarks'
 import { detailOf, type PlaceRecord, placeTableOf } from './table'
 
 const landmarkRecord = ([name, locality, lat, lon, ...others]: Landmark): PlaceRecord => ({
@@ -53,10 +52,10 @@ const stopRecord = (stop: TimetableStop, names: string[]): PlaceRecord => {
 }
 
 /** A station is found once by its name, and each of its stops by the code on its sign. */
-const stopRecords = (timetable: Timetable, stop: TimetableStop): PlaceRecord[] => [
+const stopRecords = (all: TimetableStop[], stop: TimetableStop): PlaceRecord[] => [
   stopRecord(stop, [stop.name, stop.name.replace(' Railway Station', ' Station'), stop.code]),
   ...stop.members
-    .map((member) => timetable.stops[member]!)
+    .map((member) => all[member]!)
     .filter((member) => member !== stop && member.code !== stop.code)
     .map((member) =>
       Object.assign(stopRecord(member, [member.code]), { sort: 'stop', locality: '' }),
@@ -74,25 +73,21 @@ const suburbRecord = (name: string, stops: TimetableStop[]): PlaceRecord => {
   )
   return {
     ...landmarkRecord([name, '', lat, lon]),
+    names: namesOfSuburb(name),
     kind: 'suburb',
     detail: 'Suburb',
     fame: FAME.servedSuburb,
   }
 }
 
-/** What can be found with no places file: the landmarks, and the feed's stops and suburbs. */
-export const networkPlacesOf = derived((timetable: Timetable) => {
-  const stops = riderStops(timetable)
+/** What can be found with neither file: the landmarks, and the feed's stops and suburbs. */
+export const networkPlacesOf = (all: TimetableStop[], shown: TimetableStop[]) => {
   const stopsBySuburb = new Map<string, TimetableStop[]>()
-  for (const stop of stops) {
-    if (!stop.suburb) continue
-    if (!stopsBySuburb.has(stop.suburb)) stopsBySuburb.set(stop.suburb, [])
-    stopsBySuburb.get(stop.suburb)!.push(stop)
-  }
+  for (const stop of shown) if (stop.suburb) listIn(stopsBySuburb, stop.suburb).push(stop)
   return placeTableOf([
     ...LANDMARKS.map(landmarkRecord),
     ...FAR_PLACES.map(farRecord),
     ...Array.from(stopsBySuburb, ([name, itsStops]) => suburbRecord(name, itsStops)),
-    ...stops.flatMap((stop) => stopRecords(timetable, stop)),
+    ...shown.flatMap((stop) => stopRecords(all, stop)),
   ])
-})
+}

@@ -6,18 +6,19 @@ import {
 } from '@halfpast/contract/places'
 
 import type { Routes } from '../http/routes'
+import { placesAndRoutes } from './places'
 
 export const placeRoutes: Routes = async (app, { context }) => {
   app.post(
     '/places/search',
     {
       schema: {
-        summary: 'Up to ten stops, suburbs, landmarks, streets and addresses, best first',
+        summary: 'Up to ten places, best first, and any routes that the text names',
         body: placeSearchRequestSchema,
         response: { 200: placeSearchReplySchema },
       },
     },
-    ({ body }) => ({ places: context.places.search(body.text, body.near).map((hit) => hit.place) }),
+    ({ body }) => placesAndRoutes(context.places, body.text, body.near),
   )
 
   app.post(

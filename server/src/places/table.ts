@@ -4,6 +4,7 @@ import { type FoundPlace, placeKindSchema } from '@halfpast/contract/places'
 import { MINOR_WORDS, termsOf } from '@halfpast/contract/words'
 
 import { startsOf } from '../timetable/gtfs/columns'
+import { listIn } from '../util/listIn'
 import { sharedCopy } from '../workers/shared'
 import { type SharedStrings, shareStrings, stringAt } from '../workers/sharedStrings'
 
@@ -38,7 +39,10 @@ export type PlaceTable = {
   entryFirst: Uint32Array
   entryTerm: Uint32Array
   entryRole: Uint8Array
+  /** In alphabetical order. */
   terms: string[]
+  /** The `lettersOf` each term. */
+  termLetters: Int32Array
   /** The entries that have term t are `termEntry[termFirst[t] .. termFirst[t + 1])`. */
   termFirst: Int32Array
   termEntry: Uint32Array
@@ -47,20 +51,26 @@ export type PlaceTable = {
 /** Matching marks an entry's terms in the bits of one number. */
 const MAX_ENTRY_TERMS = 30
 
+/** One bit for each letter that a word has, by which nearly every term is seen to be no typo of it. */
+export const lettersOf = (word: string) => {
+  let letters = 0
+  for (let i = 0; i < word.length; i++) letters |= 1 << (word.charCodeAt(i) % 32)
+  return letters
+}
+
 export const placeTableOf = (records: readonly PlaceRecord[]): PlaceTable => {
-  const terms = new Map<string, { id: number; entries: number[] }>()
+  const entriesByTerm = new Map<string, number[]>()
   const entryPlace: number[] = []
   const entryFirst = [0]
-  const entryTerm: number[] = []
+  const entryTerm: string[] = []
   const entryRole: number[] = []
 
   const contextTermsOf = memoize(termsOf, Infinity)
-  const addTerm = (text: string, role: number) => {
+  const addTerm = (term: string, role: number) => {
     if (entryTerm.length - entryFirst.at(-1)! === MAX_ENTRY_TERMS) return
-    const term = terms.get(text) ?? { id: terms.size, entries: [] }
-    terms.set(text, term)
-    if (term.entries.at(-1) !== entryPlace.length) term.entries.push(entryPlace.length)
-    entryTerm.push(term.id)
+    const entries = listIn(entriesByTerm, term)
+    if (entries.at(-1) !== entryPlace.length) entries.push(entryPlace.length)
+    entryTerm.push(term)
     entryRole.push(role)
   }
 
@@ -75,7 +85,9 @@ export const placeTableOf = (records: readonly PlaceRecord[]): PlaceTable => {
     }
   })
 
-  const postings = Array.from(terms.values(), ({ entries }) => entries)
+  const terms = [...entriesByTerm.keys()].toSorted()
+  const termIds = new Map(terms.map((term, id) => [term, id]))
+  const postings = terms.map((term) => entriesByTerm.get(term)!)
   const kinds = records.map(({ kind }) => placeKindSchema.options.indexOf(kind))
   const column = <Key extends keyof PlaceRecord>(key: Key) => records.map((record) => record[key])
   return {
@@ -88,9 +100,13 @@ export const placeTableOf = (records: readonly PlaceRecord[]): PlaceTable => {
     lon: sharedCopy(Float64Array, column('lon')),
     entryPlace: sharedCopy(Uint32Array, entryPlace),
     entryFirst: sharedCopy(Uint32Array, entryFirst),
-    entryTerm: sharedCopy(Uint32Array, entryTerm),
+    entryTerm: sharedCopy(
+      Uint32Array,
+      entryTerm.map((term) => termIds.get(term)!),
+    ),
     entryRole: sharedCopy(Uint8Array, entryRole),
-    terms: [...terms.keys()],
+    terms,
+    termLetters: sharedCopy(Int32Array, terms.map(lettersOf)),
     termFirst: startsOf(postings.map(({ length }) => length)),
     termEntry: sharedCopy(Uint32Array, postings.flat()),
   }

@@ -1,0 +1,1 @@
+export { indexTimetable as default } from './indexTimetable'
