@@ -219,6 +219,8 @@ export const betweenReplySchema = liveStampSchema.extend({
   approach: approachSchema.nullable().default(null),
   /** The first train that runs after those, unless they end with an ordinary one that runs. */
   later: pairRideSchema.nullable(),
+  /** Alerts about the whole of the lines, or about the stations at which the rider gets on or off. */
+  alerts: z.array(serviceAlertSchema).default([]),
   /** Set when buses replace trains on the way. */
   substitute: replacementSchema
     .extend({

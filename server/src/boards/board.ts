@@ -3,7 +3,7 @@ import { BOARD_LENGTH, type DeparturesQuery, type DeparturesReply } from '@halfp
 import { memoize } from '@halfpast/contract/memoize'
 import { adelaideDate, DAY_SEC, HOUR_SEC, isoFromSec, secFromIso } from '@halfpast/contract/time'
 
-import { stampOf, type LiveView } from '../live/read'
+import { alertsAbout, stampOf, type LiveView } from '../live/read'
 import { comingRuns } from '../rides/coming'
 import { boardingOf } from '../rides/ride'
 import { boardingsAt } from '../timetable/calls'
@@ -21,16 +21,13 @@ const BOARD_SEC = 2 * HOUR_SEC
 const REMEMBERED_STOPS = 2000
 
 const placesOf = derived((timetable: Timetable) =>
-  memoize((stop: number) => {
-    const detail = describeStop(timetable, stop)
-    const memberIds = timetable.stops[stop]!.members.map((member) => timetable.stops[member]!.id)
-    return {
-      detail,
-      stopIds: new Set([detail.id, ...memberIds]),
-      routeIds: new Set(detail.routeIds),
+  memoize(
+    (stop: number) => ({
+      detail: describeStop(timetable, stop),
       connections: connectionsOf(timetable, stop),
-    }
-  }, REMEMBERED_STOPS),
+    }),
+    REMEMBERED_STOPS,
+  ),
 )
 
 /** Riders know a line's routes, or the variants of a bus route, by one name. */
@@ -61,7 +58,7 @@ export const boardOf = (
 ): DeparturesReply => {
   const { timetable, snapshot } = view
   const stop = requireStop(timetable, stopId)
-  const { detail, stopIds, routeIds, connections } = placesOf(timetable)(stop)
+  const { detail, connections } = placesOf(timetable)(stop)
   const name = routeId === undefined ? undefined : requireRouteName(timetable, routeId)
   const boardings = boardingsAt(timetable, stop).filter(
     ({ pattern }) => name === undefined || routeOfPattern(timetable, pattern).name === name,
@@ -72,7 +69,7 @@ export const boardOf = (
   const next =
     runs[0] ?? searchAhead(fromSec, (toSec) => comingRuns(view, boardings, fromSec, toSec, 1)[0])
   const closedBySec = Math.max(fromSec + BOARD_SEC, (runs.at(-1) ?? next)?.departSec ?? Infinity)
-  const alerts = snapshot.alerts.filter((alert) => alert.stopIds.some((id) => stopIds.has(id)))
+  const alerts = alertsAbout(view, { stops: [stop] })
   return {
     ...stampOf(snapshot),
     stop: detail,
@@ -80,8 +77,8 @@ export const boardOf = (
     nextAt: runs.length === 0 && next ? isoFromSec(next.departSec) : null,
     substitute: substituteAt({ ...view, nowSec: fromSec }, stop, name, closedBySec),
     alerts,
-    routeAlerts: snapshot.alerts.filter(
-      (alert) => !alerts.includes(alert) && alert.routeIds.some((id) => routeIds.has(id)),
+    routeAlerts: alertsAbout(view, { routeIds: detail.routeIds }).filter(
+      (alert) => !alerts.includes(alert),
     ),
     connections,
   }

@@ -1,22 +1,23 @@
 import { Refusal } from '@halfpast/contract/errors'
 import { encodePolyline } from '@halfpast/contract/geo'
-import type { ServiceAlert, TripReply, TripStop } from '@halfpast/contract/live'
+import type { TripReply, TripStop } from '@halfpast/contract/live'
 import { memoize } from '@halfpast/contract/memoize'
 import { isoFromSec } from '@halfpast/contract/time'
 
 import {
-  changesStop,
+  alertsAbout,
   hasPassed,
   likelyRange,
   nearestRun,
   runTimes,
   stampOf,
+  stopChanges,
   stopsAt,
   type LiveView,
   type RunTimes,
 } from '../live/read'
 import { arrivalTimeOf, departureTimeOf } from '../rides/callTime'
-import { callCount, canAlight, canBoard, stopAt, stopsOfPattern } from '../timetable/patterns'
+import { callCount, canAlight, canBoard, stopAt } from '../timetable/patterns'
 import { runsOn, serviceDay } from '../timetable/serviceDays'
 import { pathBetween } from '../timetable/shapes'
 import { stationOf } from '../timetable/stops'
@@ -53,27 +54,8 @@ export const requireRun = (
   return runTimes(timetable, snapshot, { trip, serviceDate })
 }
 
-const isAboutRoute = ({ kind, stopIds }: ServiceAlert) =>
-  kind === 'detour' || kind === 'closure' || stopIds.length === 0
-
-const alertsOf = ({ timetable, snapshot }: LiveView, trip: number) => {
-  const routeId = routeOfTrip(timetable, trip).id
-  const stops = stopsOfPattern(timetable, patternOfTrip(timetable, trip))
-  const stopIds = new Set(Array.from(stops, (stop) => timetable.stops[stop]!.id))
-  return snapshot.alerts.filter((alert) => {
-    const namesStop = alert.stopIds.some((id) => stopIds.has(id))
-    if (alert.routeIds.length === 0) return namesStop
-    return alert.routeIds.includes(routeId) && (namesStop || isAboutRoute(alert))
-  })
-}
-
-const tripStopOf = (
-  timetable: Timetable,
-  times: RunTimes,
-  call: number,
-  alerts: readonly ServiceAlert[],
-  nowSec: number,
-): TripStop => {
+const tripStopOf = (view: LiveView, times: RunTimes, call: number, nowSec: number): TripStop => {
+  const { timetable } = view
   const pattern = patternOfTrip(timetable, times.trip)
   const stop = stopAt(timetable, pattern, call)
   const { id, name, lat, lon } = timetable.stops[stop]!
@@ -96,7 +78,8 @@ const tripStopOf = (
     passed,
     arrivedAt: arrivedSec ? isoFromSec(arrivedSec) : undefined,
     skipped: times.skippedCalls.includes(call),
-    disrupted: alerts.some((alert) => changesStop(alert, id, times.departures[call]!)),
+    disrupted:
+      stopChanges(view, { run: times, stops: [stop], atSec: times.departures[call] }).length > 0,
     canBoard: canBoard(timetable, pattern, call),
     canAlight: canAlight(timetable, pattern, call),
   }
@@ -105,7 +88,6 @@ const tripStopOf = (
 export const tripOf = (view: LiveView, times: RunTimes, nowSec: number): TripReply => {
   const { timetable, snapshot } = view
   const { trip, estimate, vehicle } = times
-  const alerts = alertsOf(view, trip)
   return {
     ...stampOf(snapshot),
     tripId: timetable.trips.ids[trip]!,
@@ -113,7 +95,7 @@ export const tripOf = (view: LiveView, times: RunTimes, nowSec: number): TripRep
     route: routeOfTrip(timetable, trip).badge,
     headsign: headsignOf(timetable, trip),
     cancelled: times.cancelled,
-    stops: times.arrivals.map((_, call) => tripStopOf(timetable, times, call, alerts, nowSec)),
+    stops: times.arrivals.map((_, call) => tripStopOf(view, times, call, nowSec)),
     estimate: estimate && { source: estimate.source, updatedAt: isoFromSec(estimate.updatedSec) },
     progress: times.progress,
     waitingForIncoming: times.waitingForIncoming,
@@ -124,6 +106,6 @@ export const tripOf = (view: LiveView, times: RunTimes, nowSec: number): TripRep
       occupancy: vehicle.occupancy,
     },
     polyline: polylinesOf(timetable)(patternOfTrip(timetable, trip)),
-    alerts,
+    alerts: alertsAbout(view, { run: times }),
   }
 }

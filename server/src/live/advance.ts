@@ -10,7 +10,7 @@ import { takePositions } from './match/takePositions'
 import { takeUpdates } from './match/takeUpdates'
 import { rebase } from './recall/rebase'
 import { recall } from './recall/recall'
-import { emptySnapshot } from './snapshot'
+import { emptySnapshot, NO_ALERTS } from './snapshot'
 import type { LiveState } from './state'
 
 export type { LiveState }
@@ -24,7 +24,7 @@ const blankState = (timetable: Timetable, experience: Experience, nowSec: number
   predictions: new Map(),
   incoming: new Map(),
   tracks: new Map(),
-  alerts: [],
+  alerts: NO_ALERTS,
 })
 
 /** Matches those of the feeds that the state has not seen. */
@@ -80,7 +80,7 @@ export const advance = async (
     dataSec,
     timetableEnded: hasEnded(timetable, nowSec),
     ...(await recall(state, estimated, dataSec, nowSec)),
-    alerts: alertsAt(state.alerts, nowSec),
+    ...alertsAt(state.alerts, nowSec),
   }
   return { ...state, snapshot }
 }

@@ -65,8 +65,37 @@ export type RunTimes = Run & {
   waitingForIncoming: boolean
 }
 
+/** An open end is null. */
+export type Period = { startSec: number | null; endSec: number | null }
+
+/** One thing that an alert is about, in a timetable's terms. A null part leaves it open. */
+export type AlertScope = {
+  routeIds: readonly string[]
+  direction: number | null
+  trips: readonly number[] | null
+  serviceDate: string | null
+  stops: readonly number[]
+  /** Whether it matters only at `stops`, along the whole of its routes, or to everyone who waits for them. */
+  reach: 'stops' | 'routes' | 'everywhere'
+}
+
+export type AlertTerms = {
+  scopes: readonly AlertScope[]
+  periods: readonly Period[]
+  noService: boolean
+}
+
+export type Alerts = {
+  /** Current and coming alerts. Find those that concern something with `alertsAbout`. */
+  alerts: readonly ServiceAlert[]
+  /** Where and when each applies, by its id. */
+  alertTerms: ReadonlyMap<string, AlertTerms>
+}
+
+export const NO_ALERTS: Alerts = { alerts: [], alertTerms: new Map() }
+
 /** The live state at one moment. It is never changed, and survives `structuredClone`. */
-export type LiveSnapshot = {
+export type LiveSnapshot = Alerts & {
   /** Counts up with every new snapshot, so it can key whatever is derived from one. */
   revision: number
   asOfSec: number
@@ -79,8 +108,6 @@ export type LiveSnapshot = {
   runs: ReadonlyMap<string, RunTimes>
   /** How runs ended or were last seen, once they have no live times. These come before `runs`. */
   remembered: ReadonlyMap<string, RunTimes>
-  /** Current and coming alerts. */
-  alerts: readonly ServiceAlert[]
 }
 
 /** A snapshot with the timetable whose indexes it uses. */
@@ -97,7 +124,7 @@ export const emptySnapshot = (asOfSec: number): LiveSnapshot => ({
   timetableEnded: false,
   runs: new Map(),
   remembered: new Map(),
-  alerts: [],
+  ...NO_ALERTS,
 })
 
 /** Plans rest on live times or else the timetable, so their threads are spared what is only remembered. */

@@ -49,7 +49,14 @@ export type TimetableStop = LatLon & {
   routes: number[]
 }
 
-export type TimetableRoute = Route & { description: string; badge: RouteBadge }
+export type TimetableRoute = Route & {
+  description: string
+  badge: RouteBadge
+  /** It may be "" where the feed has only one agency. */
+  agencyId: string
+  /** The feed's `route_type`, and the basic one under which an extended type falls. */
+  types: number[]
+}
 
 /**
  * A pattern is the trips that share a route, a shape, a list of stops and the rules at each.

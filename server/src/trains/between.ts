@@ -2,10 +2,11 @@ import { Refusal } from '@halfpast/contract/errors'
 import { metersBetween } from '@halfpast/contract/geo'
 import { adelaideDate, HOUR_SEC } from '@halfpast/contract/time'
 
-import type { Moment } from '../live/read'
+import { alertsAbout, type Moment } from '../live/read'
 import { comingRuns, type Coming } from '../rides/coming'
 import { canRide } from '../rides/ride'
 import { hopsFrom, type Hop } from '../timetable/calls'
+import { routeOfPattern } from '../timetable/patterns'
 import { requireStop } from '../timetable/stops'
 import type { Timetable } from '../timetable/timetable'
 import { approachOf } from './approach'
@@ -68,6 +69,14 @@ const substituteOnEither = (moment: Moment, legs: Pair[]) => {
   return found ? { ...found, rides: [] } : null
 }
 
+const alertsOn = (moment: Moment, legs: Pair[]) =>
+  alertsAbout(moment, {
+    stops: legs.flatMap(({ from, to }) => [from, to]),
+    routeIds: legs.flatMap(({ hops }) =>
+      hops.map(({ pattern }) => routeOfPattern(moment.timetable, pattern).id),
+    ),
+  })
+
 export const trainsBetween = (moment: Moment, fromId: string, toId: string) => {
   const { timetable } = moment
   const from = timetable.stops[requireStop(timetable, fromId)]!.station
@@ -76,6 +85,8 @@ export const trainsBetween = (moment: Moment, fromId: string, toId: string) => {
 
   const pair = pairOf(timetable, from, to)
   const via = pair.hops.length === 0 ? changeStation(timetable, from, to) : undefined
+  const legs =
+    via === undefined ? [pair] : [pairOf(timetable, from, via), pairOf(timetable, via, to)]
   const { runs, after, nextSec, nightsLast } = comingTrains(moment, pair)
   const next = runs.find(canRide)
   const endsWithOrdinaryTrain = !nightsLast && runs.slice(-1).some(canRide)
@@ -91,8 +102,7 @@ export const trainsBetween = (moment: Moment, fromId: string, toId: string) => {
     approach: next ? approachOf(moment, next) : null,
     later: after && !endsWithOrdinaryTrain ? describeRide(moment, after) : null,
     substitute:
-      via === undefined
-        ? substituteFor(moment, pair, nextSec)
-        : substituteOnEither(moment, [pairOf(timetable, from, via), pairOf(timetable, via, to)]),
+      via === undefined ? substituteFor(moment, pair, nextSec) : substituteOnEither(moment, legs),
+    alerts: alertsOn(moment, legs),
   }
 }

@@ -2,7 +2,7 @@ import type { ServiceAlert } from '@halfpast/contract/live'
 import { HOUR_SEC, isoFromSec } from '@halfpast/contract/time'
 import type { LineState, LineStatus } from '@halfpast/contract/trains'
 
-import type { Moment } from '../live/read'
+import { alertsAbout, type Moment } from '../live/read'
 import { closuresOf, describeClosure } from './closures'
 import { judgeLine } from './lineState'
 import { drawnTrains, isTracked, trainsOfLine, type LineTrain } from './lineTrains'
@@ -11,8 +11,8 @@ import { placeOnCourse } from './whereabouts'
 
 const ABOUT_DISRUPTION = /\b(?:delay|disrupt|incident|signal|cancel|suspend|break ?down)/i
 
-export const alertsOfLine = ({ snapshot }: Moment, { routeIds }: RailLine) =>
-  snapshot.alerts.filter((alert) => alert.routeIds.some((id) => routeIds.includes(id)))
+export const alertsOfLine = (moment: Moment, { routeIds }: RailLine) =>
+  alertsAbout(moment, { routeIds })
 
 /** An alert's period covers the whole of its works, so it can explain a state but never set one. */
 const causeOf = (state: LineState, alerts: ServiceAlert[]) => {

@@ -1,9 +1,10 @@
+import type { ServiceAlert } from '@halfpast/contract/live'
 import { memoize } from '@halfpast/contract/memoize'
 import { termOf } from '@halfpast/contract/words'
 
 import type { Timetable, TimetableStop } from '../../timetable/timetable'
 import { derived } from '../../util/derived'
-import { BULLET, CELL_GAP, type AlertReport } from '../decode/alerts'
+import { BULLET, CELL_GAP } from '../decode/alertText'
 
 /** Search terms between single spaces, with a space at each end, so `includes` finds whole words. */
 const wordsOf = (text: string) => {
@@ -91,7 +92,10 @@ const closuresIn = (body: string) => {
  * The feed says which routes an alert is about, and leaves its stops to the title. A title such as
  * "Detour and Stop closure - Port Rd" leaves them to the text.
  */
-export const stopsNamedIn = (timetable: Timetable, { header, body, routeIds }: AlertReport) => {
+export const stopsNamedIn = (
+  timetable: Timetable,
+  { header, body, routeIds }: Pick<ServiceAlert, 'header' | 'body' | 'routeIds'>,
+) => {
   const title = wordsOf(header)
   const routes = routeIds.flatMap((id) => timetable.routeIndexById.get(id) ?? [])
   const candidates = [...new Set(routes.flatMap((route) => stopsByRoute(timetable)[route]!))]

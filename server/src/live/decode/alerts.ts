@@ -1,101 +1,87 @@
-import { memoize } from '@halfpast/contract/memoize'
-import type { transit_realtime } from 'gtfs-realtime-bindings'
-import { convert, type FormatCallback, type SelectorDefinition } from 'html-to-text'
+import type { ServiceAlert } from '@halfpast/contract/live'
+import bindings, { type transit_realtime } from 'gtfs-realtime-bindings'
+import protobuf from 'protobufjs'
 
-import { instantIn, type EntityReader } from './message'
+import type { Period } from '../snapshot'
+import { plainTextOf } from './alertText'
+import { instantIn, numberIn, type EntityReader } from './message'
+import { runNameOf, type RunName } from './runName'
 
-type Period = { startSec: number | null; endSec: number | null }
+/** One thing that an alert is about. It means all of its parts at once, and an absent id is "". */
+export type Selector = {
+  agencyId: string
+  routeType: number | null
+  routeId: string
+  direction: number | null
+  run: RunName | null
+  stopId: string
+}
 
-type Link = { text: string; url: string }
-
-export type AlertReport = {
-  header: string
-  body: string
-  links: Link[]
-  routeIds: string[]
-  stopIds: string[]
+export type AlertReport = Pick<ServiceAlert, 'header' | 'body' | 'links'> & {
+  effect: transit_realtime.Alert.Effect
+  selectors: Selector[]
   periods: Period[]
 }
 
-export const BULLET = '• '
-export const CELL_GAP = ' · '
-
-const REMEMBERED_TEXTS = 1000
-const LONGEST_HTML = 100_000
-const DEEPEST_HTML = 100
-
-const isWebAddress = (url: string) => /^https?:\/\//i.test(url) && URL.canParse(url)
-
-const tidy = (text: string) =>
-  text
-    .replaceAll(/[^\S\n]+/g, ' ')
-    .replaceAll(/ ?\n ?/g, '\n')
-    .replaceAll(/^· /gm, '')
-    .replaceAll(/\n{3,}/g, '\n\n')
-    .trim()
-
-const HEADINGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6']
-
-const SELECTORS: SelectorDefinition[] = [
-  { selector: 'a', format: 'link' },
-  { selector: 'img', format: 'skip' },
-  { selector: 'ul', options: { itemPrefix: BULLET } },
-  { selector: 'tr', format: 'block', options: { leadingLineBreaks: 1, trailingLineBreaks: 1 } },
-  ...['td', 'th'].map((selector) => ({
-    selector,
-    format: 'inlineSurround',
-    options: { prefix: CELL_GAP },
-  })),
-  ...HEADINGS.map((selector) => ({ selector, format: 'paragraph' })),
-]
-
-// The same alerts come back with every poll.
-const plainTextOf = memoize((html: string) => {
-  const links: Link[] = []
-  const link: FormatCallback = (element, walk, builder) => {
-    const words: string[] = []
-    builder.pushWordTransform((word) => {
-      words.push(word)
-      return word
-    })
-    walk(element.children, builder)
-    builder.popWordTransform()
-    links.push({ text: tidy(words.join(' ')), url: element.attribs?.href ?? '' })
-  }
-  const text = convert(html, {
-    wordwrap: false,
-    limits: { maxInputLength: LONGEST_HTML, maxDepth: DEEPEST_HTML },
-    formatters: { link },
-    selectors: SELECTORS,
-  })
-  return { text: tidy(text), links }
-}, REMEMBERED_TEXTS)
-
-const englishOf = (text: transit_realtime.ITranslatedString | null | undefined) => {
-  const translations = text?.translation ?? []
-  return (
-    (translations.find(({ language }) => language?.startsWith('en')) ?? translations[0])?.text ?? ''
+/** The path from a FeedEntity to two fields that are newer than the bindings. */
+const NewerEntity = protobuf
+  .parse(
+    `message Entity { optional Alert alert = 5; }
+     message Alert { repeated Range communication = 2; repeated Range impact = 3; }
+     message Range { optional uint64 start = 1; optional uint64 end = 2; }`,
   )
+  .root.lookupType('Entity')
+
+type Ranges = readonly transit_realtime.ITimeRange[]
+
+/** When services are affected, or else when the alert is to be shown, or else always. */
+const rangesOf = (entity: Uint8Array, active: Ranges): Ranges => {
+  const { communication = [], impact = [] }: Record<string, Ranges> = NewerEntity.toObject(
+    NewerEntity.decode(entity),
+  ).alert
+  return [impact, active, communication].find((ranges) => ranges.length > 0) ?? [{}]
 }
 
-/** The feed gives a start and its end as two entries. */
-const pairPeriods = (ranges: readonly transit_realtime.ITimeRange[]) => {
+/** Adelaide gives a start and its end as two entries. */
+const pairPeriods = (ranges: Ranges) => {
   const periods: Period[] = []
   for (const range of ranges) {
     const [startSec, endSec] = [instantIn(range, 'start'), instantIn(range, 'end')]
     const open = periods.at(-1)
-    if (startSec === null && open?.endSec === null) open.endSec = endSec
+    if (startSec === null && open?.endSec === null && (endSec ?? 0) > (open.startSec ?? 0))
+      open.endSec = endSec
     else periods.push({ startSec, endSec })
   }
   return periods
 }
 
-export const readAlert: EntityReader<AlertReport> = ({ alert }) => {
+const englishOf = (text: transit_realtime.ITranslatedString | null | undefined) => {
+  const translations = text?.translation ?? []
+  const english =
+    translations.find(({ language }) => /^en\b/i.test(language ?? '')) ??
+    translations.find(({ language }) => !language)
+  return (english ?? translations[0])?.text ?? ''
+}
+
+const selectorOf = (entity: transit_realtime.IEntitySelector): Selector => {
+  const run = entity.trip ? runNameOf(entity.trip) : null
+  return {
+    agencyId: entity.agencyId ?? '',
+    routeType: numberIn(entity, 'routeType'),
+    routeId: entity.routeId || run?.routeId || '',
+    direction: numberIn(entity, 'directionId') ?? run?.direction ?? null,
+    run,
+    stopId: entity.stopId ?? '',
+  }
+}
+
+const isWebAddress = (url: string) => /^https?:\/\//i.test(url) && URL.canParse(url)
+
+export const readAlert: EntityReader<AlertReport> = ({ alert }, _, bytes) => {
   if (!alert) return null
   const header = plainTextOf(englishOf(alert.headerText)).text.replace(/[\s-]+$/, '')
   const { text: body, links } = plainTextOf(englishOf(alert.descriptionText))
   if (!header && !body) return null
-  const informed = alert.informedEntity ?? []
   return {
     header,
     body,
@@ -105,8 +91,8 @@ export const readAlert: EntityReader<AlertReport> = ({ alert }) => {
           isWebAddress(url) && all.findIndex((link) => link.url === url) === index,
       )
       .map(({ text, url }) => ({ text: text || new URL(url).hostname.replace(/^www\./, ''), url })),
-    routeIds: [...new Set(informed.flatMap(({ routeId, trip }) => routeId || trip?.routeId || []))],
-    stopIds: informed.flatMap(({ stopId }) => stopId || []),
-    periods: pairPeriods(alert.activePeriod ?? []),
+    effect: alert.effect ?? bindings.transit_realtime.Alert.Effect.UNKNOWN_EFFECT,
+    selectors: (alert.informedEntity ?? []).map(selectorOf),
+    periods: pairPeriods(rangesOf(bytes, alert.activePeriod ?? [])),
   }
 }

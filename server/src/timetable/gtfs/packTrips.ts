@@ -1,3 +1,4 @@
+import { listIn } from '../../util/listIn'
 import { sharedArray, sharedCopy } from '../../workers/shared'
 import { NONE, type Times, type Timetable } from '../timetable'
 import { startsOf } from './columns'
@@ -44,9 +45,7 @@ const linkBlocks = (trips: TripDraft[]) => {
 const repeatsOf = (trips: TripDraft[]) => {
   const repeatsById = new Map<string, number[]>()
   for (const [trip, { repeatOf }] of trips.entries()) {
-    if (repeatOf === undefined) continue
-    if (!repeatsById.has(repeatOf)) repeatsById.set(repeatOf, [])
-    repeatsById.get(repeatOf)!.push(trip)
+    if (repeatOf !== undefined) listIn(repeatsById, repeatOf).push(trip)
   }
   return repeatsById
 }

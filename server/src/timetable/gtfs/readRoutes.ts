@@ -5,36 +5,34 @@ import type { TimetableRoute } from '../timetable'
 import { readTable, type GtfsFiles } from './table'
 import { parseWhole, register } from './values'
 
-const BASIC_MODES: Record<number, Mode> = {
+/** By basic route type. Any other is shown as a bus. */
+const MODES: Record<number, Mode> = {
   0: 'tram',
   1: 'train',
   2: 'train',
   4: 'ferry',
   5: 'tram',
+  6: 'tram',
+  7: 'tram',
   12: 'train',
 }
-/** Extended route types, by their hundreds. */
-const EXTENDED_MODES: Record<number, Mode> = {
-  1: 'train',
-  3: 'train',
-  4: 'train',
-  9: 'tram',
-  10: 'ferry',
-  12: 'ferry',
-}
+/** The basic type of each hundred of the extended route types, from 100 on. */
+const BASIC_TYPES = [2, 3, 2, 1, 1, 1, 3, 11, 0, 4, null, 4, 6, 7]
 
+const COACHES = 200
 const REGIONAL_BUS = 701
 const SCHOOL_BUS = 712
+const RAIL_REPLACEMENT_BUS = 714
 const DEFAULT_COLOR = '243E8C'
 
-const modeOf = (type: number) =>
-  BASIC_MODES[type] ?? EXTENDED_MODES[Math.floor(type / 100)] ?? 'bus'
+const basicTypeOf = (type: number) => BASIC_TYPES[Math.floor(type / 100) - 1] ?? type
 
 const kindOf = (id: string, type: number, description: string): RouteKind => {
   if (type === SCHOOL_BUS) return 'school'
   if (id.startsWith('INDST')) return 'industrial'
-  if (/^(?:train|tram) substitute/i.test(description)) return 'substitute'
-  return type === REGIONAL_BUS ? 'regional' : 'regular'
+  if (type === RAIL_REPLACEMENT_BUS || /^(?:train|tram) substitute/i.test(description))
+    return 'substitute'
+  return type === REGIONAL_BUS || type - (type % 100) === COACHES ? 'regional' : 'regular'
 }
 
 type Names = { shortName: string; longName: string }
@@ -60,6 +58,7 @@ export const readRoutes = (files: GtfsFiles) => {
   const routeIndexById = new Map<string, number>()
   readTable(files, 'routes.txt', ({ required, optional }) => {
     const id = required('route_id')
+    const agency = optional('agency_id')
     const routeType = required('route_type')
     const shortName = optional('route_short_name')
     const longName = optional('route_long_name')
@@ -68,7 +67,7 @@ export const readRoutes = (files: GtfsFiles) => {
     return (row) => {
       const type = parseWhole(routeType(row))
       const names = { shortName: shortName(row), longName: longName(row) }
-      const badge = badgeOf(id(row), modeOf(type), names, color(row))
+      const badge = badgeOf(id(row), MODES[basicTypeOf(type)] ?? 'bus', names, color(row))
       register(routeIndexById, badge.id, 'route')
       routes.push({
         ...badge,
@@ -76,6 +75,8 @@ export const readRoutes = (files: GtfsFiles) => {
         kind: kindOf(badge.id, type, description(row)),
         description: description(row),
         badge,
+        agencyId: agency(row),
+        types: [type, basicTypeOf(type)],
       })
     }
   })
