@@ -2,6 +2,7 @@ import { CONNECTION_BACKLOG, MAX_LAG_MS } from './http/limits'
 import { smtpMailer } from './mail/mailer'
 import { buildServer } from './server'
 import { readSettings } from './settings'
+import { reasonOf } from './util/reasonOf'
 
 /** How long requests in flight get to finish after SIGTERM. */
 const SHUTDOWN_GRACE_MS = 10_000
@@ -27,8 +28,6 @@ const start = async () => {
 }
 
 start().catch((error: unknown) => {
-  console.error(
-    `Halfpast could not start. ${error instanceof Error ? error.message : String(error)}`,
-  )
+  console.error(`Halfpast could not start. ${reasonOf(error)}`)
   process.exit(1)
 })

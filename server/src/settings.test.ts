@@ -24,9 +24,10 @@ test('spaces, capitals and a trailing slash change nothing', () => {
   })
 })
 
-const readWrong = () => readSettings({ PORT: 'eighty', DATABASE_URL: 'mysql://me:secret@db/x' })
+const readWrong = () =>
+  readSettings({ PORT: 'eighty', DATABASE_URL: 'mysql://me:secret@db/x', TRUSTED_PROXIES: 'nginx' })
 
 test('every wrong setting is named, and none is quoted', () => {
-  expect(readWrong).toThrow(/PORT.*DATABASE_URL/s)
+  expect(readWrong).toThrow(/PORT.*DATABASE_URL.*TRUSTED_PROXIES/s)
   expect(readWrong).not.toThrow(/secret/)
 })

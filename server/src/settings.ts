@@ -1,3 +1,5 @@
+import { isIP } from 'node:net'
+
 import { z } from 'zod'
 
 const list = z.string().transform((text) =>
@@ -8,6 +10,14 @@ const list = z.string().transform((text) =>
 )
 
 const webUrl = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''))
+
+const proxy = z
+  .string()
+  .toLowerCase()
+  .refine(
+    (text) => /^(loopback|linklocal|uniquelocal)$/.test(text) || isIP(text.split('/')[0]!) !== 0,
+    'Expected an address, a CIDR range, loopback, linklocal or uniquelocal',
+  )
 
 const logLevel = z.enum(['silent', 'error', 'warn', 'info', 'debug'])
 
@@ -31,7 +41,7 @@ const settingsSchema = z
     ANDROID_PACKAGE: z.string().optional(),
     ANDROID_CERT_SHA256: list.default([]),
     PASSKEY_ORIGINS: list.default([]),
-    TRUSTED_PROXIES: list.default(['loopback', 'uniquelocal']),
+    TRUSTED_PROXIES: list.pipe(z.array(proxy)).default(['loopback', 'uniquelocal']),
     LOG_LEVEL: z.string().toLowerCase().pipe(logLevel).default('info'),
   })
   .transform((env) => ({

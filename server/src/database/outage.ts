@@ -1,7 +1,7 @@
 import { DatabaseError } from 'pg'
 
-// SQLSTATE: connection, refused login, no such database, deadlock, resources, shutdown.
-const PASSING_STATE = /^(08|28|3D|40|53|57)/
+// SQLSTATE: connection, refused login, no such database, deadlock, resources, lock held, shutdown.
+const PASSING_STATE = /^(08|28|3D|40|53|55P03|57)/
 // pg gives these no code.
 const LOST_CONNECTION = /^(Connection terminated|timeout ex|Query read timeout)|is not queryable/
 

@@ -14,6 +14,7 @@ const tagOnce = derived<Buffer, string>(tagOf)
 export const compression: FastifyCompressOptions = {
   encodings: ['gzip'],
   globalDecompression: false,
+  // A stream would compress a shared reply afresh for each rider.
   syncThreshold: Infinity,
   zlib: { gzipSync: gzipOnce },
 }
