@@ -1,25 +1,23 @@
-import '@/global.css'
-import '@/translations/i18n'
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
+import { QueryClientProvider } from '@tanstack/react-query'
 import { ExpoRoot } from 'expo-router'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 
-import { persistOptions, queryClient } from '@/api/queryClient'
+import { queryClient } from '@/api/queryClient'
 import { PlatformContext, type Platform } from '@/platform/platform'
 import { routes } from '@/routes'
 
+import '@/global.css'
+import '@/translations/i18n'
+
 export const Root = ({ platform }: { platform: Platform }) => (
   <PlatformContext value={platform}>
-    <PersistQueryClientProvider
-      client={queryClient}
-      persistOptions={persistOptions}
-    >
+    <QueryClientProvider client={queryClient}>
       <GestureHandlerRootView>
         <KeyboardProvider>
           <ExpoRoot context={routes} />
         </KeyboardProvider>
       </GestureHandlerRootView>
-    </PersistQueryClientProvider>
+    </QueryClientProvider>
   </PlatformContext>
 )

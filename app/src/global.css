@@ -13,6 +13,7 @@
       --color-faint: #5f5f68;
       --color-accent: #6447cb;
       --color-accent-soft: #ece7fd;
+      --color-route: #6447cb;
       --color-good: #146c36;
       --color-good-soft: #e1f4e7;
       --color-warn: #964a00;
@@ -31,6 +32,7 @@
       --color-faint: #adadb6;
       --color-accent: #b9a6ff;
       --color-accent-soft: #322a52;
+      --color-route: #b9a6ff;
       --color-good: #62d489;
       --color-good-soft: #173323;
       --color-warn: #ffb454;

@@ -1,5 +1,7 @@
 import { use } from 'react'
 
+import { apiUrl } from '@/api/client'
+import { socketEvents } from '@/api/groupSocket'
 import type { Platform } from '@/platform/platform'
 import { Root } from '@/Root'
 
@@ -16,6 +18,8 @@ import { previewSettings } from './settings'
 
 const platform: Platform = {
   AdSlot: PlaceholderAd,
+  // The server's address is known only once the settings have loaded.
+  groupEvents: (...subscription) => socketEvents(apiUrl(''))(...subscription),
   MapView: BrowserMap,
   notifier: browserNotifier,
   passkeys: browserPasskeys,

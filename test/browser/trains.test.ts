@@ -100,7 +100,7 @@ test('a dead feed falls back on the timetable, until it returns', async () => {
   await app.stack.setFeeds(feedsOf({ at: '08:04', ...live }))
   await app.advance(6 * MINUTE_MS)
   await app.see(/Live data is unavailable/)
-  await app.hear(/08:15 – 08:25, .* scheduled/)
+  await app.hear(/08:15 – 08:25, .* last seen 4 min late/)
   await app.hear(/Gawler, No live data, 0 of/)
 
   await app.stack.setFeeds(steady(live))
@@ -140,8 +140,8 @@ test('train status survives a restart with no connection', async () => {
   const app = await openRailway('08:04', PEAK)
   await app.hear(/Gawler, Minor delays/)
   await expect
-    .poll(() => app.page.evaluate(() => localStorage.getItem('halfpast.replies')))
-    .toMatch(/(?=.*"trains","lines")(?=.*"trains","between")/)
+    .poll(() => app.page.evaluate(() => Object.keys(localStorage).join()))
+    .toMatch(/(?=.*trains\.lines)(?=.*trains\.between)/)
   await app.setOffline(true)
   await app.advance(2 * MINUTE_MS)
 

@@ -2,8 +2,8 @@ import { smtpMailer } from '@halfpast/server/mail/mailer'
 import { vi } from 'vitest'
 import { WebSocket } from 'ws'
 
-import type { GroupEvents } from '@/api/groupEvents'
 import { socketEvents } from '@/api/groupSocket'
+import type { GroupEvents } from '@/platform/groupEvents'
 
 import { startInbox } from '../../dev/inbox'
 import { gtfsZipOf } from '../support/network'

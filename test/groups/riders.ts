@@ -1,4 +1,4 @@
-import type { GroupEvents } from '@/api/groupEvents'
+import type { GroupEvents } from '@/platform/groupEvents'
 
 /** The real server or its fake. */
 export type Backend = {

@@ -6,6 +6,7 @@ const project = (platform) => ({
   roots: ['<rootDir>/test/phone'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/phone/noStyles.cjs',
+    '/TrueSheetViewNativeComponent$': '<rootDir>/test/phone/SheetHost.tsx',
     '^@/(.*)$': '<rootDir>/app/src/$1',
   },
   resolver: 'react-native-worklets/jest/resolver',

@@ -4,9 +4,7 @@ import 'react-native-gesture-handler/jestSetup'
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 )
-jest.mock('@lodev09/react-native-true-sheet', () =>
-  require('@lodev09/react-native-true-sheet/mock'),
-)
+require('react-native').NativeModules.TrueSheetModule = { dismissByRef: async () => {} }
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 )
@@ -22,6 +20,7 @@ jest.mock('@/routes', () => {
   return { routes: Object.assign((key) => require(`../../app/src/app/${key}`), { keys }) }
 })
 jest.mock('uniwind', () => ({
+  ScopedVariables: ({ children }) => children,
   useCSSVariable: () => '#888888',
   useUniwind: () => ({ theme: 'light' }),
 }))

@@ -28,6 +28,8 @@ const legOf = (text: string) => {
     tripId: name,
     fromStopId: 'on',
     toStopId: 'off',
+    fromCall: 0,
+    toCall: 1,
     route: { name, mode },
     departure: timetabled(start),
     arrival: timetabled(end),

@@ -26,7 +26,7 @@ test.each(['ios', 'android'])('the %s release holds the app and no stand-in', as
 
   expect(matching(/^\/app\/src\/(app|platform)\//)).toEqual(
     expect.arrayContaining([
-      '/app/src/app/(tabs)/saved.tsx',
+      '/app/src/app/(screens)/(tabs)/saved.tsx',
       '/app/src/platform/phone/backgroundCheck.ts',
       '/app/src/platform/phone/notifier.ts',
     ]),

@@ -17,8 +17,10 @@ const lineOf = ({ fireAt, title }) => `${adelaideDate(fireAt)} ${clockTime(fireA
 const loadApp = async () => {
   vi.resetModules()
   await import('@/translations/i18n')
+  const { connectApi } = await import('@/api/client')
+  connectApi('http://127.0.0.1')
   return {
-    ...(await import('@/reminders/departureAlert')),
+    ...(await import('@/utils/alerts/departureAlert')),
     ...(await import('@/reminders/syncReminders')),
     ...(await import('@/stores/alerts')),
   }
@@ -57,17 +59,15 @@ export const startPhone = async (network: string, at: string) => {
   }
 
   const disk = installStorage()
-  vi.doMock('@/api/schedule', () => ({
-    fetchSchedule: async (ride) => {
-      if (phone.isOffline) throw new TypeError('Network request failed')
-      return scheduleOf(
-        timetable,
-        snapshot,
-        { ...ride, toStopId: ride.toStopId ?? undefined },
-        Date.now(),
-      )
-    },
-  }))
+  vi.stubGlobal('fetch', async ({ url }) => {
+    if (phone.isOffline) throw new TypeError('Network request failed')
+    const nowMs = Date.now() - phone.clockAheadMs
+    const ride = Object.fromEntries(new URL(url).searchParams)
+    return Response.json(scheduleOf(timetable, snapshot, ride, nowMs), {
+      headers: { date: new Date(nowMs).toUTCString() },
+    })
+  })
+  onTestFinished(() => void vi.unstubAllGlobals())
 
   const phone = {
     app: await loadApp(),
@@ -76,6 +76,8 @@ export const startPhone = async (network: string, at: string) => {
     pushGateway: undefined,
     permission: 'granted',
     isOffline: false,
+    /** Every moment here is by the phone's clock, which is this far ahead of the server's. */
+    clockAheadMs: 0,
     shown: [],
     fired: () => phone.shown.map(lineOf),
     pending: () => pending.map(lineOf).toSorted(),

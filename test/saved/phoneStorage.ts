@@ -18,6 +18,9 @@ export const installStorage = (stored: Record<string, unknown> = {}) => {
         if (!disk.canWrite) throw new Error('The disk is full')
         disk.items.set(key, text)
       },
+      multiSet: async (entries: [string, string][]) =>
+        entries.forEach(([key, text]) => disk.items.set(key, text)),
+      removeItem: async (key: string) => void disk.items.delete(key),
       getAllKeys: async () => [...disk.items.keys()],
       multiRemove: async (keys: string[]) => keys.forEach((key) => disk.items.delete(key)),
     },

@@ -162,3 +162,16 @@ test('a gateway is tried first, and the timetable fallback covers its failure', 
   expect(schedule.mock.calls[0][1]).toBe(Date.parse('2027-03-01T08:10:00+10:30'))
   expect(today(phone.pending())).toHaveLength(1)
 })
+
+test.each([
+  [4, '08:14'],
+  [-4, '08:06'],
+])('a phone that is %i min fast reminds at its own %s, once, offline too', async (minutes, due) => {
+  const phone = await startPhone(bus(FIRST), '2027-03-01 06:30')
+  phone.clockAheadMs = minutes * 60_000
+  await phone.setAlert()
+  phone.isOffline = true
+  for (const time of ['08:05', '08:08', '08:12', '08:15']) await phone.open(time)
+
+  expect(today(phone.fired())).toEqual([`${due} H20 to City leaves at 08:20`])
+})

@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from 'vitest'
 
-import { servicesOf } from '@/reminders/services'
+import { servicesOf } from '@/utils/alerts/services'
 
 import { startStack } from '../support/stack'
 

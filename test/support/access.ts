@@ -8,6 +8,11 @@ const AXE = createRequire(import.meta.url).resolve('axe-core/axe.min.js')
 export const accessViolations = async (page: Page): Promise<string[]> => {
   await page.addScriptTag({ path: AXE })
   return page.evaluate(async () => {
+    // Text that is fading in has not yet got its contrast.
+    const ending = document
+      .getAnimations()
+      .filter(({ effect }) => effect.getTiming().iterations === 1)
+    await Promise.allSettled(ending.map(({ finished }) => finished))
     const { violations } = await axe.run({
       runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
       elementRef: true,

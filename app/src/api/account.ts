@@ -8,41 +8,32 @@ import {
   signedInSchema,
 } from '@halfpast/contract/accounts'
 import { queryOptions } from '@tanstack/react-query'
-import type { Options } from 'ky'
 import { z } from 'zod'
 
-import { ApiRefusal, request } from '@/api/client'
+import { request } from '@/api/client'
+import { isRequestAtFault, PasskeyFailure } from '@/api/failures'
 import { queryClient } from '@/api/queryClient'
 import type { Passkeys } from '@/platform/passkeys'
-import { ACCOUNT_KEY, beginSession, endSession, useSession } from '@/stores/session'
+import { beginSession, endSession, useSession } from '@/stores/session'
 
-/** The phone, and not the server, failed to make or use a passkey. */
-export class PasskeyFailure extends Error {}
+/** The first part of the key of every query whose reply belongs to the signed-in user. */
+export const ACCOUNT_KEY = 'account'
+
+useSession.subscribe(({ token }, before) => {
+  if (before.token && !token) queryClient.removeQueries({ queryKey: [ACCOUNT_KEY] })
+})
 
 const failOnPhone = (cause: unknown) => {
   throw new PasskeyFailure('The passkey prompt failed', { cause })
 }
 
-/** A request with the token. A 401 ends the session, which brings up Sign-in where the rider is. */
-export const requestAsUser = async <Reply>(
-  schema: z.ZodType<Reply>,
-  path: string,
-  options?: Options,
-) => {
-  const { token } = useSession.getState()
-  try {
-    return await request(schema, path, {
-      ...options,
-      headers: { authorization: `Bearer ${token}` },
-    })
-  } catch (error) {
-    if (error instanceof ApiRefusal && error.status === 401) await endSession(token)
-    throw error
-  }
+/** Groups' lists say "No connection" when the server is in trouble too. */
+export const failAsOffline = (cause: unknown) => {
+  throw isRequestAtFault(cause) ? cause : new Error('Groups cannot be reached', { cause })
 }
 
 export const profileQuery = queryOptions({
-  queryFn: () => requestAsUser(profileSchema, '/me'),
+  queryFn: () => request(profileSchema, '/me', { asUser: true }).catch(failAsOffline),
   queryKey: [ACCOUNT_KEY, 'profile'],
 })
 
@@ -54,7 +45,7 @@ export const contactQuery = queryOptions({
 const showProfile = (profile: Profile) => queryClient.setQueryData(profileQuery.queryKey, profile)
 
 export const changeProfile = async (json: ProfileChange) =>
-  showProfile(await requestAsUser(profileSchema, '/me', { json, method: 'PATCH' }))
+  showProfile(await request(profileSchema, '/me', { asUser: true, json, method: 'PATCH' }))
 
 const signIn = async (path: string, json: unknown) => {
   const { profile, token } = await request(signedInSchema, path, { json, method: 'POST' })
@@ -77,20 +68,21 @@ export const signInWithPasskey = async (passkeys: Passkeys) => {
 
 export const addPasskey = async (passkeys: Passkeys) => {
   const path = '/auth/passkey/register'
-  const options = await requestAsUser(passkeyCreationOptionsSchema, `${path}/options`, {
+  const options = await request(passkeyCreationOptionsSchema, `${path}/options`, {
+    asUser: true,
     method: 'POST',
   })
   const json = await passkeys.create(options).catch(failOnPhone)
-  if (json) showProfile(await requestAsUser(profileSchema, path, { json, method: 'POST' }))
+  if (json) showProfile(await request(profileSchema, path, { asUser: true, json, method: 'POST' }))
 }
 
 /** Works offline too: the phone forgets the only copy of the token, which then expires unused. */
 export const signOut = () => {
-  requestAsUser(z.unknown(), '/auth/sign-out', { method: 'POST' }).catch(() => {})
+  request(z.unknown(), '/auth/sign-out', { asUser: true, method: 'POST' }).catch(() => {})
   return endSession()
 }
 
 export const deleteAccount = async () => {
-  await requestAsUser(z.unknown(), '/me', { method: 'DELETE' })
+  await request(z.unknown(), '/me', { asUser: true, method: 'DELETE' })
   await endSession()
 }

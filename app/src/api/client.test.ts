@@ -1,7 +1,9 @@
+import '@/translations/i18n'
 import { afterEach, expect, test, vi } from 'vitest'
 import { z } from 'zod'
 
 import { connectApi, request } from './client'
+import { failureTitle } from './failures'
 
 afterEach(() => vi.useRealTimers())
 
@@ -15,4 +17,18 @@ test('a reply whose body never ends fails, so that its query can poll again', as
   await vi.advanceTimersByTimeAsync(15_000)
 
   expect(await outcome).toBe('The reply was cut off')
+})
+
+test.each([
+  [
+    503,
+    '{"error":{"code":"planner_busy","message":"The planner is busy."}}',
+    'The planner is busy.',
+  ],
+  [502, '<html>Bad Gateway</html>', 'No connection'],
+])('a %i with the body %s reads "%s"', async (status, body, title) => {
+  connectApi('http://127.0.0.1')
+  const fetch = async () => new Response(body, { status })
+
+  expect(await request(z.unknown(), '/plan', { fetch }).catch(failureTitle)).toBe(title)
 })

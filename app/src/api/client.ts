@@ -1,25 +1,14 @@
-import { errorReplySchema, type ErrorReply } from '@halfpast/contract/errors'
+import { errorReplySchema } from '@halfpast/contract/errors'
 import ky, { type Options } from 'ky'
 import type { z } from 'zod'
 
+import { ApiRefusal } from '@/api/failures'
 import { SECOND_MS } from '@/constants/time'
+import { setClockBy } from '@/stores/clock'
+import { endSession, useSession } from '@/stores/session'
 
 const TIMEOUT_MS = 8 * SECOND_MS
 const BODY_TIMEOUT_MS = 15 * SECOND_MS
-
-/** The server understood the request and said no. Every other failure is "No connection". */
-export class ApiRefusal extends Error {
-  readonly status: number
-  readonly code: string
-  readonly body: ErrorReply
-
-  constructor(status: number, body: ErrorReply) {
-    super(body.error.message)
-    this.status = status
-    this.code = body.error.code
-    this.body = body
-  }
-}
 
 let serverUrl = ''
 
@@ -40,16 +29,32 @@ const readBody = (response: Response) =>
       .finally(() => clearTimeout(timer))
   })
 
-export const request = async <Reply>(schema: z.ZodType<Reply>, path: string, options?: Options) => {
+interface RequestOptions extends Omit<Options, 'headers'> {
+  /** Sends the session's token. A 401 then ends the session, which brings up Sign-in where the rider is. */
+  asUser?: boolean
+}
+
+/** The one way to call the server. The reply is checked against `schema`, and sets the app's clock. */
+export const request = async <Reply>(
+  schema: z.ZodType<Reply>,
+  path: string,
+  { asUser, ...options }: RequestOptions = {},
+) => {
+  const { token } = useSession.getState()
+  const sentAt = Date.now()
   const response = await ky(apiUrl(path), {
+    headers: asUser ? { authorization: `Bearer ${token}` } : {},
     retry: 0,
     throwHttpErrors: false,
     timeout: TIMEOUT_MS,
     ...options,
   })
-  if (response.status >= 500) throw new Error(`The server answered ${response.status}`)
+  setClockBy({ headers: response.headers, receivedAt: Date.now(), sentAt })
 
   const body = response.status === 204 ? undefined : await readBody(response)
-  if (!response.ok) throw new ApiRefusal(response.status, errorReplySchema.parse(body))
-  return schema.parse(body)
+  if (response.ok) return schema.parse(body)
+
+  const refusal = new ApiRefusal(response.status, errorReplySchema.parse(body))
+  if (asUser && refusal.status === 401) await endSession(token)
+  throw refusal
 }

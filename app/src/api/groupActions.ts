@@ -2,7 +2,7 @@ import { channelOf, type GroupEvent } from '@halfpast/contract/groupEvents'
 import { type GroupMatch, groupSchema, type NewPost, postSchema } from '@halfpast/contract/groups'
 import { z } from 'zod'
 
-import { requestAsUser } from '@/api/account'
+import { request } from '@/api/client'
 import { groupQuery, GROUPS_KEY, postsQuery } from '@/api/groupQueries'
 import { queryClient } from '@/api/queryClient'
 import { feedAfter } from '@/utils/groups/feedAfter'
@@ -27,7 +27,11 @@ export const showEvent = (groupId: string, event: GroupEvent) => {
 }
 
 export const sendPost = async (groupId: string, json: NewPost) => {
-  const post = await requestAsUser(postSchema, `/groups/${groupId}/posts`, { json, method: 'POST' })
+  const post = await request(postSchema, `/groups/${groupId}/posts`, {
+    asUser: true,
+    json,
+    method: 'POST',
+  })
   showEvent(groupId, { channel: channelOf(groupId), post, type: 'post.created' })
   return post
 }
@@ -35,15 +39,19 @@ export const sendPost = async (groupId: string, json: NewPost) => {
 /** Joins the route's group, or creates it. */
 export const enterGroup = async ({ group, route }: GroupMatch) => {
   const entered = await (group
-    ? requestAsUser(groupSchema, `/groups/${group.id}/members`, { method: 'POST' })
-    : requestAsUser(groupSchema, '/groups', { json: { routeId: route.id }, method: 'POST' }))
+    ? request(groupSchema, `/groups/${group.id}/members`, { asUser: true, method: 'POST' })
+    : request(groupSchema, '/groups', {
+        asUser: true,
+        json: { routeId: route.id },
+        method: 'POST',
+      }))
   queryClient.setQueryData(groupQuery(entered.id).queryKey, entered)
   void refreshGroups()
   return entered
 }
 
 const act = async (method: string, path: string) => {
-  await requestAsUser(z.unknown(), path, { method })
+  await request(z.unknown(), path, { asUser: true, method })
   void refreshGroups()
 }
 

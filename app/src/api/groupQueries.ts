@@ -10,13 +10,16 @@ import {
 import { queryOptions } from '@tanstack/react-query'
 import type { z } from 'zod'
 
-import { requestAsUser } from '@/api/account'
-import { ACCOUNT_KEY } from '@/stores/session'
+import { ACCOUNT_KEY, failAsOffline } from '@/api/account'
+import { request } from '@/api/client'
 
 export const GROUPS_KEY = [ACCOUNT_KEY, 'groups']
 
 const queryOf = <Reply>(schema: z.ZodType<Reply>, path: string) =>
-  queryOptions({ queryFn: () => requestAsUser(schema, path), queryKey: [...GROUPS_KEY, path] })
+  queryOptions({
+    queryFn: () => request(schema, path, { asUser: true }).catch(failAsOffline),
+    queryKey: [...GROUPS_KEY, path],
+  })
 
 export const ownGroupsQuery = queryOf(groupListSchema, '/groups')
 export const blocksQuery = queryOf(blockListSchema, '/me/blocks')
@@ -26,6 +29,9 @@ export const membersQuery = (id: string) => queryOf(memberListSchema, `/groups/$
 
 export const matchesQuery = (json: GroupSearch) =>
   queryOptions({
-    queryFn: () => requestAsUser(groupMatchesSchema, '/groups/search', { json, method: 'POST' }),
+    queryFn: () =>
+      request(groupMatchesSchema, '/groups/search', { asUser: true, json, method: 'POST' }).catch(
+        failAsOffline,
+      ),
     queryKey: [...GROUPS_KEY, json],
   })

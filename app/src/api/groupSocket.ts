@@ -5,7 +5,7 @@ import {
   SOCKET_PATH,
 } from '@halfpast/contract/groupEvents'
 
-import type { GroupEvents } from '@/api/groupEvents'
+import type { GroupEvents } from '@/platform/groupEvents'
 
 const FIRST_RETRY_MS = 500
 const LONGEST_RETRY_MS = 30_000

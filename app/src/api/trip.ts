@@ -1,9 +1,36 @@
-import { tripReplySchema } from '@halfpast/contract/live'
+import { onwardReplySchema, tripReplySchema } from '@halfpast/contract/live'
+import { queryOptions, skipToken } from '@tanstack/react-query'
 
 import { request } from '@/api/client'
+import { keptRecent } from '@/api/offline/cache'
+import { runKey, type Run } from '@/utils/runs'
 
-export const fetchTrip = (tripId: string, date: string | undefined, signal: AbortSignal) =>
+const fetchTrip = (tripId: string, date: string | undefined, signal: AbortSignal) =>
   request(tripReplySchema, `/trips/${encodeURIComponent(tripId)}`, {
     searchParams: { date },
     signal,
+  })
+
+export const tripQuery = (tripId: string | undefined, date: string | undefined) =>
+  queryOptions({
+    ...keptRecent(tripReplySchema),
+    queryFn: tripId === undefined ? skipToken : ({ signal }) => fetchTrip(tripId, date, signal),
+    queryKey: ['trip', tripId, date],
+  })
+
+export const tripsQuery = (runs: Run[]) =>
+  queryOptions({
+    queryFn: ({ signal }) =>
+      Promise.all(runs.map(({ serviceDate, tripId }) => fetchTrip(tripId, serviceDate, signal))),
+    queryKey: ['trips', ...runs.map(runKey)],
+  })
+
+export const onwardQuery = ({ serviceDate: date, tripId }: Run, call: number) =>
+  queryOptions({
+    queryFn: ({ signal }) =>
+      request(onwardReplySchema, `/trips/${encodeURIComponent(tripId)}/onward`, {
+        searchParams: { call, date },
+        signal,
+      }),
+    queryKey: ['onward', tripId, date, call],
   })

@@ -1,5 +1,6 @@
 import type { LatLon } from '@halfpast/contract/geo'
 import { walkReplySchema, walkRequestSchema } from '@halfpast/contract/walk'
+import { queryOptions } from '@tanstack/react-query'
 
 import { request } from '@/api/client'
 
@@ -8,3 +9,10 @@ export const fetchWalk = async (from: LatLon, to: LatLon, signal?: AbortSignal) 
   const json = walkRequestSchema.parse({ from, to })
   return (await request(walkReplySchema, '/walk', { json, method: 'post', signal })).walk
 }
+
+export const walkQuery = (from: LatLon, to: LatLon) =>
+  queryOptions({
+    queryFn: ({ signal }) => fetchWalk(from, to, signal),
+    queryKey: ['walk', from, to],
+    staleTime: Infinity,
+  })

@@ -1,17 +1,20 @@
-import { Stack, ThemeProvider } from 'expo-router'
+import { Sheet } from '@lodev09/react-native-true-sheet/navigation/expo-router'
+import { ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 
 import { useReminderSync } from '@/hooks/reminders/useReminderSync'
 import { useAppFonts } from '@/hooks/shell/useAppFonts'
 import { useNavigationTheme } from '@/hooks/shell/useNavigationTheme'
 import { useQueryWakeUps } from '@/hooks/shell/useQueryWakeUps'
+import { useSheetOptions } from '@/hooks/shell/useSheetOptions'
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen'
 
-export const unstable_settings = { anchor: '(tabs)' }
+export const unstable_settings = { anchor: '(screens)' }
 
 const AppLayout = () => {
   const theme = useNavigationTheme()
+  const sheetOptions = useSheetOptions()
   const fontsReady = useAppFonts()
   useQueryWakeUps()
   useReminderSync(fontsReady)
@@ -20,7 +23,9 @@ const AppLayout = () => {
   return (
     <ThemeProvider value={theme}>
       <StatusBar />
-      <Stack screenOptions={{ headerShown: false }} />
+      <Sheet screenOptions={sheetOptions}>
+        <Sheet.Screen name="(screens)" />
+      </Sheet>
     </ThemeProvider>
   )
 }

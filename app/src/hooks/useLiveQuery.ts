@@ -1,16 +1,20 @@
-import { useQuery, type UseQueryOptions } from '@tanstack/react-query'
+import { useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query'
 import { useIsFocused } from 'expo-router'
 
 import { LIVE_POLL_MS, SECOND_MS } from '@/constants/time'
 import { useClock } from '@/hooks/useNow'
+import { sincePhoneTime } from '@/stores/clock'
 
-const OUTDATED_AFTER_MS = 3 * LIVE_POLL_MS
+/** How long after its refresh was due a reply still counts as current. */
+const GRACE_MS = 2 * LIVE_POLL_MS
 
 /**
  * A query that polls while its screen is in front and the app is active.
  * `outdated` means that the data is a leftover and must not be shown as live.
  */
-export const useLiveQuery = <Data>(options: UseQueryOptions<Data>) => {
+export const useLiveQuery = <Data, Key extends QueryKey>(
+  options: UseQueryOptions<Data, Error, Data, Key>,
+) => {
   const focused = useIsFocused()
   const { data, dataUpdatedAt, error, failureCount, isPlaceholderData, refetch } = useQuery({
     refetchInterval: LIVE_POLL_MS,
@@ -18,11 +22,13 @@ export const useLiveQuery = <Data>(options: UseQueryOptions<Data>) => {
     subscribed: focused,
     ...options,
   })
-  const old = useClock((now) => now - dataUpdatedAt > OUTDATED_AFTER_MS)
+  const pollMs =
+    typeof options.refetchInterval === 'number' ? options.refetchInterval : LIVE_POLL_MS
+  const old = useClock(() => sincePhoneTime(dataUpdatedAt) > pollMs + GRACE_MS)
   const failed = error !== null || failureCount > 0
   const outdated = data !== undefined && (failed || (old && !isPlaceholderData))
 
   return { data, dataUpdatedAt, error, outdated, refetch }
 }
 
-export type LiveQuery<Data> = ReturnType<typeof useLiveQuery<Data>>
+export type LiveQuery<Data> = ReturnType<typeof useLiveQuery<Data, QueryKey>>

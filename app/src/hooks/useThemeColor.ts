@@ -9,6 +9,7 @@ type ColorToken =
   | 'faint'
   | 'accent'
   | 'accent-soft'
+  | 'route'
   | 'good'
   | 'warn'
   | 'bad'

@@ -4,6 +4,7 @@ export interface Fix extends LatLon {
   accuracyMeters: number
   /** Where the rider faces, in degrees clockwise from north. */
   heading: number | null
+  /** By the phone's clock. */
   atMs: number
 }
 

@@ -13,7 +13,7 @@ export interface PendingMessage extends AlertMessage {
   fireAt: number
 }
 
-/** The phone's local notifications. */
+/** The phone's local notifications. Its times are by the phone's clock, right or wrong. */
 export interface Notifier {
   /** How many notifications may be pending at once. */
   capacity: number

@@ -1,6 +1,7 @@
 import { createContext, use, type ComponentType } from 'react'
 
 import type { WatchFixes } from '@/platform/fixes'
+import type { GroupEvents } from '@/platform/groupEvents'
 import type { MapViewProps } from '@/platform/map'
 import type { Notifier } from '@/platform/notifier'
 import type { Passkeys } from '@/platform/passkeys'
@@ -22,6 +23,7 @@ export interface AdSlotProps {
 export interface Platform {
   MapView: ComponentType<MapViewProps>
   TimePicker: ComponentType<TimePickerProps>
+  groupEvents: GroupEvents
   notifier: Notifier
   passkeys: Passkeys
   secureStorage: SecureStorage

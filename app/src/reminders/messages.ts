@@ -1,16 +1,16 @@
-import { statusOf } from '@halfpast/contract/status'
 import { clockTime } from '@halfpast/contract/time'
 import { t } from 'i18next'
 
 import type { PendingMessage } from '@/platform/notifier'
-import { whenText } from '@/reminders/alertText'
 import type { Reminder, ReminderPlan } from '@/reminders/planReminders'
-import { statusText } from '@/utils/statusText'
+import { whenText } from '@/utils/alerts/alertText'
+import { serviceCall } from '@/utils/alerts/services'
+import { statusText } from '@/utils/calls/present'
 
 const ns = 'saved'
 
 const textOf = ({ alert, service, replacement }: Reminder) => {
-  const { delaySec, disruption, headsign, leavesAt } = service
+  const { disruption, headsign, leavesAt } = service
   const words = { ns, route: alert.route.name, headsign, time: clockTime(leavesAt) } as const
   const stop = alert.stopName
 
@@ -22,7 +22,7 @@ const textOf = ({ alert, service, replacement }: Reminder) => {
         : t('notification.noNext', { ns, stop }),
     }
   }
-  const status = statusText({ status: statusOf(delaySec), delaySec: delaySec ?? 0 })
+  const status = statusText(serviceCall(service))
   return {
     title: t('notification.leaves', words),
     body: t('notification.from', { ns, stop, status }),

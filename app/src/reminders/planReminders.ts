@@ -1,10 +1,10 @@
 import type { Schedule } from '@halfpast/contract/schedule'
 import { DAY_MS, MINUTE_MS } from '@halfpast/contract/time'
 
-import { isInWindow, openingAfter } from '@/reminders/alertWindow'
-import type { AlertTiming, DepartureAlert } from '@/reminders/departureAlert'
-import { type Issued, issuedByRun } from '@/reminders/issued'
-import { firstServiceFrom, type Service, servicesOf } from '@/reminders/services'
+import { isInWindow, openingAfter } from '@/utils/alerts/alertWindow'
+import type { AlertTiming, DepartureAlert } from '@/utils/alerts/departureAlert'
+import { type Issued, issuedByRun } from '@/utils/alerts/issued'
+import { firstServiceFrom, type Service, servicesOf } from '@/utils/alerts/services'
 import { runKey } from '@/utils/runs'
 
 /** Longer than any service can be late. */

@@ -1,29 +1,25 @@
 import type { WatchedRide } from '@halfpast/contract/schedule'
 import { HOUR_MS } from '@halfpast/contract/time'
 
-import { fetchSchedule } from '@/api/schedule'
+import { dropPinnedExcept, keepReply, lastReply } from '@/api/offline/cache'
+import { savedPlanQuery } from '@/api/plan'
+import { fetchSchedule, rideKey, scheduleQuery } from '@/api/schedule'
 import { LIVE_POLL_MS } from '@/constants/time'
-import { isInWindow } from '@/reminders/alertWindow'
-import type { DepartureAlert } from '@/reminders/departureAlert'
 import { useAlerts } from '@/stores/alerts'
+import { trueNow } from '@/stores/clock'
 import { useIssuedReminders } from '@/stores/issuedReminders'
-import { keptPlans, keptSchedules } from '@/stores/keptReplies'
 import { settleStores } from '@/stores/persisted'
 import { useSavedRoutes } from '@/stores/savedRoutes'
+import { isInWindow } from '@/utils/alerts/alertWindow'
+import type { DepartureAlert } from '@/utils/alerts/departureAlert'
 
 /** How often a schedule whose predictions matter is asked for. The feed renews them each minute. */
 export const SCHEDULE_POLL_MS = 2 * LIVE_POLL_MS
 
 const AT_A_TIME = 4
 
-export const rideKey = ({ stopId, routeId, toStopId }: WatchedRide) =>
-  JSON.stringify([stopId, routeId, toStopId])
-
-export const renewSchedule = async (ride: WatchedRide) => {
-  const schedule = await fetchSchedule(ride)
-  await keptSchedules.keep(rideKey(ride), schedule)
-  return schedule
-}
+const renewSchedule = async (ride: WatchedRide) =>
+  keepReply(scheduleQuery(ride), await fetchSchedule(ride))
 
 const savedRides = () =>
   useSavedRoutes.getState().routes.flatMap(({ firstRide }) => firstRide ?? [])
@@ -39,7 +35,7 @@ const firesSoon = (alert: DepartureAlert, now: number) =>
 /** Renews the kept schedules that are due for it. False when the server could not be reached. */
 export const renewSchedules = async () => {
   await settleStores()
-  const now = Date.now()
+  const now = trueNow()
   const alerts = useAlerts.getState().alerts.filter(({ enabled }) => enabled)
   const byUrgency: [rides: WatchedRide[], goodForMs: number][] = [
     [alerts.filter((alert) => firesSoon(alert, now)), LIVE_POLL_MS],
@@ -50,8 +46,8 @@ export const renewSchedules = async () => {
   const due = new Map<string, WatchedRide>()
   for (const [rides, goodForMs] of byUrgency) {
     for (const ride of rides) {
-      const kept = await keptSchedules.load(rideKey(ride))
-      if (!kept || Math.abs(now - kept.keptAt) >= goodForMs) due.set(rideKey(ride), ride)
+      const kept = await lastReply(scheduleQuery(ride))
+      if (!kept || kept.ageMs >= goodForMs) due.set(rideKey(ride), ride)
     }
   }
 
@@ -66,6 +62,8 @@ export const renewSchedules = async () => {
 /** Drops what was kept for routes and alerts that are gone. */
 export const dropUnusedReplies = async () => {
   if (!(await settleStores())) return
-  await keptSchedules.keepOnly([...useAlerts.getState().alerts, ...savedRides()].map(rideKey))
-  await keptPlans.keepOnly(useSavedRoutes.getState().routes.map(({ id }) => id))
+  await dropPinnedExcept([
+    ...[...useAlerts.getState().alerts, ...savedRides()].map(scheduleQuery),
+    ...useSavedRoutes.getState().routes.map(savedPlanQuery),
+  ])
 }

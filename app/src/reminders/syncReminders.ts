@@ -1,10 +1,12 @@
+import { lastReply } from '@/api/offline/cache'
+import { onSchedule, scheduleQuery } from '@/api/schedule'
 import { type Delivery, matchPhone } from '@/reminders/matchPhone'
 import { messagesOf } from '@/reminders/messages'
 import { issuedOf, planReminders } from '@/reminders/planReminders'
-import { renewSchedules, rideKey } from '@/reminders/schedules'
+import { renewSchedules } from '@/reminders/schedules'
 import { patchAlert, useAlerts } from '@/stores/alerts'
+import { trueNow } from '@/stores/clock'
 import { rememberIssued, useIssuedReminders } from '@/stores/issuedReminders'
-import { keptSchedules } from '@/stores/keptReplies'
 import { settleStores, wasRead } from '@/stores/persisted'
 
 const noteLastFired = (now: number) => {
@@ -26,12 +28,12 @@ const syncOnce = async (delivery: Delivery) => {
   const alerts = useAlerts
     .getState()
     .alerts.map((alert) => ({ ...alert, enabled: alert.enabled && isAllowed }))
-  await Promise.all(alerts.map(rideKey).map(keptSchedules.load))
+  const kept = await Promise.all(alerts.map((alert) => lastReply(scheduleQuery(alert))))
 
-  const now = Date.now()
+  const now = trueNow()
   const plan = planReminders({
     alerts,
-    scheduleOf: (alert) => keptSchedules.store.getState()[rideKey(alert)]?.reply,
+    scheduleOf: (alert) => kept[alerts.indexOf(alert)]?.reply,
     issued: useIssuedReminders.getState().issued,
     now,
     capacity: delivery.notifier.capacity,
@@ -67,8 +69,11 @@ export const syncReminders = (delivery: Delivery) => {
 /** Syncs from what is kept, so that a slow network delays nothing, and again with fresh data. */
 export const checkReminders = async (delivery: Delivery) => {
   await syncReminders(delivery)
-  const kept = keptSchedules.store.getState()
-  const isRenewed = await renewSchedules()
-  if (keptSchedules.store.getState() !== kept) await syncReminders(delivery)
+  let hasNews = false
+  const stopListening = onSchedule(() => {
+    hasNews = true
+  })
+  const isRenewed = await renewSchedules().finally(stopListening)
+  if (hasNews) await syncReminders(delivery)
   return isRenewed
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
-import { type DepartureAlert, departureAlertSchema } from '@/reminders/departureAlert'
 import { createPersistedStore } from '@/stores/persisted'
+import { type DepartureAlert, departureAlertSchema } from '@/utils/alerts/departureAlert'
 
 export const useAlerts = createPersistedStore({
   name: 'alerts',

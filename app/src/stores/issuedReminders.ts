@@ -1,8 +1,8 @@
 import { z } from 'zod'
 import { shallow } from 'zustand/shallow'
 
-import { type Issued, issuedSchema } from '@/reminders/issued'
 import { createPersistedStore } from '@/stores/persisted'
+import { type Issued, issuedSchema } from '@/utils/alerts/issued'
 
 /** A phone forgets a notification once it is dismissed, so this is what prevents a repeat. */
 export const useIssuedReminders = createPersistedStore({

@@ -1,5 +1,4 @@
 import type { Itinerary } from '@halfpast/contract/plan'
-import { router } from 'expo-router'
 import { create } from 'zustand'
 
 import type { Journey } from '@/utils/plan/journey'
@@ -12,8 +11,3 @@ export interface OpenedOptions {
 
 /** What the Itinerary screen shows. It stays out of the address, which would give away where riders go. */
 export const useOpenedOptions = create<{ opened: OpenedOptions | null }>(() => ({ opened: null }))
-
-export const openItinerary = (journey: Journey, options: Itinerary[], chosenId: string) => {
-  useOpenedOptions.setState({ opened: { chosenId, journey, options } })
-  router.push('/itinerary')
-}

@@ -1,10 +1,7 @@
 import { z } from 'zod'
 
 import { createPersistedStore } from '@/stores/persisted'
-
-export const unitsSchema = z.enum(['metric', 'imperial'])
-
-export type Units = z.infer<typeof unitsSchema>
+import { unitsSchema, type Units } from '@/utils/distanceText'
 
 export const usePreferences = createPersistedStore({
   name: 'preferences',

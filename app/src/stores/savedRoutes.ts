@@ -1,8 +1,10 @@
 import { z } from 'zod'
 
 import { deleteAlert, putAlert, useAlerts } from '@/stores/alerts'
+import { trueNow } from '@/stores/clock'
 import { createPersistedStore } from '@/stores/persisted'
 import { type SavedRoute, savedRouteSchema } from '@/utils/saved/savedRoute'
+import { isoOf } from '@/utils/timeText'
 
 /** `routes` is kept in the order of `sortIndex`. */
 export const useSavedRoutes = createPersistedStore({
@@ -24,10 +26,10 @@ const takeOut = (routes: SavedRoute[], id: string) => {
 }
 
 export const addRoute = (route: Omit<SavedRoute, 'sortIndex' | 'createdAt'>) => {
-  const createdAt = new Date().toISOString()
-  rearrange((routes) =>
-    routes.push(savedRouteSchema.parse({ ...route, sortIndex: routes.length, createdAt })),
-  )
+  const createdAt = isoOf(trueNow())
+  const saved = savedRouteSchema.parse({ ...route, sortIndex: 0, createdAt })
+  rearrange((routes) => routes.push({ ...saved }))
+  return saved
 }
 
 export const patchRoute = (id: string, patch: Partial<Pick<SavedRoute, 'label' | 'firstRide'>>) =>

@@ -1,12 +1,8 @@
 import { create } from 'zustand'
 
-import { queryClient } from '@/api/queryClient'
 import type { SecureStorage } from '@/platform/secureStorage'
 
 const TOKEN_KEY = 'halfpast.session'
-
-/** The first part of the key of every query whose reply belongs to the signed-in user. */
-export const ACCOUNT_KEY = 'account'
 
 /** `token` is undefined until secure storage has been read, and null when signed out. */
 export const useSession = create<{ token?: string | null; storage?: SecureStorage }>(() => ({}))
@@ -26,6 +22,5 @@ export const beginSession = async (token: string) => {
 export const endSession = async (token = useSession.getState().token) => {
   if (token !== useSession.getState().token) return
   useSession.setState({ token: null })
-  queryClient.removeQueries({ queryKey: [ACCOUNT_KEY] })
   await useSession.getState().storage?.remove(TOKEN_KEY)
 }

@@ -23,6 +23,8 @@ export const common = {
       mi_other: '{{count}} miles',
     },
   },
+  fromTimetable: 'Timetable',
+  liveAge: 'Live, {{age}} old',
   liveUnavailable: 'Live data is unavailable. Times are from the timetable.',
   loading: 'Loading',
   modes: { bus: 'Bus', ferry: 'Ferry', train: 'Train', tram: 'Tram' },
@@ -34,7 +36,9 @@ export const common = {
   status: {
     cancelled: 'cancelled',
     early: 'early {{minutes}} min',
+    lastSeenLate: 'last seen {{minutes}} min late',
     late: 'late {{minutes}} min',
+    live: 'live',
     notStopping: 'not stopping',
     on_time: 'on time',
     scheduled: 'scheduled',
@@ -48,6 +52,7 @@ export const common = {
     now: 'now',
     seconds: '{{seconds}} s',
   },
+  timetableEnded:
+    'Our timetable has run out, so services may be running that are not shown. Check with Adelaide Metro.',
   toMap: 'Back to the map',
-  updated: 'Updated {{age}}',
 } as const

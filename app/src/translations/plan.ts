@@ -132,7 +132,7 @@ export const plan = {
     tryTime: 'Try {{time}}',
     unavailable: 'Your phone could not find its location.',
   },
-  stale: 'No connection. These times are as of {{time}}.',
+  stale: '{{why}} These times are as of {{time}}.',
   tradeOff: {
     earlier: '{{duration}} earlier',
     fewerTransfers_one: '1 transfer fewer',

@@ -4,7 +4,6 @@ export const stop = {
   connections: 'Connecting stops',
   empty: 'No services in the next 2 hours.',
   leaves: 'leaves {{time}}',
-  live: 'live',
   openGroup: 'Open group',
   restriction: {
     booking: 'Booking needed',

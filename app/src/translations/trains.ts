@@ -73,7 +73,6 @@ export const trains = {
   },
   ride: {
     express: 'Express',
-    live: 'live',
     nextLeaves: 'Next {{mode}} leaves {{when}}',
     nonStop: 'non-stop',
     skips: 'Not stopping at {{station}}',

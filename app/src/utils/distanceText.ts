@@ -1,6 +1,8 @@
 import { t } from 'i18next'
+import { z } from 'zod'
 
-import type { Units } from '@/stores/preferences'
+export const unitsSchema = z.enum(['metric', 'imperial'])
+export type Units = z.infer<typeof unitsSchema>
 
 const METERS_PER_FOOT = 0.3048
 const METERS_PER_MILE = 1609.344

@@ -1,7 +1,6 @@
-import { MINUTE_MS } from '@halfpast/contract/time'
+export interface Run {
+  tripId: string
+  serviceDate: string
+}
 
-export const runKey = ({ serviceDate, tripId }: { tripId: string; serviceDate: string }) =>
-  `${tripId} ${serviceDate}`
-
-/** The server drops what has left. A list kept offline has to do that by the clock. */
-export const isYetToLeave = (leavesMs: number, nowMs: number) => leavesMs > nowMs - MINUTE_MS
+export const runKey = ({ serviceDate, tripId }: Run) => `${tripId} ${serviceDate}`

@@ -3,6 +3,8 @@ import { t } from 'i18next'
 
 import { SECOND_MS } from '@/constants/time'
 
+export const isoOf = (ms: number) => new Date(ms).toISOString()
+
 export const clockOf = (iso: string) => clockTime(Date.parse(iso))
 
 export const durationText = (totalMinutes: number) => {
@@ -17,14 +19,15 @@ export const countdownText = (atMs: number, nowMs: number) => {
   return minutes < 1 ? t('time.now') : durationText(minutes)
 }
 
-export const ageText = (atMs: number, nowMs: number) => {
+export const elapsedText = (atMs: number, nowMs: number) => {
   const ageMs = Math.max(0, nowMs - atMs)
-  const age =
-    ageMs < MINUTE_MS
-      ? t('time.seconds', { seconds: Math.floor(ageMs / SECOND_MS) })
-      : durationText(Math.floor(ageMs / MINUTE_MS))
-  return t('time.ago', { age })
+  return ageMs < MINUTE_MS
+    ? t('time.seconds', { seconds: Math.floor(ageMs / SECOND_MS) })
+    : durationText(Math.floor(ageMs / MINUTE_MS))
 }
+
+export const ageText = (atMs: number, nowMs: number) =>
+  t('time.ago', { age: elapsedText(atMs, nowMs) })
 
 const dayFormat = new Intl.DateTimeFormat('en-AU', {
   day: 'numeric',

@@ -1,6 +1,6 @@
 import { channelOf, type GroupEvent } from '@halfpast/contract/groupEvents'
 
-import type { GroupEvents } from '@/api/groupEvents'
+import type { GroupEvents } from '@/platform/groupEvents'
 
 import { roleIn } from './groupRules'
 import type { FakeGroup, State } from './state'

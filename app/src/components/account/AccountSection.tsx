@@ -1,10 +1,8 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { addPasskey, deleteAccount, signOut } from '@/api/account'
 import { BlockedRiders } from '@/components/account/BlockedRiders'
-import { ConfirmTask } from '@/components/account/ConfirmTask'
 import { ContactRow } from '@/components/account/ContactRow'
 import { ProfileRow } from '@/components/account/ProfileRow'
 import { TaskButton } from '@/components/account/TaskButton'
@@ -12,13 +10,21 @@ import { Heading } from '@/components/kit/Heading'
 import { ListRow } from '@/components/kit/ListRow'
 import { Text } from '@/components/kit/Text'
 import { useProfile } from '@/hooks/account/useProfile'
+import { confirmSheet } from '@/navigation/sheets'
 import { usePlatform } from '@/platform/platform'
 
 export const AccountSection = () => {
   const { t } = useTranslation('groups')
   const { passkeys } = usePlatform()
   const { data: profile, signedOut } = useProfile()
-  const [deleting, setDeleting] = useState(false)
+
+  const askToDelete = () =>
+    confirmSheet.open({
+      body: t('account.deleteBody'),
+      confirmLabel: t('account.deleteConfirm'),
+      task: deleteAccount,
+      title: t('account.deleteTitle'),
+    })
 
   return (
     <View className="gap-1">
@@ -48,20 +54,12 @@ export const AccountSection = () => {
           />
           <ListRow
             icon="user-x"
-            onPress={() => setDeleting(true)}
+            onPress={askToDelete}
             title={t('account.delete')}
             tone="bad"
           />
         </>
       )}
-      <ConfirmTask
-        body={t('account.deleteBody')}
-        confirmLabel={t('account.deleteConfirm')}
-        onClose={() => setDeleting(false)}
-        open={deleting}
-        task={deleteAccount}
-        title={t('account.deleteTitle')}
-      />
     </View>
   )
 }

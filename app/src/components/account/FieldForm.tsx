@@ -3,9 +3,9 @@ import { useState } from 'react'
 import type { TextInputProps } from 'react-native'
 import type { z } from 'zod'
 
+import { failureText } from '@/api/failures'
 import { Button } from '@/components/kit/Button'
 import { Input } from '@/components/kit/Input'
-import { failureText } from '@/utils/groups/text'
 
 interface Props extends TextInputProps {
   label: string

@@ -24,7 +24,7 @@ export const SignIn = () => {
   return (
     <Step
       body={t('signIn.emailBody')}
-      icon="users"
+
       title={t('signIn.emailTitle')}
     >
       <FieldForm

@@ -4,9 +4,11 @@ import { View } from 'react-native'
 import { Heading } from '@/components/kit/Heading'
 import { Icon, type IconName } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
+import { AppMark } from '@/components/shell/AppMark'
 
 interface Props {
-  icon: IconName
+  /** Without one, the app's mark. */
+  icon?: IconName
   title: string
   body: string
   children: ReactNode
@@ -16,13 +18,17 @@ interface Props {
 export const Step = ({ body, children, icon, title }: Props) => (
   <View className="gap-3">
     <View className="flex-row gap-3 py-3">
-      <View className="bg-accent-soft size-12 items-center justify-center rounded-2xl">
-        <Icon
-          name={icon}
-          size={24}
-          tone="accent"
-        />
-      </View>
+      {icon ? (
+        <View className="bg-accent-soft size-12 items-center justify-center rounded-2xl">
+          <Icon
+            name={icon}
+            size={24}
+            tone="accent"
+          />
+        </View>
+      ) : (
+        <AppMark />
+      )}
       <View className="flex-1 gap-0.5">
         <Heading>{title}</Heading>
         <Text tone="faint">{body}</Text>

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query'
 import type { ComponentProps } from 'react'
 
+import { failureText } from '@/api/failures'
 import { Button } from '@/components/kit/Button'
 import { Text } from '@/components/kit/Text'
-import { failureText } from '@/utils/groups/text'
 
 interface Props extends ComponentProps<typeof Button> {
   task: () => Promise<unknown>

@@ -8,9 +8,9 @@ import { Card } from '@/components/kit/Card'
 import { Switch } from '@/components/kit/Switch'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
-import { rideText, timingText } from '@/reminders/alertText'
-import type { DepartureAlert } from '@/reminders/departureAlert'
 import { patchAlert } from '@/stores/alerts'
+import { rideText, timingText } from '@/utils/alerts/alertText'
+import type { DepartureAlert } from '@/utils/alerts/departureAlert'
 
 export const AlertCard = ({ alert }: { alert: DepartureAlert }) => {
   const { t } = useTranslation('saved')

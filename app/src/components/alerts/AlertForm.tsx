@@ -11,22 +11,21 @@ import { RideSummary } from '@/components/alerts/RideSummary'
 import { WindowField } from '@/components/alerts/WindowField'
 import { Button } from '@/components/kit/Button'
 import { Card } from '@/components/kit/Card'
-import { ConfirmSheet } from '@/components/kit/ConfirmSheet'
 import { Header } from '@/components/kit/Header'
 import { Input } from '@/components/kit/Input'
 import { Screen } from '@/components/kit/Screen'
 import { StorageBanner } from '@/components/saved/StorageBanner'
 import { useDiscardGuard } from '@/hooks/reminders/useDiscardGuard'
 import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission'
+import { deleteAlert, putAlert } from '@/stores/alerts'
+import { settleStores } from '@/stores/persisted'
 import {
   type DepartureAlert,
   departureAlertSchema,
   MAX_LEAD_MIN,
   MIN_LEAD_MIN,
   NEW_ALERT,
-} from '@/reminders/departureAlert'
-import { deleteAlert, putAlert } from '@/stores/alerts'
-import { settleStores } from '@/stores/persisted'
+} from '@/utils/alerts/departureAlert'
 
 interface Props {
   /** The alert to edit, or the ride that a new one watches. Only its first value counts. */
@@ -46,17 +45,17 @@ export const AlertForm = ({ onChangeRide, subject }: Props) => {
   const checked = departureAlertSchema.safeParse(alert)
   const isWrong = (field: keyof DepartureAlert) =>
     checked.error?.issues.some(({ path }) => path[0] === field) ?? false
-  const guard = useDiscardGuard(JSON.stringify(alert) !== JSON.stringify(initial))
+  const leave = useDiscardGuard(JSON.stringify(alert) !== JSON.stringify(initial))
   const isNew = !('id' in subject)
 
   const save = async () => {
     putAlert(alert)
     if (permission === 'undetermined') await ask()
-    if (await settleStores()) guard.leave()
+    if (await settleStores()) leave()
   }
 
   const remove = () => {
-    guard.leave()
+    leave()
     deleteAlert(alert.id)
   }
 
@@ -111,14 +110,6 @@ export const AlertForm = ({ onChangeRide, subject }: Props) => {
       />
       {checked.success && <ReminderPreview alert={alert} />}
       {!isNew && <DeleteAlertButton onDelete={remove} />}
-      <ConfirmSheet
-        body={t('editor.discardHint')}
-        confirmLabel={t('editor.discard')}
-        onClose={guard.stay}
-        onConfirm={guard.leave}
-        open={guard.isAsking}
-        title={t('editor.discardQuestion')}
-      />
     </Screen>
   )
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Chip } from '@/components/kit/Chip'
 import { Segmented } from '@/components/kit/Segmented'
 import { Text } from '@/components/kit/Text'
-import { DAY_PRESETS, dayPresetOf, WEEK } from '@/reminders/departureAlert'
+import { DAY_PRESETS, dayPresetOf, WEEK } from '@/utils/alerts/departureAlert'
 
 interface Props {
   days: number[]

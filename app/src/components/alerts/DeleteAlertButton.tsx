@@ -1,29 +1,24 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/kit/Button'
-import { ConfirmSheet } from '@/components/kit/ConfirmSheet'
+import { confirmSheet } from '@/navigation/sheets'
 
 export const DeleteAlertButton = ({ onDelete }: { onDelete: () => void }) => {
   const { t } = useTranslation('saved')
-  const [isAsking, setIsAsking] = useState(false)
+  const ask = () =>
+    confirmSheet.open({
+      body: t('editor.deleteHint'),
+      confirmLabel: t('routes.delete'),
+      onDone: onDelete,
+      title: t('editor.deleteQuestion'),
+    })
 
   return (
-    <>
-      <Button
-        icon="trash-2"
-        label={t('editor.delete')}
-        onPress={() => setIsAsking(true)}
-        variant="danger"
-      />
-      <ConfirmSheet
-        body={t('editor.deleteHint')}
-        confirmLabel={t('routes.delete')}
-        onClose={() => setIsAsking(false)}
-        onConfirm={onDelete}
-        open={isAsking}
-        title={t('editor.deleteQuestion')}
-      />
-    </>
+    <Button
+      icon="trash-2"
+      label={t('editor.delete')}
+      onPress={ask}
+      variant="danger"
+    />
   )
 }

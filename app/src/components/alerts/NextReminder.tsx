@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { Text } from '@/components/kit/Text'
 import { useComingReminders } from '@/hooks/reminders/useComingReminders'
 import { useNow } from '@/hooks/useNow'
-import { whenText } from '@/reminders/alertText'
-import type { DepartureAlert } from '@/reminders/departureAlert'
+import { whenText } from '@/utils/alerts/alertText'
+import type { DepartureAlert } from '@/utils/alerts/departureAlert'
 
 export const NextReminder = ({ alert }: { alert: DepartureAlert }) => {
   const { t } = useTranslation(['saved', 'common'])

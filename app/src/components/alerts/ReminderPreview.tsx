@@ -9,8 +9,9 @@ import { Loaded } from '@/components/kit/Loaded'
 import { Skeleton } from '@/components/kit/Skeleton'
 import { Text } from '@/components/kit/Text'
 import { Freshness } from '@/components/transit/Freshness'
+import { LiveScope } from '@/components/transit/LiveScope'
 import { useComingReminders } from '@/hooks/reminders/useComingReminders'
-import type { DepartureAlert } from '@/reminders/departureAlert'
+import type { DepartureAlert } from '@/utils/alerts/departureAlert'
 import { runKey } from '@/utils/runs'
 import { dayText } from '@/utils/timeText'
 
@@ -24,7 +25,11 @@ export const ReminderPreview = ({ alert }: { alert: DepartureAlert }) => {
     <Card className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Heading>{t('editor.preview')}</Heading>
-        {query.outdated && <Freshness query={query} />}
+        {query.outdated && (
+          <LiveScope query={query.schedule}>
+            <Freshness />
+          </LiveScope>
+        )}
       </View>
       <Loaded
         query={query}

@@ -1,13 +1,13 @@
 import type { WatchedRide } from '@halfpast/contract/schedule'
 import { useTranslation } from 'react-i18next'
 
+import { rideKey } from '@/api/schedule'
 import { RideSummary } from '@/components/alerts/RideSummary'
 import { EmptyState } from '@/components/kit/EmptyState'
 import { Heading } from '@/components/kit/Heading'
 import { Icon } from '@/components/kit/Icon'
 import { Touchable } from '@/components/kit/Touchable'
-import { rideText } from '@/reminders/alertText'
-import { rideKey } from '@/reminders/schedules'
+import { rideText } from '@/utils/alerts/alertText'
 
 interface Props {
   rides: WatchedRide[]

@@ -6,7 +6,7 @@ import { shallow } from 'zustand/shallow'
 import { Segmented } from '@/components/kit/Segmented'
 import { Text } from '@/components/kit/Text'
 import { usePlatform } from '@/platform/platform'
-import { type AlertTiming, WINDOW_PRESETS } from '@/reminders/departureAlert'
+import { type AlertTiming, WINDOW_PRESETS } from '@/utils/alerts/departureAlert'
 
 type AlertWindow = Pick<AlertTiming, 'windowStart' | 'windowEnd'>
 

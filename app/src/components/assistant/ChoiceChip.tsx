@@ -1,9 +1,6 @@
-import { useState } from 'react'
-
 import { Chip } from '@/components/kit/Chip'
 import type { IconName } from '@/components/kit/Icon'
-import { Segmented } from '@/components/kit/Segmented'
-import { Sheet } from '@/components/kit/Sheet'
+import { choiceSheet } from '@/navigation/sheets'
 
 interface Props<Value> {
   icon: IconName
@@ -23,30 +20,17 @@ export const ChoiceChip = <Value extends string>({
   value,
   values,
 }: Props<Value>) => {
-  const [choosing, setChoosing] = useState(false)
+  const options = values.map((each) => ({
+    label: labelOf(each),
+    onChoose: () => onChange(each),
+    value: each,
+  }))
   return (
-    <>
-      <Chip
-        aria-label={`${title}: ${labelOf(value)}`}
-        icon={icon}
-        label={labelOf(value)}
-        onPress={() => setChoosing(true)}
-      />
-      <Sheet
-        onClose={() => setChoosing(false)}
-        open={choosing}
-        title={title}
-      >
-        <Segmented
-          label={title}
-          onChange={(chosen) => {
-            onChange(chosen)
-            setChoosing(false)
-          }}
-          options={values.map((each) => ({ label: labelOf(each), value: each }))}
-          value={value}
-        />
-      </Sheet>
-    </>
+    <Chip
+      aria-label={`${title}: ${labelOf(value)}`}
+      icon={icon}
+      label={labelOf(value)}
+      onPress={() => choiceSheet.open({ options, title, value })}
+    />
   )
 }

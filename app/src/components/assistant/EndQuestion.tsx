@@ -6,7 +6,7 @@ import { Button } from '@/components/kit/Button'
 import { Card } from '@/components/kit/Card'
 import { PlaceRows } from '@/components/place/PlaceRows'
 import type { LocationProblem } from '@/hooks/plan/useJourney'
-import { pickPlace } from '@/stores/placePicker'
+import { pickPlace } from '@/navigation/placePicker'
 import type { JourneyEndName } from '@/utils/plan/journey'
 
 interface Props extends ReadingProps {

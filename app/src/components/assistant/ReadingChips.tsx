@@ -5,13 +5,11 @@ import { View } from 'react-native'
 
 import { ChoiceChip } from '@/components/assistant/ChoiceChip'
 import { Chip } from '@/components/kit/Chip'
-import { Sheet } from '@/components/kit/Sheet'
-import { WhenForm } from '@/components/plan/WhenForm'
 import { useToday } from '@/hooks/plan/useToday'
-import { pickPlace } from '@/stores/placePicker'
-import type { PlanForm } from '@/stores/plan'
+import { pickPlace } from '@/navigation/placePicker'
+import { whenSheet } from '@/navigation/plan'
 import type { Reading } from '@/utils/assistant/reading'
-import type { JourneyEndName } from '@/utils/plan/journey'
+import type { JourneyEndName, PlanForm } from '@/utils/plan/journey'
 import { whenText } from '@/utils/plan/wording'
 
 export interface ReadingProps {
@@ -23,7 +21,6 @@ export interface ReadingProps {
 export const ReadingChips = ({ onCorrect, reading }: ReadingProps) => {
   const { t } = useTranslation(['assistant', 'plan'])
   const today = useToday()
-  const [choosingTime, setChoosingTime] = useState(false)
   const [asked] = useState(reading)
 
   const endChip = (end: JourneyEndName) => {
@@ -68,22 +65,11 @@ export const ReadingChips = ({ onCorrect, reading }: ReadingProps) => {
         <Chip
           icon="clock"
           label={whenText(reading.when, today)}
-          onPress={() => setChoosingTime(true)}
+          onPress={() =>
+            whenSheet.open({ initial: reading.when, onChoose: (when) => onCorrect({ when }) })
+          }
         />
       )}
-      <Sheet
-        onClose={() => setChoosingTime(false)}
-        open={choosingTime}
-        title={t('plan:when.title')}
-      >
-        <WhenForm
-          initial={reading.when}
-          onDone={(when) => {
-            onCorrect({ when })
-            setChoosingTime(false)
-          }}
-        />
-      </Sheet>
     </View>
   )
 }

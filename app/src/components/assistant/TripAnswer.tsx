@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next'
 
-import { ApiRefusal } from '@/api/client'
+import { isRequestAtFault } from '@/api/failures'
 import { Says } from '@/components/assistant/Says'
 import { Button } from '@/components/kit/Button'
 import { Failure } from '@/components/kit/Failure'
 import { Skeleton } from '@/components/kit/Skeleton'
 import { OptionCards } from '@/components/plan/OptionCards'
 import { PlanNotices } from '@/components/plan/PlanNotices'
+import { LiveScope } from '@/components/transit/LiveScope'
 import { usePlan } from '@/hooks/plan/usePlan'
 import { useDistanceText } from '@/hooks/useDistanceText'
 import { useNow } from '@/hooks/useNow'
-import { replan } from '@/stores/plan'
+import { replan } from '@/navigation/plan'
 import { comparisonText } from '@/utils/assistant/comparisonText'
 import type { Journey } from '@/utils/plan/journey'
 import { shownOptions } from '@/utils/plan/options'
@@ -31,7 +32,7 @@ export const TripAnswer = ({ journey, onAnyMode }: { journey: Journey; onAnyMode
 
   if (reply && options.length > 0) {
     return (
-      <>
+      <LiveScope query={query}>
         <Says>{comparisonText(reply, journey, { distanceText, nowMs })}</Says>
         <PlanNotices
           journey={journey}
@@ -41,10 +42,9 @@ export const TripAnswer = ({ journey, onAnyMode }: { journey: Journey; onAnyMode
         <OptionCards
           journey={journey}
           options={options}
-          outdated={query.outdated}
         />
         {openInPlan}
-      </>
+      </LiveScope>
     )
   }
   if (reply && shownOptions(reply, { ...journey, modeFilter: 'both' }, nowMs).length > 0) {
@@ -63,7 +63,7 @@ export const TripAnswer = ({ journey, onAnyMode }: { journey: Journey; onAnyMode
   const reason = reply?.emptyReason
   const nothing =
     reason && reason !== 'other_modes_only' ? `${t(`plan:problems.${reason}`)}.` : null
-  const refusal = error instanceof ApiRefusal ? error.message : nothing
+  const refusal = isRequestAtFault(error) ? error.message : nothing
   if (refusal) {
     return (
       <>

@@ -1,24 +1,19 @@
 import type { Profile } from '@halfpast/contract/accounts'
 import { tagSchema } from '@halfpast/contract/groups'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
-import { changeProfile } from '@/api/account'
-import { TaskButton } from '@/components/account/TaskButton'
-import { Rules } from '@/components/groups/Rules'
 import { Button } from '@/components/kit/Button'
 import { Chip } from '@/components/kit/Chip'
 import { Input } from '@/components/kit/Input'
-import { Sheet } from '@/components/kit/Sheet'
 import { useComposer } from '@/hooks/groups/useComposer'
+import { rulesSheet } from '@/navigation/groups'
 
 const COUNT_SHOWN_FROM = 40
 
 export const Composer = ({ groupId, profile }: { groupId: string; profile: Profile }) => {
   const { t } = useTranslation('groups')
   const draft = useComposer(groupId, profile)
-  const [showingRules, setShowingRules] = useState(false)
 
   return (
     <>
@@ -59,24 +54,11 @@ export const Composer = ({ groupId, profile }: { groupId: string; profile: Profi
           busy={draft.sending}
           disabled={!draft.canSend}
           label={t('composer.post')}
-          onPress={profile.rulesAccepted ? draft.send : () => setShowingRules(true)}
+          onPress={
+            profile.rulesAccepted ? draft.send : () => rulesSheet.open({ onAccepted: draft.send })
+          }
         />
       </View>
-      <Sheet
-        onClose={() => setShowingRules(false)}
-        open={showingRules}
-        title={t('rules.title')}
-      >
-        <Rules />
-        <TaskButton
-          label={t('rules.accept')}
-          task={async () => {
-            await changeProfile({ acceptRules: true })
-            setShowingRules(false)
-            draft.send()
-          }}
-        />
-      </Sheet>
     </>
   )
 }

@@ -1,10 +1,9 @@
 import type { Group, Post } from '@halfpast/contract/groups'
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { ActionSheet } from '@/components/groups/ActionSheet'
 import { Disconnected } from '@/components/groups/Disconnected'
 import { PostCard } from '@/components/groups/PostCard'
 import { EmptyState } from '@/components/kit/EmptyState'
@@ -12,12 +11,17 @@ import { Loaded } from '@/components/kit/Loaded'
 import { Skeleton } from '@/components/kit/Skeleton'
 import { useFeed } from '@/hooks/groups/useFeed'
 import { usePostActions } from '@/hooks/groups/usePostActions'
+import { menuSheet } from '@/navigation/sheets'
 
 export const Feed = ({ group, userId }: { group: Group; userId: string }) => {
   const { t } = useTranslation('groups')
   const feed = useFeed(group.id)
   const actionsFor = usePostActions(group, userId)
-  const [menu, setMenu] = useState<{ post: Post; open: boolean } | null>(null)
+  const showMenu = (post: Post) =>
+    menuSheet.open({
+      actions: actionsFor(post),
+      title: t('post.title', { name: post.displayName }),
+    })
 
   // A rider who posts from far down the feed is taken up to see it.
   const list = useRef<LegendListRef>(null)
@@ -60,9 +64,7 @@ export const Feed = ({ group, userId }: { group: Group; userId: string }) => {
             renderItem={({ item: post }) => (
               <PostCard
                 moderating={group.role === 'moderator'}
-                onOptions={
-                  actionsFor(post).length > 0 ? () => setMenu({ open: true, post }) : undefined
-                }
+                onOptions={actionsFor(post).length > 0 ? () => showMenu(post) : undefined}
                 own={post.userId === userId}
                 post={post}
               />
@@ -70,14 +72,6 @@ export const Feed = ({ group, userId }: { group: Group; userId: string }) => {
             style={{ flex: 1 }}
             tabIndex={0}
           />
-          {menu && (
-            <ActionSheet
-              actions={actionsFor(menu.post)}
-              onClose={() => setMenu({ ...menu, open: false })}
-              open={menu.open}
-              title={t('post.title', { name: menu.post.displayName })}
-            />
-          )}
         </>
       )}
     </Loaded>

@@ -2,18 +2,14 @@ import type { Group } from '@halfpast/contract/groups'
 
 import { Card } from '@/components/kit/Card'
 import { ListRow } from '@/components/kit/ListRow'
+import { LineColors } from '@/components/transit/LineColors'
 import { RoutePill } from '@/components/transit/RoutePill'
-import { useRouteTones } from '@/hooks/useRouteTones'
-import { openGroup } from '@/utils/groups/links'
+import { openGroup } from '@/navigation/groups'
 import { membershipText } from '@/utils/groups/text'
 
-export const GroupRow = ({ group }: { group: Group }) => {
-  const { tint } = useRouteTones(group.route.color)
-  return (
-    <Card
-      className="py-1.5"
-      style={{ backgroundColor: tint }}
-    >
+export const GroupRow = ({ group }: { group: Group }) => (
+  <LineColors color={group.route.color}>
+    <Card className="py-1.5">
       <ListRow
         detail={membershipText(group)}
         leading={<RoutePill route={group.route} />}
@@ -21,5 +17,5 @@ export const GroupRow = ({ group }: { group: Group }) => {
         title={group.name}
       />
     </Card>
-  )
-}
+  </LineColors>
+)

@@ -7,7 +7,7 @@ import { GroupRow } from '@/components/groups/GroupRow'
 import { Card } from '@/components/kit/Card'
 import { ListRow } from '@/components/kit/ListRow'
 import { RoutePill } from '@/components/transit/RoutePill'
-import { openGroup } from '@/utils/groups/links'
+import { openGroup } from '@/navigation/groups'
 import { membershipText } from '@/utils/groups/text'
 
 export const MatchCard = ({ match, onEntered }: { match: GroupMatch; onEntered: () => void }) => {

@@ -6,7 +6,7 @@ import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ApiRefusal } from '@/api/client'
+import { ApiRefusal } from '@/api/failures'
 import { groupQuery } from '@/api/groupQueries'
 import { AccountGate } from '@/components/account/AccountGate'
 import { EmptyState } from '@/components/kit/EmptyState'
@@ -14,7 +14,7 @@ import { Header } from '@/components/kit/Header'
 import { Loaded } from '@/components/kit/Loaded'
 import { Screen } from '@/components/kit/Screen'
 import { useToken } from '@/hooks/account/useToken'
-import { backToGroups } from '@/utils/groups/links'
+import { backToGroups } from '@/navigation/groups'
 
 interface Props {
   children: (group: Group, profile: Profile) => ReactNode

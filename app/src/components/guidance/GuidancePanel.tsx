@@ -6,18 +6,17 @@ import { Icon } from '@/components/kit/Icon'
 import { Switch } from '@/components/kit/Switch'
 import { Text } from '@/components/kit/Text'
 import { StatusLabel } from '@/components/transit/StatusLabel'
+import { goBack } from '@/navigation/goBack'
 import { setVoice, usePreferences } from '@/stores/preferences'
-import { goBack } from '@/utils/goBack'
 import type { Cue } from '@/utils/guidance/cue'
 
 interface Props {
   cue: Cue
-  outdated: boolean
   stage: 'walking' | 'waiting' | 'riding' | 'arrived'
   onSkip: () => void
 }
 
-export const GuidancePanel = ({ cue, onSkip, outdated, stage }: Props) => {
+export const GuidancePanel = ({ cue, onSkip, stage }: Props) => {
   const { t } = useTranslation('guidance')
   const voice = usePreferences((preferences) => preferences.voice)
 
@@ -38,12 +37,7 @@ export const GuidancePanel = ({ cue, onSkip, outdated, stage }: Props) => {
           >
             {cue.remaining}
           </Text>
-          {cue.service && (
-            <StatusLabel
-              outdated={outdated}
-              service={cue.service}
-            />
-          )}
+          {cue.call && <StatusLabel call={cue.call} />}
         </View>
         <Icon
           name={voice ? 'volume-2' : 'volume-x'}

@@ -7,9 +7,10 @@ import { GuidanceMap } from '@/components/guidance/GuidanceMap'
 import { GuidancePanel } from '@/components/guidance/GuidancePanel'
 import { Banner } from '@/components/kit/Banner'
 import { Screen } from '@/components/kit/Screen'
+import { LiveScope } from '@/components/transit/LiveScope'
 import { useGuidance } from '@/hooks/guidance/useGuidance'
+import { openPlan } from '@/navigation/plan'
 import type { GuidedJourney } from '@/stores/guidance'
-import { openPlan } from '@/stores/plan'
 import { isSharpEnough } from '@/utils/guidance/progress'
 
 export const Guide = ({ journey }: { journey: GuidedJourney }) => {
@@ -25,12 +26,13 @@ export const Guide = ({ journey }: { journey: GuidedJourney }) => {
   return (
     <Screen
       footer={
-        <GuidancePanel
-          cue={cue}
-          onSkip={skip}
-          outdated={outdated}
-          stage={stage}
-        />
+        <LiveScope query={{ outdated }}>
+          <GuidancePanel
+            cue={cue}
+            onSkip={skip}
+            stage={stage}
+          />
+        </LiveScope>
       }
       scroll={false}
     >

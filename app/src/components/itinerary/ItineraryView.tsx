@@ -12,12 +12,12 @@ import { Header } from '@/components/kit/Header'
 import { IconButton } from '@/components/kit/IconButton'
 import { Screen } from '@/components/kit/Screen'
 import { Freshness } from '@/components/transit/Freshness'
+import { LiveScope } from '@/components/transit/LiveScope'
 import { useFollowedOptions } from '@/hooks/itinerary/useFollowedOptions'
 import type { LiveQuery } from '@/hooks/useLiveQuery'
 import { useTextScale } from '@/hooks/useTextScale'
+import { replan } from '@/navigation/plan'
 import type { OpenedOptions } from '@/stores/itinerary'
-import { replan } from '@/stores/plan'
-import { isCurrentLocation } from '@/utils/plan/places'
 
 interface Props extends OpenedOptions {
   plan: LiveQuery<PlanReply>
@@ -34,8 +34,8 @@ export const ItineraryView = ({ chosenId, journey, options, plan, saved }: Props
   const followed = useFollowedOptions(options, shownAt, plan)
   const shown = followed[shownAt]?.option
   const ends = { destination: journey.destination.name, origin: journey.origin.name }
-  const from = isCurrentLocation(journey.origin) ? 'itinerary.fromHere' : 'itinerary.from'
-  // Decided once, or a keyboard that shrinks the window would unmount the save sheet.
+  const from = journey.origin.isHere ? 'itinerary.fromHere' : 'itinerary.from'
+  // Decided once, or a keyboard that shrinks the window would lose the label being typed.
   const [hasRoom] = useState(useWindowDimensions().height / useTextScale() >= ROOMY_HEIGHT)
   if (!shown) return null
 
@@ -80,18 +80,26 @@ export const ItineraryView = ({ chosenId, journey, options, plan, saved }: Props
       />
       <Pager
         onShow={setShownAt}
-        pages={followed.map((each) => (
-          <OptionPage
-            key={each.option.id}
-            liveAvailable={plan.data?.liveAvailable ?? true}
-            onReplan={() => replan(journey)}
-            {...each}
+        pages={followed.map(({ option, outdated, problem }) => (
+          <LiveScope
+            key={option.id}
+            query={{ data: plan.data, outdated }}
           >
-            {!hasRoom && each.option === shown && saveAndAlert}
-          </OptionPage>
+            <OptionPage
+              onReplan={() => replan(journey)}
+              option={option}
+              problem={problem}
+            >
+              {!hasRoom && option === shown && saveAndAlert}
+            </OptionPage>
+          </LiveScope>
         ))}
         shownAt={shownAt}
-        status={<Freshness query={plan} />}
+        status={
+          <LiveScope query={plan}>
+            <Freshness />
+          </LiveScope>
+        }
       />
     </Screen>
   )

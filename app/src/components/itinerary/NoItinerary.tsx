@@ -4,8 +4,8 @@ import { EmptyState } from '@/components/kit/EmptyState'
 import { Header } from '@/components/kit/Header'
 import { Screen } from '@/components/kit/Screen'
 import { Skeleton } from '@/components/kit/Skeleton'
+import { openPlan } from '@/navigation/plan'
 import { useStoresRead } from '@/stores/persisted'
-import { openPlan } from '@/stores/plan'
 
 /** For a link to a trip that is no longer open, or to a saved route that has been deleted. */
 export const NoItinerary = () => {

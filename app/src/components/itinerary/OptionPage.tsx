@@ -8,6 +8,7 @@ import { Banner } from '@/components/kit/Banner'
 import { Divider } from '@/components/kit/Divider'
 import { Tag } from '@/components/kit/Tag'
 import { Text } from '@/components/kit/Text'
+import { LiveBanner } from '@/components/transit/LiveBanner'
 import type { FollowedOption } from '@/hooks/itinerary/useFollowedOptions'
 import { useDistanceText } from '@/hooks/useDistanceText'
 import { useNow } from '@/hooks/useNow'
@@ -15,17 +16,10 @@ import { leaveText, timesText } from '@/utils/plan/card'
 import { departMs } from '@/utils/plan/options'
 import { dayName, factsText, spanText } from '@/utils/plan/wording'
 
-type Props = FollowedOption & { liveAvailable: boolean; onReplan: () => void; children: ReactNode }
+type Props = Omit<FollowedOption, 'outdated'> & { onReplan: () => void; children: ReactNode }
 
-export const OptionPage = ({
-  children,
-  liveAvailable,
-  onReplan,
-  option,
-  outdated,
-  problem,
-}: Props) => {
-  const { t } = useTranslation(['plan', 'common'])
+export const OptionPage = ({ children, onReplan, option, problem }: Props) => {
+  const { t } = useTranslation('plan')
   const distanceText = useDistanceText()
   const nowMs = useNow()
   const [date, today] = [adelaideDate(departMs(option)), adelaideDate(nowMs)]
@@ -73,11 +67,8 @@ export const OptionPage = ({
       ) : (
         <Divider />
       )}
-      {!liveAvailable && <Banner text={t('common:liveUnavailable')} />}
-      <Steps
-        option={option}
-        outdated={outdated}
-      />
+      <LiveBanner />
+      <Steps option={option} />
       {children}
     </ScrollView>
   )

@@ -4,42 +4,42 @@ import { useTranslation } from 'react-i18next'
 import { StepRow, type Track } from '@/components/itinerary/StepRow'
 import { Text } from '@/components/kit/Text'
 import { Caution } from '@/components/plan/Caution'
+import { CallClock, StruckTime } from '@/components/transit/CallClock'
+import type { Call } from '@/utils/calls/call'
 import { clockOf } from '@/utils/timeText'
 
 interface Props {
   place: LegEnd
-  at: string
-  /** Shown struck through, when a delay has moved the time. */
-  scheduledAt?: string
+  /** A ride's call, or the instant at which a walk starts or ends. */
+  at: Call | string
   cautions?: string[]
   ring: string
   above?: Track
   below?: Track
 }
 
-export const PlaceStep = ({ at, cautions = [], place, scheduledAt, ...line }: Props) => {
+export const PlaceStep = ({ at, cautions = [], place, ...line }: Props) => {
   const { t } = useTranslation('plan')
-  const time = (
-    <>
+  const time =
+    typeof at === 'string' ? (
       <Text
         className="tabular-nums"
         weight="semibold"
       >
         {clockOf(at)}
       </Text>
-      {scheduledAt ? (
-        <Text
-          aria-hidden
+    ) : (
+      <>
+        <CallClock
+          call={at}
           className="tabular-nums"
-          size="detail"
-          struck
-          tone="faint"
-        >
-          {clockOf(scheduledAt)}
-        </Text>
-      ) : null}
-    </>
-  )
+        />
+        <StruckTime
+          call={at}
+          className="tabular-nums"
+        />
+      </>
+    )
   return (
     <StepRow
       time={time}

@@ -9,7 +9,7 @@ import { Loaded } from '@/components/kit/Loaded'
 import { Screen } from '@/components/kit/Screen'
 import { useSavedRoutePlan } from '@/hooks/saved/useSavedRoutePlan'
 import { useNow } from '@/hooks/useNow'
-import { replan } from '@/stores/plan'
+import { replan } from '@/navigation/plan'
 import { hasLeft } from '@/utils/plan/options'
 
 /** A saved route: its last results at once, and fresh ones in their place when they come. */

@@ -1,4 +1,3 @@
-import type { Place } from '@halfpast/contract/network'
 import type { Itinerary } from '@halfpast/contract/plan'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
@@ -6,8 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/kit/Button'
 import { useLastingPlace } from '@/hooks/place/useLastingPlace'
 import { startGuidance } from '@/stores/guidance'
+import type { JourneyPlace } from '@/utils/plan/journey'
 
-export const StartGuidance = ({ option, to }: { option: Itinerary; to: Place }) => {
+export const StartGuidance = ({ option, to }: { option: Itinerary; to: JourneyPlace }) => {
   const { t } = useTranslation('plan')
   const destination = useLastingPlace(to)
   return (

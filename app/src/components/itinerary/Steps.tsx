@@ -7,13 +7,7 @@ import { PlaceStep } from '@/components/itinerary/PlaceStep'
 import { RideSteps } from '@/components/itinerary/RideSteps'
 import { useThemeColor } from '@/hooks/useThemeColor'
 
-export const Steps = ({
-  option: { arriveAt, legs },
-  outdated,
-}: {
-  option: Itinerary
-  outdated: boolean
-}) => {
+export const Steps = ({ option: { arriveAt, legs } }: { option: Itinerary }) => {
   const ink = useThemeColor('ink')
   return (
     <View>
@@ -49,7 +43,6 @@ export const Steps = ({
             <RideSteps
               above={index > 0 ? 'dotted' : undefined}
               below={after && 'dotted'}
-              outdated={outdated}
               ride={leg}
             />
             {next && <FootStep {...onward} />}

@@ -1,22 +1,31 @@
 import { ActivityIndicator, type PressableProps } from 'react-native'
-import { cn } from 'tailwind-variants'
+import { tv, type VariantProps } from 'tailwind-variants'
 
 import { Icon, type IconName } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
 import { useThemeColor } from '@/hooks/useThemeColor'
 
-const LOOKS = {
-  danger: { ground: 'bg-bad-soft', tone: 'bad' },
-  plain: { ground: 'min-h-11 px-2', tone: 'accent' },
-  primary: { ground: 'bg-accent', tone: 'canvas' },
-  soft: { ground: 'bg-accent-soft', tone: 'accent' },
-} as const
+const button = tv({
+  slots: {
+    frame: 'min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2',
+    words: 'shrink text-center',
+  },
+  variants: {
+    variant: {
+      danger: { frame: 'bg-bad-soft' },
+      plain: { frame: 'min-h-11 px-2' },
+      primary: { frame: 'bg-accent' },
+      soft: { frame: 'bg-accent-soft' },
+    },
+  },
+})
 
-interface Props extends Omit<PressableProps, 'children'> {
+const TONES = { danger: 'bad', plain: 'accent', primary: 'canvas', soft: 'accent' } as const
+
+interface Props extends Omit<PressableProps, 'children'>, VariantProps<typeof button> {
   label: string
   icon?: IconName
-  variant?: keyof typeof LOOKS
   busy?: boolean
 }
 
@@ -29,17 +38,14 @@ export const Button = ({
   variant = 'primary',
   ...props
 }: Props) => {
-  const { ground, tone } = LOOKS[variant]
+  const { frame, words } = button({ variant })
+  const tone = TONES[variant]
   const color = useThemeColor(tone)
 
   return (
     <Touchable
       aria-busy={busy}
-      className={cn(
-        'min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2',
-        ground,
-        className,
-      )}
+      className={frame({ className })}
       disabled={busy || disabled}
       {...props}
     >
@@ -58,7 +64,7 @@ export const Button = ({
         )
       )}
       <Text
-        className="shrink text-center"
+        className={words()}
         tone={tone}
         weight="semibold"
       >

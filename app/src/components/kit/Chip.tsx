@@ -1,9 +1,18 @@
 import type { PressableProps } from 'react-native'
-import { cn } from 'tailwind-variants'
+import { tv } from 'tailwind-variants'
 
 import { Icon, type IconName } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
+
+const chip = tv({
+  slots: {
+    frame:
+      'border-line bg-canvas max-w-full min-w-11 flex-row items-center justify-center gap-1.5 rounded-xl border px-3 py-1',
+    words: 'shrink',
+  },
+  variants: { checked: { true: { frame: 'border-accent bg-accent' } } },
+})
 
 interface Props extends Omit<PressableProps, 'children'> {
   label: string
@@ -13,15 +22,12 @@ interface Props extends Omit<PressableProps, 'children'> {
 }
 
 export const Chip = ({ checked, className, icon, label, ...props }: Props) => {
+  const { frame, words } = chip({ checked })
   const tone = checked ? 'canvas' : 'ink'
   return (
     <Touchable
       aria-checked={checked}
-      className={cn(
-        'max-w-full min-w-11 flex-row items-center justify-center gap-1.5 rounded-xl border px-3 py-1',
-        checked ? 'border-accent bg-accent' : 'border-line bg-canvas',
-        className,
-      )}
+      className={frame({ className })}
       role={checked === undefined ? 'button' : 'checkbox'}
       {...props}
     >
@@ -33,7 +39,7 @@ export const Chip = ({ checked, className, icon, label, ...props }: Props) => {
         />
       )}
       <Text
-        className="shrink"
+        className={words()}
         size="detail"
         tone={tone}
         weight="medium"

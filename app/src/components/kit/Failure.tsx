@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { ApiRefusal } from '@/api/client'
+import { ApiRefusal, failureTitle } from '@/api/failures'
 import { EmptyState } from '@/components/kit/EmptyState'
 
 /** A failed request: the server's own reason, or "No connection". */
@@ -8,18 +8,13 @@ export const Failure = ({ error, onRetry }: { error: unknown; onRetry: () => unk
   const { t } = useTranslation()
   const action = { label: t('retry'), onPress: () => void onRetry() }
 
-  return error instanceof ApiRefusal ? (
+  const isRefusal = error instanceof ApiRefusal
+  return (
     <EmptyState
       action={action}
-      icon="circle-alert"
-      title={error.message}
-    />
-  ) : (
-    <EmptyState
-      action={action}
-      body={t('offlineHint')}
-      icon="wifi-off"
-      title={t('offline')}
+      body={isRefusal ? undefined : t('offlineHint')}
+      icon={isRefusal ? 'circle-alert' : 'wifi-off'}
+      title={failureTitle(error)}
     />
   )
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { cn } from 'tailwind-variants'
 
+import { Appear } from '@/components/kit/Appear'
 import { Icon, type IconName } from '@/components/kit/Icon'
 import { SOFT_GROUND, type SoftTone } from '@/components/kit/softGround'
 import { Text } from '@/components/kit/Text'
@@ -41,7 +42,11 @@ export const Fold = ({ children, icon, title, tone = 'faint' }: Props) => {
           size={18}
         />
       </Touchable>
-      {open && <View className="gap-3 pb-3">{children}</View>}
+      {open && (
+        <Appear>
+          <View className="gap-3 pb-3">{children}</View>
+        </Appear>
+      )}
     </View>
   )
 }

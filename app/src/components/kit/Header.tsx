@@ -5,7 +5,7 @@ import { cn } from 'tailwind-variants'
 
 import { IconButton } from '@/components/kit/IconButton'
 import { Text } from '@/components/kit/Text'
-import { goBack } from '@/utils/goBack'
+import { goBack } from '@/navigation/goBack'
 
 interface Props {
   title: string

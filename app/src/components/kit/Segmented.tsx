@@ -1,8 +1,17 @@
 import { View } from 'react-native'
-import { cn } from 'tailwind-variants'
+import { tv } from 'tailwind-variants'
 
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
+
+const segment = tv({
+  slots: {
+    detail: 'text-faint text-center',
+    frame: 'shrink grow items-center justify-center rounded-[10px] p-1',
+    words: 'text-faint text-center',
+  },
+  variants: { chosen: { true: { frame: 'bg-chosen shadow-sm', words: 'text-ink' } } },
+})
 
 interface Props<Value> {
   label: string
@@ -24,30 +33,26 @@ export const Segmented = <Value extends string>({
   >
     {options.map((option) => {
       const chosen = option.value === value
+      const { detail, frame, words } = segment({ chosen })
       return (
         <Touchable
           key={option.value}
           aria-checked={chosen}
-          className={cn(
-            'shrink grow items-center justify-center rounded-[10px] p-1',
-            chosen && 'bg-chosen shadow-sm',
-          )}
+          className={frame()}
           onPress={() => onChange(option.value)}
           role="radio"
         >
           <Text
-            className="text-center"
+            className={words()}
             size="detail"
-            tone={chosen ? 'ink' : 'faint'}
             weight="medium"
           >
             {option.label}
           </Text>
           {option.detail ? (
             <Text
-              className="text-center"
+              className={detail()}
               size="caption"
-              tone="faint"
             >
               {option.detail}
             </Text>

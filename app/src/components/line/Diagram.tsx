@@ -5,7 +5,7 @@ import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
 import { Rail } from '@/components/line/Rail'
 import { TrainMarker } from '@/components/line/TrainMarker'
-import { openStop } from '@/utils/links'
+import { openStop } from '@/navigation/transit'
 import { runKey } from '@/utils/runs'
 import { MARKER_SIZE, offsetOf, spaceOut, type DiagramScale } from '@/utils/trains/diagram'
 
@@ -14,10 +14,9 @@ interface Props {
   scale: DiagramScale
   /** The rider's own stations, which stand out. */
   ownIds: string[]
-  outdated: boolean
 }
 
-export const Diagram = ({ diagram, outdated, ownIds, scale }: Props) => (
+export const Diagram = ({ diagram, ownIds, scale }: Props) => (
   <View>
     <Rail
       diagram={diagram}
@@ -54,7 +53,6 @@ export const Diagram = ({ diagram, outdated, ownIds, scale }: Props) => (
       <TrainMarker
         key={runKey(train)}
         mode={diagram.line.mode}
-        outdated={outdated}
         scale={scale}
         train={train}
       />

@@ -8,17 +8,20 @@ import { Banner } from '@/components/kit/Banner'
 import { Text } from '@/components/kit/Text'
 import { Diagram } from '@/components/line/Diagram'
 import { LineSummary } from '@/components/line/LineSummary'
+import { LiveBanner } from '@/components/transit/LiveBanner'
 import { ServiceAlerts } from '@/components/transit/ServiceAlerts'
+import { useFreshness } from '@/hooks/useFreshness'
 import { useNow } from '@/hooks/useNow'
 import { useStationPairs } from '@/stores/stationPairs'
 import { diagramScale } from '@/utils/trains/diagram'
 import { replacementText } from '@/utils/trains/lineText'
 
-export const LineView = ({ diagram, outdated }: { diagram: DiagramReply; outdated: boolean }) => {
+export const LineView = ({ diagram }: { diagram: DiagramReply }) => {
   const { t } = useTranslation('trains')
   const { alerts, line, stations } = diagram
   const { fontScale, height, width } = useWindowDimensions()
   const now = useNow(MINUTE_MS)
+  const notice = useFreshness()?.notice
   const scroller = useRef<ScrollView>(null)
   const hasScrolled = useRef(false)
   const scale = diagramScale(fontScale, width)
@@ -37,17 +40,15 @@ export const LineView = ({ diagram, outdated }: { diagram: DiagramReply; outdate
 
   return (
     <>
-      <LineSummary
-        line={line}
-        outdated={outdated}
-      />
+      <LineSummary line={line} />
       <ScrollView
         ref={scroller}
         className="-mx-4 flex-1"
         contentContainerClassName="px-4 pb-8"
         stickyHeaderIndices={[1]}
       >
-        <View className={alerts.length > 0 ? 'pt-3' : undefined}>
+        <View className={notice || alerts.length > 0 ? 'gap-3 pt-3' : undefined}>
+          <LiveBanner />
           <ServiceAlerts folded={alerts} />
         </View>
         <View className="bg-canvas">
@@ -72,7 +73,6 @@ export const LineView = ({ diagram, outdated }: { diagram: DiagramReply; outdate
         >
           <Diagram
             diagram={diagram}
-            outdated={outdated}
             ownIds={ownIds}
             scale={scale}
           />

@@ -9,9 +9,10 @@ import { Icon } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
 import { useGlide } from '@/hooks/trains/useGlide'
+import { useOutdated } from '@/hooks/useFreshness'
 import { useThemeColor } from '@/hooks/useThemeColor'
-import { openTrip } from '@/utils/links'
-import { STATUS_TONES, statusText } from '@/utils/statusText'
+import { openTrip } from '@/navigation/transit'
+import { presentStatus } from '@/utils/calls/present'
 import { MARKER_SIZE, offsetOf, type DiagramScale } from '@/utils/trains/diagram'
 import { whereText } from '@/utils/trains/rideText'
 
@@ -19,17 +20,17 @@ interface Props {
   train: DiagramTrain
   mode: LineBadge['mode']
   scale: DiagramScale
-  outdated: boolean
 }
 
 const TARGET_HEIGHT = 44
 const LABEL_GAP = 6
 
-export const TrainMarker = ({ mode, outdated, scale, train }: Props) => {
+export const TrainMarker = ({ mode, scale, train }: Props) => {
   const { t } = useTranslation(['trains', 'common'])
   const { at, delaySec, destination, heading, soon, status, whereabouts } = train
   const down = heading === 'down'
-  const tone = outdated ? 'faint' : STATUS_TONES[status]
+  const outdated = useOutdated()
+  const { statusTone: tone, statusWords } = presentStatus(train, outdated)
   const backgroundColor = useThemeColor(tone)
 
   // On a branch, the label keeps to the far side of the main line.
@@ -42,7 +43,7 @@ export const TrainMarker = ({ mode, outdated, scale, train }: Props) => {
   const glide = useGlide(shiftTo(at), shiftTo(outdated ? at : soon))
   const label = [
     t('diagram.train', { destination, vehicle: t(`common:modes.${mode}`) }),
-    status === 'scheduled' ? t('diagram.status.scheduled') : statusText(train),
+    status === 'scheduled' ? t('diagram.status.scheduled') : statusWords,
     whereabouts && whereText(whereabouts, mode),
   ]
 

@@ -2,6 +2,7 @@ import type { LatLon } from '@halfpast/contract/geo'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { failureTitle } from '@/api/failures'
 import { Banner } from '@/components/kit/Banner'
 import { Skeleton } from '@/components/kit/Skeleton'
 import { NearbyRow } from '@/components/map/NearbyRow'
@@ -32,7 +33,7 @@ export const Nearby = ({ center, rider }: { center: LatLon; rider: LatLon | null
         <Banner
           action={retry}
           icon="wifi-off"
-          text={t('common:offline')}
+          text={failureTitle(error)}
         />
       )}
       {!stops && !error && <Skeleton rows={3} />}

@@ -1,16 +1,11 @@
-import { metersBetween, type LatLon } from '@halfpast/contract/geo'
+import type { LatLon } from '@halfpast/contract/geo'
 import type { Stop } from '@halfpast/contract/network'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { Icon } from '@/components/kit/Icon'
-import { Text } from '@/components/kit/Text'
-import { Touchable } from '@/components/kit/Touchable'
 import { NearbyDepartures } from '@/components/map/NearbyDepartures'
-import { Freshness } from '@/components/transit/Freshness'
+import { NearbyHead } from '@/components/map/NearbyHead'
+import { LiveScope } from '@/components/transit/LiveScope'
 import { useBoard } from '@/hooks/stop/useBoard'
-import { useDistanceText } from '@/hooks/useDistanceText'
-import { openStop } from '@/utils/links'
 
 interface Props {
   stop: Stop
@@ -22,53 +17,24 @@ interface Props {
 }
 
 export const NearbyBoard = ({ polling, rider, rows, stop, width }: Props) => {
-  const { t } = useTranslation()
   const board = useBoard(stop.id, polling)
-  const distance = useDistanceText()
-  const alert = board.data?.alerts.find(({ active }) => active)
-  const notice =
-    alert?.header ?? (board.data?.liveAvailable === false ? t('liveUnavailable') : null)
 
   return (
-    <View
-      className="border-line bg-raised rounded-2xl border px-3.5 pb-1 shadow-md"
-      style={{ width }}
-    >
-      <Touchable
-        className="flex-row items-center gap-2 py-2.5"
-        onPress={() => openStop(stop.id)}
+    <LiveScope query={board}>
+      <View
+        className="border-line bg-raised rounded-2xl border px-3.5 pb-1 shadow-md"
+        style={{ width }}
       >
-        <View className="flex-1">
-          <Text weight="semibold">{stop.name}</Text>
-          {notice !== null && (
-            <Text
-              numberOfLines={2}
-              size="caption"
-              tone="warn"
-            >
-              {notice}
-            </Text>
-          )}
-        </View>
-        {board.outdated && <Freshness query={board} />}
-        {!board.outdated && rider && (
-          <Text
-            size="detail"
-            tone="faint"
-          >
-            {distance(metersBetween(rider, stop))}
-          </Text>
-        )}
-        <Icon
-          name="chevron-right"
-          size={18}
-          tone="faint"
+        <NearbyHead
+          alerts={board.data?.alerts}
+          rider={rider}
+          stop={stop}
         />
-      </Touchable>
-      <NearbyDepartures
-        board={board}
-        rows={rows}
-      />
-    </View>
+        <NearbyDepartures
+          board={board}
+          rows={rows}
+        />
+      </View>
+    </LiveScope>
   )
 }

@@ -1,13 +1,12 @@
 import type { DeparturesReply } from '@halfpast/contract/live'
-import { MINUTE_MS } from '@halfpast/contract/time'
 import { useTranslation } from 'react-i18next'
 
+import { failureTitle } from '@/api/failures'
 import { Skeleton } from '@/components/kit/Skeleton'
 import { Text } from '@/components/kit/Text'
 import { DepartureList } from '@/components/stop/DepartureList'
+import { useIsListed } from '@/hooks/useCall'
 import type { LiveQuery } from '@/hooks/useLiveQuery'
-import { useNow } from '@/hooks/useNow'
-import { stillToLeave } from '@/utils/stop/board'
 
 interface Props {
   board: LiveQuery<DeparturesReply>
@@ -15,17 +14,15 @@ interface Props {
 }
 
 export const NearbyDepartures = ({ board: { data, error, outdated }, rows }: Props) => {
-  const { t } = useTranslation(['stop', 'common'])
-  const now = useNow(MINUTE_MS)
-  const listed = data?.departures ?? []
-  const departures = outdated ? stillToLeave(listed, now) : listed
+  const { t } = useTranslation('stop')
+  const isListed = useIsListed()
+  const departures = data?.departures.filter(isListed) ?? []
 
   if (departures.length > 0)
     return (
       <DepartureList
         brief
         departures={departures.slice(0, rows)}
-        outdated={outdated}
       />
     )
   if (!error && (!data || outdated))
@@ -35,12 +32,14 @@ export const NearbyDepartures = ({ board: { data, error, outdated }, rows }: Pro
         rows={rows}
       />
     )
+  if (!error && data?.timetableEnded) return null
+
   return (
     <Text
       className="py-4"
       tone="faint"
     >
-      {t(error ? 'common:offline' : 'empty')}
+      {error ? failureTitle(error) : t('empty')}
     </Text>
   )
 }

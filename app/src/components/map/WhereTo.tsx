@@ -6,7 +6,7 @@ import { Button } from '@/components/kit/Button'
 import { Icon } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
-import { askWhereTo } from '@/stores/plan'
+import { askWhereTo } from '@/navigation/plan'
 
 export const WhereTo = () => {
   const { t } = useTranslation('map')

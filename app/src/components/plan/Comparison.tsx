@@ -10,6 +10,7 @@ import { PlanNotices } from '@/components/plan/PlanNotices'
 import { PlanRefusal } from '@/components/plan/PlanRefusal'
 import { PriorityChoice } from '@/components/plan/PriorityChoice'
 import { TimeAxis } from '@/components/plan/TimeAxis'
+import { LiveScope } from '@/components/transit/LiveScope'
 import { useAxis } from '@/hooks/plan/useAxis'
 import { usePlan } from '@/hooks/plan/usePlan'
 import { useSteadyUnderFinger } from '@/hooks/plan/useSteadyUnderFinger'
@@ -84,22 +85,23 @@ export const Comparison = ({ journey }: { journey: Journey }) => {
         )}
       </View>
       {options.length > 0 ? (
-        <View className="gap-2">
-          <PlanNotices
-            journey={journey}
-            options={options}
-            query={query}
-          />
-          <OptionList
-            axis={axis}
-            journey={journey}
-            onLayout={onLayout}
-            options={options}
-            outdated={query.outdated}
-            {...touchHandlers}
-          />
-          <EarlierLater options={options} />
-        </View>
+        <LiveScope query={query}>
+          <View className="gap-2">
+            <PlanNotices
+              journey={journey}
+              options={options}
+              query={query}
+            />
+            <OptionList
+              axis={axis}
+              journey={journey}
+              onLayout={onLayout}
+              options={options}
+              {...touchHandlers}
+            />
+            <EarlierLater options={options} />
+          </View>
+        </LiveScope>
       ) : (
         instead()
       )}

@@ -6,7 +6,8 @@ import { Icon } from '@/components/kit/Icon'
 import { IconButton } from '@/components/kit/IconButton'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
-import { chooseEnd, swapEnds, usePlanForm } from '@/stores/plan'
+import { chooseEnd } from '@/navigation/plan'
+import { swapEnds, usePlanForm } from '@/stores/plan'
 import type { JourneyEndName } from '@/utils/plan/journey'
 
 const ICONS = { destination: 'map-pin', origin: 'circle-dot' } as const

@@ -14,11 +14,10 @@ interface Props {
   option: Itinerary
   text: CardText
   axis: Axis
-  outdated: boolean
   onPress: () => void
 }
 
-export const OptionCard = ({ axis, onPress, option, outdated, text }: Props) => (
+export const OptionCard = ({ axis, onPress, option, text }: Props) => (
   <Touchable
     aria-label={text.spoken}
     className="bg-surface gap-1 rounded-2xl px-4 py-3"
@@ -60,10 +59,7 @@ export const OptionCard = ({ axis, onPress, option, outdated, text }: Props) => 
         >
           {text.facts}
         </Text>
-        <OptionStatus
-          option={option}
-          outdated={outdated}
-        />
+        <OptionStatus option={option} />
       </View>
       {text.remark ? (
         <Text

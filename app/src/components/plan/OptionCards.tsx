@@ -9,7 +9,6 @@ import type { Journey } from '@/utils/plan/journey'
 interface Props {
   journey: Journey
   options: Itinerary[]
-  outdated?: boolean
 }
 
 /** A list of options under its time axis. Each card opens Itinerary. */

@@ -4,7 +4,7 @@ import { View, type ViewProps } from 'react-native'
 import { OptionCard } from '@/components/plan/OptionCard'
 import { useDistanceText } from '@/hooks/useDistanceText'
 import { useNow } from '@/hooks/useNow'
-import { openItinerary } from '@/stores/itinerary'
+import { openItinerary } from '@/navigation/plan'
 import type { Axis } from '@/utils/plan/axis'
 import { cardOf } from '@/utils/plan/card'
 import type { Journey } from '@/utils/plan/journey'
@@ -13,10 +13,9 @@ interface Props extends ViewProps {
   journey: Journey
   options: Itinerary[]
   axis: Axis
-  outdated?: boolean
 }
 
-export const OptionList = ({ axis, journey, options, outdated = false, ...view }: Props) => {
+export const OptionList = ({ axis, journey, options, ...view }: Props) => {
   const list = { distanceText: useDistanceText(), journey, nowMs: useNow(), options }
   return (
     <View
@@ -30,7 +29,6 @@ export const OptionList = ({ axis, journey, options, outdated = false, ...view }
           axis={axis}
           onPress={() => openItinerary(journey, options, option.id)}
           option={option}
-          outdated={outdated}
           text={cardOf(option, list)}
         />
       ))}

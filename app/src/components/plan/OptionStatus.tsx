@@ -6,7 +6,7 @@ import { StatusLabel } from '@/components/transit/StatusLabel'
 import { ridesOf } from '@/utils/plan/options'
 
 /** The status of the first ride that is off its timetable, or else of the first ride. */
-export const OptionStatus = ({ option, outdated }: { option: Itinerary; outdated: boolean }) => {
+export const OptionStatus = ({ option }: { option: Itinerary }) => {
   const rides = ridesOf(option)
   const ride =
     rides.find(({ departure }) => ['late', 'early', 'cancelled'].includes(departure.status)) ??
@@ -22,10 +22,7 @@ export const OptionStatus = ({ option, outdated }: { option: Itinerary; outdated
           {ride.route.name}
         </Text>
       )}
-      <StatusLabel
-        outdated={outdated}
-        service={ride.departure}
-      />
+      <StatusLabel call={ride.departure} />
     </View>
   )
 }

@@ -2,7 +2,10 @@ import type { Itinerary, PlanReply } from '@halfpast/contract/plan'
 import { adelaideDate, HOUR_MS } from '@halfpast/contract/time'
 import { useTranslation } from 'react-i18next'
 
+import { ApiRefusal } from '@/api/failures'
 import { Banner } from '@/components/kit/Banner'
+import { LiveBanner } from '@/components/transit/LiveBanner'
+import { useFreshness } from '@/hooks/useFreshness'
 import type { LiveQuery } from '@/hooks/useLiveQuery'
 import { useNow } from '@/hooks/useNow'
 import { askedTimeMs, type Journey } from '@/utils/plan/journey'
@@ -20,19 +23,21 @@ export const PlanNotices = ({ journey, options, query }: Props) => {
   const { t } = useTranslation(['plan', 'common'])
   const nowMs = useNow()
   const today = adelaideDate(nowMs)
+  const freshness = useFreshness()
+  const why = query.error instanceof ApiRefusal ? query.error.message : `${t('common:offline')}.`
   const firstMs = Math.min(...options.map(departMs))
 
   return (
     <>
-      {query.error ? (
+      {query.error && freshness ? (
         <Banner
           action={{ label: t('common:retry'), onPress: () => void query.refetch() }}
           icon="wifi-off"
-          text={t('stale', { time: timeAndDay(query.dataUpdatedAt, today) })}
+          text={t('stale', { time: timeAndDay(freshness.atMs, today), why })}
           tone="warn"
         />
       ) : (
-        query.data?.liveAvailable === false && <Banner text={t('common:liveUnavailable')} />
+        <LiveBanner />
       )}
       {firstMs - askedTimeMs(journey, nowMs) > HOUR_MS && (
         <Banner

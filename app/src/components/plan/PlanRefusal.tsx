@@ -1,10 +1,11 @@
 import { inRegion } from '@halfpast/contract/region'
 import { useTranslation } from 'react-i18next'
 
-import { ApiRefusal } from '@/api/client'
+import { ApiRefusal } from '@/api/failures'
 import { EmptyState } from '@/components/kit/EmptyState'
 import { Failure } from '@/components/kit/Failure'
-import { changePlan, chooseEnd } from '@/stores/plan'
+import { chooseEnd } from '@/navigation/plan'
+import { changePlan } from '@/stores/plan'
 import { NOW, type Journey, type JourneyEndName } from '@/utils/plan/journey'
 
 interface Props {

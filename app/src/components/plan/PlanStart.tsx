@@ -1,8 +1,7 @@
-import { healthSchema } from '@halfpast/contract/health'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
-import { request } from '@/api/client'
+import { healthQuery } from '@/api/health'
 import { EmptyState } from '@/components/kit/EmptyState'
 import { Failure } from '@/components/kit/Failure'
 import { Skeleton } from '@/components/kit/Skeleton'
@@ -10,19 +9,15 @@ import { KnownPlaces } from '@/components/place/KnownPlaces'
 import { PlanHead } from '@/components/plan/PlanHead'
 import type { LocationProblem } from '@/hooks/plan/useJourney'
 import { useLiveQuery } from '@/hooks/useLiveQuery'
-import { changePlan, chooseEnd, usePlanForm } from '@/stores/plan'
+import { chooseEnd } from '@/navigation/plan'
+import { changePlan, usePlanForm } from '@/stores/plan'
 
 /** The Plan tab while an end is still unknown. */
 export const PlanStart = ({ locationProblem }: { locationProblem: LocationProblem }) => {
   const { t } = useTranslation('plan')
   const { destination, origin } = usePlanForm()
   // Says so at once when planning cannot work, rather than after the rider has chosen two places.
-  const server = useLiveQuery({
-    queryFn: ({ signal }) => request(healthSchema, '/health', { signal }),
-    queryKey: ['health'],
-    refetchInterval: false,
-    staleTime: 0,
-  })
+  const server = useLiveQuery({ ...healthQuery, refetchInterval: false, staleTime: 0 })
 
   const next = () => {
     if (server.error)

@@ -1,15 +1,13 @@
 import { router } from 'expo-router'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Button } from '@/components/kit/Button'
 import { Icon } from '@/components/kit/Icon'
-import { Sheet } from '@/components/kit/Sheet'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
-import { WhenForm } from '@/components/plan/WhenForm'
 import { useToday } from '@/hooks/plan/useToday'
+import { whenSheet } from '@/navigation/plan'
 import { changePlan, usePlanForm } from '@/stores/plan'
 import { NOW } from '@/utils/plan/journey'
 import { whenText } from '@/utils/plan/wording'
@@ -18,13 +16,14 @@ export const WhenRow = () => {
   const { t } = useTranslation('plan')
   const when = usePlanForm((form) => form.when)
   const today = useToday()
-  const [choosing, setChoosing] = useState(false)
 
   return (
     <View className="flex-row items-center gap-1">
       <Touchable
         className="shrink flex-row items-center gap-2 px-1"
-        onPress={() => setChoosing(true)}
+        onPress={() =>
+          whenSheet.open({ initial: when, onChoose: (chosen) => changePlan({ when: chosen }) })
+        }
       >
         <Icon
           name="clock"
@@ -57,19 +56,6 @@ export const WhenRow = () => {
           variant="plain"
         />
       )}
-      <Sheet
-        onClose={() => setChoosing(false)}
-        open={choosing}
-        title={t('when.title')}
-      >
-        <WhenForm
-          initial={when}
-          onDone={(chosen) => {
-            changePlan({ when: chosen })
-            setChoosing(false)
-          }}
-        />
-      </Sheet>
     </View>
   )
 }

@@ -1,50 +1,55 @@
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useState, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
+import type { TextInput } from 'react-native'
 
 import { Button } from '@/components/kit/Button'
 import { Input } from '@/components/kit/Input'
 import { Sheet } from '@/components/kit/Sheet'
+import type { SheetProps } from '@/components/kit/sheetRoute'
 import { StorageBanner } from '@/components/saved/StorageBanner'
+import type { LabelQuestion } from '@/navigation/saved'
 import { settleStores } from '@/stores/persisted'
 import { labelSchema, MAX_LABEL_LENGTH } from '@/utils/saved/savedRoute'
 
-interface Props {
-  open: boolean
+interface Props extends SheetProps<LabelQuestion> {
   title: string
-  label: string
-  onSave: (label: string) => void
-  onClose: () => void
   children?: ReactNode
 }
 
-/** Names or renames a saved route. What was typed is still there if the sheet is opened again. */
-export const LabelSheet = ({ children, label, onSave, ...sheet }: Props) => {
+/** Names or renames a saved route. */
+export const LabelSheet = ({ children, close, initial, onSave, onType, title }: Props) => {
   const { t } = useTranslation('saved')
-  const [typed, setTyped] = useState<string>()
+  const field = useRef<TextInput>(null)
+  const [typed, setTyped] = useState(initial)
   const [wasTried, setWasTried] = useState(false)
-  const checked = labelSchema.safeParse(typed ?? label)
+  const checked = labelSchema.safeParse(typed)
 
   const save = async () => {
     setWasTried(true)
     if (!checked.success) return
     onSave(checked.data)
-    setTyped(undefined)
-    if (await settleStores()) sheet.onClose()
+    if (await settleStores()) close()
   }
 
   return (
-    <Sheet {...sheet}>
+    <Sheet
+      field={initial === '' ? field : undefined}
+      title={title}
+    >
       <Input
-        autoFocus={label === ''}
+        ref={field}
         enterKeyHint="done"
         error={
           wasTried && !checked.success ? t('routes.labelError', { max: MAX_LABEL_LENGTH }) : null
         }
         label={t('routes.label')}
-        onChangeText={setTyped}
+        onChangeText={(text) => {
+          setTyped(text)
+          onType(text)
+        }}
         onSubmitEditing={() => void save()}
         placeholder={t('routes.labelHint')}
-        value={typed ?? label}
+        value={typed}
       />
       <StorageBanner />
       <Button

@@ -1,16 +1,17 @@
-import { statusOf } from '@halfpast/contract/status'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Text } from '@/components/kit/Text'
+import { CallClock } from '@/components/transit/CallClock'
 import { Freshness } from '@/components/transit/Freshness'
+import { LiveScope } from '@/components/transit/LiveScope'
 import { RoutePill } from '@/components/transit/RoutePill'
 import { StatusLabel } from '@/components/transit/StatusLabel'
 import { SECOND_MS } from '@/constants/time'
 import { useSchedule } from '@/hooks/reminders/useSchedule'
 import { useNow } from '@/hooks/useNow'
-import { whenText } from '@/reminders/alertText'
-import { firstServiceFrom } from '@/reminders/services'
+import { whenText } from '@/utils/alerts/alertText'
+import { firstServiceFrom, serviceCall } from '@/utils/alerts/services'
 import type { FirstRide } from '@/utils/saved/savedRoute'
 
 /** The first service of a route's first ride that a rider who left now could catch. */
@@ -32,22 +33,13 @@ export const NextDeparture = ({ ride }: { ride: FirstRide }) => {
     )
   }
 
-  const { delaySec, leavesAt } = service
+  const call = serviceCall(service)
   return (
-    <>
+    <LiveScope query={query}>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1.5">
         <RoutePill route={ride.route} />
-        <Text
-          tone={delaySec === null || query.outdated ? 'faint' : 'ink'}
-          weight="semibold"
-        >
-          {whenText(leavesAt, now)}
-        </Text>
-        {query.outdated ? (
-          <Freshness query={query} />
-        ) : (
-          <StatusLabel service={{ status: statusOf(delaySec), delaySec: delaySec ?? 0 }} />
-        )}
+        <CallClock call={call}>{whenText(service.leavesAt, now)}</CallClock>
+        {query.outdated ? <Freshness /> : <StatusLabel call={call} />}
       </View>
       <Text
         size="detail"
@@ -55,6 +47,6 @@ export const NextDeparture = ({ ride }: { ride: FirstRide }) => {
       >
         {t('routes.from', { stop: ride.stopName })}
       </Text>
-    </>
+    </LiveScope>
   )
 }

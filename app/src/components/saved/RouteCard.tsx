@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@halfpast/contract/time'
 import { router } from 'expo-router'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { cn } from 'tailwind-variants'
@@ -11,10 +10,11 @@ import { IconButton } from '@/components/kit/IconButton'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
 import { NextDeparture } from '@/components/saved/NextDeparture'
-import { RouteSheet } from '@/components/saved/RouteSheet'
 import { SwipeToDelete } from '@/components/saved/SwipeToDelete'
+import { useLabelQuestion } from '@/hooks/saved/useLabelQuestion'
 import { useSavedRoutePlan } from '@/hooks/saved/useSavedRoutePlan'
-import { moveRoute } from '@/stores/savedRoutes'
+import { editRouteSheet } from '@/navigation/saved'
+import { moveRoute, patchRoute } from '@/stores/savedRoutes'
 import type { SavedRoute } from '@/utils/saved/savedRoute'
 
 interface Props {
@@ -26,14 +26,15 @@ interface Props {
 
 export const RouteCard = ({ isDragged, onDelete, onDrag, route }: Props) => {
   const { t } = useTranslation('saved')
-  const [isEditing, setIsEditing] = useState(false)
   const { destination, firstRide, id, label, origin, sortIndex } = route
   // The best first ride changes through the day, and planning is what finds it.
   useSavedRoutePlan(id, MINUTE_MS)
 
+  const naming = useLabelQuestion(label, (typed) => patchRoute(id, { label: typed }))
+  const edit = () => editRouteSheet.open({ ...naming, onDelete, route })
   const open = () => router.push({ params: { savedRouteId: id }, pathname: '/itinerary' })
   const actions = [
-    { name: 'rename', run: () => setIsEditing(true) },
+    { name: 'rename', run: edit },
     { name: 'moveUp', run: () => moveRoute(id, sortIndex - 1) },
     { name: 'moveDown', run: () => moveRoute(id, sortIndex + 1) },
     { name: 'delete', run: onDelete },
@@ -78,7 +79,7 @@ export const RouteCard = ({ isDragged, onDelete, onDrag, route }: Props) => {
               <IconButton
                 icon="ellipsis"
                 label={t('routes.options', { label })}
-                onPress={() => setIsEditing(true)}
+                onPress={edit}
               />
               <Pressable
                 aria-hidden
@@ -96,12 +97,6 @@ export const RouteCard = ({ isDragged, onDelete, onDrag, route }: Props) => {
           </Card>
         )}
       </SwipeToDelete>
-      <RouteSheet
-        onClose={() => setIsEditing(false)}
-        onDelete={onDelete}
-        open={isEditing}
-        route={route}
-      />
     </View>
   )
 }

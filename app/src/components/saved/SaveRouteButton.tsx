@@ -1,14 +1,15 @@
 import type { Itinerary, PlanReply } from '@halfpast/contract/plan'
 import { randomUUID } from 'expo-crypto'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { keepReply } from '@/api/offline/cache'
+import { savedPlanQuery } from '@/api/plan'
 import { Button } from '@/components/kit/Button'
-import { LabelSheet } from '@/components/saved/LabelSheet'
+import { useLabelQuestion } from '@/hooks/saved/useLabelQuestion'
 import { useSavedJourney } from '@/hooks/saved/useSavedJourney'
-import { keptPlans } from '@/stores/keptReplies'
-import { addRoute, patchRoute } from '@/stores/savedRoutes'
-import { firstRideOf, type SavedJourney } from '@/utils/saved/savedRoute'
+import { saveRouteSheet } from '@/navigation/saved'
+import { addRoute, patchRoute, useSavedRoutes } from '@/stores/savedRoutes'
+import { firstRideOf, routeFor, type SavedJourney } from '@/utils/saved/savedRoute'
 
 interface Props {
   journey: SavedJourney
@@ -18,33 +19,31 @@ interface Props {
 
 export const SaveRouteButton = ({ itinerary, journey, plan }: Props) => {
   const { t } = useTranslation('saved')
-  const [isNaming, setIsNaming] = useState(false)
   const saved = useSavedJourney(journey)
 
-  const save = (label: string) => {
-    if (saved) return patchRoute(saved.id, { label })
-    const id = randomUUID()
-    addRoute({ ...journey, id, label, firstRide: firstRideOf(itinerary) })
-    if (plan) void keptPlans.keep(id, { ...plan, itineraries: [itinerary], alternatives: [] })
-  }
+  const naming = useLabelQuestion(saved?.label ?? '', (label) => {
+    // Looked up afresh: the sheet stays open after a failed write, and may save again.
+    const known = routeFor(useSavedRoutes.getState().routes, journey)
+    if (known) return patchRoute(known.id, { label })
+    const route = addRoute({
+      ...journey,
+      id: randomUUID(),
+      label,
+      firstRide: firstRideOf(itinerary),
+    })
+    if (!plan) return
+    const chosen = { ...plan, itineraries: [itinerary], alternatives: [] }
+    void keepReply(savedPlanQuery(route), chosen, { provisional: true })
+  })
 
   return (
-    <>
-      <Button
-        aria-label={saved && t('routes.savedAs', { label: saved.label })}
-        className="grow"
-        icon={saved ? 'bookmark-check' : 'bookmark'}
-        label={t(saved ? 'routes.isSaved' : 'routes.saveRoute')}
-        onPress={() => setIsNaming(true)}
-        variant="soft"
-      />
-      <LabelSheet
-        label={saved?.label ?? ''}
-        onClose={() => setIsNaming(false)}
-        onSave={save}
-        open={isNaming}
-        title={t('routes.saveRoute')}
-      />
-    </>
+    <Button
+      aria-label={saved && t('routes.savedAs', { label: saved.label })}
+      className="grow"
+      icon={saved ? 'bookmark-check' : 'bookmark'}
+      label={t(saved ? 'routes.isSaved' : 'routes.saveRoute')}
+      onPress={() => saveRouteSheet.open(naming)}
+      variant="soft"
+    />
   )
 }

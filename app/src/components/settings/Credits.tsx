@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { Heading } from '@/components/kit/Heading'
 import { ListRow } from '@/components/kit/ListRow'
 import { Text } from '@/components/kit/Text'
+import { AppMark } from '@/components/shell/AppMark'
 
 const SOURCES = ['transit', 'streets', 'addresses'] as const
 
@@ -20,13 +21,16 @@ export const Credits = () => {
           title={t(`credits.${source}`)}
         />
       ))}
-      <Text
-        className="pt-3"
-        size="detail"
-        tone="faint"
-      >
-        {t('about', { version: Constants.expoConfig?.version ?? '' })}
-      </Text>
+      <View className="flex-row items-center gap-3 pt-3">
+        <AppMark />
+        <Text
+          className="flex-1"
+          size="detail"
+          tone="faint"
+        >
+          {t('about', { version: Constants.expoConfig?.version ?? '' })}
+        </Text>
+      </View>
     </View>
   )
 }

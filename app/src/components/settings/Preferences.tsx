@@ -4,7 +4,8 @@ import { ListRow } from '@/components/kit/ListRow'
 import { Segmented } from '@/components/kit/Segmented'
 import { Switch } from '@/components/kit/Switch'
 import { Text } from '@/components/kit/Text'
-import { setUnits, setVoice, unitsSchema, usePreferences } from '@/stores/preferences'
+import { setUnits, setVoice, usePreferences } from '@/stores/preferences'
+import { unitsSchema } from '@/utils/distanceText'
 
 export const Preferences = () => {
   const { t } = useTranslation('settings')

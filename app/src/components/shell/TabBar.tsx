@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs'
 import { useTranslation } from 'react-i18next'
-import { Platform, View } from 'react-native'
-import { cn } from 'tailwind-variants'
+import { Platform, StyleSheet, View } from 'react-native'
 
+import { Appear } from '@/components/kit/Appear'
 import { Icon } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
@@ -31,12 +31,12 @@ export const TabBar = ({ insets, navigation, state }: BottomTabBarProps) => {
             onPress={() => navigation.navigate(name)}
             role={TAB_ROLE}
           >
-            <View
-              className={cn(
-                'h-8 w-14 items-center justify-center rounded-full',
-                active ? 'bg-accent-soft' : 'bg-canvas',
+            <View className="h-8 w-14 items-center justify-center">
+              {active && (
+                <Appear style={StyleSheet.absoluteFill}>
+                  <View className="bg-accent-soft flex-1 rounded-full" />
+                </Appear>
               )}
-            >
               <Icon
                 name={icon}
                 tone={tone}

@@ -2,27 +2,22 @@ import type { DeparturesReply } from '@halfpast/contract/live'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { Banner } from '@/components/kit/Banner'
 import { EmptyState } from '@/components/kit/EmptyState'
 import { Heading } from '@/components/kit/Heading'
 import { Connections } from '@/components/stop/Connections'
 import { DepartureList } from '@/components/stop/DepartureList'
+import { LiveBanner } from '@/components/transit/LiveBanner'
 import { ServiceAlerts } from '@/components/transit/ServiceAlerts'
 import { byDirection } from '@/utils/stop/board'
 
-export const Board = ({ board, outdated }: { board: DeparturesReply; outdated: boolean }) => {
-  const { t } = useTranslation(['stop', 'common'])
+export const Board = ({ board }: { board: DeparturesReply }) => {
+  const { t } = useTranslation('stop')
 
   return (
     <>
-      {!board.liveAvailable && !outdated && (
-        <Banner
-          icon="clock"
-          text={t('common:liveUnavailable')}
-        />
-      )}
+      <LiveBanner />
       <ServiceAlerts alerts={board.alerts} />
-      {board.departures.length === 0 && (
+      {board.departures.length === 0 && !board.timetableEnded && (
         <EmptyState
           icon="moon"
           title={t('empty')}
@@ -35,10 +30,7 @@ export const Board = ({ board, outdated }: { board: DeparturesReply; outdated: b
               <Heading>{direction}</Heading>
             </View>
           )}
-          <DepartureList
-            departures={departures}
-            outdated={outdated}
-          />
+          <DepartureList departures={departures} />
         </View>
       ))}
       <ServiceAlerts folded={board.routeAlerts} />

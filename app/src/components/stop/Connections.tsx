@@ -6,7 +6,7 @@ import { Heading } from '@/components/kit/Heading'
 import { ListRow } from '@/components/kit/ListRow'
 import { MODE_ICONS } from '@/constants/modes'
 import { useDistanceText } from '@/hooks/useDistanceText'
-import { openStop } from '@/utils/links'
+import { openStop } from '@/navigation/transit'
 
 const MOST_ROUTES_NAMED = 8
 

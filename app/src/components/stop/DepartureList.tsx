@@ -7,17 +7,16 @@ import { departureKey } from '@/utils/stop/board'
 
 interface Props {
   departures: Departure[]
-  outdated: boolean
   brief?: boolean
 }
 
-export const DepartureList = ({ departures, ...row }: Props) =>
+export const DepartureList = ({ brief, departures }: Props) =>
   departures.map((departure) => (
     <View key={departureKey(departure)}>
       <Divider />
       <DepartureRow
+        brief={brief}
         departure={departure}
-        {...row}
       />
     </View>
   ))

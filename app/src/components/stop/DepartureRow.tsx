@@ -1,35 +1,40 @@
 import type { Departure } from '@halfpast/contract/live'
-import { clockTime } from '@halfpast/contract/time'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
+import { CallClock, StruckTime } from '@/components/transit/CallClock'
 import { RoutePill } from '@/components/transit/RoutePill'
 import { StatusLabel } from '@/components/transit/StatusLabel'
-import { useClock } from '@/hooks/useNow'
-import { openTrip } from '@/utils/links'
-import { departureLabel, departureNotes, leavesAtMs } from '@/utils/stop/board'
-import { clockOf, countdownText } from '@/utils/timeText'
+import { useCall, useWait } from '@/hooks/useCall'
+import { openTrip } from '@/navigation/transit'
+import { spokenCall } from '@/utils/calls/present'
+import { departureNotes } from '@/utils/stop/board'
 
 interface Props {
   departure: Departure
-  outdated: boolean
   /** One line of text, for a card on the map. */
   brief?: boolean
 }
 
-export const DepartureRow = ({ brief, departure, outdated }: Props) => {
-  const { call, headsign, realtime, route, scheduledAt, status, stopId } = departure
-  const countdown = useClock((now) => countdownText(leavesAtMs(departure), now))
-  const time = clockTime(leavesAtMs(departure))
-  const cancelled = status === 'cancelled'
-  const counting = !cancelled && !outdated
-  const moved = counting && (status === 'late' || status === 'early')
-  const details = [...(counting ? [time] : []), ...departureNotes(departure)].join(' · ')
+export const DepartureRow = ({ brief, departure }: Props) => {
+  const { t } = useTranslation('stop')
+  const { call, headsign, route, stopId } = departure
+  const shown = useCall(departure)
+  const wait = useWait(departure)
+  const { cancelled, time, was } = shown
+  const moved = wait !== null && was !== null
+  const notes = departureNotes(departure)
+  const details = (wait === null ? notes : [time, ...notes]).join(' · ')
 
   return (
     <Touchable
-      aria-label={departureLabel(departure, outdated)}
+      aria-label={spokenCall(shown, [
+        t('ride', { headsign, route: route.name }),
+        t('leaves', { time }),
+        ...notes,
+      ])}
       className="flex-row items-center gap-3 py-2"
       onPress={() => openTrip(departure, { call, from: stopId })}
     >
@@ -49,32 +54,15 @@ export const DepartureRow = ({ brief, departure, outdated }: Props) => {
               size="detail"
               tone="faint"
             >
-              {moved && (
-                <Text
-                  size="detail"
-                  struck
-                  tone="faint"
-                >
-                  {clockOf(scheduledAt)}
-                </Text>
-              )}
+              {moved && <StruckTime call={departure} />}
               {moved ? ` ${details}` : details}
             </Text>
           ) : null}
         </View>
       </View>
       <View className="items-end">
-        <Text
-          struck={cancelled}
-          tone={counting && realtime ? 'ink' : 'faint'}
-          weight="semibold"
-        >
-          {counting ? countdown : time}
-        </Text>
-        <StatusLabel
-          outdated={outdated}
-          service={departure}
-        />
+        <CallClock call={departure}>{wait}</CallClock>
+        <StatusLabel call={departure} />
       </View>
     </Touchable>
   )

@@ -6,7 +6,7 @@ import { Heading } from '@/components/kit/Heading'
 import { ComingWorks } from '@/components/trains/ComingWorks'
 import { LineRow } from '@/components/trains/LineRow'
 
-export const AllLines = ({ lines, outdated }: { lines: LineStatus[]; outdated: boolean }) => {
+export const AllLines = ({ lines }: { lines: LineStatus[] }) => {
   const { t } = useTranslation('trains')
   return (
     <>
@@ -16,7 +16,6 @@ export const AllLines = ({ lines, outdated }: { lines: LineStatus[]; outdated: b
           <LineRow
             key={line.id}
             line={line}
-            outdated={outdated}
           />
         ))}
       </View>

@@ -6,8 +6,8 @@ import { View } from 'react-native'
 import { Heading } from '@/components/kit/Heading'
 import { ListRow } from '@/components/kit/ListRow'
 import { useNow } from '@/hooks/useNow'
+import { openLine } from '@/navigation/trains'
 import { comingWorks } from '@/utils/trains/lineText'
-import { openLine } from '@/utils/trains/links'
 
 export const ComingWorks = ({ lines }: { lines: LineStatus[] }) => {
   const { t } = useTranslation('trains')

@@ -5,7 +5,7 @@ import { Card } from '@/components/kit/Card'
 import { Text } from '@/components/kit/Text'
 import { NearestStation } from '@/components/trains/NearestStation'
 import { useNearestStation } from '@/hooks/trains/useNearestStation'
-import { openPairEditor } from '@/utils/trains/links'
+import { openPairEditor } from '@/navigation/trains'
 
 /** Stands in for the rider's pairs until there is one. */
 export const FirstPair = () => {

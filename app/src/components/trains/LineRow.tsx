@@ -6,14 +6,15 @@ import { View } from 'react-native'
 import { Icon } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
+import { LineColors } from '@/components/transit/LineColors'
+import { useOutdated } from '@/hooks/useFreshness'
 import { useNow } from '@/hooks/useNow'
-import { useRouteTones } from '@/hooks/useRouteTones'
+import { openLine } from '@/navigation/trains'
 import { reasonText, STATE_TONES, trackedText } from '@/utils/trains/lineText'
-import { openLine } from '@/utils/trains/links'
 
-export const LineRow = ({ line, outdated }: { line: LineStatus; outdated: boolean }) => {
+export const LineRow = ({ line }: { line: LineStatus }) => {
   const { t } = useTranslation('trains')
-  const { stroke } = useRouteTones(line.color)
+  const outdated = useOutdated()
   const now = useNow(MINUTE_MS)
   const state = t(`state.${line.state}`)
   const countSaysAll = line.reason.kind === 'none_late' || line.reason.kind === 'untracked'
@@ -26,10 +27,9 @@ export const LineRow = ({ line, outdated }: { line: LineStatus; outdated: boolea
       className="flex-row gap-3 py-2.5"
       onPress={() => openLine(line.id)}
     >
-      <View
-        className="w-1.5 rounded-full"
-        style={{ backgroundColor: stroke }}
-      />
+      <LineColors color={line.color}>
+        <View className="bg-route w-1.5 rounded-full" />
+      </LineColors>
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text weight="medium">{line.name}</Text>

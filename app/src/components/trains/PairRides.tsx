@@ -7,27 +7,31 @@ import { CardAction } from '@/components/trains/CardAction'
 import { PairNotice } from '@/components/trains/PairNotice'
 import { RideRow } from '@/components/trains/RideRow'
 import { Substitutes } from '@/components/trains/Substitutes'
+import { useIsListed } from '@/hooks/useCall'
+import { useOutdated } from '@/hooks/useFreshness'
 import { useNow } from '@/hooks/useNow'
-import { openPlan } from '@/stores/plan'
+import { openPlan } from '@/navigation/plan'
+import { pairCall } from '@/utils/calls/call'
 import { runKey } from '@/utils/runs'
-import { rideDetail, ridesToCome } from '@/utils/trains/rideText'
+import { rideDetail } from '@/utils/trains/rideText'
 
 interface Props {
   reply: BetweenReply
   mode: LineBadge['mode']
   /** How many trains show before "Later trains". */
   rows: number
-  outdated: boolean
 }
 
 const placeOf = ({ id, lat, lon, name }: Station) => ({ lat, lon, name, stopId: id })
 
-export const PairRides = ({ mode, outdated, reply, rows }: Props) => {
+export const PairRides = ({ mode, reply, rows }: Props) => {
   const { t } = useTranslation('trains')
   const [showsAll, setShowsAll] = useState(false)
+  const outdated = useOutdated()
+  const isListed = useIsListed()
   const now = useNow(MINUTE_MS)
   const { changeAt, from, later, lines, substitute, to } = reply
-  const trains = ridesToCome(reply.trains, outdated, now)
+  const trains = reply.trains.filter((ride) => isListed(pairCall(ride)))
   const stranded = substitute !== null || reply.trains.every(({ status }) => status === 'cancelled')
 
   const rowOf = (ride: PairRide) => (
@@ -35,7 +39,6 @@ export const PairRides = ({ mode, outdated, reply, rows }: Props) => {
       key={runKey(ride)}
       detail={rideDetail(ride, reply, outdated, adelaideDate(now))}
       ends={{ from: from.id, to: to.id }}
-      outdated={outdated}
       ride={ride}
     />
   )
@@ -52,13 +55,13 @@ export const PairRides = ({ mode, outdated, reply, rows }: Props) => {
           }
         />
       )}
-      {lines.length > 0 && reply.trains.length === 0 && !substitute && (
+      {lines.length > 0 && reply.trains.length === 0 && !substitute && !reply.timetableEnded && (
         <>
           <PairNotice
             icon="moon"
             text={t('pair.none', { mode })}
           />
-          {later && ridesToCome([later], outdated, now).map(rowOf)}
+          {later && isListed(pairCall(later)) && rowOf(later)}
         </>
       )}
       {reply.trains.length > 0 && trains.length === 0 && (
@@ -78,7 +81,6 @@ export const PairRides = ({ mode, outdated, reply, rows }: Props) => {
       {substitute && (
         <Substitutes
           mode={mode}
-          outdated={outdated}
           substitute={substitute}
         />
       )}

@@ -1,59 +1,55 @@
-import { clockTime } from '@halfpast/contract/time'
 import type { PairRide } from '@halfpast/contract/trains'
 import { View } from 'react-native'
 
 import { Divider } from '@/components/kit/Divider'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
+import { CallClock } from '@/components/transit/CallClock'
 import { RoutePill } from '@/components/transit/RoutePill'
 import { StatusLabel } from '@/components/transit/StatusLabel'
-import { useClock } from '@/hooks/useNow'
-import { openTrip } from '@/utils/links'
-import { rideLabel, rideState } from '@/utils/trains/rideText'
-import { waitText } from '@/utils/trains/whenText'
+import { useCall, useWait } from '@/hooks/useCall'
+import { openTrip } from '@/navigation/transit'
+import { pairCall } from '@/utils/calls/call'
+import { spokenCall } from '@/utils/calls/present'
+import { clockOf } from '@/utils/timeText'
 
 interface Props {
   ride: PairRide
   detail: string
   /** The stops or stations at each end. */
   ends: { from: string; to: string }
-  outdated: boolean
 }
 
-export const RideRow = ({ detail, ends, outdated, ride }: Props) => {
-  const departMs = Date.parse(ride.departAt)
-  const times = `${clockTime(departMs)} – ${clockTime(Date.parse(ride.arriveAt))}`
-  const cancelled = ride.status === 'cancelled'
-  const wait = useClock((now) => (cancelled ? null : waitText(departMs, now, outdated)))
-  const tone = cancelled || outdated || ride.status === 'scheduled' ? 'faint' : 'ink'
+export const RideRow = ({ detail, ends, ride }: Props) => {
+  const call = pairCall(ride)
+  const shown = useCall(call)
+  const wait = useWait(call)
+  const times = `${shown.time} – ${clockOf(ride.arriveAt)}`
 
   return (
     <>
       <Divider />
       <Touchable
-        aria-label={rideLabel(ride, [times, wait, detail], outdated)}
+        aria-label={spokenCall(shown, [ride.route.name, times, wait, detail])}
         className="gap-0.5 py-2.5"
         onPress={() => openTrip(ride, ends)}
       >
         <View className="flex-row flex-wrap items-center gap-x-2">
           {ride.route.mode === 'bus' && <RoutePill route={ride.route} />}
-          <Text
+          <CallClock
+            call={call}
             className="grow tabular-nums"
             size="heading"
-            struck={cancelled}
-            tone={tone}
-            weight="semibold"
           >
             {times}
-          </Text>
+          </CallClock>
           {wait ? (
-            <Text
+            <CallClock
+              call={call}
               size="heading"
-              tone={tone}
-              weight="semibold"
             >
               {wait}
-            </Text>
+            </CallClock>
           ) : null}
         </View>
         <View className="flex-row items-start gap-3">
@@ -64,10 +60,7 @@ export const RideRow = ({ detail, ends, outdated, ride }: Props) => {
           >
             {detail}
           </Text>
-          <StatusLabel
-            outdated={outdated}
-            service={rideState(ride)}
-          />
+          <StatusLabel call={call} />
         </View>
       </Touchable>
     </>

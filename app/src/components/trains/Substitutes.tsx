@@ -4,21 +4,22 @@ import { useTranslation } from 'react-i18next'
 
 import { PairNotice } from '@/components/trains/PairNotice'
 import { RideRow } from '@/components/trains/RideRow'
+import { useIsListed } from '@/hooks/useCall'
 import { useDistanceText } from '@/hooks/useDistanceText'
 import { useNow } from '@/hooks/useNow'
+import { pairCall } from '@/utils/calls/call'
 import { runKey } from '@/utils/runs'
 import { replacementText } from '@/utils/trains/lineText'
-import { ridesToCome } from '@/utils/trains/rideText'
 
 interface Props {
   substitute: NonNullable<BetweenReply['substitute']>
   mode: LineBadge['mode']
-  outdated: boolean
 }
 
-export const Substitutes = ({ mode, outdated, substitute }: Props) => {
+export const Substitutes = ({ mode, substitute }: Props) => {
   const { t } = useTranslation('trains')
   const distanceText = useDistanceText()
+  const isListed = useIsListed()
   const now = useNow(MINUTE_MS)
   const { rides, stop } = substitute
   const notice = replacementText(substitute, mode, now)
@@ -33,18 +34,19 @@ export const Substitutes = ({ mode, outdated, substitute }: Props) => {
             : notice
         }
       />
-      {ridesToCome(rides, outdated, now).map((ride) => (
-        <RideRow
-          key={runKey(ride)}
-          detail={t('replacement.stop', {
-            distance: distanceText(ride.board.meters),
-            stop: ride.board.name,
-          })}
-          ends={{ from: ride.board.id, to: ride.alight.id }}
-          outdated={outdated}
-          ride={ride}
-        />
-      ))}
+      {rides
+        .filter((ride) => isListed(pairCall(ride)))
+        .map((ride) => (
+          <RideRow
+            key={runKey(ride)}
+            detail={t('replacement.stop', {
+              distance: distanceText(ride.board.meters),
+              stop: ride.board.name,
+            })}
+            ends={{ from: ride.board.id, to: ride.alight.id }}
+            ride={ride}
+          />
+        ))}
     </>
   )
 }

@@ -3,36 +3,38 @@ import { useTranslation } from 'react-i18next'
 
 import { Tag } from '@/components/kit/Tag'
 import { Text } from '@/components/kit/Text'
+import { useFreshness, useOutdated } from '@/hooks/useFreshness'
 import { useClock } from '@/hooks/useNow'
-import { ageText, dayText } from '@/utils/timeText'
+import { dayText, elapsedText } from '@/utils/timeText'
 
-interface Props {
-  query: { dataUpdatedAt: number; outdated: boolean }
-}
-
-/** "Updated 6 s ago" while data is live, and "as of 08:04" once it is not. */
-export const Freshness = ({ query: { dataUpdatedAt, outdated } }: Props) => {
+/** "Live, 12 s old" while data is live, and "as of 08:04" once it cannot be renewed. */
+export const Freshness = () => {
   const { t } = useTranslation()
-  const age = useClock((now) => ageText(dataUpdatedAt, now))
-  // Yesterday's 08:04 must not pass for today's.
-  const needsDay = useClock((now) => now - dataUpdatedAt > 12 * HOUR_MS)
+  const freshness = useFreshness()
+  const outdated = useOutdated()
 
-  if (dataUpdatedAt === 0) return null
-  if (!outdated)
-    return (
-      <Text
-        size="caption"
-        tone="faint"
-      >
-        {t('updated', { age })}
-      </Text>
-    )
+  const label = useClock((now) => {
+    if (!freshness) return null
+    const { atMs, hasLiveData } = freshness
+    if (!outdated)
+      return hasLiveData ? t('liveAge', { age: elapsedText(atMs, now) }) : t('fromTimetable')
+    const stamp = t('asOf', { time: clockTime(atMs) })
+    // Yesterday's 08:04 must not pass for today's.
+    return now - atMs > 12 * HOUR_MS ? `${stamp}, ${dayText(atMs)}` : stamp
+  })
+  if (label === null) return null
 
-  const stamp = t('asOf', { time: clockTime(dataUpdatedAt) })
-  return (
+  return outdated ? (
     <Tag
-      label={needsDay ? `${stamp}, ${dayText(dataUpdatedAt)}` : stamp}
+      label={label}
       tone="warn"
     />
+  ) : (
+    <Text
+      size="caption"
+      tone="faint"
+    >
+      {label}
+    </Text>
   )
 }

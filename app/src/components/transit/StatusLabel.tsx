@@ -1,36 +1,42 @@
 import { View } from 'react-native'
+import { cn } from 'tailwind-variants'
 
 import { Icon } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
-import { STATUS_TONES, statusText, type ServiceState } from '@/utils/statusText'
+import { useOutdated } from '@/hooks/useFreshness'
+import type { CallStatus } from '@/utils/calls/call'
+import { presentStatus } from '@/utils/calls/present'
 
-/** A status in words and colour, flagged when it is live. An outdated one is neither. */
-export const StatusLabel = ({
-  outdated,
-  service,
-}: {
-  service: ServiceState
-  outdated?: boolean
-}) => {
-  const cancelled = service.status === 'cancelled'
-  const live = !outdated && !cancelled && service.status !== 'scheduled'
-  const tone = live || cancelled ? STATUS_TONES[service.status] : 'faint'
+interface Props {
+  call: CallStatus
+  /** On a line's solid colour, green, amber and red need a ground of their own. */
+  onSolid?: boolean
+}
+
+/** A status in words and colour, flagged when it is live. */
+export const StatusLabel = ({ call, onSolid }: Props) => {
+  const { live, statusTone, statusWords } = presentStatus(call, useOutdated())
 
   return (
-    <View className="flex-row items-center gap-1">
+    <View
+      className={cn(
+        'flex-row items-center gap-1',
+        onSolid && statusTone !== 'faint' && 'bg-canvas rounded-lg px-2 py-0.5',
+      )}
+    >
       {live && (
         <Icon
           name="rss"
           size={13}
-          tone={tone}
+          tone={statusTone}
         />
       )}
       <Text
         size="detail"
-        tone={tone}
+        tone={statusTone}
         weight="medium"
       >
-        {statusText(service)}
+        {statusWords}
       </Text>
     </View>
   )

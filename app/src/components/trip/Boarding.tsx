@@ -1,24 +1,21 @@
 import type { TripReply, TripStop } from '@halfpast/contract/live'
-import { clockTime } from '@halfpast/contract/time'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Divider } from '@/components/kit/Divider'
 import { Text } from '@/components/kit/Text'
-import { useClock } from '@/hooks/useNow'
-import { waitText } from '@/utils/trains/whenText'
+import { useCall, useWait } from '@/hooks/useCall'
 import { stopName } from '@/utils/trip/tripText'
 
 interface Props {
   trip: TripReply
   stop: TripStop
-  outdated: boolean
 }
 
-export const Boarding = ({ outdated, stop, trip }: Props) => {
+export const Boarding = ({ stop, trip }: Props) => {
   const { t } = useTranslation('trip')
-  const leavesMs = Date.parse(stop.expectedAt ?? stop.scheduledAt)
-  const wait = useClock((now) => waitText(leavesMs, now, outdated))
+  const { time } = useCall(stop)
+  const wait = useWait(stop)
 
   return (
     <View className="gap-2.5 pt-2.5">
@@ -29,7 +26,7 @@ export const Boarding = ({ outdated, stop, trip }: Props) => {
           size="detail"
           weight="medium"
         >
-          {t('leaves', { stop: stopName(trip, stop), time: clockTime(leavesMs) })}
+          {t('leaves', { stop: stopName(trip, stop), time })}
         </Text>
         <Text
           size="detail"

@@ -15,11 +15,10 @@ import { stopName } from '@/utils/trip/tripText'
 interface Props {
   trip: TripReply
   ends: RideEnds
-  outdated: boolean
   onAlight: (call: number) => void
 }
 
-export const CallList = ({ ends, onAlight, outdated, trip }: Props) => {
+export const CallList = ({ ends, onAlight, trip }: Props) => {
   const { t } = useTranslation('trip')
   const [open, setOpen] = useState({ before: false, earlier: false, later: false })
   const { stroke } = useRouteTones(trip.route.color)
@@ -67,7 +66,6 @@ export const CallList = ({ ends, onAlight, outdated, trip }: Props) => {
             above={call > 0 ? grey : undefined}
             below={colorAt(call)}
             nextStop={name}
-            outdated={outdated}
             trip={trip}
           />
         )}
@@ -75,7 +73,6 @@ export const CallList = ({ ends, onAlight, outdated, trip }: Props) => {
           action={actions.get(call)}
           name={name}
           onPress={!cancelled && canGetOff(stop, call, ends) ? () => choose(call) : undefined}
-          outdated={outdated}
           stacksTimes={trip.route.mode === 'bus'}
           stop={stop}
           track={track}

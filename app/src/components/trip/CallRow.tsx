@@ -6,8 +6,10 @@ import { View } from 'react-native'
 import { Tag } from '@/components/kit/Tag'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
-import { STATUS_TONES, statusText } from '@/utils/statusText'
-import { callTimes } from '@/utils/trip/tripText'
+import { CallClock, StruckTime } from '@/components/transit/CallClock'
+import { useCall } from '@/hooks/useCall'
+import { arrivalCall, departureCall } from '@/utils/calls/call'
+import { spokenCall } from '@/utils/calls/present'
 
 interface Props {
   stop: TripStop
@@ -15,7 +17,6 @@ interface Props {
   track: ReactNode
   /** What the rider does here. */
   action: 'getOn' | 'getOff' | undefined
-  outdated: boolean
   /** Puts the timetable's time under the live one, to leave room for a long name. */
   stacksTimes: boolean
   onPress?: () => void
@@ -23,22 +24,23 @@ interface Props {
 
 const ROW = 'min-h-12 flex-row items-center gap-2.5'
 
-export const CallRow = ({ action, name, onPress, outdated, stacksTimes, stop, track }: Props) => {
+export const CallRow = ({ action, name, onPress, stacksTimes, stop, track }: Props) => {
   const { t } = useTranslation('trip')
   const { disrupted, passed, skipped } = stop
-  const times = callTimes(stop, action === 'getOff' ? 'arrival' : 'departure')
-  const { status, time, was } = times
-  const cancelled = status === 'cancelled'
-  const liveTone = status === 'on_time' ? 'ink' : STATUS_TONES[status]
+  const call = action === 'getOff' ? arrivalCall(stop) : departureCall(stop)
+  const shown = useCall(call)
+  const { cancelled, statusTone, statusWords, time, timeTone, was } = shown
+  // No status stands beside the time, so a moved one takes its colour.
+  const comingTone = was ? statusTone : timeTone
   const tags = [
     action && !cancelled ? ({ label: t(action), tone: 'accent' } as const) : null,
-    skipped ? ({ label: statusText(times), tone: 'bad' } as const) : null,
+    skipped ? ({ label: statusWords, tone: 'bad' } as const) : null,
     disrupted && !skipped ? ({ label: t('disrupted'), tone: 'warn' } as const) : null,
   ].filter((tag) => tag !== null)
-  const state = passed
-    ? [t('passed')]
-    : [was && t('timetabled', { time: was }), !skipped && statusText(times)]
-  const label = [name, ...tags.map((tag) => tag.label), time, ...state].filter(Boolean).join(', ')
+  const parts = [name, ...tags.map((tag) => tag.label), time]
+  const label = passed
+    ? [...parts, t('passed')].join(', ')
+    : spokenCall(shown, [...parts, was && t('timetabled', { time: was })])
 
   const content = (
     <>
@@ -66,24 +68,18 @@ export const CallRow = ({ action, name, onPress, outdated, stacksTimes, stop, tr
             : 'max-w-[45%] flex-row-reverse flex-wrap items-baseline gap-x-2'
         }
       >
-        <Text
+        <CallClock
+          call={call}
           className="tabular-nums"
-          struck={cancelled}
-          tone={passed || outdated || cancelled ? 'faint' : liveTone}
+          tone={passed ? 'faint' : comingTone}
           weight={passed ? 'regular' : 'medium'}
-        >
-          {time}
-        </Text>
-        {was && !passed ? (
-          <Text
+        />
+        {!passed && (
+          <StruckTime
+            call={call}
             className="tabular-nums"
-            size="detail"
-            struck
-            tone="faint"
-          >
-            {was}
-          </Text>
-        ) : null}
+          />
+        )}
       </View>
     </>
   )

@@ -1,21 +1,20 @@
 import { isTightChange } from '@halfpast/contract/change'
 import type { OnwardService } from '@halfpast/contract/live'
-import { clockTime } from '@halfpast/contract/time'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
+import { CallClock } from '@/components/transit/CallClock'
 import { RoutePill } from '@/components/transit/RoutePill'
 import { StatusLabel } from '@/components/transit/StatusLabel'
 import { useDistanceText } from '@/hooks/useDistanceText'
-import { openTrip } from '@/utils/links'
-import { leavesAtMs } from '@/utils/stop/board'
+import { openTrip } from '@/navigation/transit'
 
 export const OnwardRow = ({ service }: { service: OnwardService }) => {
   const { t } = useTranslation('trip')
   const distanceText = useDistanceText()
-  const { call, headsign, realtime, route, spareSec, stopId, stopName, walkMeters } = service
+  const { call, headsign, route, spareSec, stopId, stopName, walkMeters } = service
   const minutes = Math.floor(spareSec / 60)
   const spare = minutes < 1 ? t('onward.tight') : t('onward.spare', { minutes })
   const walk =
@@ -29,12 +28,7 @@ export const OnwardRow = ({ service }: { service: OnwardService }) => {
       <View className="flex-row items-center gap-2.5">
         <RoutePill route={route} />
         <Text className="flex-1">{headsign}</Text>
-        <Text
-          tone={realtime ? 'ink' : 'faint'}
-          weight="semibold"
-        >
-          {clockTime(leavesAtMs(service))}
-        </Text>
+        <CallClock call={service} />
       </View>
       <View className="flex-row items-start gap-3">
         <Text
@@ -51,7 +45,7 @@ export const OnwardRow = ({ service }: { service: OnwardService }) => {
           </Text>
           {walk ? ` · ${walk}` : null}
         </Text>
-        <StatusLabel service={service} />
+        <StatusLabel call={service} />
       </View>
     </Touchable>
   )

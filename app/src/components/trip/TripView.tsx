@@ -15,21 +15,20 @@ import { Onward } from '@/components/trip/Onward'
 import { TripMap } from '@/components/trip/TripMap'
 import { TripWarnings } from '@/components/trip/TripWarnings'
 import { VehicleFacts } from '@/components/trip/VehicleFacts'
-import type { LiveQuery } from '@/hooks/useLiveQuery'
+import { useOutdated } from '@/hooks/useFreshness'
 import { alertParams, rideEnds, type RideParams } from '@/utils/trip/ride'
 import { stopName, tripSubtitle, tripTitle } from '@/utils/trip/tripText'
 
 interface Props {
   trip: TripReply
-  query: LiveQuery<TripReply>
   ride: RideParams
 }
 
-export const TripView = ({ query, ride, trip }: Props) => {
+export const TripView = ({ ride, trip }: Props) => {
   const { t } = useTranslation('trip')
   const [chosenCall, setChosenCall] = useState<number>()
   const [showsMap, setShowsMap] = useState(false)
-  const { outdated } = query
+  const outdated = useOutdated()
   const linked = rideEnds(trip.stops, ride)
   const ends = { ...linked, alight: chosenCall ?? linked.alight }
   const destination = trip.stops[ends.alight]
@@ -42,7 +41,7 @@ export const TripView = ({ query, ride, trip }: Props) => {
         title={tripTitle(trip)}
         trailing={
           <>
-            {outdated && <Freshness query={query} />}
+            {outdated && <Freshness />}
             <IconButton
               className={showsMap ? 'bg-accent-soft' : undefined}
               icon="map"
@@ -76,14 +75,12 @@ export const TripView = ({ query, ride, trip }: Props) => {
       {destination && (
         <Arrival
           board={trip.stops[ends.board ?? -1]}
-          outdated={outdated}
           stop={destination}
           trip={trip}
         />
       )}
       <TripWarnings
         ends={ends}
-        outdated={outdated}
         trip={trip}
       />
       {!outdated && <VehicleFacts vehicle={trip.vehicle} />}
@@ -98,7 +95,6 @@ export const TripView = ({ query, ride, trip }: Props) => {
       <CallList
         ends={ends}
         onAlight={setChosenCall}
-        outdated={outdated}
         trip={trip}
       />
       {willArrive && (

@@ -2,22 +2,21 @@ import type { TripReply } from '@halfpast/contract/live'
 import { useTranslation } from 'react-i18next'
 
 import { Banner } from '@/components/kit/Banner'
+import { LiveBanner } from '@/components/transit/LiveBanner'
 import { ServiceAlerts } from '@/components/transit/ServiceAlerts'
-import { openStop } from '@/utils/links'
+import { openStop } from '@/navigation/transit'
 import { sortAlerts, type RideEnds } from '@/utils/trip/ride'
 import { stopName } from '@/utils/trip/tripText'
 
 interface Props {
   trip: TripReply
   ends: RideEnds
-  outdated: boolean
 }
 
-export const TripWarnings = ({ ends, outdated, trip }: Props) => {
-  const { t } = useTranslation(['trip', 'common'])
+export const TripWarnings = ({ ends, trip }: Props) => {
+  const { t } = useTranslation('trip')
   const {
     cancelled,
-    liveAvailable,
     route: { mode },
     stops,
   } = trip
@@ -53,12 +52,7 @@ export const TripWarnings = ({ ends, outdated, trip }: Props) => {
           tone="bad"
         />
       )}
-      {!liveAvailable && !outdated && (
-        <Banner
-          icon="clock"
-          text={t('common:liveUnavailable')}
-        />
-      )}
+      <LiveBanner />
       <ServiceAlerts {...sortAlerts(trip, ends)} />
     </>
   )

@@ -7,6 +7,7 @@ import { Text } from '@/components/kit/Text'
 import { Track } from '@/components/trip/Track'
 import { MODE_ICONS } from '@/constants/modes'
 import { useDistanceText } from '@/hooks/useDistanceText'
+import { useOutdated } from '@/hooks/useFreshness'
 import { useRouteTones } from '@/hooks/useRouteTones'
 
 interface Props {
@@ -14,18 +15,17 @@ interface Props {
   nextStop: string
   above?: string
   below?: string
-  outdated: boolean
 }
 
 export const VehicleRow = ({
   nextStop,
-  outdated,
   trip: { progress, route, waitingForIncoming },
   ...track
 }: Props) => {
   const { t } = useTranslation('trip')
   const { fill, onFill } = useRouteTones(route.color)
   const distanceText = useDistanceText()
+  const outdated = useOutdated()
   const seen = progress !== null && !outdated && !waitingForIncoming
 
   const where = () => {

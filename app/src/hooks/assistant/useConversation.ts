@@ -1,8 +1,7 @@
-import { parseReplySchema } from '@halfpast/contract/assistant'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 
-import { request } from '@/api/client'
+import { parseQuestion } from '@/api/assistant'
 import { useRiderLocation } from '@/hooks/location/useRiderLocation'
 import { readingAfter, type Reading } from '@/utils/assistant/reading'
 
@@ -25,11 +24,7 @@ export const useConversation = () => {
     setExchanges((all) => all.map((each) => (each.id === id ? { ...each, ...change(all) } : each)))
 
   const { mutate: read } = useMutation({
-    mutationFn: ({ text }: Exchange) =>
-      request(parseReplySchema, '/assistant/parse', {
-        json: { near: position, text },
-        method: 'post',
-      }),
+    mutationFn: ({ text }: Exchange) => parseQuestion(text, position),
     onError: (error, { id }) => update(id, () => ({ error })),
     onMutate: ({ id }) => update(id, () => ({ error: undefined })),
     onSuccess: (reply, { id, text }) => {

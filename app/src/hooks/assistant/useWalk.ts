@@ -1,11 +1,6 @@
 import type { LatLon } from '@halfpast/contract/geo'
 import { useQuery } from '@tanstack/react-query'
 
-import { fetchWalk } from '@/api/walk'
+import { walkQuery } from '@/api/walk'
 
-export const useWalk = (from: LatLon, to: LatLon) =>
-  useQuery({
-    queryFn: ({ signal }) => fetchWalk(from, to, signal),
-    queryKey: ['walk', from, to],
-    staleTime: Infinity,
-  })
+export const useWalk = (from: LatLon, to: LatLon) => useQuery(walkQuery(from, to))

@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 
 import { matchesQuery } from '@/api/groupQueries'
 import { queryClient } from '@/api/queryClient'
-import { openGroup } from '@/utils/groups/links'
+import { openGroup } from '@/navigation/groups'
 
 const forgetRoute = () => router.setParams({ routeId: undefined })
 

@@ -5,12 +5,12 @@ import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ApiRefusal } from '@/api/client'
+import { ApiRefusal, failureText } from '@/api/failures'
 import { sendPost } from '@/api/groupActions'
 import { SECOND_MS } from '@/constants/time'
 import { useClock } from '@/hooks/useNow'
+import { trueNow } from '@/stores/clock'
 import { editDraft, settleDraft, useDrafts } from '@/stores/drafts'
-import { failureText } from '@/utils/groups/text'
 
 /** A screen reader speaks each change of the countdown. */
 const COUNTDOWN_STEP_SEC = 5
@@ -29,7 +29,7 @@ export const useComposer = (groupId: string, { userId }: Profile) => {
   )
   const { error, isPending, mutate, reset } = useMutation({
     mutationFn: (post: NewPost) => sendPost(groupId, post),
-    onError: (refusal) => setAllowedAt(Date.now() + (waitOf(refusal) ?? 0) * SECOND_MS),
+    onError: (refusal) => setAllowedAt(trueNow() + (waitOf(refusal) ?? 0) * SECOND_MS),
     onSuccess: (post) => settleDraft(key, post),
   })
 

@@ -3,19 +3,19 @@ import { HOUR_MS, MINUTE_MS } from '@halfpast/contract/time'
 import { focusManager, onlineManager, useQuery } from '@tanstack/react-query'
 import { useEffect, useSyncExternalStore } from 'react'
 
-import { apiUrl } from '@/api/client'
 import { refreshGroups, showEvent } from '@/api/groupActions'
 import { postsQuery } from '@/api/groupQueries'
-import { socketEvents } from '@/api/groupSocket'
 import { useToken } from '@/hooks/account/useToken'
 import { useNow } from '@/hooks/useNow'
+import { usePlatform } from '@/platform/platform'
 import { endSession } from '@/stores/session'
 
 const onOnlineChange = (notify: () => void) => onlineManager.subscribe(notify)
 const onActiveChange = (notify: () => void) => focusManager.subscribe(notify)
 
-/** A group's posts, kept current over a socket while the app is active and online. */
+/** A group's posts, kept current by its events while the app is active and online. */
 export const useFeed = (groupId: string) => {
+  const { groupEvents } = usePlatform()
   const token = useToken()
   const now = useNow(MINUTE_MS)
   const online = useSyncExternalStore(onOnlineChange, () => onlineManager.isOnline())
@@ -25,12 +25,12 @@ export const useFeed = (groupId: string) => {
 
   useEffect(() => {
     if (!token || !online || !active) return undefined
-    return socketEvents(apiUrl(''))(groupId, token, {
+    return groupEvents(groupId, token, {
       onDrop: () => void refetch({ cancelRefetch: false }),
       onEnd: (reason) => void (reason === 'signedOut' ? endSession(token) : refreshGroups()),
       onEvent: (event) => showEvent(groupId, event),
     })
-  }, [active, groupId, online, refetch, token])
+  }, [active, groupEvents, groupId, online, refetch, token])
 
   const oldest = now - POST_LIFETIME_HOURS * HOUR_MS
   const posts = data?.posts.filter(({ createdAt }) => Date.parse(createdAt) >= oldest)

@@ -2,7 +2,7 @@ import type { Group, Post } from '@halfpast/contract/groups'
 import { useTranslation } from 'react-i18next'
 
 import { block, removeMember, removePost, reportPost, restorePost } from '@/api/groupActions'
-import type { SheetAction } from '@/components/groups/ActionSheet'
+import type { MenuAction } from '@/navigation/sheets'
 import { removalQuestion } from '@/utils/groups/text'
 
 /** What the rider may do about a post in this group. */
@@ -10,12 +10,12 @@ export const usePostActions = (group: Group, userId: string) => {
   const { t } = useTranslation('groups')
   const moderating = group.role === 'moderator'
 
-  return (post: Post): SheetAction[] => {
+  return (post: Post): MenuAction[] => {
     const name = post.displayName
     const byOther = post.userId !== userId
     const hidden = post.state === 'reported'
-    const actions: (SheetAction | false)[] = [
-      hidden && { icon: 'eye', label: t('post.restore'), run: () => restorePost(post.id) },
+    const actions: (MenuAction | false)[] = [
+      hidden && { icon: 'eye', label: t('post.restore'), task: () => restorePost(post.id) },
       byOther &&
         !hidden &&
         !post.reportedByMe && {
@@ -26,7 +26,7 @@ export const usePostActions = (group: Group, userId: string) => {
             confirmLabel: t('post.reportConfirm'),
             title: t('post.reportTitle'),
           },
-          run: () => reportPost(post.id),
+          task: () => reportPost(post.id),
         },
       byOther && {
         icon: 'ban',
@@ -36,7 +36,7 @@ export const usePostActions = (group: Group, userId: string) => {
           confirmLabel: t('post.blockConfirm'),
           title: t('post.blockTitle', { name }),
         },
-        run: () => block(post.userId),
+        task: () => block(post.userId),
       },
       moderating && {
         icon: 'trash-2',
@@ -46,14 +46,14 @@ export const usePostActions = (group: Group, userId: string) => {
           confirmLabel: t('members.remove'),
           title: t('post.removeTitle'),
         },
-        run: () => removePost(post.id),
+        task: () => removePost(post.id),
       },
       moderating &&
         byOther && {
           icon: 'user-x',
           label: t('members.removeNamed', { name }),
           question: removalQuestion(post),
-          run: () => removeMember(post),
+          task: () => removeMember(post),
         },
     ]
     return actions.filter((action) => action !== false)

@@ -6,6 +6,7 @@ import { fetchWalk } from '@/api/walk'
 import { SECOND_MS } from '@/constants/time'
 import type { Fix } from '@/platform/fixes'
 import { usePlatform } from '@/platform/platform'
+import { fromPhoneTime } from '@/stores/clock'
 import {
   advance,
   beginJourney,
@@ -38,7 +39,8 @@ export const useProgress = (legs: Leg[]) => {
 
   useEffect(
     () =>
-      watchFixes((latest) => {
+      watchFixes((reported) => {
+        const latest = { ...reported, atMs: fromPhoneTime(reported.atMs) }
         setFix(latest)
         setProgress((now) => advance(now, latest))
       }),

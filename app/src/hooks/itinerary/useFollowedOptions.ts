@@ -1,8 +1,9 @@
 import type { Itinerary, PlanReply } from '@halfpast/contract/plan'
 import { useState } from 'react'
 
-import { fetchTrip } from '@/api/trip'
+import { tripsQuery } from '@/api/trip'
 import { useLiveQuery, type LiveQuery } from '@/hooks/useLiveQuery'
+import { canFollow } from '@/utils/guidance/liveRide'
 import { follow } from '@/utils/plan/follow'
 import { allOptions, ridesOf } from '@/utils/plan/options'
 
@@ -25,16 +26,13 @@ export const useFollowedOptions = (
   if (known.reply !== plan.data) setKnown({ options, reply: plan.data })
 
   const shown = options[shownAt]
-  const dropped = shown && plan.data && !offered.has(shown.id) ? shown : undefined
+  const dropped =
+    shown && plan.data && !offered.has(shown.id) && ridesOf(shown).every(canFollow)
+      ? shown
+      : undefined
   const trips = useLiveQuery({
+    ...tripsQuery(dropped ? ridesOf(dropped) : []),
     enabled: dropped !== undefined,
-    queryFn: ({ signal }) =>
-      Promise.all(
-        (dropped ? ridesOf(dropped) : []).map(({ serviceDate, tripId }) =>
-          fetchTrip(tripId, serviceDate, signal),
-        ),
-      ),
-    queryKey: ['plan', 'trips', dropped?.id],
   })
 
   return options.map((option) =>

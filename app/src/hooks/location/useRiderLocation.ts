@@ -6,6 +6,7 @@ import { Accuracy, getCurrentPositionAsync } from 'expo-location'
 import { useLocationAccess } from '@/hooks/location/useLocationAccess'
 import { useLiveQuery } from '@/hooks/useLiveQuery'
 import { useClock } from '@/hooks/useNow'
+import { sincePhoneTime } from '@/stores/clock'
 
 export type RiderLocation =
   | { status: 'found'; position: LatLon }
@@ -31,7 +32,7 @@ export const useRiderLocation = (): RiderLocation => {
     queryKey: ['location', 'position'],
   })
 
-  const expired = useClock((now) => now - dataUpdatedAt > POSITION_LASTS_MS)
+  const expired = useClock(() => sincePhoneTime(dataUpdatedAt) > POSITION_LASTS_MS)
 
   if (access === 'denied') return { position: null, status: 'denied' }
   if (!data || expired) return { position: null, status: error ? 'unavailable' : 'finding' }

@@ -1,15 +1,5 @@
-import { mapStopsReplySchema } from '@halfpast/contract/network'
-import { DAY_MS } from '@halfpast/contract/time'
 import { useQuery } from '@tanstack/react-query'
 
-import { request } from '@/api/client'
+import { allStopsQuery } from '@/api/map'
 
-export const useAllStops = () =>
-  useQuery({
-    queryFn: async ({ signal }) => {
-      const { stops } = await request(mapStopsReplySchema, '/stops', { signal })
-      return stops.map(([id, , lat, lon]) => ({ id, lat, lon }))
-    },
-    queryKey: ['allStops'],
-    staleTime: DAY_MS,
-  }).data
+export const useAllStops = () => useQuery(allStopsQuery).data

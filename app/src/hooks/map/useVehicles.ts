@@ -1,10 +1,4 @@
-import { vehiclesReplySchema } from '@halfpast/contract/live'
-
-import { request } from '@/api/client'
+import { vehiclesQuery } from '@/api/map'
 import { useLiveQuery } from '@/hooks/useLiveQuery'
 
-export const useVehicles = () =>
-  useLiveQuery({
-    queryFn: ({ signal }) => request(vehiclesReplySchema, '/vehicles', { signal }),
-    queryKey: ['vehicles'],
-  }).data?.vehicles
+export const useVehicles = () => useLiveQuery(vehiclesQuery).data?.vehicles

@@ -1,19 +1,10 @@
 import type { LatLon } from '@halfpast/contract/geo'
-import { placeNameReplySchema } from '@halfpast/contract/places'
-import { skipToken, useQuery } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 
-import { request } from '@/api/client'
+import { pointNameQuery } from '@/api/places'
 
 /** A point under the name of what lies nearest it. */
 export const usePointName = (at: LatLon | null) => {
-  const point = at && { lat: at.lat, lon: at.lon }
-  const { data, isLoading } = useQuery({
-    queryFn: point
-      ? ({ signal }) =>
-          request(placeNameReplySchema, '/places/name', { json: { point }, method: 'post', signal })
-      : skipToken,
-    queryKey: ['places', 'name', point],
-    staleTime: Infinity,
-  })
+  const { data, isLoading } = useQuery(pointNameQuery(at))
   return { isNaming: isLoading, named: data?.place }
 }

@@ -2,8 +2,7 @@ import { metersBetween, type LatLon } from '@halfpast/contract/geo'
 import { useState } from 'react'
 
 import { useRiderLocation } from '@/hooks/location/useRiderLocation'
-import type { EndChoice, PlanForm } from '@/stores/plan'
-import type { Journey } from '@/utils/plan/journey'
+import type { EndChoice, Journey, PlanForm } from '@/utils/plan/journey'
 import { currentLocationAt } from '@/utils/plan/places'
 
 /** A position wanders this far while its owner stands still. */

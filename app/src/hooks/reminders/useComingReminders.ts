@@ -1,8 +1,8 @@
 import { useSchedule } from '@/hooks/reminders/useSchedule'
 import { useNow } from '@/hooks/useNow'
-import type { DepartureAlert } from '@/reminders/departureAlert'
 import { comingReminders } from '@/reminders/planReminders'
 import { useIssuedReminders } from '@/stores/issuedReminders'
+import type { DepartureAlert } from '@/utils/alerts/departureAlert'
 
 /** The next reminders of an alert, saved or not. */
 export const useComingReminders = (alert: DepartureAlert, limit: number) => {
@@ -13,6 +13,7 @@ export const useComingReminders = (alert: DepartureAlert, limit: number) => {
   )
   return {
     ...query,
+    schedule: query,
     data: query.data && comingReminders(alert, query.data, { now, limit, issued }),
   }
 }

@@ -1,27 +1,33 @@
 import { useNavigation } from 'expo-router'
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation'
-import { useRef, useState } from 'react'
+import { usePreventRemove } from 'expo-router/react-navigation'
+import { useRef } from 'react'
+import { useTranslation } from 'react-i18next'
 
-import { goBack } from '@/utils/goBack'
+import { goBack } from '@/navigation/goBack'
+import { confirmSheet } from '@/navigation/sheets'
 
-/** Holds back any way of leaving a changed form until the rider has answered a question. */
+/**
+ * Holds back any way of leaving a changed form until the rider has answered a question. Gives the way
+ * to leave unasked.
+ */
 export const useDiscardGuard = (isChanged: boolean) => {
+  const { t } = useTranslation('saved')
   const navigation = useNavigation()
-  const [held, setHeld] = useState<NavigationAction>()
   const mayLeave = useRef(false)
 
-  usePreventRemove(isChanged, ({ data: { action } }) =>
-    mayLeave.current ? navigation.dispatch(action) : setHeld(action),
-  )
+  usePreventRemove(isChanged, ({ data: { action } }) => {
+    const proceed = () => navigation.dispatch(action)
+    if (mayLeave.current) return proceed()
+    confirmSheet.open({
+      body: t('editor.discardHint'),
+      confirmLabel: t('editor.discard'),
+      onDone: proceed,
+      title: t('editor.discardQuestion'),
+    })
+  })
 
-  return {
-    isAsking: held !== undefined,
-    stay: () => setHeld(undefined),
-    leave: () => {
-      mayLeave.current = true
-      setHeld(undefined)
-      if (held) navigation.dispatch(held)
-      else goBack()
-    },
+  return () => {
+    mayLeave.current = true
+    goBack()
   }
 }

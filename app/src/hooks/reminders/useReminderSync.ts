@@ -2,12 +2,13 @@ import { focusManager, onlineManager } from '@tanstack/react-query'
 import { type Href, router } from 'expo-router'
 import { useEffect } from 'react'
 
+import { onSchedule } from '@/api/schedule'
 import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission'
 import { type Platform, usePlatform } from '@/platform/platform'
 import { dropUnusedReplies, SCHEDULE_POLL_MS } from '@/reminders/schedules'
 import { checkReminders, syncReminders } from '@/reminders/syncReminders'
 import { useAlerts } from '@/stores/alerts'
-import { keptSchedules } from '@/stores/keptReplies'
+import { useClockOffset } from '@/stores/clock'
 import { useSavedRoutes } from '@/stores/savedRoutes'
 
 const openPath = (path: string) => router.navigate(path as Href)
@@ -16,12 +17,14 @@ const watchReminders = (platform: Platform) => {
   const check = () => {
     if (focusManager.isFocused()) checkReminders(platform).catch(platform.reportCrash)
   }
+  const sync = () => void syncReminders(platform).catch(platform.reportCrash)
   const timer = setInterval(check, SCHEDULE_POLL_MS)
   const subscriptions = [
     ...[useAlerts, useSavedRoutes, focusManager, onlineManager].map((each) =>
       each.subscribe(check),
     ),
-    keptSchedules.store.subscribe(() => void syncReminders(platform).catch(platform.reportCrash)),
+    onSchedule(sync),
+    useClockOffset.subscribe(sync),
   ]
   check()
 

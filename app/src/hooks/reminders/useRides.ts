@@ -1,11 +1,10 @@
 import type { RidesQuery } from '@halfpast/contract/schedule'
-import { skipToken, useQuery } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 
-import { fetchRides } from '@/api/schedule'
+import { ridesQuery } from '@/api/schedule'
 
 export const useRides = (query: RidesQuery | undefined) =>
   useQuery({
-    queryKey: ['rides', query],
-    queryFn: query ? () => fetchRides(query) : skipToken,
+    ...ridesQuery(query),
     select: ({ rides }) => rides,
   })

@@ -1,13 +1,5 @@
-import { stopDetailSchema } from '@halfpast/contract/network'
-import { HOUR_MS } from '@halfpast/contract/time'
 import { useQuery } from '@tanstack/react-query'
 
-import { request } from '@/api/client'
+import { stopRoutesQuery } from '@/api/stops'
 
-export const useStopRoutes = (stopId: string) =>
-  useQuery({
-    queryFn: async ({ signal }) =>
-      (await request(stopDetailSchema, `/stops/${encodeURIComponent(stopId)}`, { signal })).routes,
-    queryKey: ['stopRoutes', stopId],
-    staleTime: HOUR_MS,
-  })
+export const useStopRoutes = (stopId: string) => useQuery(stopRoutesQuery(stopId))

@@ -1,12 +1,4 @@
-import { linesReplySchema } from '@halfpast/contract/trains'
-
-import { request } from '@/api/client'
-import { keptOffline } from '@/api/queryClient'
+import { linesQuery } from '@/api/trains'
 import { useLiveQuery } from '@/hooks/useLiveQuery'
 
-export const useLines = () =>
-  useLiveQuery({
-    ...keptOffline,
-    queryFn: ({ signal }) => request(linesReplySchema, '/trains/lines', { signal }),
-    queryKey: ['trains', 'lines'],
-  })
+export const useLines = () => useLiveQuery(linesQuery)

@@ -1,14 +1,5 @@
-import { onwardReplySchema, type TripReply } from '@halfpast/contract/live'
-
-import { request } from '@/api/client'
+import { onwardQuery } from '@/api/trip'
 import { useLiveQuery } from '@/hooks/useLiveQuery'
+import type { Run } from '@/utils/runs'
 
-export const useOnward = ({ serviceDate: date, tripId }: TripReply, call: number) =>
-  useLiveQuery({
-    queryFn: ({ signal }) =>
-      request(onwardReplySchema, `/trips/${encodeURIComponent(tripId)}/onward`, {
-        searchParams: { call, date },
-        signal,
-      }),
-    queryKey: ['onward', tripId, date, call],
-  })
+export const useOnward = (run: Run, call: number) => useLiveQuery(onwardQuery(run, call))

@@ -1,6 +1,6 @@
 import { create, get, isSupported } from 'react-native-passkeys'
 
-import type { Passkeys } from '../passkeys'
+import type { Passkeys } from '@/platform/passkeys'
 
 // iOS names a closed prompt in the error's code, and Android in its message.
 const nullIfClosed = (error: Error & { code?: string }) => {

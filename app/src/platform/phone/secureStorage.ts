@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store'
 
-import type { SecureStorage } from '../secureStorage'
+import type { SecureStorage } from '@/platform/secureStorage'
 
 // A backup restored to another phone must not bring the session with it.
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }

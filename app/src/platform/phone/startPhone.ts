@@ -1,7 +1,8 @@
 import Mapbox from '@rnmapbox/maps'
 import { captureException, init } from '@sentry/react-native'
 
-import { connectApi } from '@/api/client'
+import { apiUrl, connectApi } from '@/api/client'
+import { socketEvents } from '@/api/groupSocket'
 import { startBackgroundCheck } from '@/platform/phone/backgroundCheck'
 import { crashReportOptions } from '@/platform/phone/crashReportOptions'
 import { watchPhoneFixes } from '@/platform/phone/fixes'
@@ -27,6 +28,7 @@ export const startPhone = (extras?: Pick<Platform, 'AdSlot' | 'pushGateway'>): P
   void startMapbox()
 
   const platform = {
+    groupEvents: socketEvents(apiUrl('')),
     MapView: MapboxView,
     notifier: phoneNotifier,
     passkeys: phonePasskeys,

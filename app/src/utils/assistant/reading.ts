@@ -1,8 +1,7 @@
 import type { ParseReply } from '@halfpast/contract/assistant'
 import type { FoundPlace } from '@halfpast/contract/places'
 
-import type { EndChoice, PlanForm } from '@/stores/plan'
-import { NOW, type JourneyEndName } from '@/utils/plan/journey'
+import { NOW, type EndChoice, type JourneyEndName, type PlanForm } from '@/utils/plan/journey'
 import { barePlace } from '@/utils/plan/places'
 
 /** What a question was taken to mean, with the rider's corrections. An end that is null is still open. */

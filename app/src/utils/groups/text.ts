@@ -1,17 +1,7 @@
 import type { Group, Rider } from '@halfpast/contract/groups'
 import { t } from 'i18next'
 
-import { PasskeyFailure } from '@/api/account'
-import { ApiRefusal } from '@/api/client'
-
 const ns = 'groups'
-
-/** What to tell the rider about a failed action, or null if it hasn't failed. */
-export const failureText = (error: Error | null) => {
-  if (!error) return null
-  if (error instanceof ApiRefusal) return error.message
-  return t(error instanceof PasskeyFailure ? 'signIn.passkeyFailed' : 'failed', { ns })
-}
 
 export const riderName = ({ displayName }: Rider) => displayName ?? t('members.unnamed', { ns })
 

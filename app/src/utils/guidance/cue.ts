@@ -1,7 +1,7 @@
 import type { Mode } from '@halfpast/contract/network'
 import type { Turn } from '@halfpast/contract/walk'
 
-import type { ServiceState } from '@/utils/statusText'
+import type { Call } from '@/utils/calls/call'
 
 /** What guidance shows now, and what it has to say. */
 export interface Cue {
@@ -10,7 +10,7 @@ export interface Cue {
   detail: string
   /** The distance or the stops left on this leg. */
   remaining: string
-  service?: ServiceState
+  call?: Call
   /** Said once for each id. */
   speech: { id: string; text: string }[]
 }

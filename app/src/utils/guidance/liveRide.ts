@@ -4,26 +4,31 @@ import { MINUTE_MS } from '@halfpast/contract/time'
 import { walkSeconds } from '@halfpast/contract/walk'
 
 import { SECOND_MS } from '@/constants/time'
+import { arrivalCall, awaitedUntilMs, callMs, departureCall } from '@/utils/calls/call'
 import type { Progress } from '@/utils/guidance/progress'
 
 /** How long after its time a service counts as gone. An untracked one may only be late. */
 const GONE_AFTER_MS = { live: 2 * MINUTE_MS, scheduled: 5 * MINUTE_MS }
+
+/** A plan that version 1.0 kept does not say which of its trip's calls a ride uses. */
+export const canFollow = ({ fromCall }: RideLeg) => fromCall !== null
 
 /** A ride as its trip's latest data has it, or as it was planned when there is none. */
 export const liveRide = (leg: RideLeg, trip: TripReply | undefined) => {
   const stops: TripStop[] = trip?.stops ?? []
   const [onAt, offAt] = [leg.fromCall ?? -1, leg.toCall ?? -1]
   const [on, off] = [stops[onAt], stops[offAt]]
-  const departure = on ?? leg.departure
+  const departure = on ? departureCall(on) : leg.departure
+  const arrival = off ? arrivalCall(off) : leg.arrival
 
   return {
-    arrival: off ?? leg.arrival,
-    arrivesAtMs: Date.parse(off ? (off.expectedArrivalAt ?? off.scheduledArrivalAt) : leg.endAt),
+    arrival,
+    arrivesAtMs: callMs(arrival),
     /** Where it stops after the rider gets on, the rider's own stop last. Empty when unknown. */
     calls: on && off ? stops.slice(onAt + 1, offAt + 1).filter(({ skipped }) => !skipped) : [],
     cancelled: [trip?.cancelled, on?.skipped, off?.skipped].includes(true),
     departure,
-    leavesAtMs: Date.parse(departure.expectedAt ?? departure.scheduledAt),
+    leavesAtMs: callMs(departure),
     leg,
   }
 }
@@ -50,6 +55,7 @@ export const troubleAhead = (
   const missed = riding
     ? riding.arrivesAtMs + walkMs > catching.leavesAtMs
     : nowMs >
-      catching.leavesAtMs + GONE_AFTER_MS[catching.departure.expectedAt ? 'live' : 'scheduled']
+      awaitedUntilMs(catching.departure) +
+        GONE_AFTER_MS[catching.departure.expectedAt ? 'live' : 'scheduled']
   return missed ? ({ kind: riding ? 'willMiss' : 'missed', leg: catching.leg } as const) : null
 }

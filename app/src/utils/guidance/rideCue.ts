@@ -22,7 +22,7 @@ const boardingCue = ({ departure, leavesAtMs, leg }: LiveRide): Cue => {
     detail: t('guidance:waitAt', { stop: leg.from.name }),
     instruction,
     remaining,
-    service: departure,
+    call: departure,
     sign: leg.kind,
     speech: [{ id: 'board', text: `${instruction}. ${remaining}` }],
   }
@@ -51,7 +51,7 @@ export const rideCue = (ride: LiveRide, { aboard, alongMeters, legIndex, legs }:
     detail: calls.length > 0 ? t('guidance:stopsLeft', { count: stopsLeft }) : t('guidance:aboard'),
     instruction,
     remaining: t('guidance:arrives', { time: clockTime(arrivesAtMs) }),
-    service: arrival,
+    call: arrival,
     sign: leg.kind,
     speech: nearly ? [{ id: 'alight', text: instruction }] : [],
   }

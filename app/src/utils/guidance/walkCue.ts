@@ -3,8 +3,7 @@ import type { WalkLeg } from '@halfpast/contract/plan'
 import type { WalkStep } from '@halfpast/contract/walk'
 import { t } from 'i18next'
 
-import type { Units } from '@/stores/preferences'
-import { distanceText } from '@/utils/distanceText'
+import { distanceText, type Units } from '@/utils/distanceText'
 import type { Cue } from '@/utils/guidance/cue'
 import { metersAlong, pathOf } from '@/utils/guidance/path'
 

@@ -2,11 +2,11 @@ import type { Itinerary } from '@halfpast/contract/plan'
 import { adelaideDate, HOUR_MS, MINUTE_MS } from '@halfpast/contract/time'
 import { getFixedT } from 'i18next'
 
+import { statusText } from '@/utils/calls/present'
 import { badgesOf } from '@/utils/plan/badges'
 import { askedTimeMs, type Journey } from '@/utils/plan/journey'
 import { departMs, hasLeft, ridesOf } from '@/utils/plan/options'
 import { cautionsOf, dayName, factsText, spanText, tradeOffText } from '@/utils/plan/wording'
-import { statusText } from '@/utils/statusText'
 import { clockOf, countdownText } from '@/utils/timeText'
 
 const t = getFixedT(null, 'plan')

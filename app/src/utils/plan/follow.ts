@@ -3,8 +3,7 @@ import type { Itinerary, Leg, RideLeg } from '@halfpast/contract/plan'
 
 import { liveRide, type LiveRide } from '@/utils/guidance/liveRide'
 import { minutesBetween } from '@/utils/plan/wording'
-
-const iso = (ms: number) => new Date(ms).toISOString()
+import { isoOf } from '@/utils/timeText'
 
 const rideNow = ({
   arrival,
@@ -15,10 +14,10 @@ const rideNow = ({
   leg,
 }: LiveRide): RideLeg => ({
   ...leg,
-  arrival: { ...arrival, scheduledAt: leg.arrival.scheduledAt },
+  arrival,
   departure,
-  endAt: iso(arrivesAtMs),
-  startAt: iso(leavesAtMs),
+  endAt: isoOf(arrivesAtMs),
+  startAt: isoOf(leavesAtMs),
   stopsBetween:
     calls.length === 0
       ? leg.stopsBetween
@@ -45,7 +44,7 @@ export const follow = (option: Itinerary, trips: TripReply[]) => {
     const lengthMs = Date.parse(leg.endAt) - Date.parse(leg.startAt)
     const startMs =
       before?.arrivesAtMs ?? (after ? after.leavesAtMs - lengthMs : Date.parse(leg.startAt))
-    return { ...leg, endAt: iso(startMs + lengthMs), startAt: iso(startMs) }
+    return { ...leg, endAt: isoOf(startMs + lengthMs), startAt: isoOf(startMs) }
   })
   const departAt = legs[0]?.startAt ?? option.departAt
   const arriveAt = legs.at(-1)?.endAt ?? option.arriveAt

@@ -2,15 +2,14 @@ import type { LatLon } from '@halfpast/contract/geo'
 import type { Place } from '@halfpast/contract/network'
 import { t } from 'i18next'
 
-const hereName = () => t('currentLocation', { ns: 'plan' })
+import type { JourneyPlace } from '@/utils/plan/journey'
 
-export const currentLocationAt = (position: LatLon): Place => ({
+export const currentLocationAt = (position: LatLon): JourneyPlace => ({
   ...position,
-  name: hereName(),
+  isHere: true,
+  name: t('plan:currentLocation'),
   stopId: null,
 })
-
-export const isCurrentLocation = ({ name }: Place) => name === hereName()
 
 export const barePlace = ({ lat, lon, name, stopId }: Place): Place => ({ lat, lon, name, stopId })
 

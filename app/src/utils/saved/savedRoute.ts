@@ -57,8 +57,11 @@ export const firstRideOf = ({ departAt, legs }: Itinerary): FirstRide | null => 
   }
 }
 
-export const isSameJourney = (a: SavedJourney, b: SavedJourney) =>
+const isSameJourney = (a: SavedJourney, b: SavedJourney) =>
   a.modeFilter === b.modeFilter &&
   a.priority === b.priority &&
   metersBetween(a.origin, b.origin) < SAME_PLACE_METERS &&
   metersBetween(a.destination, b.destination) < SAME_PLACE_METERS
+
+export const routeFor = (routes: SavedRoute[], journey: SavedJourney) =>
+  routes.find((route) => isSameJourney(route, journey))

@@ -2,24 +2,9 @@ import type { Mode } from '@halfpast/contract/network'
 import type { BetweenReply, PairRide, Whereabouts } from '@halfpast/contract/trains'
 import { t } from 'i18next'
 
-import { isYetToLeave } from '@/utils/runs'
-import { statusText } from '@/utils/statusText'
 import { whenText } from '@/utils/trains/whenText'
 
-const joined = (parts: (string | false | null | undefined)[], separator: string) =>
-  parts.filter(Boolean).join(separator)
-
-export const rideState = ({ delaySec, skips, status }: PairRide) => ({
-  delaySec,
-  notStopping: skips !== null,
-  status,
-})
-
-export const ridesToCome = <Each extends PairRide>(
-  rides: Each[],
-  outdated: boolean,
-  nowMs: number,
-) => rides.filter(({ departAt }) => !outdated || isYetToLeave(Date.parse(departAt), nowMs))
+const joined = (parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ')
 
 export const whereText = ({ kind, station }: Whereabouts, mode: Mode) =>
   t(`trains:where.${kind}`, { mode, station })
@@ -37,39 +22,20 @@ export const rideDetail = (
     const next =
       pair.trains.slice(pair.trains.indexOf(ride)).find((other) => other.status !== 'cancelled') ??
       pair.later
-    return joined(
-      [
-        skips && t('trains:ride.skips', { station: pair[skips].name }),
-        next &&
-          t('trains:ride.nextLeaves', { mode: route.mode, when: whenText(next.departAt, today) }),
-      ],
-      ' · ',
-    )
+    return joined([
+      skips && t('trains:ride.skips', { station: pair[skips].name }),
+      next &&
+        t('trains:ride.nextLeaves', { mode: route.mode, when: whenText(next.departAt, today) }),
+    ])
   }
 
   const where = whereabouts
     ? whereText(whereabouts, route.mode)
     : status === 'scheduled' && t('trains:ride.untracked')
-  return joined(
-    [
-      pair.lines.length > 1 && route.name,
-      express && t('trains:ride.express'),
-      stopsBetween === 0
-        ? t('trains:ride.nonStop')
-        : t('trains:ride.stops', { count: stopsBetween }),
-      !outdated && ride !== pair.later && where,
-    ],
-    ' · ',
-  )
-}
-
-/** A row for a screen reader: a cancellation first, then its text as shown, which voice control needs. */
-export const rideLabel = (ride: PairRide, shown: (string | null)[], outdated: boolean) => {
-  const status = statusText(rideState(ride))
-  const cancelled = ride.status === 'cancelled'
-  const live = !cancelled && !outdated && ride.status !== 'scheduled'
-  return joined(
-    [cancelled && status, ride.route.name, ...shown, status, live && t('trains:ride.live')],
-    ', ',
-  )
+  return joined([
+    pair.lines.length > 1 && route.name,
+    express && t('trains:ride.express'),
+    stopsBetween === 0 ? t('trains:ride.nonStop') : t('trains:ride.stops', { count: stopsBetween }),
+    !outdated && ride !== pair.later && where,
+  ])
 }

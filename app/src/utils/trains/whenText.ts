@@ -1,7 +1,7 @@
-import { addDays, adelaideDate, adelaideInstant, clockTime, HOUR_MS } from '@halfpast/contract/time'
+import { addDays, adelaideDate, adelaideInstant, clockTime } from '@halfpast/contract/time'
 import { t } from 'i18next'
 
-import { countdownText, dayText } from '@/utils/timeText'
+import { dayText } from '@/utils/timeText'
 
 /** "today", "tomorrow" or "on Tue 6 Oct". */
 export const relativeDayText = (date: string, today: string) => {
@@ -18,12 +18,4 @@ export const whenText = (iso: string, today: string) => {
   return date === today
     ? t('trains:when.at', { time })
     : t('trains:when.atOn', { day: relativeDayText(date, today), time })
-}
-
-const LONGEST_COUNTDOWN_MS = 3 * HOUR_MS
-
-/** A countdown, or the day for a departure that is far off. Outdated times are not counted down to. */
-export const waitText = (atMs: number, nowMs: number, outdated: boolean) => {
-  if (atMs - nowMs > LONGEST_COUNTDOWN_MS) return dayText(atMs)
-  return outdated ? null : countdownText(atMs, nowMs)
 }

@@ -1,6 +1,4 @@
 import type { TripReply, TripStop } from '@halfpast/contract/live'
-import { statusOf } from '@halfpast/contract/status'
-import { secFromIso } from '@halfpast/contract/time'
 import { isExpress, shortStationName } from '@halfpast/contract/trains'
 import { t } from 'i18next'
 
@@ -26,24 +24,6 @@ export const tripSubtitle = ({ headsign, route: { mode, name } }: TripReply) => 
     t('trains:lineName', { name }),
     ...(isExpress(headsign) ? [t('trains:ride.express')] : []),
   ].join(' · ')
-}
-
-/** A call's time and status. `was` is the timetable's time, where that reads differently. */
-export const callTimes = (stop: TripStop, event: 'arrival' | 'departure') => {
-  const [scheduledAt, expectedAt] =
-    event === 'arrival'
-      ? [stop.scheduledArrivalAt, stop.expectedArrivalAt]
-      : [stop.scheduledAt, stop.expectedAt]
-  const cancelled = stop.status === 'cancelled'
-  const delaySec = expectedAt === null ? null : secFromIso(expectedAt) - secFromIso(scheduledAt)
-  const time = clockOf(cancelled ? scheduledAt : (expectedAt ?? scheduledAt))
-  return {
-    delaySec: delaySec ?? 0,
-    notStopping: stop.skipped,
-    status: statusOf(delaySec, cancelled),
-    time,
-    was: time === clockOf(scheduledAt) ? null : clockOf(scheduledAt),
-  }
 }
 
 export const likelyText = ({ likely }: TripStop) => {

@@ -1,0 +1,21 @@
+import { MINUTE_MS } from '@halfpast/contract/time'
+
+import { useOutdated } from '@/hooks/useFreshness'
+import { useClock, useNow } from '@/hooks/useNow'
+import { isStillListed, type Call } from '@/utils/calls/call'
+import { presentCall, waitText } from '@/utils/calls/present'
+
+/** A time and its status, as fresh as the nearest `<LiveScope>`. */
+export const useCall = (call: Call) => presentCall(call, useOutdated())
+
+export const useWait = (call: Call) => {
+  const outdated = useOutdated()
+  return useClock((now) => waitText(call, outdated, now))
+}
+
+/** A filter for calls. The server drops what has left, but an outdated list must go by the clock. */
+export const useIsListed = () => {
+  const outdated = useOutdated()
+  const now = useNow(MINUTE_MS)
+  return (call: Call) => !outdated || isStillListed(call, now)
+}

@@ -1,0 +1,12 @@
+import { router } from 'expo-router'
+
+import type { Run } from '@/utils/runs'
+
+export const openStop = (id: string) => router.push({ params: { id }, pathname: '/stop/[id]' })
+
+/** `from` and `to` are the stops or stations where the rider gets on and off. */
+export const openTrip = (run: Run, ride: { from?: string; to?: string; call?: number } = {}) =>
+  router.push({
+    params: { date: run.serviceDate, id: run.tripId, ...ride },
+    pathname: '/trip/[id]',
+  })
