@@ -8,6 +8,7 @@ export const map = {
     unavailable: 'Your phone can’t tell where you are just now.',
   },
   noStops: 'No stops near here. Move the map to find some.',
+  panel: { lower: 'Show more of the map', raise: 'Show more of the list' },
   search: 'Where to?',
   settings: 'Settings',
 } as const
