@@ -5,6 +5,7 @@ import { inRegion } from '@halfpast/contract/region'
 
 import type { Hit } from '../places/hits'
 import { Fit } from '../places/spelling'
+import { isEvent } from './events'
 
 /** A place that scores within this of the best might be the one meant. */
 const DOUBT_POINTS = 10
@@ -25,6 +26,26 @@ export const isPlausible = ({ place, coverage, worstFit }: Hit) =>
   coverage >= MOST_OF_A_NAME || (worstFit === Fit.exact && inRegion(place))
 
 const COMMON_KINDS = new Set<PlaceKind>(['venue', 'street', 'stop'])
+
+const SOMEONES_HOUSE =
+  /^(?:mum|dad|nan|nanna|nonna|pop|gran|grandma|grandpa|friend|sister|brother|parent)'?s?$/
+const HALF_A_NAME = 0.5
+const TELLING_WORD_LENGTH = 7
+
+/** One everyday word is no shop or street that only resembles it: "the party" is neither Party Hire nor Parry Street. */
+export const mayAnswerTo = (phrase: string, { place, worstFit, coverage, isNextDoor }: Hit) => {
+  // By its sort alone, or by half its name: "city low" is no shop with "Low" in its name.
+  // "The pandas at the zoo" is the zoo.
+  if (isNextDoor)
+    return (
+      !phrase.includes(' at the ') &&
+      worstFit === Fit.exact &&
+      (coverage === 0 || coverage >= HALF_A_NAME)
+    )
+  if (!COMMON_KINDS.has(place.kind) || phrase.includes(' ')) return true
+  if (isEvent(phrase) || SOMEONES_HOUSE.test(phrase)) return false
+  return worstFit === Fit.exact || phrase.length >= TELLING_WORD_LENGTH
+}
 
 /** Almost any word is the name of some shop, street or stop, so those must be named in more than one. */
 export const isConvincing = ({ place, coverage, worstFit, nameKey }: Hit) => {

@@ -1,3 +1,4 @@
+import { EVENT } from './events'
 import { GLUE } from './sentence'
 import { isNamingWord, mayBeName } from './vocabulary'
 
@@ -10,6 +11,8 @@ const SPELT_HOUR = new RegExp(
 )
 const BARE_NUMBER =
   /\b(at|by|before|after|around|about|from) (\d\d?)((?:[0-5]\d)?)(?:$| (?=(?:the )?(\S+)))/g
+
+const HOUR_OF_EVENT = new RegExp(`(?<=\\b(?:an?|my|our) )(1?\\d)([0-5]\\d)?(?= ${EVENT})`, 'g')
 
 /** "At 9 tomorrow" is a time, and "at 9 Wattle Street" is not. */
 const bareNumber = (whole: string, lead: string, hour: string, minutes: string, next = '') => {
@@ -31,4 +34,5 @@ export const withPlainTimes = (sentence: string) =>
     .replaceAll(/\bquarter to (\d\d?)/g, (_, hour: string) => `${Number(hour) - 1 || 12}:45`)
     .replaceAll(/\b(\d\d?)\.([0-5]\d)/g, '$1:$2')
     .replaceAll(/(?<=\d(?:[ap]m)?)[ -]?(?:ish|oclock)\b/g, '')
+    .replaceAll(HOUR_OF_EVENT, (_, hour: string, minutes = '00') => `${hour}:${minutes}`)
     .replaceAll(BARE_NUMBER, bareNumber)

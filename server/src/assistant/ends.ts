@@ -1,7 +1,10 @@
+import type { End } from '@halfpast/contract/assistant'
+
 import { anyOf, cue, says } from './cues'
+import { EVENT, isEvent } from './events'
 import { type Lead, leadOf } from './leads'
 import { namesAMode } from './modes'
-import { type Phrase, phrasesOf } from './phrases'
+import { isBareSort, type Phrase, phrasesOf } from './phrases'
 import { GLUE } from './sentence'
 import { isNamingWord } from './vocabulary'
 import { TIME } from './when'
@@ -13,13 +16,14 @@ type PlaceTests = {
   isSurelyPlace: (text: string) => boolean
 }
 
-const NOT_PLACES = new Set<Lead>(['maybeTo', 'thing', 'verb'])
+const NOT_PLACES = new Set<Lead>(['flight', 'maybeTo', 'thing', 'verb'])
 
 type Mention = Omit<Phrase, 'before'> & { lead: Lead }
 
 const ASKS_THE_WAY = cue(
   anyOf(`(?:get|getting|go|going)(?: me| us)? there, from, route, way, directions, far, fastest,
-    quickest, walking, transfers, appointment, interview`),
+    quickest, walking, transfers, appointment, appt, interview, start work, (?:get|getting|go|going) to`),
+  `${TIME}.*${EVENT}|${EVENT}.*${TIME}`,
 )
 
 /** What may stand between the two places of "Norwood to Glenelg". */
@@ -60,7 +64,10 @@ const mentionsOf = (sentence: string, tests: PlaceTests): Mention[] => {
       !AT_A_VENUE.test(phrase.before)
     ) {
       mentions.push({ text, lead, after: phrase.after })
-    } else if (tests.isPlace(text) && !tests.isSurelyPlace(last.text)) {
+    } else if (
+      tests.isPlace(text) &&
+      (isEvent(last.text) || isBareSort(last.text) || !tests.isSurelyPlace(last.text))
+    ) {
       Object.assign(last, { text, after: phrase.after })
     }
   }
@@ -69,9 +76,10 @@ const mentionsOf = (sentence: string, tests: PlaceTests): Mention[] => {
 
 /**
  * The origin and destination of a sentence, each '' when unsaid. Grammar finds them, so an unknown
- * place is still reported. Place search only settles what grammar leaves open.
+ * place is still reported. Place search only settles what grammar leaves open. A name
+ * on its own is the destination, unless the assistant has just `asked` for an end.
  */
-export const endsOf = (sentence: string, tests: PlaceTests) => {
+export const endsOf = (sentence: string, tests: PlaceTests, asked?: End) => {
   const mentions = mentionsOf(sentence, tests)
   const ledBy = (...leads: Lead[]) => mentions.filter(({ lead }) => leads.includes(lead))
   const sure = (some: Mention[]) => some.find(({ text }) => tests.isSurelyPlace(text))
@@ -88,6 +96,16 @@ export const endsOf = (sentence: string, tests: PlaceTests) => {
   origin ??= rider
   if (opener && /^to(?: the)?$/.test(opener.after) && !NOT_PLACES.has(opener.lead))
     origin ??= opener
+
+  const answer =
+    asked &&
+    (origin || destination ? sure : likeliest)(
+      ledBy('none', 'at').filter((mention) => mention !== origin),
+    )
+  if (answer) {
+    const ends = { origin: origin?.text ?? '', destination: destination?.text ?? '' }
+    return { ...ends, [asked]: ends[asked] || answer.text }
+  }
 
   const isTrip = origin !== undefined || says(sentence, ASKS_THE_WAY)
   if (isTrip || namesAMode(sentence)) destination ??= sure(ledBy('maybeTo'))

@@ -8,7 +8,10 @@ const RIDER = anyOf(`im, i am, we are, were, landed, landing, land, arrived, sta
 
 /** The first pattern that fits decides. */
 const LEADS = {
-  from: endingIn(`(?<!(?:am i|are we) )from, between, apart are, out of, (?:origin|home) is, origin,
+  // Where a flight goes is no end of the trip to the airport.
+  flight: endingIn('(?:flight|plane|fly|flying)(?: out)? to'),
+  from: endingIn(`from (?:my )?(?:work|home) ${AT},
+    (?<!(?:am i|are we) )from, between, apart are, out of, (?:origin|home) is, origin,
     (?:leav|depart|start|begin)\\w*(?: at| in| is)?, (?:get on|board|boarding) at`),
   // "Need to" leads to a verb more often than to a place.
   maybeTo: endingIn(`for, (?:switch|speak|talk|complain) to,
@@ -16,7 +19,8 @@ const LEADS = {
   to: endingIn(`to, into, towards?, reach, visit\\w*, check out, destination(?: is)?, wheres, where is,
     (?:arrive|arriving|be|get off|alight) (?:at|in), ending(?: up)?(?: at| in| is)?,
     (?:far|away|close|kms?|ks|kilomet\\w+|walk) (?:is|are), (?:am i|are we) from,
-    (?:get|drop) (?:me|us)(?: off)? ${AT}`),
+    (?:get|drop) (?:me|us)(?: off)? ${AT}, (?:to|be at|start) (?:my )?work ${AT},
+    meet (?:me |us |you )?at`),
   riderAt: endingIn(`${RIDER}(?: \\w+)? (?:${AT}|by)`),
   at: endingIn(AT),
   thing: endingIn('an?, any, some, my, his, her, their, take, taking, bring, bringing'),

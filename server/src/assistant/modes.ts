@@ -33,8 +33,11 @@ const COMPARES = cue(anyOf('(?:faster|quicker|slower|(?<!like (?:the )?\\w+ )bet
 
 export const namesAMode = (sentence: string) => says(sentence, MODE)
 
-/** One mode when only that is asked for, or only the other is refused. */
-export const modeFilterIn = (sentence: string): ModeFilter => {
+const ANY_MODE = cue(anyOf('any mode, all modes, either'))
+
+/** One mode when only that is asked for, or only the other is refused. Null when modes go unsaid. */
+export const modeFilterIn = (sentence: string): ModeFilter | null => {
+  if (!namesAMode(sentence)) return says(sentence, ANY_MODE) ? 'both' : null
   if (says(sentence, COMPARES)) return 'both'
 
   const asked = new Set<string>()

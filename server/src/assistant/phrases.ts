@@ -7,7 +7,7 @@ export type Phrase = { text: string; before: string; after: string }
 const JOINERS = /^(?:(?:of|and|at|in|on|,|-)(?: the)?|the)$/
 
 /** As "hotel" is, in "our hotel on North Terrace". */
-const isBareSort = (text: string) => /^\p{L}+$/u.test(text) && isNamingWord(text)
+export const isBareSort = (text: string) => /^\p{L}+$/u.test(text) && isNamingWord(text)
 
 export const phrasesOf = (sentence: string, isPlace: (text: string) => boolean): Phrase[] => {
   const runs: { words: string[]; before: string[] }[] = [{ words: [], before: [] }]

@@ -6,6 +6,7 @@ import { parseQuestion } from './parse'
 /** A regular expression is compiled on its first two uses, which would hold up a server in service. */
 const WARM_UP = [
   'Least walking from the airport to Norwood by 9 tomorrow, and no trains',
+  'Is the 190 or the Gawler line late? How long to walk home from work for a 6pm class',
   "I'm at 9 Jetty Rd. How far is the zoo, and is there a direct bus at 5pm on Sunday?",
 ]
 

@@ -14,9 +14,11 @@ const TOKEN = /[\p{L}\p{N}]+(?:(?:['/-]|(?<=\d)[:.](?=\d))[\p{L}\p{N}]+)*|[&@,.:
 /** Before these words, "2" is a number. */
 const BEFORE_A_NUMBER = /^(?:from|to|at|by|in|for|before|after|around|about|stop|zone|with|than)$/
 
-/** Rewords the phrases in which "stop", "end" or "point" would be taken for part of a name. */
+/** Rewords the phrases in which a question's word would be taken for part of a name, or the reverse. */
 const withPlainWording = (text: string) =>
   text
+    .replaceAll(/\b(to|from) the show\b(?! (?:at|in) (?:the )?[a-z])/g, '$1 the royal show')
+    .replaceAll(/\b(?:port|power) (?:game|match)\b/g, 'footy')
     .replaceAll(/\bnon[ -]?stop\b/g, 'direct')
     .replaceAll(
       /\b((?:does|do|will|which) (?:\w+ ){0,2}(?:bus|train|tram)\w*) stops? at\b/g,

@@ -43,6 +43,7 @@ const QUESTION_WORDS = wordsOf(`
   begin begins beginning ending board boarding alight based stranded sitting keen able supposed
   enjoy forget ignore exclude excluding um umm oi yo yep nah excuse kindly thankyou ty btw atm rn
   eta alternative alternatives itinerary speediest efficient vehicle vehicles seat hit
+  flight flights plane fly flying walkable due
 `)
 
 /** Beside a place's name, one of these makes it the name of another place. */

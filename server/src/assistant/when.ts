@@ -12,6 +12,7 @@ import {
 import { GB, type ParsedResult } from 'chrono-node/en'
 
 import { withPlainTimes } from './clockWords'
+import { ARRIVE, LEAVE, roleOfTime } from './deadline'
 
 /** Stands in a sentence where a time was. */
 export const TIME = '~'
@@ -31,8 +32,8 @@ const PART_OF_TODAY = /\bthis (?:morning|afternoon|evening)\b/
 const FIRST_SERVICE = /\b(?:first|earliest) (?:bus|train|tram|service)\b/
 const LAST_SERVICE = /(?<!missed the )\blast (?:bus|train|tram|service)\b/
 const HALF_OF_DAY_GIVEN = /\d ?[ap]m\b|\b0\d:|\b(?:noon|midday|midnight)\b/
-const ARRIVAL =
-  /\b(?:by|for|(?<!leave |leaving )before|no later than)(?: about| around)? $|\b(?:arriv\w+|be (?:at|in|there)|get(?:ting)? (?:there|in)|starts?|appointment|flight|meeting|class|exam|interview)\b(?!.*\b(?:leav|depart|land))/
+/** Chrono takes in the word that leads to a time. */
+const LEAD_TO_A_TIME = /^(?:at|from|on) /
 
 const dateOf = ({ start }: ParsedResult) =>
   `${start.get('year')}-${twoDigits(start.get('month')!)}-${twoDigits(start.get('day')!)}`
@@ -73,8 +74,12 @@ const hoursMeant = (text: string, clock: ParsedResult | undefined, onAnotherDay:
   return [hour, hour + 12].filter((meant) => meant >= EARLIEST_LIKELY_HOUR && meant < 24)
 }
 
-const instantMeant = (text: string, phrases: ParsedResult[], nowMs: number) => {
-  const clock = phrases.find(namesAnHour)
+const instantMeant = (
+  text: string,
+  phrases: ParsedResult[],
+  clock: ParsedResult | undefined,
+  nowMs: number,
+) => {
   if (clock?.tags().has('result/relativeDateAndTime')) return clock.date().getTime()
 
   const today = adelaideDate(nowMs)
@@ -92,6 +97,19 @@ const instantMeant = (text: string, phrases: ParsedResult[], nowMs: number) => {
     .find((instant) => instant > nowMs)
 }
 
+/** The time of day that counts. In "leave at 7 for a 9am class", the rider's own choice beats the class's. */
+const clockIn = (text: string, phrases: ParsedResult[]) => {
+  const clocks = phrases.filter(namesAnHour).map((clock) => {
+    const start = clock.index + (LEAD_TO_A_TIME.exec(clock.text)?.[0].length ?? 0)
+    return {
+      clock,
+      role: roleOfTime(text.slice(0, start), text.slice(clock.index + clock.text.length)),
+    }
+  })
+  const none = { clock: undefined, role: LAST_SERVICE.test(text) ? ARRIVE : LEAVE }
+  return clocks.find(({ role }) => role.marginMin === 0) ?? clocks[0] ?? none
+}
+
 /** Takes the time out of a sentence. It is null when none is said, or when it has already come. */
 export const takeTime = (
   sentence: string,
@@ -105,9 +123,7 @@ export const takeTime = (
     text,
   )
 
-  const ms = instantMeant(text, phrases, nowMs)
-  if (ms === undefined || ms <= nowMs) return { time: null, rest }
-  const clock = phrases.find(namesAnHour)
-  const arriveBy = clock ? ARRIVAL.test(text.slice(0, clock.index)) : LAST_SERVICE.test(text)
-  return { time: { at: isoFromSec(secFromMs(ms)), arriveBy }, rest }
+  const { clock, role } = clockIn(text, phrases)
+  const ms = (instantMeant(text, phrases, clock, nowMs) ?? nowMs) - role.marginMin * MINUTE_MS
+  return { time: ms > nowMs ? { at: isoFromSec(secFromMs(ms)), ...role } : null, rest }
 }

@@ -1,6 +1,7 @@
 import type { Priority } from '@halfpast/contract/plan'
 
 import { anyOf, cue, gap, says } from './cues'
+import { namesAMode } from './modes'
 
 const WALKING = anyOf('walk, walks, walking, walker, on foot, (?:my|the) (?:feet|legs)')
 const CHANGING = anyOf(`transfer\\w*, chang(?:e|es|ing|eovers?), interchanges, connections?,
@@ -32,8 +33,10 @@ const NO_WISH = cue(
   anyOf('change of plans?, direct (?:me|us)'),
 )
 
+const LESS_WALKING = cue(`${LESS}(?! ${CHANGING})${gap(4)}${WALKING}`)
+
 const PRIORITY_CUES: [Priority, RegExp][] = [
-  ['less_walking', cue(`${LESS}(?! ${CHANGING})${gap(4)}${WALKING}`)],
+  ['less_walking', LESS_WALKING],
   [
     'fewer_transfers',
     cue(
@@ -68,16 +71,30 @@ const NO_DISTANCE = cue(
   `${UNCONCERNED}${gap(2)}(?:far|distance)`,
 )
 
-export const wantsDistanceIn = (sentence: string): boolean =>
-  says(sentence.replaceAll(NO_DISTANCE, ','), DISTANCE)
+const WALKS_ALL_THE_WAY = cue(
+  `(?<!(?:matter|care|mind) )${anyOf('how (?:long|far|many (?:mins|minutes|kms?))')}${gap(6)}${anyOf('walk, walking, on foot')}`,
+  anyOf(`(?:can|could|should) (?:i|we|you) (?:just )?walk, (?:want to|wanna|going to|gonna) walk (?:to|from|there),
+    walkable, far to walk, walk(?:ing)? (?:time|distance|directions|route), (?:on|by) foot`),
+  '^walk(?:ing)?(?: me)? (?:to|from|home)\\b',
+  '\\bhow long\\b.* (?:walking|to walk|if (?:i|we) walk)(?: \\W)*$',
+)
 
-/** Of two wishes, the one that is said first. */
-export const priorityIn = (sentence: string): Priority => {
+export const asksToWalk = (sentence: string): boolean =>
+  says(sentence.replaceAll(DOES_NOT_MIND, ','), WALKS_ALL_THE_WAY) &&
+  !says(sentence, LESS_WALKING) &&
+  !namesAMode(sentence)
+
+export const wantsDistanceIn = (sentence: string): boolean =>
+  asksToWalk(sentence) || says(sentence.replaceAll(NO_DISTANCE, ','), DISTANCE)
+
+/** Of two wishes, the one that is said first. Null when none is said. */
+export const priorityIn = (sentence: string): Priority | null => {
   const wishes = sentence.replaceAll(DOES_NOT_MIND, ',').replaceAll(NO_WISH, ',')
   const [first] = PRIORITY_CUES.filter(([, pattern]) => says(wishes, pattern)).toSorted(
     ([, a], [, b]) => wishes.search(a) - wishes.search(b),
   )
   if (first) return first[0]
   if (says(wishes, ANY_WALKING) && !wantsDistanceIn(sentence)) return 'less_walking'
-  return says(wishes, HARD_TO_WALK) && !says(wishes, SPEED) ? 'less_walking' : 'fastest'
+  if (says(wishes, SPEED)) return 'fastest'
+  return says(wishes, HARD_TO_WALK) ? 'less_walking' : null
 }

@@ -59,12 +59,17 @@ export const withNextDoor = (
 
   const nextDoor = search(inArea).filter(
     ({ place, worstFit }) =>
-      worstFit >= Fit.unfinished &&
+      worstFit >= Fit.petName &&
       KINDS_IN_AN_AREA.has(place.kind) &&
       metersBetween(place, inArea.near) <= AREA_METERS,
   )
   return [
     ...hits,
-    ...nextDoor.map((hit) => ({ ...hit, score: hit.score + NEXT_DOOR_POINTS, streetKey: null })),
+    ...nextDoor.map((hit) => ({
+      ...hit,
+      score: hit.score + NEXT_DOOR_POINTS,
+      streetKey: null,
+      isNextDoor: true,
+    })),
   ]
 }

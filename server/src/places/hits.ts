@@ -14,6 +14,8 @@ export type Hit = Omit<Match, 'entry'> & {
   nameKey: string
   /** The `nameKey` of the street that it is or stands in, where that may be the street meant. */
   streetKey: string | null
+  /** It lies around the area that some of the words name, and matches only the others. */
+  isNextDoor?: boolean
 }
 
 export const MAX_HITS = 10

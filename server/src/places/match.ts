@@ -2,9 +2,9 @@ import { type LatLon, metersBetween } from '@halfpast/contract/geo'
 import type { PlaceKind } from '@halfpast/contract/places'
 import { inCity } from '@halfpast/contract/region'
 
-import { indexInSorted } from '../util/sorted'
-import { Fit, meaningsOf } from './spelling'
-import { kindAt, type PlaceTable, pointOf, Role } from './table'
+import { countBelow, indexInSorted } from '../util/sorted'
+import { Fit, listTypos, type Meanings, meaningsOf, typoFit } from './spelling'
+import { kindAt, openingOf, type PlaceTable, pointOf, Role } from './table'
 
 /** An entry in which every typed word found a term of its own. */
 export type Match = {
@@ -16,7 +16,13 @@ export type Match = {
   worstFit: number
 }
 
-export type Query = { words: string[]; near: LatLon; kind?: PlaceKind }
+export type Query = {
+  words: string[]
+  near: LatLon
+  kind?: PlaceKind
+  /** Finds nothing in a table where each word is in more names than this, as "st" and "road" are. */
+  maxEntries?: number
+}
 
 /** How much of a name a term makes up, by its `Role`. */
 const ROLE_WEIGHT = [1, 0.3, 0, 0]
@@ -34,7 +40,10 @@ const MAX_MATCHES = 60
 /** A street this near the rider comes before the city's, and the city's before any other. */
 export const LOCAL_METERS = 3000
 
-const matchEntry = (table: PlaceTable, entry: number, fits: Uint8Array[]): Match | null => {
+/** A word's `Meanings`, with the listed ones laid out by term. */
+type WordFits = Pick<Meanings, 'typos'> & { listed: Uint8Array }
+
+const matchEntry = (table: PlaceTable, entry: number, fits: WordFits[]): Match | null => {
   const { entryTerm, entryRole } = table
   const first = table.entryFirst[entry]!
   const end = table.entryFirst[entry + 1]!
@@ -45,11 +54,11 @@ const matchEntry = (table: PlaceTable, entry: number, fits: Uint8Array[]): Match
   let worstFit: number = Fit.exact
   let onlyLocality = true
 
-  for (const fitOfTerm of fits) {
+  for (const { listed, typos } of fits) {
     let best = -1
     let bestFit = 0
     for (let at = first; at < end; at++) {
-      const fit = fitOfTerm[entryTerm[at]!]!
+      const fit = listed[entryTerm[at]!] || (typos ? typoFit(table, typos, entryTerm[at]!) : 0)
       if (fit > bestFit && !(taken & (1 << (at - first)))) {
         best = at
         bestFit = fit
@@ -77,9 +86,9 @@ const matchEntry = (table: PlaceTable, entry: number, fits: Uint8Array[]): Match
   return { entry, score: score + COVERAGE_POINTS * coverage, coverage, worstFit }
 }
 
-const entryCountOf = ({ termFirst }: PlaceTable, meanings: Map<number, number>) => {
+const entryCountOf = ({ termFirst }: PlaceTable, { fitByTerm }: Meanings) => {
   let count = 0
-  for (const term of meanings.keys()) count += termFirst[term + 1]! - termFirst[term]!
+  for (const term of fitByTerm.keys()) count += termFirst[term + 1]! - termFirst[term]!
   return count
 }
 
@@ -92,22 +101,25 @@ const metersTo = (table: PlaceTable, place: number, near: LatLon) => {
 }
 
 /** The best matches in one table, best first. */
-export const matchTable = (table: PlaceTable, { words, near, kind }: Query): Match[] => {
-  const meanings: Map<number, number>[] = []
-  for (const [i, word] of words.entries()) {
-    meanings.push(meaningsOf(table, word, i === words.length - 1))
-    if (meanings[i]!.size === 0) return []
-  }
-  const fits = meanings.map((fitByTerm) => {
-    const fitOfTerm = new Uint8Array(table.terms.length)
-    for (const [term, fit] of fitByTerm) fitOfTerm[term] = fit
-    return fitOfTerm
-  })
+export const matchTable = (
+  table: PlaceTable,
+  { words, near, kind, maxEntries = Infinity }: Query,
+): Match[] => {
+  const meanings = words.map((word, i) => meaningsOf(table, word, i === words.length - 1))
   // Every word must match, so only the entries of the rarest need a look.
-  const [rarest] = meanings.toSorted((a, b) => entryCountOf(table, a) - entryCountOf(table, b))
+  const counts = meanings.map((each) => entryCountOf(table, each))
+  const rarest = meanings[counts.indexOf(Math.min(...counts))]
+  if (!rarest) return []
+  listTypos(table, rarest)
+  if (rarest.fitByTerm.size === 0 || entryCountOf(table, rarest) > maxEntries) return []
 
+  const fits = meanings.map(({ fitByTerm, typos }) => {
+    const listed = new Uint8Array(table.terms.length)
+    for (const [term, fit] of fitByTerm) listed[term] = fit
+    return { listed, typos }
+  })
   const best: Match[] = []
-  for (const term of rarest?.keys() ?? []) {
+  for (const term of rarest.fitByTerm.keys()) {
     for (let i = table.termFirst[term]!; i < table.termFirst[term + 1]!; i++) {
       const entry = table.termEntry[i]!
       const place = table.entryPlace[entry]!
@@ -138,7 +150,7 @@ export const nameKeyOf = (table: PlaceTable, entry: number): string => {
 
 /** The places of which the terms are a whole name. It is far quicker than a search. */
 export const placesNamed = (table: PlaceTable, terms: string[]): number[] => {
-  const { entryFirst, entryPlace, entryRole, entryTerm, termEntry, termFirst } = table
+  const { entryFirst, entryPlace, entryRole, entryTerm, opening, openingEntry } = table
   const ids: number[] = []
   for (const term of terms) {
     ids.push(indexInSorted(table.terms, term))
@@ -148,11 +160,15 @@ export const placesNamed = (table: PlaceTable, terms: string[]): number[] => {
   const isNamed = (entry: number) => {
     const first = entryFirst[entry]!
     const inName = (at: number) => at < entryFirst[entry + 1]! && entryRole[at]! <= Role.minor
-    if (entryTerm[first] !== ids[0] || inName(first + ids.length)) return false
-    return ids.every((id, i) => inName(first + i) && entryTerm[first + i] === id)
+    return (
+      !inName(first + ids.length) &&
+      ids.every((id, i) => inName(first + i) && entryTerm[first + i] === id)
+    )
   }
-  const [fewest] = ids
-    .map((id) => termEntry.subarray(termFirst[id], termFirst[id + 1]))
-    .toSorted((a, b) => a.length - b.length)
-  return Array.from(fewest?.filter(isNamed) ?? [], (entry) => entryPlace[entry]!)
+  const wanted = openingOf(ids[0] ?? -1, ids[1])
+  const places: number[] = []
+  for (let at = countBelow(opening, wanted); opening[at] === wanted; at++) {
+    if (isNamed(openingEntry[at]!)) places.push(entryPlace[openingEntry[at]!]!)
+  }
+  return places
 }

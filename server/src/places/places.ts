@@ -30,9 +30,9 @@ const withSuburb = (timetable: Timetable, place: FoundPlace): FoundPlace => {
 type Indexed = Sources & TimetableIndex & { timetable: Timetable }
 
 export const placesOf = (current: () => Indexed) => ({
-  search: (text: string, near?: LatLon | null) =>
-    searchPlaces(current(), text, near && inRegion(near) ? near : CITY_CENTRE).map((hit) =>
-      Object.assign(hit, { place: withSuburb(current().timetable, hit.place) }),
+  search: (text: string, near?: LatLon | null, maxEntries?: number) =>
+    searchPlaces(current(), text, near && inRegion(near) ? near : CITY_CENTRE, maxEntries).map(
+      (hit) => Object.assign(hit, { place: withSuburb(current().timetable, hit.place) }),
     ),
   routesNamedBy: (text: string) => routesNamedBy(current().catalogue, text),
   routesMatching: (text: string) => routesMatching(current().catalogue, text),

@@ -49,20 +49,26 @@ const repeats = ({ place, nameKey }: Hit, better: Hit) => {
 }
 
 /** The places that a text may mean, best first, and each once. */
-export const searchPlaces = (sources: Sources, typed: string, near: LatLon): Hit[] => {
+export const searchPlaces = (
+  sources: Sources,
+  typed: string,
+  near: LatLon,
+  maxEntries?: number,
+): Hit[] => {
   const text = typed.replace(STATE_AND_POSTCODE, '')
   const words = plainWords(text)
   if (words.length > MAX_WORDS) return []
 
-  const hits = withNextDoor(sources, { words, near }, (query) => nameHits(sources, query))
+  const whole = { words, near, maxEntries }
+  const hits = withNextDoor(sources, whole, (query) => nameHits(sources, query))
   const address = splitAddress(text)
   if (address) {
-    const street = { words: plainWords(address.street), near }
+    const street = { ...whole, words: plainWords(address.street) }
     hits.push(
       ...withNextDoor(sources, street, (query) => addressHits(sources, query, address.number)),
     )
   }
-  if (sources.gazetteer) hits.push(...cornerHits(sources.gazetteer.corners, text, near))
+  if (sources.gazetteer) hits.push(...cornerHits(sources.gazetteer.corners, text, whole))
 
   liftLocalStreets(hits, near)
   hits.sort((a, b) => b.score - a.score)

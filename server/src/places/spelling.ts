@@ -28,34 +28,47 @@ export const swapsOf = (word: string) =>
     (_, i) => `${word.slice(0, i)}${word[i + 1]}${word[i]}${word.slice(i + 2)}`,
   )
 
-const withoutLowestBit = (bits: number) => bits & (bits - 1)
-
-const hasMoreBits = (bits: number, most: 1 | 2) =>
-  withoutLowestBit(most === 1 ? bits : withoutLowestBit(bits)) !== 0
-
-/** The terms within one or two edits of a word, each with its `Fit`. */
-const typosOf = ({ terms, termLetters }: PlaceTable, word: string, most: 1 | 2) => {
-  const typed = lettersOf(word)
-  const found: [id: number, fit: number][] = []
-  for (let id = 0; id < termLetters.length; id++) {
-    const letters = termLetters[id]!
-    if (hasMoreBits(typed & ~letters, most) || hasMoreBits(letters & ~typed, most)) continue
-    const term = terms[id]!
-    if (Math.abs(term.length - word.length) > most) continue
-    // A short word with another first letter is another word.
-    if (word.length < RHYME_LENGTH && term.slice(1) === word.slice(1)) continue
-    const edits = distance(word, term)
-    if (edits <= most) found.push([id, edits === 2 ? Fit.twoTypos : Fit.oneTypo])
-  }
-  return found
+const countBits = (bits: number) => {
+  const pairs = bits - ((bits >>> 1) & 0x55555555)
+  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333)
+  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24
 }
 
-/** The terms that a typed word may mean, each with its `Fit`. A number means only itself. */
-export const meaningsOf = (table: PlaceTable, word: string, isLast: boolean) => {
+/** What a typed word may mean in one table. */
+export type Meanings = {
+  /** The terms that a look-up finds, each with its `Fit`. */
+  fitByTerm: Map<number, number>
+  /** Null for a word that must be spelt right. */
+  typos: Typos | null
+}
+
+/** A word, its `lettersOf`, and the most edits that are forgiven in it. */
+type Typos = { word: string; letters: number; most: number }
+
+/** The `Fit` of a term as a typo, or 0. */
+export const typoFit = (
+  { terms, termLetters }: PlaceTable,
+  { word, letters, most }: Typos,
+  id: number,
+) => {
+  // An edit takes away at most one letter, and brings at most one.
+  const others = termLetters[id]!
+  if (countBits(letters & ~others) > most || countBits(others & ~letters) > most) return 0
+  const term = terms[id]!
+  if (Math.abs(term.length - word.length) > most) return 0
+  // A short word with another first letter is another word.
+  if (word.length < RHYME_LENGTH && term.slice(1) === word.slice(1)) return 0
+  const edits = distance(word, term)
+  if (edits > most) return 0
+  return edits === 2 ? Fit.twoTypos : Fit.oneTypo
+}
+
+/** A number means only itself. */
+export const meaningsOf = (table: PlaceTable, word: string, isLast: boolean): Meanings => {
   const { terms } = table
-  const meanings = new Map<number, number>()
+  const fitByTerm = new Map<number, number>()
   const add = (id: number, fit: number) => {
-    if (id >= 0 && fit > (meanings.get(id) ?? 0)) meanings.set(id, fit)
+    if (id >= 0 && fit > (fitByTerm.get(id) ?? 0)) fitByTerm.set(id, fit)
   }
   const addLonger = (start: string, fit: number) => {
     for (let id = countBelow(terms, start); terms[id]?.startsWith(start); id++) add(id, fit)
@@ -63,18 +76,29 @@ export const meaningsOf = (table: PlaceTable, word: string, isLast: boolean) => 
 
   const term = termOf(word)
   add(indexInSorted(terms, term), Fit.exact)
-  if (/\d/.test(word)) return meanings
-  const isKnown = meanings.size > 0
+  if (/\d/.test(word)) return { fitByTerm, typos: null }
+  const isKnown = fitByTerm.size > 0
 
   if (isLast || word.length > 2) addLonger(word, isLast ? Fit.unfinished : Fit.shortened)
   const syllable = PET_NAME.exec(word)?.[1]
   if (syllable) addLonger(syllable, Fit.petName)
-  if (word.length >= ONE_TYPO_LENGTH) {
-    for (const swap of swapsOf(word)) add(indexInSorted(terms, termOf(swap)), Fit.oneTypo)
-    const most = word.length >= TWO_TYPOS_LENGTH && !isKnown ? 2 : 1
-    for (const [id, fit] of typosOf(table, term, most)) add(id, fit)
+  if (word.length < ONE_TYPO_LENGTH) return { fitByTerm, typos: null }
+
+  for (const swap of swapsOf(word)) add(indexInSorted(terms, termOf(swap)), Fit.oneTypo)
+  const most = word.length >= TWO_TYPOS_LENGTH && !isKnown ? 2 : 1
+  return { fitByTerm, typos: { word: term, letters: lettersOf(term), most } }
+}
+
+/** Adds every typo to `fitByTerm`. It reads all the terms, so a search does it for one of its words only. */
+export const listTypos = (table: PlaceTable, { fitByTerm, typos }: Meanings) => {
+  if (!typos) return
+  const { termLetters } = table
+  const { letters, most } = typos
+  for (let id = countBelow(table.terms, 'a'), end = termLetters.length; id < end; id++) {
+    if (countBits(letters ^ termLetters[id]!) > 2 * most) continue
+    const fit = typoFit(table, typos, id)
+    if (fit > 0 && !fitByTerm.has(id)) fitByTerm.set(id, fit)
   }
-  return meanings
 }
 
 /** The same words with a space taken out ("mc laren") or put in ("teatree"), where that makes known words. */

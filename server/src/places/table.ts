@@ -46,6 +46,9 @@ export type PlaceTable = {
   /** The entries that have term t are `termEntry[termFirst[t] .. termFirst[t + 1])`. */
   termFirst: Int32Array
   termEntry: Uint32Array
+  /** The `openingOf` each entry's name, in rising order, and the entry that has it. */
+  opening: Float64Array
+  openingEntry: Uint32Array
 }
 
 /** Matching marks an entry's terms in the bits of one number. */
@@ -57,6 +60,9 @@ export const lettersOf = (word: string) => {
   for (let i = 0; i < word.length; i++) letters |= 1 << (word.charCodeAt(i) % 32)
   return letters
 }
+
+/** The first two terms of a name, as one number. */
+export const openingOf = (first: number, second = -1) => first * 2 ** 24 + second
 
 export const placeTableOf = (records: readonly PlaceRecord[]): PlaceTable => {
   const entriesByTerm = new Map<string, number[]>()
@@ -88,6 +94,13 @@ export const placeTableOf = (records: readonly PlaceRecord[]): PlaceTable => {
   const terms = [...entriesByTerm.keys()].toSorted()
   const termIds = new Map(terms.map((term, id) => [term, id]))
   const postings = terms.map((term) => entriesByTerm.get(term)!)
+  const entryIds = entryTerm.map((term) => termIds.get(term)!)
+  const openings = entryPlace.map((_, entry) => {
+    const first = entryFirst[entry]!
+    const hasSecond = first + 1 < entryFirst[entry + 1]! && entryRole[first + 1]! <= Role.minor
+    return openingOf(entryIds[first] ?? 0, hasSecond ? entryIds[first + 1] : undefined)
+  })
+  const byOpening = [...openings.keys()].toSorted((a, b) => openings[a]! - openings[b]!)
   const kinds = records.map(({ kind }) => placeKindSchema.options.indexOf(kind))
   const column = <Key extends keyof PlaceRecord>(key: Key) => records.map((record) => record[key])
   return {
@@ -100,15 +113,17 @@ export const placeTableOf = (records: readonly PlaceRecord[]): PlaceTable => {
     lon: sharedCopy(Float64Array, column('lon')),
     entryPlace: sharedCopy(Uint32Array, entryPlace),
     entryFirst: sharedCopy(Uint32Array, entryFirst),
-    entryTerm: sharedCopy(
-      Uint32Array,
-      entryTerm.map((term) => termIds.get(term)!),
-    ),
+    entryTerm: sharedCopy(Uint32Array, entryIds),
     entryRole: sharedCopy(Uint8Array, entryRole),
     terms,
     termLetters: sharedCopy(Int32Array, terms.map(lettersOf)),
     termFirst: startsOf(postings.map(({ length }) => length)),
     termEntry: sharedCopy(Uint32Array, postings.flat()),
+    opening: sharedCopy(
+      Float64Array,
+      byOpening.map((entry) => openings[entry]!),
+    ),
+    openingEntry: sharedCopy(Uint32Array, byOpening),
   }
 }
 
