@@ -32,8 +32,8 @@ const ROUTES = [
 export type ServerOptions = AppOptions & Pick<Context, 'mailer'>
 
 /**
- * A server that is ready to listen, having read each feed once. If neither the feed nor the cache
- * gave a timetable, it keeps trying and answers 503 meanwhile. `app.close()` ends all its work.
+ * A server that is ready to listen, on the cached timetable or else the feed's. If neither gave
+ * one, it keeps trying and answers 503 meanwhile. `app.close()` ends all its work.
  */
 export const buildServer = async (options: ServerOptions) => {
   const { settings, clock, mailer } = options
@@ -56,11 +56,12 @@ export const buildServer = async (options: ServerOptions) => {
   app.register(healthRoutes, {
     context,
     feedTimes: () => ({ timetable: timetable.confirmedSec(), ...live.feedTimes() }),
+    matchedShares: live.matchedShares,
   })
   for (const routes of ROUTES) app.register(routes, { context })
   await app.ready()
 
-  await timetable.refresh()
-  await live.refresh()
+  await timetable.start()
+  await live.start()
   return { app, context }
 }

@@ -42,6 +42,7 @@ describe('files as they are really saved', () => {
     ['a header in capitals', (text) => text.replace(/.*/, (header) => header.toUpperCase())],
     ['a comma after each row', (text) => text.replaceAll(/(?<=\n.+)\n/g, ',\n')],
     ['whole numbers with a point', (text) => text.replaceAll(/(?<=,\d)(?=,)/g, '.0')],
+    ['rows without their last, empty cells', (text) => text.replaceAll(/,+$/gm, '').trimEnd()],
     ['hours of one digit', (text) => text.replaceAll(/\b0(\d:\d\d:)/g, '$1')],
   ])('%s', (_, change) => {
     expect(timetableOf(NETWORK, rewritten(change))).toEqual(clean)
@@ -56,19 +57,14 @@ describe('files as they are really saved', () => {
   })
 })
 
-describe('a broken feed is refused with the file, line and cause', () => {
+describe('a cut-off or largely broken feed is refused with the file, line and cause', () => {
   test.each<[string, string | RegExp, string, string]>([
     ['stop_times.txt', '08:10:00', '8.10am', ', line 3: "8.10am" is not a time like 08:30:00'],
     ['stop_times.txt', /08:20/g, '07:20', ", line 4: the trip's times run backwards"],
     ['stop_times.txt', ',B,', ',X,', ', line 3: there is no stop "X"'],
     ['stop_times.txt', ',B,2', ',B,1', ', line 3: the trip has this stop_sequence twice'],
     ['stop_times.txt', /08:00:00/g, '', ', line 2: the first and last stops of a trip need times'],
-    [
-      'stop_times.txt',
-      /09:10:00.*/s,
-      '09:1',
-      ', line 6: the row has 2 values, and the header has 8',
-    ],
+    ['stop_times.txt', /09:10:00.*/s, '09:1', ', line 6: the file is cut off'],
     [
       'stop_times.txt',
       /t2.*/s,
@@ -110,7 +106,7 @@ describe('a broken feed is refused with the file, line and cause', () => {
     const zip = await gtfsZipOf(NETWORK, {
       'shapes.txt': `shape_id,shape_pt_lat,shape_pt_lon,shape_pt_sequence\n${rows}s,-34.9`,
     })
-    await expect(imported(zip)).rejects.toThrow('shapes.txt, line 200002: the row has 2 values')
+    await expect(imported(zip)).rejects.toThrow('shapes.txt, line 200002: the file is cut off')
   })
 
   test('two feeds in one zip', async () => {

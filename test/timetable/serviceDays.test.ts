@@ -65,6 +65,47 @@ test('a service runs on its first and last dates, and not beyond', () => {
   expect(lastServiceDate(timetable)).toBe('2027-03-03')
 })
 
+test.each([
+  ['days that are not its weekdays', 'days=weekdays from=2027-03-06 to=2027-03-21', ''],
+  [
+    'removed days',
+    'days=weekdays from=2027-03-05 to=2027-03-22 remove=2027-01-26,2027-03-05,2027-03-22',
+    '',
+  ],
+  [
+    'holidays long before and after',
+    'days=weekdays from=2027-03-08 to=2027-03-19 add=2027-01-26,2027-12-25',
+    '',
+  ],
+  [
+    'a calendar that no trip uses',
+    'days=weekdays from=2027-03-08 to=2027-03-19',
+    'service unused days=daily',
+  ],
+  [
+    'one leftover trip',
+    'days=weekdays from=2027-03-08 to=2027-03-19',
+    'route 1\n A B\n 08:00 08:10',
+  ],
+])('the first and last days are those of real service, without %s', (_, calendar, more) => {
+  const { span } = timetableOf(`
+    service main ${calendar}
+    route 100 service=main
+      A      B
+      08:00  08:10  every=10 until=18:00
+    ${more}`)
+  expect(span).toEqual({ first: '2027-03-08', last: '2027-03-19' })
+})
+
+test('added days close to the rest are real service', () => {
+  const { span } = timetableOf(`
+    service main days=weekdays from=2027-03-08 to=2027-03-19 add=2027-03-05,2027-04-01
+    route 100 service=main
+      A      B
+      08:00  08:10`)
+  expect(span).toEqual({ first: '2027-03-05', last: '2027-04-01' })
+})
+
 test("a block's next and previous trips are those of the same day", () => {
   const timetable = timetableOf(`
     route 100 block=b1

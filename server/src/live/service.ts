@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises'
+
 import { secFromMs } from '@halfpast/contract/time'
 import type { FastifyBaseLogger } from 'fastify'
 
@@ -10,11 +12,14 @@ import { FEED_NAMES, FEED_PATHS, type FeedName } from './decode/message'
 import type { Experience } from './learn/experience'
 import { emptySnapshot } from './snapshot'
 
-/** Polling starts with the first `refresh`. */
 type LiveService = LiveSource & {
+  /** Starts polling, and waits a little for the first messages. */
+  start: () => Promise<void>
   stop: () => Promise<void>
   /** The stamp of each feed's latest data that was of use, in epoch seconds. */
   feedTimes: () => Record<FeedName, number | null>
+  /** How much of each latest message fits the timetable, or null if it names no run. */
+  matchedShares: () => Record<keyof LiveState['reception'], number | null>
 }
 
 type LiveOptions = {
@@ -36,6 +41,8 @@ export const POLL_MS: Record<FeedName, number> = {
 const LONGEST_RETRY_MS = 60_000
 /** Old data must expire on time even while no feed answers. */
 const AGEING_MS = 15_000
+/** A hanging feed must not keep the timetable from riders. */
+const START_WAIT_MS = 3000
 export const FEED_LIMITS = { timeoutMs: 10_000, maxBytes: 20_000_000 }
 
 export const createLive = (options: LiveOptions): LiveService => {
@@ -47,11 +54,30 @@ export const createLive = (options: LiveOptions): LiveService => {
   // A refresh publishes its three feeds together, so the result does not hang on which came first.
   let refreshes = 0
 
+  const matchedShares = () => ({
+    positions: state?.reception.positions.matchedShare ?? null,
+    tripUpdates: state?.reception.tripUpdates.matchedShare ?? null,
+  })
+
+  let wasAvailable = true
+  const logOutage = ({
+    snapshot: { liveAvailable },
+    feeds: { tripUpdates, positions },
+  }: LiveState) => {
+    if (liveAvailable === wasAvailable || !(tripUpdates ?? positions)) return
+    wasAvailable = liveAvailable
+    log.warn(
+      { matchedShares: matchedShares() },
+      liveAvailable ? 'Live data is back' : 'Live data is unavailable',
+    )
+  }
+
   const publisher = createPoller({
     intervalMs: AGEING_MS,
     task: async () => {
       if (!hasTimetable) return
       state = await advance(state, timetable.current(), feeds, nowSec(), experience)
+      logOutage(state)
     },
     onError: (err) => log.error({ err }, 'Could not work out the live state'),
   })
@@ -80,17 +106,21 @@ export const createLive = (options: LiveOptions): LiveService => {
     return publisher.poll()
   })
 
+  const refresh = async () => {
+    refreshes++
+    await Promise.all(pollers.map(({ poll }) => poll()))
+    refreshes--
+    await publisher.poll()
+  }
+
   return {
     current: () => ({
       timetable: state?.timetable ?? timetable.current(),
       snapshot: state?.snapshot ?? emptySnapshot(nowSec()),
     }),
-    refresh: async () => {
-      refreshes++
-      await Promise.all(pollers.map(({ poll }) => poll()))
-      refreshes--
-      await publisher.poll()
-    },
+    refresh,
+    start: () => Promise.race([refresh(), setTimeout(START_WAIT_MS, undefined, { ref: false })]),
+    matchedShares,
     stop: async () => {
       await Promise.all([...pollers, publisher].map(({ stop }) => stop()))
     },

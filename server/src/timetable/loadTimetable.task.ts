@@ -10,12 +10,12 @@ export type LoadTask = {
   from: 'feed' | 'cache'
   origin: Origin
   cacheDir: string
-  /** A download is refused unless it covers this date. */
+  /** A download has to wait unless it covers this date. */
   neededDate: string | null
 }
 
-/** A timetable that could not be cached is still good. */
-export type Loaded = { timetable: Timetable; cacheError?: unknown }
+/** A timetable that could not be cached is still good. Of one that has to wait, only its days are kept. */
+export type Loaded = { timetable: Timetable; cacheError?: unknown } | Pick<Timetable, 'span'>
 
 const ZIP_LIMITS = { timeoutMs: 2 * MINUTE_MS, maxBytes: 512 * 2 ** 20 }
 
@@ -27,8 +27,7 @@ export default async ({ from, origin, cacheDir, neededDate }: LoadTask): Promise
 
   const zip = await download(`${feedUrl}/static/latest/google_transit.zip`, ZIP_LIMITS)
   const timetable = await importTimetable(zip, version)
-  if (neededDate && !coversDate(timetable, neededDate))
-    throw new Error(`version ${version} does not cover ${neededDate}, and the one in use does`)
+  if (neededDate && !coversDate(timetable, neededDate)) return { span: timetable.span }
   const cacheError = await writeCache(cacheDir, origin, zip).catch((error: unknown) => error)
   return { timetable, cacheError }
 }

@@ -19,6 +19,9 @@ export const callCount = ({ patterns }: Timetable, pattern: number) =>
 export const stopAt = (timetable: Timetable, pattern: number, position: number) =>
   timetable.calls.stop[callIndex(timetable, pattern, position)]!
 
+export const stopHeadsignAt = (timetable: Timetable, pattern: number, position: number) =>
+  timetable.stopHeadsigns.get(callIndex(timetable, pattern, position))
+
 /** The pattern's stops in order, as a view of shared memory. */
 export const stopsOfPattern = ({ calls, patterns }: Timetable, pattern: number) =>
   calls.stop.subarray(patterns.firstCall[pattern], patterns.firstCall[pattern + 1])

@@ -54,28 +54,12 @@ export const serviceDaysBetween = (timetable: Timetable, fromSec: number, toSec:
   return days
 }
 
-/** The first date on which any service can run. */
-export const firstServiceDate = derived(({ services }: Timetable) =>
-  services
-    .flatMap(({ weekdays, from, exceptions }) => [
-      ...(weekdays.includes(true) || exceptions.size === 0 ? [from] : []),
-      ...exceptions.keys(),
-    ])
-    .reduce((first, date) => (date < first ? date : first)),
-)
+export const firstServiceDate = ({ span }: Timetable) => span.first
 
-/** The last date on which any service can run. */
-export const lastServiceDate = derived(({ services }: Timetable) =>
-  services
-    .flatMap(({ to, exceptions }) => [
-      to,
-      ...[...exceptions.keys()].filter((date) => exceptions.get(date)),
-    ])
-    .reduce((last, date) => (date > last ? date : last)),
-)
+export const lastServiceDate = ({ span }: Timetable) => span.last
 
-export const coversDate = (timetable: Timetable, date: string) =>
-  firstServiceDate(timetable) <= date && date <= lastServiceDate(timetable)
+export const coversDate = ({ span }: Pick<Timetable, 'span'>, date: string) =>
+  span.first <= date && date <= span.last
 
 export const hasEnded = (timetable: Timetable, nowSec: number) =>
   adelaideDate(nowSec * 1000) > lastServiceDate(timetable)

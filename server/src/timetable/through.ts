@@ -10,9 +10,11 @@ export const runsThrough = (timetable: Timetable, trip: number, nextTrip: number
   const nextPattern = patternOfTrip(timetable, nextTrip)
   const last = callCount(timetable, pattern) - 1
   const waitSec = departureSec(timetable, nextTrip, 0) - arrivalSec(timetable, trip, last)
+  const { ids } = timetable.trips
   return (
     waitSec <= MAX_STAY_ABOARD_WAIT_SEC &&
     stopAt(timetable, pattern, last) === stopAt(timetable, nextPattern, 0) &&
-    routeOfPattern(timetable, pattern).mode === routeOfPattern(timetable, nextPattern).mode
+    routeOfPattern(timetable, pattern).mode === routeOfPattern(timetable, nextPattern).mode &&
+    !timetable.transfers.noStayingAboard.get(ids[trip]!)?.includes(ids[nextTrip]!)
   )
 }

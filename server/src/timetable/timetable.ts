@@ -25,8 +25,26 @@ export type Timetable = {
   repeatsById: Map<string, number[]>
   times: Times
   headsigns: string[]
+  /** What the vehicle shows at a call in place of its trip's headsign, by the call's index. */
+  stopHeadsigns: Map<number, string>
   services: Service[]
+  /** The first and last dates of real service. */
+  span: { first: string; last: string }
   shapes: Shapes
+  transfers: Transfers
+  /** The records that were left out. */
+  dropped: Faults
+}
+
+/** How many records of a feed are at fault, with the file, line and cause of the first few. */
+export type Faults = { count: number; first: string[] }
+
+/** By the feed's own ids. Read them with `changeSeconds` and `runsThrough`. */
+export type Transfers = {
+  /** From a stop or station to another. */
+  leastSec: Map<string, Map<string, number>>
+  /** From a trip onto the next ones of its vehicle. */
+  noStayingAboard: Map<string, string[]>
 }
 
 /** Stands where an index is absent. */

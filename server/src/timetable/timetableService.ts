@@ -8,7 +8,7 @@ import { createPoller } from '../feed/poll'
 import { runOnce } from '../workers/pool'
 import { readCachedOrigin, type Origin } from './diskCache'
 import type { Loaded, LoadTask } from './loadTimetable.task'
-import { coversDate } from './serviceDays'
+import { coversDate, hasEnded, lastServiceDate } from './serviceDays'
 import type { Timetable } from './timetable'
 
 const LOAD_TASK = new URL('./loadTimetable.task.ts', import.meta.url)
@@ -28,7 +28,7 @@ const isSame = (a: Origin, b: Origin) => a.feedUrl === b.feedUrl && a.version ==
 
 type Options = Pick<Context, 'settings' | 'clock'> & { log: FastifyBaseLogger }
 
-/** Keeps the newest good timetable. From its first `refresh` on, it checks for a new one every ten minutes. */
+/** Keeps the newest good timetable. Once started, it checks for a new one every ten minutes. */
 export const createTimetableService = ({
   settings: { feedUrl, cacheDir },
   clock,
@@ -37,19 +37,38 @@ export const createTimetableService = ({
   const listeners: Parameters<TimetableSource['onSwap']>[0][] = []
   let loaded: { timetable: Timetable; origin: Origin } | null = null
   let confirmedSec: number | null = null
-  let cache: 'none' | 'held' | 'damaged' = 'none'
+  let isCacheDamaged = false
+  /** A version can be published before its first day, and would empty today's boards. */
+  let waiting: (Pick<Timetable, 'span'> & { origin: Origin }) | null = null
 
-  const load = async (from: LoadTask['from'], origin: Origin, signal: AbortSignal) => {
-    // A version can be published before its first day, and would empty today's boards.
+  const neededDate = () => {
     const today = adelaideDate(clock.now())
-    const canWait = loaded
-      ? coversDate(loaded.timetable, today)
-      : from === 'feed' && cache === 'held'
-    const neededDate = canWait ? today : null
-    const task = { from, origin, cacheDir, neededDate }
-    const { timetable, cacheError } = await runOnce<LoadTask, Loaded>(LOAD_TASK, task, signal)
+    return loaded && coversDate(loaded.timetable, today) ? today : null
+  }
+
+  const isWanted = (origin: Origin) => {
+    if (loaded && isSame(loaded.origin, origin)) return false
+    const date = neededDate()
+    return !(waiting && isSame(waiting.origin, origin) && date && !coversDate(waiting, date))
+  }
+
+  const load = async (from: LoadTask['from'], origin: Origin, signal?: AbortSignal) => {
+    const { version } = origin
+    const task = { from, origin, cacheDir, neededDate: neededDate() }
+    const result = await runOnce<LoadTask, Loaded>(LOAD_TASK, task, signal)
+    if ('span' in result) {
+      waiting = { ...result, origin }
+      log.warn(
+        result.span,
+        `Timetable version ${version} does not cover ${task.neededDate}, and waits`,
+      )
+      return
+    }
+    const { timetable, cacheError } = result
     loaded = { timetable, origin }
-    log.info({ from, version: origin.version, trips: timetable.trips.count }, 'Loaded a timetable')
+    log.info({ from, version, trips: timetable.trips.count }, 'Loaded a timetable')
+    if (timetable.dropped.count > 0)
+      log.warn({ version, ...timetable.dropped }, 'Dropped faulty records from the timetable')
     if (cacheError) log.warn({ err: cacheError }, 'Could not cache the timetable')
 
     for (const listener of listeners) {
@@ -61,28 +80,32 @@ export const createTimetableService = ({
     }
   }
 
-  /** With `wanted`, only a zip from that origin will do. */
-  const loadCached = async (signal: AbortSignal, wanted?: Origin) => {
-    if (loaded || cache === 'damaged' || signal.aborted) return
+  const loadCached = async (isGood: (origin: Origin) => boolean, signal?: AbortSignal) => {
+    if (loaded || isCacheDamaged || signal?.aborted) return
     try {
       const origin = await readCachedOrigin(cacheDir)
-      if (origin?.feedUrl === feedUrl) cache = 'held'
-      if (origin && isSame(origin, wanted ?? origin)) await load('cache', origin, signal)
+      if (origin && isGood(origin)) await load('cache', origin, signal)
     } catch (error) {
-      cache = 'damaged'
+      isCacheDamaged = true
       log.warn({ err: error }, 'Could not read the cached timetable')
     }
   }
 
   const update = async (signal: AbortSignal) => {
-    const origin = { feedUrl, version: await latestVersion(feedUrl, signal) }
-    await loadCached(signal, origin)
-    if (!loaded || !isSame(loaded.origin, origin)) await load('feed', origin, signal)
-    confirmedSec = secFromMs(clock.now())
+    try {
+      const origin = { feedUrl, version: await latestVersion(feedUrl, signal) }
+      if (isWanted(origin)) await load('feed', origin, signal)
+      confirmedSec = secFromMs(clock.now())
+    } finally {
+      // Another feed's timetable is better than none.
+      await loadCached(() => true, signal)
+      if (loaded && hasEnded(loaded.timetable, secFromMs(clock.now())))
+        log.error({ lastDate: lastServiceDate(loaded.timetable) }, 'The timetable has run out')
+    }
   }
 
   const poller = createPoller({
-    task: (signal) => update(signal).finally(() => loadCached(signal)),
+    task: update,
     onError: (error) => log.error({ err: error }, 'Could not update the timetable'),
     intervalMs: CHECK_EVERY_MS,
     retryMs: FIRST_RETRY_SEC * 1000,
@@ -103,5 +126,12 @@ export const createTimetableService = ({
     onSwap: (listener) => void listeners.push(listener),
     refresh: poller.poll,
   }
-  return { ...source, stop: poller.stop, confirmedSec: () => confirmedSec }
+
+  /** Ends once there is a timetable to serve, or none can be had. A cached one does not wait for the feed. */
+  const start = async () => {
+    await loadCached((origin) => origin.feedUrl === feedUrl)
+    const checked = poller.poll()
+    if (!loaded) await checked
+  }
+  return { ...source, start, stop: poller.stop, confirmedSec: () => confirmedSec }
 }

@@ -1,4 +1,4 @@
-import { isCityAhead, routeOfPattern } from './patterns'
+import { isCityAhead, routeOfPattern, stopHeadsignAt } from './patterns'
 import { runsOn, type ServiceDay } from './serviceDays'
 import { NONE, type Timetable } from './timetable'
 
@@ -40,10 +40,9 @@ export const headsignOf = ({ headsigns, trips }: Timetable, trip: number) =>
 
 /** The headsign for a rider at one call, with "via City" where the city lies ahead and the sign hides it. */
 export const headsignAt = (timetable: Timetable, trip: number, position: number) => {
-  const headsign = headsignOf(timetable, trip)
-  const hidesCity =
-    isCityAhead(timetable, patternOfTrip(timetable, trip), position) &&
-    !NAMES_THE_CITY.test(headsign)
+  const pattern = patternOfTrip(timetable, trip)
+  const headsign = stopHeadsignAt(timetable, pattern, position) ?? headsignOf(timetable, trip)
+  const hidesCity = isCityAhead(timetable, pattern, position) && !NAMES_THE_CITY.test(headsign)
   return hidesCity ? `${headsign} via City` : headsign
 }
 

@@ -1,8 +1,7 @@
-import type { TimetableStop } from '../timetable'
+import type { Faults, TimetableStop } from '../timetable'
 import type { StopTimeRows } from './readStopTimes'
 import type { TripRow } from './readTrips'
-import { gtfsError } from './table'
-import { settleTripCalls } from './tripCalls'
+import { soundTrips } from './soundTrips'
 import { formatTime } from './values'
 
 /** A trip whose times are those of its `rows` of stop_times.txt, moved so that it leaves at `startSec`. */
@@ -16,9 +15,6 @@ export type TripDraft = Pick<TripRow, 'id' | 'service' | 'headsign' | 'direction
 /** `rows` are those of any one of its trips. */
 export type PatternDraft = { route: number; shapeId: string; rows: Int32Array; trips: TripDraft[] }
 
-/** A few trips with no stop times are left out. More than this means that the file was cut off. */
-const MAX_EMPTY_TRIP_SHARE = 0.01
-
 /** Each run of a trip in frequencies.txt becomes a trip of its own. */
 const runsOf = (trip: TripDraft, repeatsAt: number[] | null) =>
   repeatsAt === null
@@ -31,33 +27,33 @@ const runsOf = (trip: TripDraft, repeatsAt: number[] | null) =>
         startSec,
       }))
 
-const hasSameCalls = ({ stop, flags }: StopTimeRows, rows: Int32Array, others: Int32Array) => {
+const hasSameCalls = (
+  { stop, flags, headsigns }: StopTimeRows,
+  rows: Int32Array,
+  others: Int32Array,
+) => {
   if (rows.length !== others.length) return false
   for (let at = 0; at < rows.length; at++) {
     if (stop[rows[at]!] !== stop[others[at]!] || flags[rows[at]!] !== flags[others[at]!])
       return false
   }
-  return true
+  return (
+    headsigns.size === 0 ||
+    rows.every((row, at) => headsigns.get(row) === headsigns.get(others[at]!))
+  )
 }
 
 export const groupPatterns = (
   tripRows: TripRow[],
   stopTimes: StopTimeRows,
   stops: TimetableStop[],
+  faults: Faults,
 ) => {
   const patterns: PatternDraft[] = []
   const byRouteAndShape = new Map<string, PatternDraft[]>()
-  const emptyTripIds: string[] = []
 
-  for (const [
-    tripRow,
-    { id, route, service, headsign, direction, blockId, shapeId, repeatsAt },
-  ] of tripRows.entries()) {
-    const rows = settleTripCalls(stopTimes, stops, tripRow)
-    if (!rows) {
-      emptyTripIds.push(id)
-      continue
-    }
+  for (const { trip, rows } of soundTrips(tripRows, stopTimes, stops, faults)) {
+    const { id, route, service, headsign, direction, blockId, shapeId, repeatsAt } = trip
     const key = `${route} ${shapeId}`
     const candidates = byRouteAndShape.get(key) ?? []
     let pattern = candidates.find((candidate) => hasSameCalls(stopTimes, rows, candidate.rows))
@@ -73,10 +69,6 @@ export const groupPatterns = (
     )
   }
 
-  if (emptyTripIds.length > tripRows.length * MAX_EMPTY_TRIP_SHARE) {
-    const cause = `${emptyTripIds.length} of ${tripRows.length} trips have fewer than two stops, the first being "${emptyTripIds[0]}"`
-    throw gtfsError('stop_times.txt', null, cause)
-  }
   for (const { trips } of patterns) trips.sort((a, b) => a.startSec - b.startSec)
   return patterns.filter(({ trips }) => trips.length > 0)
 }

@@ -18,7 +18,7 @@ export const packPatterns = (
   paths: Map<string, Path>,
   stopTimes: StopTimeRows,
   stops: TimetableStop[],
-): Pick<Timetable, 'patterns' | 'calls' | 'callsAtStop' | 'shapes'> => {
+): Pick<Timetable, 'patterns' | 'calls' | 'callsAtStop' | 'stopHeadsigns' | 'shapes'> => {
   const { shapes, placements } = packShapes(drafts, paths, stopTimes, stops)
   const firstCall = startsOf(drafts.map(({ rows }) => rows.length))
   const callCount = firstCall.at(-1)!
@@ -31,6 +31,7 @@ export const packPatterns = (
       placements.flatMap(({ meters }) => meters),
     ),
   }
+  const stopHeadsigns = new Map<number, string>()
   for (const [pattern, { rows }] of drafts.entries()) {
     let reachesCity = false
     for (let position = rows.length - 1; position >= 0; position--) {
@@ -42,12 +43,15 @@ export const packPatterns = (
       calls.flags[call] =
         stopTimes.flags[row]! | (reachesCity && !isInCity ? CallFlag.cityAhead : 0)
       reachesCity ||= isInCity
+      const headsign = stopTimes.headsigns.get(row)
+      if (headsign) stopHeadsigns.set(call, headsign)
     }
   }
   const byStop = groupRows(calls.stop, stops.length)
   return {
     shapes,
     calls,
+    stopHeadsigns,
     callsAtStop: { first: byStop.first, call: sharedCopy(Int32Array, byStop.rows) },
     patterns: {
       count: drafts.length,

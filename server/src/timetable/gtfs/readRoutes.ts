@@ -1,7 +1,7 @@
 import { lineOfRoute } from '@halfpast/contract/lines'
 import type { Mode, RouteBadge, RouteKind } from '@halfpast/contract/network'
 
-import type { TimetableRoute } from '../timetable'
+import type { Faults, TimetableRoute } from '../timetable'
 import { readTable, type GtfsFiles } from './table'
 import { parseWhole, register } from './values'
 
@@ -53,10 +53,10 @@ const badgeOf = (
   return { id, name, mode, color, lineId: id }
 }
 
-export const readRoutes = (files: GtfsFiles) => {
+export const readRoutes = (files: GtfsFiles, faults: Faults) => {
   const routes: TimetableRoute[] = []
   const routeIndexById = new Map<string, number>()
-  readTable(files, 'routes.txt', ({ required, optional }) => {
+  readTable(files, 'routes.txt', faults, ({ required, optional }) => {
     const id = required('route_id')
     const agency = optional('agency_id')
     const routeType = required('route_type')

@@ -1,4 +1,4 @@
-import type { Service } from '../timetable'
+import type { Faults, Service } from '../timetable'
 import { readTable, type GtfsFiles } from './table'
 import { parseDate, parseWhole, register } from './values'
 
@@ -6,7 +6,7 @@ const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'frida
 const ADDED = 1
 const REMOVED = 2
 
-export const readServices = (files: GtfsFiles) => {
+export const readServices = (files: GtfsFiles, faults: Faults) => {
   const services: Service[] = []
   const serviceIndexById = new Map<string, number>()
   const add = (id: string, weekdays: boolean[], from: string, to: string) => {
@@ -14,7 +14,7 @@ export const readServices = (files: GtfsFiles) => {
     return services.push({ weekdays, from, to, exceptions: new Map() }) - 1
   }
 
-  readTable(files, 'calendar.txt', ({ required }) => {
+  readTable(files, 'calendar.txt', faults, ({ required }) => {
     const id = required('service_id')
     const weekdays = WEEKDAYS.map(required)
     const from = required('start_date')
@@ -25,14 +25,15 @@ export const readServices = (files: GtfsFiles) => {
     }
   })
 
-  readTable(files, 'calendar_dates.txt', ({ required }) => {
+  readTable(files, 'calendar_dates.txt', faults, ({ required }) => {
     const id = required('service_id')
     const date = required('date')
     const type = required('exception_type')
     return (row) => {
       const day = parseDate(date(row))
+      const runs = parseWhole(type(row), ADDED, REMOVED) === ADDED
       const service = serviceIndexById.get(id(row)) ?? add(id(row), [], day, day)
-      services[service]!.exceptions.set(day, parseWhole(type(row), ADDED, REMOVED) === ADDED)
+      services[service]!.exceptions.set(day, runs)
     }
   })
 

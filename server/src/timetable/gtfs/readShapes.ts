@@ -1,7 +1,9 @@
 import type { LatLon } from '@halfpast/contract/geo'
 
 import { sharedCopy } from '../../workers/shared'
+import type { Faults } from '../timetable'
 import { GrowingArray, groupRows, rowsInSequence, type Groups } from './columns'
+import { noFaults } from './faults'
 import { readTable, type GtfsFiles } from './table'
 import { parseDistance, parseLat, parseLon, parseWhole } from './values'
 
@@ -19,9 +21,11 @@ export type ShapeRows = {
   lat: Float64Array
   lon: Float64Array
   distance: Float32Array
+  faults: Faults
 }
 
 export const readShapes = (files: GtfsFiles): ShapeRows => {
+  const faults = noFaults()
   const indexById = new Map<string, number>()
   const shapes = new GrowingArray(Int32Array)
   const sequences = new GrowingArray(Int32Array)
@@ -29,7 +33,7 @@ export const readShapes = (files: GtfsFiles): ShapeRows => {
   const lons = new GrowingArray(Float64Array)
   const distances = new GrowingArray(Float32Array)
 
-  readTable(files, 'shapes.txt', ({ required, optional }) => {
+  readTable(files, 'shapes.txt', faults, ({ required, optional }) => {
     const shapeId = required('shape_id')
     const lat = required('shape_pt_lat')
     const lon = required('shape_pt_lon')
@@ -37,13 +41,17 @@ export const readShapes = (files: GtfsFiles): ShapeRows => {
     const distance = optional('shape_dist_traveled')
     return (row) => {
       const id = shapeId(row)
+      const order = parseWhole(sequence(row))
+      const pointLat = parseLat(lat(row))
+      const pointLon = parseLon(lon(row))
+      const along = parseDistance(distance(row))
       let shape = indexById.get(id)
       if (shape === undefined) indexById.set(id, (shape = indexById.size))
       shapes.push(shape)
-      sequences.push(parseWhole(sequence(row)))
-      lats.push(parseLat(lat(row)))
-      lons.push(parseLon(lon(row)))
-      distances.push(parseDistance(distance(row)))
+      sequences.push(order)
+      lats.push(pointLat)
+      lons.push(pointLon)
+      distances.push(along)
     }
   })
 
@@ -54,6 +62,7 @@ export const readShapes = (files: GtfsFiles): ShapeRows => {
     lat: sharedCopy(Float64Array, lats.filled()),
     lon: sharedCopy(Float64Array, lons.filled()),
     distance: sharedCopy(Float32Array, distances.filled()),
+    faults,
   }
 }
 

@@ -1,6 +1,6 @@
-import { CallFlag, NONE, type Timetable } from '../timetable'
+import { CallFlag, NONE, type Faults, type Timetable } from '../timetable'
 import { GrowingArray, groupRows, type Groups } from './columns'
-import { readTable, type GtfsFiles } from './table'
+import { readTable, type GtfsFiles, type Row } from './table'
 import { lookUp, parseDistance, parseTime, parseWhole } from './values'
 
 /** stop_times.txt as columns, in the file's order. A time that the feed leaves out is `NONE`. */
@@ -13,6 +13,12 @@ export type StopTimeRows = {
   departure: Int32Array
   flags: Uint8Array
   distance: Float32Array
+  /** The `stop_headsign` of the rows that have one. */
+  headsigns: Map<number, string>
+  /** The trips of which a row was at fault. */
+  damagedTripIds: Set<string>
+  /** The trips that serve some stop or area on demand, within a window of time. Such rows are left out. */
+  onDemandTripIds: Set<string>
 }
 
 type Known = Pick<Timetable, 'stops' | 'stopIndexById'> & { tripRowById: Map<string, number> }
@@ -21,7 +27,7 @@ const NOT_AVAILABLE = 1
 const PHONE_AHEAD = 2
 const ASK_DRIVER = 3
 
-export const readStopTimes = (files: GtfsFiles, known: Known): StopTimeRows => {
+export const readStopTimes = (files: GtfsFiles, faults: Faults, known: Known): StopTimeRows => {
   const trips = new GrowingArray(Int32Array)
   const lines = new GrowingArray(Int32Array)
   const sequences = new GrowingArray(Int32Array)
@@ -30,13 +36,16 @@ export const readStopTimes = (files: GtfsFiles, known: Known): StopTimeRows => {
   const departures = new GrowingArray(Int32Array)
   const flags = new GrowingArray(Uint8Array)
   const distances = new GrowingArray(Float32Array)
+  const headsigns = new Map<number, string>()
+  const damagedTripIds = new Set<string>()
+  const onDemandTripIds = new Set<string>()
   const platforms = new Map(
     [...known.stopIndexById].filter(([, stop]) => known.stops[stop]!.members[0] === stop),
   )
 
-  readTable(files, 'stop_times.txt', ({ required, optional }) => {
+  readTable(files, 'stop_times.txt', faults, ({ required, optional }) => {
     const trip = required('trip_id')
-    const stop = required('stop_id')
+    const stop = optional('stop_id')
     const sequence = required('stop_sequence')
     const arrival = optional('arrival_time')
     const departure = optional('departure_time')
@@ -45,19 +54,19 @@ export const readStopTimes = (files: GtfsFiles, known: Known): StopTimeRows => {
     const pickUpBooking = optional('pickup_booking_rule_id')
     const dropOffBooking = optional('drop_off_booking_rule_id')
     const distance = optional('shape_dist_traveled')
-    return (row, line) => {
-      trips.push(lookUp(known.tripRowById, trip(row), 'trip'))
-      stops.push(lookUp(platforms, stop(row), 'stop'))
-      lines.push(line)
-      sequences.push(parseWhole(sequence(row)))
-      distances.push(parseDistance(distance(row)))
+    const headsign = optional('stop_headsign')
+    const window = optional('start_pickup_drop_off_window')
+    const [area, group] = [optional('location_id'), optional('location_group_id')]
 
+    const readCall = (row: Row, line: number) => {
+      const tripRow = lookUp(known.tripRowById, trip(row), 'trip')
+      const platform = lookUp(platforms, stop(row), 'stop')
+      const order = parseWhole(sequence(row))
+      const along = parseDistance(distance(row))
       const arrives = arrival(row) || departure(row)
       const leaves = departure(row) || arrives
       const arrivalSec = arrives === '' ? NONE : parseTime(arrives)
-      arrivals.push(arrivalSec)
-      departures.push(leaves === arrives ? arrivalSec : parseTime(leaves))
-
+      const departureSec = leaves === arrives ? arrivalSec : parseTime(leaves)
       const on = parseWhole(pickUp(row), 0, ASK_DRIVER)
       const off = parseWhole(dropOff(row), 0, ASK_DRIVER)
       const booked =
@@ -65,11 +74,29 @@ export const readStopTimes = (files: GtfsFiles, known: Known): StopTimeRows => {
         off === PHONE_AHEAD ||
         pickUpBooking(row) !== '' ||
         dropOffBooking(row) !== ''
+
+      if (headsign(row) !== '') headsigns.set(trips.length, headsign(row))
+      trips.push(tripRow)
+      stops.push(platform)
+      lines.push(line)
+      sequences.push(order)
+      distances.push(along)
+      arrivals.push(arrivalSec)
+      departures.push(departureSec)
       flags.push(
         (on === NOT_AVAILABLE ? 0 : CallFlag.board) |
           (off === NOT_AVAILABLE ? 0 : CallFlag.alight) |
           (booked ? CallFlag.booking : 0),
       )
+    }
+    return (row, line) => {
+      try {
+        if (window(row) || area(row) || group(row)) onDemandTripIds.add(trip(row))
+        else readCall(row, line)
+      } catch (error) {
+        damagedTripIds.add(trip(row))
+        throw error
+      }
     }
   })
 
@@ -82,5 +109,8 @@ export const readStopTimes = (files: GtfsFiles, known: Known): StopTimeRows => {
     departure: departures.values,
     flags: flags.values,
     distance: distances.values,
+    headsigns,
+    damagedTripIds,
+    onDemandTripIds,
   }
 }

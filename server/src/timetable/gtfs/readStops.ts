@@ -1,5 +1,6 @@
-import type { TimetableStop } from '../timetable'
-import { gtfsError, readTable, type GtfsFiles } from './table'
+import type { Faults, TimetableStop } from '../timetable'
+import { noteFault } from './faults'
+import { readTable, type GtfsFiles } from './table'
 import { parseLat, parseLon, parseWhole, register } from './values'
 
 const STATION = 1
@@ -18,12 +19,12 @@ export const joinStation = (stops: TimetableStop[], stop: number, station: numbe
 }
 
 /** Stops and stations. Their routes and modes are filled in once the patterns are known. */
-export const readStops = (files: GtfsFiles) => {
+export const readStops = (files: GtfsFiles, faults: Faults) => {
   const stops: TimetableStop[] = []
   const stopIndexById = new Map<string, number>()
   const children: { stop: number; parentId: string; line: number }[] = []
 
-  readTable(files, 'stops.txt', ({ required, optional }) => {
+  readTable(files, 'stops.txt', faults, ({ required, optional }) => {
     const id = required('stop_id')
     const name = required('stop_name')
     const lat = required('stop_lat')
@@ -37,10 +38,7 @@ export const readStops = (files: GtfsFiles) => {
       // Entrances, path nodes and boarding areas.
       if (type > STATION) return
       const stop = stops.length
-      register(stopIndexById, id(row), 'stop')
-      if (type !== STATION && parent(row) !== '')
-        children.push({ stop, parentId: parent(row), line })
-      stops.push({
+      const record: TimetableStop = {
         id: id(row),
         code: code(row),
         name: name(row),
@@ -52,15 +50,19 @@ export const readStops = (files: GtfsFiles) => {
         station: stop,
         members: type === STATION ? [] : [stop],
         routes: [],
-      })
+      }
+      register(stopIndexById, record.id, 'stop')
+      stops.push(record)
+      if (type !== STATION && parent(row) !== '')
+        children.push({ stop, parentId: parent(row), line })
     }
   })
 
   for (const { stop, parentId, line } of children) {
     const station = stopIndexById.get(parentId)
     if (station === undefined || station === stop)
-      throw gtfsError('stops.txt', line, `there is no station "${parentId}"`)
-    joinStation(stops, stop, station)
+      noteFault(faults, 'stops.txt', line, `there is no station "${parentId}"`)
+    else joinStation(stops, stop, station)
   }
   return { stops, stopIndexById }
 }

@@ -1,3 +1,4 @@
+import type { Faults } from '../timetable'
 import { readTable, type GtfsFiles } from './table'
 import { lookUp, parseTime, parseWhole, register } from './values'
 
@@ -17,11 +18,15 @@ type Known = { routeIndexById: Map<string, number>; serviceIndexById: Map<string
 
 const MIN_HEADWAY_SEC = 30
 
-export const readTrips = (files: GtfsFiles, { routeIndexById, serviceIndexById }: Known) => {
+export const readTrips = (
+  files: GtfsFiles,
+  faults: Faults,
+  { routeIndexById, serviceIndexById }: Known,
+) => {
   const tripRows: TripRow[] = []
   const tripRowById = new Map<string, number>()
 
-  readTable(files, 'trips.txt', ({ required, optional }) => {
+  readTable(files, 'trips.txt', faults, ({ required, optional }) => {
     const id = required('trip_id')
     const route = required('route_id')
     const service = required('service_id')
@@ -30,8 +35,7 @@ export const readTrips = (files: GtfsFiles, { routeIndexById, serviceIndexById }
     const block = optional('block_id')
     const shape = optional('shape_id')
     return (row) => {
-      register(tripRowById, id(row), 'trip')
-      tripRows.push({
+      const trip: TripRow = {
         id: id(row),
         route: lookUp(routeIndexById, route(row), 'route'),
         service: lookUp(serviceIndexById, service(row), 'service'),
@@ -40,20 +44,23 @@ export const readTrips = (files: GtfsFiles, { routeIndexById, serviceIndexById }
         blockId: block(row),
         shapeId: shape(row),
         repeatsAt: null,
-      })
+      }
+      register(tripRowById, trip.id, 'trip')
+      tripRows.push(trip)
     }
   })
 
-  readTable(files, 'frequencies.txt', ({ required }) => {
+  readTable(files, 'frequencies.txt', faults, ({ required }) => {
     const id = required('trip_id')
     const start = required('start_time')
     const end = required('end_time')
     const headway = required('headway_secs')
     return (row) => {
       const trip = tripRows[lookUp(tripRowById, id(row), 'trip')]!
+      // Its own times are only a pattern, even if this row is at fault.
+      trip.repeatsAt ??= []
       const endSec = parseTime(end(row))
       const headwaySec = parseWhole(headway(row), MIN_HEADWAY_SEC)
-      trip.repeatsAt ??= []
       for (let sec = parseTime(start(row)); sec < endSec; sec += headwaySec)
         trip.repeatsAt.push(sec)
     }

@@ -1,11 +1,17 @@
+import { isUtf8 } from 'node:buffer'
+
 import { csvParseRows } from 'd3-dsv'
+
+import { reasonOf } from '../../util/reasonOf'
+import type { Faults } from '../timetable'
+import { gtfsError, MOST_FAULTY_SHARE, noteFault, tooManyFaults } from './faults'
 
 /** The text files of a GTFS feed, by name. */
 export type GtfsFiles = ReadonlyMap<string, Uint8Array>
 
-type Row = readonly string[]
+export type Row = readonly string[]
 
-/** Reads one column of a row, without the spaces around it. */
+/** Reads one column of a row, without the spaces around it. A row may omit its last, empty cells. */
 type Column = (row: Row) => string
 
 type Header = {
@@ -15,11 +21,11 @@ type Header = {
   optional: (name: string) => Column
 }
 
-export const gtfsError = (file: string, line: number | null, cause: string) =>
-  new Error(line === null ? `${file}: ${cause}` : `${file}, line ${line}: ${cause}`)
-
 const CHUNK_BYTES = 1 << 16
 const LINE_FEED = 10
+const CARRIAGE_RETURN = 13
+/** Even the shortest file may have this many rows at fault. */
+const FEW_FAULTS = 5
 
 /** A large file would outgrow a string. GTFS allows no line break inside a value, so any line end is a safe cut. */
 function* wholeLines(bytes: Uint8Array) {
@@ -35,14 +41,14 @@ const headerOf = (cells: Row): Header => {
   return {
     optional: (name) => {
       const index = names.indexOf(name)
-      return index === -1 ? () => '' : (row) => row[index]!.trim()
+      return index === -1 ? () => '' : (row) => row[index]?.trim() ?? ''
     },
     required: (name) => {
       const index = names.indexOf(name)
       if (index === -1) throw new Error(`the comma-separated header has no column ${name}`)
       return (row) => {
-        const value = row[index]!.trim()
-        if (value === '') throw new Error(`${name} is empty`)
+        const value = row[index]?.trim()
+        if (!value) throw new Error(`${name} is empty`)
         return value
       }
     },
@@ -53,17 +59,22 @@ const isBlank = (cell: string) => cell.trim() === ''
 
 /**
  * Reads a file row by row. `open` picks its columns from the header and returns what to do with
- * each row. Whatever either throws is reported with the file and line.
+ * each row. A row on which that throws is left out and noted in `faults`, so it must throw before
+ * it keeps anything. A file that is cut off or largely at fault is refused.
  */
 export const readTable = (
   files: GtfsFiles,
   file: string,
+  faults: Faults,
   open: (header: Header) => (row: Row, line: number) => void,
 ) => {
   const bytes = files.get(file)
   if (!bytes) return
-  let line = 0
-  let width = 0
+  // One stray letter in a name is no reason to keep a whole timetable from riders.
+  const encodingFault = isUtf8(bytes) ? null : 'the text is not UTF-8'
+  if (encodingFault) noteFault(faults, file, null, encodingFault)
+  const faultsBefore = faults.count
+  let [line, rows, width, shortFaultyLine] = [0, 0, 0, 0]
   let onRow: ReturnType<typeof open> | undefined
   const onCells = (cells: Row) => {
     line++
@@ -72,19 +83,29 @@ export const readTable = (
     if (!onRow) {
       width = cells.length
       onRow = open(headerOf(cells))
-    } else if (
-      cells.length === width ||
-      (cells.length > width && cells.slice(width).every(isBlank))
-    ) {
+      return null
+    }
+    try {
+      rows++
+      if (cells.length > width && !cells.slice(width).every(isBlank))
+        throw new Error(`the row has ${cells.length} values, and the header has ${width}`)
       onRow(cells, line)
-    } else {
-      throw new Error(`the row has ${cells.length} values, and the header has ${width}`)
+    } catch (error) {
+      noteFault(faults, file, line, reasonOf(error))
+      if (cells.length < width) shortFaultyLine = line
     }
     return null
   }
   try {
     for (const text of wholeLines(bytes)) csvParseRows(text, onCells)
   } catch (error) {
-    throw error instanceof Error ? gtfsError(file, line, error.message) : error
+    throw gtfsError(file, line, (!onRow && encodingFault) || reasonOf(error))
   }
+
+  const endsMidLine = bytes.at(-1) !== LINE_FEED && bytes.at(-1) !== CARRIAGE_RETURN
+  if (rows > 0 && shortFaultyLine === line && endsMidLine)
+    throw gtfsError(file, line, 'the file is cut off')
+  const faulty = faults.count - faultsBefore
+  if (faulty > Math.max(FEW_FAULTS, rows * MOST_FAULTY_SHARE))
+    throw tooManyFaults(`${faulty} of the ${rows} rows of ${file} cannot be read`, faults)
 }

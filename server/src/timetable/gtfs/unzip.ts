@@ -4,7 +4,8 @@ import { crc32 } from 'node:zlib'
 import { fromBufferPromise, type Entry, type ZipFile } from 'yauzl'
 
 import { sharedArray } from '../../workers/shared'
-import { gtfsError, type GtfsFiles } from './table'
+import { gtfsError } from './faults'
+import type { GtfsFiles } from './table'
 
 const FILES = new Set([
   'stops.txt',
@@ -15,6 +16,7 @@ const FILES = new Set([
   'calendar_dates.txt',
   'frequencies.txt',
   'shapes.txt',
+  'transfers.txt',
 ])
 
 /** Over twenty times the size of Adelaide's largest file. */

@@ -1,10 +1,10 @@
-import { writeFile } from 'node:fs/promises'
+import { cp, readFile, writeFile } from 'node:fs/promises'
+import type { ServerResponse } from 'node:http'
 import { join } from 'node:path'
 
 import { DAY_MS } from '@halfpast/contract/time'
 import { describe, expect, test } from 'vitest'
 
-import { gtfsZipOf, zipOf } from '../support/network'
 import {
   A_TO_B,
   cutOff,
@@ -14,7 +14,8 @@ import {
   startFeed,
   startServer,
   zipOfVersion,
-} from './faultyFeed'
+} from '../server/faultyFeed'
+import { gtfsZipOf, zipOf } from '../support/network'
 
 const ZIP = 'google_transit.zip'
 
@@ -59,14 +60,18 @@ test('a version that is published ahead waits for its first day, also over a res
   const server = await startServer(feed.url, cacheDir)
   const answers = await feed.publish(2)
   answers[ZIP] = await gtfsZipOf(`
-    service next days=daily from=2027-03-03
+    service next days=daily from=2027-03-03 add=2027-01-26
     route 100 service=next
       A      B
       08:00  08:30`)
   await server.context.timetable.refresh()
   expect(await server.version()).toBe('1')
   expect(server.log()).toContain('version 2 does not cover 2027-03-02')
-  expect(await (await startServer(feed.url, cacheDir)).version()).toBe('1')
+  await server.context.timetable.refresh()
+  expect(feed.asked.filter((name) => name === ZIP)).toHaveLength(2)
+  const restarted = await startServer(feed.url, cacheDir)
+  await restarted.context.timetable.refresh()
+  expect(await restarted.version()).toBe('1')
 
   server.advance(DAY_MS)
   await server.context.timetable.refresh()
@@ -118,6 +123,43 @@ describe('the cache', () => {
     feed.answers['version.txt'] = cutOff
     expect(await (await startServer(feed.url, cacheDir)).version()).toBe('1')
     expect(feed.asked.filter((name) => name === ZIP)).toHaveLength(1)
+  })
+
+  test('is served while a new zip drips in, and then gives way to it', async () => {
+    const [feed, cacheDir] = [await startFeed(), await scratchFolder()]
+    await startServer(feed.url, cacheDir)
+    const zip = await zipOfVersion(2)
+    const dripping: ServerResponse[] = []
+    const answers = await feed.publish(2)
+    answers[ZIP] = (response) => response.write(zip.subarray(0, 9), () => dripping.push(response))
+
+    const restarted = await startServer(feed.url, cacheDir)
+    await expect.poll(() => dripping, { timeout: 30_000 }).toHaveLength(1)
+    expect((await restarted.app.inject('/departures?stopId=A')).json().departures).toHaveLength(1)
+    expect(await restarted.version()).toBe('1')
+
+    dripping[0]!.end(zip.subarray(9))
+    await expect.poll(restarted.version, { timeout: 30_000 }).toBe('2')
+  })
+
+  test('that version 1.0 wrote opens whole, with no download', async () => {
+    const [feed, cacheDir] = [await startFeed(), await scratchFolder()]
+    await cp(new URL('cachedByVersion1', import.meta.url), cacheDir, {
+      recursive: true,
+    })
+    const label = join(cacheDir, 'timetable.json')
+    await writeFile(label, (await readFile(label, 'utf8')).replace('http://feed.invalid', feed.url))
+    const { app, context } = await startServer(feed.url, cacheDir)
+    await context.timetable.refresh()
+
+    expect((await app.inject('/departures?stopId=A')).json().departures).toMatchObject([
+      { tripId: 'cached', headsign: 'Gawler', scheduledAt: '2027-03-02T08:00:00+10:30' },
+    ])
+    expect((await app.inject('/health')).json().timetable).toMatchObject({
+      version: '1',
+      droppedRecords: 0,
+    })
+    expect(feed.asked).not.toContain(ZIP)
   })
 
   test.each(['timetable.zip', 'timetable.json'])(
