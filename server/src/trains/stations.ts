@@ -10,6 +10,7 @@ import { derived } from '../util/derived'
 import { linesAt, railLines, stationName } from './railLines'
 
 const LANDMARK_METERS = 600
+const nameOrder = new Intl.Collator('en-AU', { numeric: true })
 
 export const describeStation = (timetable: Timetable, station: number): Station => {
   const { id, lat, lon } = timetable.stops[station]!
@@ -59,6 +60,6 @@ export const listStations = derived((timetable: Timetable): StationsReply => {
   })
   return {
     lines: lines.map(({ badge }) => badge),
-    stations: stations.toSorted((a, b) => a.name.localeCompare(b.name, 'en-AU', { numeric: true })),
+    stations: stations.toSorted((a, b) => nameOrder.compare(a.name, b.name)),
   }
 })
