@@ -89,6 +89,8 @@ const lineStatusSchema = lineBadgeSchema.extend({
   reason: lineReasonSchema,
   /** The title of an alert that explains the state. */
   cause: z.string().nullable(),
+  /** The titles of alerts in force that every rider of the line must see, such as "No services today". */
+  warnings: z.array(z.string()).default([]),
   /** How many trains the diagram shows. */
   running: z.int(),
   /** How many of those running have live times. */

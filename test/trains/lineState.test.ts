@@ -2,8 +2,9 @@ import { lineDiagram } from '@halfpast/server/trains/diagram'
 import { allLines } from '@halfpast/server/trains/lineStatus'
 import { expect, test } from 'vitest'
 
+import { watch } from '../live/watch'
 import { timetableOf } from '../support/network'
-import { liveOf, secOf } from '../support/realtime'
+import { secOf } from '../support/realtime'
 import { momentOf, railway, seenAt } from './support'
 
 // At 08:02 four Gawler trains are running: in-0740, in-0750, in-0800 and out-0750.
@@ -49,10 +50,9 @@ test('a cancelled train is named, even while another is late', async () => {
 
 test('several standing trains are placed, and one alone is not', async () => {
   const standingAfter = async (...positions) => {
-    let after = null
-    for (const at of ['08:02', '08:03', '08:04', '08:05', '08:06', '08:07'])
-      after = await liveOf(railway, { at, positions }, { after })
-    return allLines({ ...after, nowSec: secOf('08:07') })[0].standing
+    const polls = ['08:02', '08:03', '08:04', '08:05', '08:06', '08:07']
+    const live = await watch(railway)(...polls.map((at) => ({ at, positions })))
+    return allLines({ ...live, nowSec: secOf('08:07') })[0].standing
   }
   const [first, second] = [seenAt('in-0750', 2.3, 0), seenAt('out-0750', 2.2, 0)]
   expect(await standingAfter(first, second)).toEqual({

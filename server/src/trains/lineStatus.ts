@@ -2,7 +2,7 @@ import type { ServiceAlert } from '@halfpast/contract/live'
 import { HOUR_SEC, isoFromSec } from '@halfpast/contract/time'
 import type { LineState, LineStatus } from '@halfpast/contract/trains'
 
-import { alertsAbout, type Moment } from '../live/read'
+import { alertsAbout, warningsAbout, type Moment } from '../live/read'
 import { closuresOf, describeClosure } from './closures'
 import { judgeLine } from './lineState'
 import { drawnTrains, isTracked, trainsOfLine, type LineTrain } from './lineTrains'
@@ -50,8 +50,9 @@ export const lineStatus = (moment: Moment, line: RailLine) => {
   const due = trainsOfLine(moment, line, moment.nowSec + HOUR_SEC)
   const drawn = drawnTrains(due, moment.nowSec)
   const closures = closuresOf(moment, line)
-  const alerts = alertsOfLine(moment, line)
   const { state, reason, closedLinks = [] } = judgeLine(moment, line, { due, drawn }, closures[0])
+  const warnings = warningsAbout(moment, { routeIds: line.routeIds, atSec: moment.nowSec })
+  const alerts = alertsOfLine(moment, line).filter((alert) => !warnings.includes(alert))
   const cause = causeOf(state, alerts)
 
   const status: LineStatus = {
@@ -60,6 +61,7 @@ export const lineStatus = (moment: Moment, line: RailLine) => {
     state,
     reason,
     cause: cause?.header ?? null,
+    warnings: warnings.map(({ header }) => header),
     running: drawn.length,
     tracked: drawn.filter(isTracked).length,
     cancellations: cancellationsOf(due),

@@ -19,7 +19,7 @@ const unfinishedRuns = (
   runsDue(timetable, [{ pattern, board: 0 }], nowSec - LOOK_BACK_SEC, untilSec).flatMap((run) => {
     const times = runTimes(timetable, snapshot, run)
     const next = nextCall(times, nowSec)
-    return next < times.arrivals.length ? { times, next } : []
+    return next < times.arrivals.length && !times.unlisted ? { times, next } : []
   })
 
 /** A line's trains that are under way or due to start by `untilSec`, cancelled ones included. */

@@ -25,6 +25,7 @@ export const describeRide = (moment: Moment, run: Coming<Hop>): PairRide => {
     boardingOf(run),
   )
   const disruption = disruptionOf(run)
+  const keepsTimetable = !stopsAt(times, board) || lastSeenLateSec !== undefined
   const headsign = headsignOf(timetable, times.trip)
 
   return {
@@ -36,9 +37,7 @@ export const describeRide = (moment: Moment, run: Coming<Hop>): PairRide => {
     whereabouts: course ? whereaboutsOf(course, times, moment.nowSec) : null,
     route: routeOfPattern(timetable, pattern).badge,
     departAt: expectedAt ?? scheduledAt,
-    arriveAt: isoFromSec(
-      (stopsAt(times, board) ? times.arrivals : times.scheduledArrivals)[alight]!,
-    ),
+    arriveAt: isoFromSec((keepsTimetable ? times.scheduledArrivals : times.arrivals)[alight]!),
     stopsBetween: servedCalls(timetable, run).length,
     express: isExpress(headsign),
     stopping: stoppingBetween(timetable, run),
