@@ -64,6 +64,8 @@ const lineReasonSchema = z.discriminatedUnion('kind', [
   replacementSchema.extend({ kind: z.literal('replaced') }),
   z.object({ kind: z.literal('cut_short'), section: sectionSchema }),
   z.object({ kind: z.literal('all_cancelled') }),
+  /** An alert says that the line has no service, and no train on it is reporting. */
+  z.object({ kind: z.literal('no_service') }),
   z.object({ kind: z.literal('cancelled'), count: z.int() }),
   z.object({
     kind: z.literal('late'),

@@ -1,11 +1,13 @@
+import { advance } from '@halfpast/server/live/advance'
+import { withFeed } from '@halfpast/server/live/decode/feeds'
 import { lineDiagram } from '@halfpast/server/trains/diagram'
 import { allLines } from '@halfpast/server/trains/lineStatus'
 import { expect, test } from 'vitest'
 
 import { watch } from '../live/watch'
 import { timetableOf } from '../support/network'
-import { secOf } from '../support/realtime'
-import { momentOf, railway, seenAt } from './support'
+import { liveOf, secOf } from '../support/realtime'
+import { momentOf, noTrainsToday, railway, seenAt } from './support'
 
 // At 08:02 four Gawler trains are running: in-0740, in-0750, in-0800 and out-0750.
 const gawler = async (live) => allLines(await momentOf({ at: '08:02', ...live }))[0]
@@ -126,6 +128,16 @@ test("a lift outage and tonight's works leave the state alone, and works are lis
       { lastDate: '2027-03-07', section: null },
     ],
   })
+})
+
+test('an alert for every train is a warning on each line, and closes one on which none is seen', async () => {
+  const nowSec = secOf('08:02')
+  const { feeds } = await liveOf(railway, { at: '08:02', updates: PUNCTUAL })
+  const withAlert = await withFeed(feeds, 'alerts', noTrainsToday(nowSec), nowSec)
+  expect(allLines({ ...(await advance(null, railway, withAlert, nowSec)), nowSec })).toMatchObject([
+    { state: 'on_time', warnings: ['No services today'] },
+    { state: 'closed', reason: { kind: 'no_service' }, warnings: ['No services today'] },
+  ])
 })
 
 test('buses in the timetable close a line or part of it, and an alert explains', async () => {

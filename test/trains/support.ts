@@ -1,5 +1,7 @@
 import { clockTime } from '@halfpast/contract/time'
+import bindings from 'gtfs-realtime-bindings'
 
+import { encodeFeed } from '../../dev/simulator/feeds'
 import { timetableOf } from '../support/network'
 import { pointOnTrip, secOf, snapshotOf } from '../support/realtime'
 
@@ -59,6 +61,17 @@ export const seenAt = (tripId, calls, speed = 15) => ({
   speed,
   ...pointOnTrip(railway, tripId, calls),
 })
+
+export const noTrainsToday = (nowSec) =>
+  encodeFeed(nowSec, [
+    {
+      alert: {
+        headerText: { translation: [{ text: 'No services today' }] },
+        effect: bindings.transit_realtime.Alert.Effect.NO_SERVICE,
+        informedEntity: [{ routeType: 2 }],
+      },
+    },
+  ])
 
 export const momentOf = async (live, timetable = railway) => ({
   timetable,

@@ -1,3 +1,4 @@
+import { listIn } from '@halfpast/server/util/listIn'
 import bindings from 'gtfs-realtime-bindings'
 
 import { emptyFeeds, simulateFeeds } from '../../dev/simulator/feeds'
@@ -8,15 +9,14 @@ const { SKIPPED } = TripUpdate.StopTimeUpdate.ScheduleRelationship
 
 /** Simulated feeds that can be `empty` or `frozen`, with a record of all that they have really said. */
 export const unreliableFeed = (timetable) => {
-  const said = { lastSec: new Map(), placed: new Set(), withdrawn: new Set() }
+  const said = { stamps: new Map(), withdrawn: new Set() }
   let latest
 
   const note = (bytes) => {
     const { header, entity } = FeedMessage.decode(bytes)
     for (const { tripUpdate, vehicle } of entity) {
       const { tripId, scheduleRelationship } = (tripUpdate ?? vehicle).trip
-      said.lastSec.set(tripId, Math.max(said.lastSec.get(tripId) ?? 0, Number(header.timestamp)))
-      if (vehicle) said.placed.add(tripId)
+      listIn(said.stamps, tripId).push(Number(header.timestamp))
       if (scheduleRelationship === CANCELED) said.withdrawn.add(tripId)
       for (const stop of tripUpdate?.stopTimeUpdate ?? [])
         if (stop.scheduleRelationship === SKIPPED) said.withdrawn.add(`${tripId} ${stop.stopId}`)

@@ -111,16 +111,25 @@ const idle = (moment: Moment, line: RailLine, trains: LineTrain[]): Verdict => {
   }
 }
 
-/** A line's state, from its trains that are running or `due` within the hour, and its next closure. */
+type Service = {
+  /** The trains that are running or due within the hour. */
+  due: LineTrain[]
+  drawn: LineTrain[]
+  /** An alert says that the line has no service, and no train contradicts it. */
+  isOff: boolean
+}
+
+/** A line's state, from its trains and its next closure. */
 export const judgeLine = (
   moment: Moment,
   line: RailLine,
-  { due, drawn }: { due: LineTrain[]; drawn: LineTrain[] },
+  { due, drawn, isOff }: Service,
   closure?: Closure,
 ): Verdict => {
   const trains = due.filter(({ cancelled }) => !cancelled)
   return (
     replaced(moment, line, trains, closure) ??
+    (isOff ? { state: 'closed', reason: { kind: 'no_service' } } : null) ??
     cutShort(moment, line, trains) ??
     delayed(due, drawn) ??
     undisturbed(drawn) ??

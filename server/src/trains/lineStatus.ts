@@ -2,7 +2,7 @@ import type { ServiceAlert } from '@halfpast/contract/live'
 import { HOUR_SEC, isoFromSec } from '@halfpast/contract/time'
 import type { LineState, LineStatus } from '@halfpast/contract/trains'
 
-import { alertsAbout, warningsAbout, type Moment } from '../live/read'
+import { alertsAbout, noServiceAlert, warningsAbout, type Moment } from '../live/read'
 import { closuresOf, describeClosure } from './closures'
 import { judgeLine } from './lineState'
 import { drawnTrains, isTracked, trainsOfLine, type LineTrain } from './lineTrains'
@@ -48,10 +48,12 @@ const standingOf = (drawn: LineTrain[], nowSec: number) => {
 
 export const lineStatus = (moment: Moment, line: RailLine) => {
   const due = trainsOfLine(moment, line, moment.nowSec + HOUR_SEC)
-  const drawn = drawnTrains(due, moment.nowSec)
+  const wholeLine = { routeIds: line.routeIds, atSec: moment.nowSec }
+  const isOff = !due.some(isTracked) && noServiceAlert(moment, wholeLine) !== undefined
+  const drawn = isOff ? [] : drawnTrains(due, moment.nowSec)
   const closures = closuresOf(moment, line)
-  const { state, reason, closedLinks = [] } = judgeLine(moment, line, { due, drawn }, closures[0])
-  const warnings = warningsAbout(moment, { routeIds: line.routeIds, atSec: moment.nowSec })
+  const { state, reason, closedLinks = [] } = judgeLine(moment, line, { due, drawn, isOff }, closures[0])
+  const warnings = warningsAbout(moment, wholeLine)
   const alerts = alertsOfLine(moment, line).filter((alert) => !warnings.includes(alert))
   const cause = causeOf(state, alerts)
 
