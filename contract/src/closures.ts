@@ -18,6 +18,7 @@ export const replacementSchema = z.object({
   /** The service date of the last bus. */
   lastDate: dateSchema,
 })
+export type Replacement = z.infer<typeof replacementSchema>
 
 /** `meters` is the straight line from the station that the stop stands in for. */
 export const substituteStopSchema = z.object({ id: z.string(), name: z.string(), meters: z.int() })

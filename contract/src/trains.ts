@@ -58,8 +58,6 @@ const lineStateSchema = z.enum([
 ])
 export type LineState = z.infer<typeof lineStateSchema>
 
-export type Replacement = z.infer<typeof replacementSchema>
-
 const lineReasonSchema = z.discriminatedUnion('kind', [
   replacementSchema.extend({ kind: z.literal('replaced') }),
   z.object({ kind: z.literal('cut_short'), section: sectionSchema }),
@@ -225,6 +223,8 @@ export const betweenReplySchema = liveStampSchema.extend({
   later: pairRideSchema.nullable(),
   /** Alerts about the whole of the lines, or about the stations at which the rider gets on or off. */
   alerts: z.array(serviceAlertSchema).default([]),
+  /** Those of them that are in force, and may keep the rider from making the trip. */
+  warningIds: z.array(z.string()).default([]),
   /** Set when buses replace trains on the way. */
   substitute: replacementSchema
     .extend({

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@halfpast/contract/time'
 import { useOutdated } from '@/hooks/useFreshness'
 import { useClock, useNow } from '@/hooks/useNow'
 import { isStillListed, type Call } from '@/utils/calls/call'
-import { presentCall, waitText } from '@/utils/calls/present'
+import { isFarOff, presentCall, waitText } from '@/utils/calls/present'
 
 /** A time and its status, as fresh as the nearest `<LiveScope>`. */
 export const useCall = (call: Call) => presentCall(call, useOutdated())
@@ -11,6 +11,12 @@ export const useCall = (call: Call) => presentCall(call, useOutdated())
 export const useWait = (call: Call) => {
   const outdated = useOutdated()
   return useClock((now) => waitText(call, outdated, now))
+}
+
+/** The same, where the time of a call that is far off says more than its day. */
+export const useCountdown = (call: Call) => {
+  const outdated = useOutdated()
+  return useClock((now) => (isFarOff(call, now) ? null : waitText(call, outdated, now)))
 }
 
 /** A filter for calls. The server drops what has left, but an outdated list must go by the clock. */

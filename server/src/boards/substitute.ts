@@ -1,5 +1,5 @@
+import type { Replacement } from '@halfpast/contract/closures'
 import type { DeparturesReply } from '@halfpast/contract/live'
-import type { Replacement } from '@halfpast/contract/trains'
 
 import type { Moment } from '../live/read'
 import { comingRuns } from '../rides/coming'

@@ -2,7 +2,7 @@ import { Refusal } from '@halfpast/contract/errors'
 import { metersBetween } from '@halfpast/contract/geo'
 import { adelaideDate, HOUR_SEC } from '@halfpast/contract/time'
 
-import { alertsAbout, type Moment } from '../live/read'
+import { alertsAbout, warningsAbout, type Moment } from '../live/read'
 import { comingRuns, type Coming } from '../rides/coming'
 import { canRide } from '../rides/ride'
 import { hopsFrom, type Hop } from '../timetable/calls'
@@ -69,13 +69,16 @@ const substituteOnEither = (moment: Moment, legs: Pair[]) => {
   return found ? { ...found, rides: [] } : null
 }
 
-const alertsOn = (moment: Moment, legs: Pair[]) =>
-  alertsAbout(moment, {
+const alertsOn = (moment: Moment, legs: Pair[]) => {
+  const subject = {
     stops: legs.flatMap(({ from, to }) => [from, to]),
     routeIds: legs.flatMap(({ hops }) =>
       hops.map(({ pattern }) => routeOfPattern(moment.timetable, pattern).id),
     ),
-  })
+  }
+  const warnings = warningsAbout(moment, { ...subject, atSec: moment.nowSec })
+  return { alerts: alertsAbout(moment, subject), warningIds: warnings.map(({ id }) => id) }
+}
 
 export const trainsBetween = (moment: Moment, fromId: string, toId: string) => {
   const { timetable } = moment
@@ -103,6 +106,6 @@ export const trainsBetween = (moment: Moment, fromId: string, toId: string) => {
     later: after && !endsWithOrdinaryTrain ? describeRide(moment, after) : null,
     substitute:
       via === undefined ? substituteFor(moment, pair, nextSec) : substituteOnEither(moment, legs),
-    alerts: alertsOn(moment, legs),
+    ...alertsOn(moment, legs),
   }
 }

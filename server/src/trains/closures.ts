@@ -1,7 +1,7 @@
+import type { Replacement } from '@halfpast/contract/closures'
 import { metersBetween } from '@halfpast/contract/geo'
 import { memoize } from '@halfpast/contract/memoize'
 import { addDays, adelaideDate, HOUR_SEC, isoFromSec } from '@halfpast/contract/time'
-import type { Replacement } from '@halfpast/contract/trains'
 
 import type { Moment } from '../live/read'
 import { callCount, routeOfPattern, stopsOfPattern } from '../timetable/patterns'

@@ -52,7 +52,11 @@ export const lineStatus = (moment: Moment, line: RailLine) => {
   const isOff = !due.some(isTracked) && noServiceAlert(moment, wholeLine) !== undefined
   const drawn = isOff ? [] : drawnTrains(due, moment.nowSec)
   const closures = closuresOf(moment, line)
-  const { state, reason, closedLinks = [] } = judgeLine(moment, line, { due, drawn, isOff }, closures[0])
+  const {
+    state,
+    reason,
+    closedLinks = [],
+  } = judgeLine(moment, line, { due, drawn, isOff }, closures[0])
   const warnings = warningsAbout(moment, wholeLine)
   const alerts = alertsOfLine(moment, line).filter((alert) => !warnings.includes(alert))
   const cause = causeOf(state, alerts)

@@ -5,48 +5,51 @@ import { View } from 'react-native'
 
 import { Card } from '@/components/kit/Card'
 import { Text } from '@/components/kit/Text'
-import { LineColors } from '@/components/transit/LineColors'
+import { LineStripe } from '@/components/trains/LineStripe'
 import { useOutdated } from '@/hooks/useFreshness'
 import { useNow } from '@/hooks/useNow'
-import { reasonText, STATE_TONES, trackedText } from '@/utils/trains/lineText'
+import { reasonText, stateText, stateTone, troubleTexts } from '@/utils/trains/lineText'
 
 export const LineSummary = ({ line }: { line: LineStatus }) => {
   const { t } = useTranslation('trains')
   const outdated = useOutdated()
   const now = useNow(MINUTE_MS)
+  const { cause, running, tracked } = line
+  const troubles = troubleTexts(line, now)
 
   return (
-    <LineColors color={line.color}>
-      <Card
-        className="gap-0.5 py-3"
-        role="status"
-      >
+    <Card
+      className="flex-row gap-3 px-3 py-3"
+      role="status"
+    >
+      <LineStripe color={line.color} />
+      <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text
             size="heading"
-            tone={outdated ? 'faint' : STATE_TONES[line.state]}
+            tone={stateTone(line, outdated)}
             weight="semibold"
           >
-            {t(`state.${line.state}`)}
+            {stateText(line, now)}
           </Text>
           <Text
             size="detail"
             tone="faint"
           >
-            {trackedText(line)}
+            {running > 0 ? t('tracked', { running, tracked }) : null}
           </Text>
         </View>
-        <Text>{reasonText(line, now)}</Text>
-        {line.cause ? (
+        <Text>{troubles.join('\n') || reasonText(line, now)}</Text>
+        {cause ? (
           <Text
             numberOfLines={2}
             size="detail"
             tone="faint"
           >
-            {line.cause}
+            {cause}
           </Text>
         ) : null}
-      </Card>
-    </LineColors>
+      </View>
+    </Card>
   )
 }

@@ -13,8 +13,8 @@ import { ServiceAlerts } from '@/components/transit/ServiceAlerts'
 import { useFreshness } from '@/hooks/useFreshness'
 import { useNow } from '@/hooks/useNow'
 import { useStationPairs } from '@/stores/stationPairs'
+import { replacementText } from '@/utils/trains/closureText'
 import { diagramScale } from '@/utils/trains/diagram'
-import { replacementText } from '@/utils/trains/lineText'
 
 export const LineView = ({ diagram }: { diagram: DiagramReply }) => {
   const { t } = useTranslation('trains')

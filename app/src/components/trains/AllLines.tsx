@@ -10,8 +10,10 @@ export const AllLines = ({ lines }: { lines: LineStatus[] }) => {
   const { t } = useTranslation('trains')
   return (
     <>
-      <View className="pt-2">
-        <Heading>{t('allLines')}</Heading>
+      <View className="pt-1">
+        <View className="pb-2">
+          <Heading>{t('allLines')}</Heading>
+        </View>
         {lines.map((line) => (
           <LineRow
             key={line.id}

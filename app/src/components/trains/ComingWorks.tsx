@@ -7,7 +7,7 @@ import { Heading } from '@/components/kit/Heading'
 import { ListRow } from '@/components/kit/ListRow'
 import { useNow } from '@/hooks/useNow'
 import { openLine } from '@/navigation/trains'
-import { comingWorks } from '@/utils/trains/lineText'
+import { comingWorks } from '@/utils/trains/closureText'
 
 export const ComingWorks = ({ lines }: { lines: LineStatus[] }) => {
   const { t } = useTranslation('trains')

@@ -1,86 +1,60 @@
-import { adelaideDate, MINUTE_MS } from '@halfpast/contract/time'
-import type { BetweenReply, LineBadge, PairRide, Station } from '@halfpast/contract/trains'
-import { useState } from 'react'
+import type { Station } from '@halfpast/contract/trains'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { CardAction } from '@/components/trains/CardAction'
+import { OtherTrains, type PairListProps } from '@/components/trains/OtherTrains'
 import { PairNotice } from '@/components/trains/PairNotice'
-import { RideRow } from '@/components/trains/RideRow'
 import { Substitutes } from '@/components/trains/Substitutes'
+import { ServiceAlerts } from '@/components/transit/ServiceAlerts'
 import { useIsListed } from '@/hooks/useCall'
-import { useOutdated } from '@/hooks/useFreshness'
-import { useNow } from '@/hooks/useNow'
 import { openPlan } from '@/navigation/plan'
 import { pairCall } from '@/utils/calls/call'
-import { runKey } from '@/utils/runs'
-import { rideDetail } from '@/utils/trains/rideText'
-
-interface Props {
-  reply: BetweenReply
-  mode: LineBadge['mode']
-  /** How many trains show before "Later trains". */
-  rows: number
-}
 
 const placeOf = ({ id, lat, lon, name }: Station) => ({ lat, lon, name, stopId: id })
 
-export const PairRides = ({ mode, reply, rows }: Props) => {
+/** All that follows a pair's next train. */
+export const PairRides = (props: PairListProps) => {
   const { t } = useTranslation('trains')
-  const [showsAll, setShowsAll] = useState(false)
-  const outdated = useOutdated()
   const isListed = useIsListed()
-  const now = useNow(MINUTE_MS)
-  const { changeAt, from, later, lines, substitute, to } = reply
-  const trains = reply.trains.filter((ride) => isListed(pairCall(ride)))
-  const stranded = substitute !== null || reply.trains.every(({ status }) => status === 'cancelled')
-
-  const rowOf = (ride: PairRide) => (
-    <RideRow
-      key={runKey(ride)}
-      detail={rideDetail(ride, reply, outdated, adelaideDate(now))}
-      ends={{ from: from.id, to: to.id }}
-      ride={ride}
-    />
+  const { mode, reply } = props
+  const { changeAt, from, lines, substitute, timetableEnded, to, trains } = reply
+  const stranded = substitute !== null || trains.every(({ status }) => status === 'cancelled')
+  // An alert about works is active for all their weeks, and is listed under "Coming works".
+  const alerts = reply.alerts.filter(
+    ({ active, id, kind }) => active && (kind !== 'closure' || reply.warningIds.includes(id)),
   )
 
   return (
     <>
-      {lines.length === 0 && (
+      {alerts.length > 0 && (
+        <View className="-mx-2 gap-2 py-2">
+          <ServiceAlerts alerts={alerts} />
+        </View>
+      )}
+      {changeAt && !substitute ? (
         <PairNotice
           icon="shuffle"
-          text={
-            changeAt
-              ? t('pair.changeAt', { mode, station: changeAt })
-              : t('pair.noDirect', { mode })
-          }
+          text={t('pair.changeAt', { station: changeAt })}
+        />
+      ) : null}
+      {lines.length > 0 && trains.length === 0 && !substitute && !timetableEnded && (
+        <PairNotice
+          icon="moon"
+          text={t('pair.none', { mode })}
         />
       )}
-      {lines.length > 0 && reply.trains.length === 0 && !substitute && !reply.timetableEnded && (
-        <>
-          <PairNotice
-            icon="moon"
-            text={t('pair.none', { mode })}
-          />
-          {later && isListed(pairCall(later)) && rowOf(later)}
-        </>
-      )}
-      {reply.trains.length > 0 && trains.length === 0 && (
+      {trains.length > 0 && !trains.map(pairCall).some(isListed) && (
         <PairNotice
           icon="clock"
           text={t('pair.allLeft', { mode })}
         />
       )}
-      {trains.slice(0, showsAll ? undefined : rows).map(rowOf)}
-      {trains.length > rows && (
-        <CardAction
-          aria-expanded={showsAll}
-          label={showsAll ? t('pair.fewer') : t('pair.more', { mode })}
-          onPress={() => setShowsAll(!showsAll)}
-        />
-      )}
+      <OtherTrains {...props} />
       {substitute && (
         <Substitutes
           mode={mode}
+          reply={reply}
           substitute={substitute}
         />
       )}

@@ -1,11 +1,12 @@
 import { Skeleton } from '@/components/kit/Skeleton'
 import { FirstPair } from '@/components/trains/FirstPair'
 import { PairCard } from '@/components/trains/PairCard'
+import { useFacedPairs } from '@/hooks/trains/useFacedPairs'
 import { useStoresRead } from '@/stores/persisted'
-import { pairKey, useStationPairs } from '@/stores/stationPairs'
+import { pairKey } from '@/stores/stationPairs'
 
 export const Pairs = () => {
-  const pairs = useStationPairs((state) => state.pairs)
+  const pairs = useFacedPairs()
   const read = useStoresRead()
 
   if (!read) return <Skeleton />
@@ -14,7 +15,7 @@ export const Pairs = () => {
     <PairCard
       key={pairKey(pair)}
       pair={pair}
-      rows={pairs.length === 1 ? 4 : 3}
+      rows={pairs.length === 1 ? 2 : 1}
     />
   ))
 }

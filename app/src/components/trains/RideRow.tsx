@@ -11,50 +11,42 @@ import { useCall, useWait } from '@/hooks/useCall'
 import { openTrip } from '@/navigation/transit'
 import { pairCall } from '@/utils/calls/call'
 import { spokenCall } from '@/utils/calls/present'
-import { clockOf } from '@/utils/timeText'
+import { timesText } from '@/utils/trains/rideText'
 
 interface Props {
   ride: PairRide
   detail: string
+  /** Stands beside the times. */
+  towards?: string | null
   /** The stops or stations at each end. */
   ends: { from: string; to: string }
 }
 
-export const RideRow = ({ detail, ends, ride }: Props) => {
+export const RideRow = ({ detail, ends, ride, towards = null }: Props) => {
   const call = pairCall(ride)
   const shown = useCall(call)
   const wait = useWait(call)
-  const times = `${shown.time} – ${clockOf(ride.arriveAt)}`
+  const times = timesText(ride)
 
   return (
     <>
       <Divider />
       <Touchable
-        aria-label={spokenCall(shown, [ride.route.name, times, wait, detail])}
-        className="gap-0.5 py-2.5"
+        aria-label={spokenCall(shown, [ride.route.name, times, towards, wait, detail])}
+        className="py-2.5"
         onPress={() => openTrip(ride, ends)}
       >
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          {ride.route.mode === 'bus' && <RoutePill route={ride.route} />}
-          <CallClock
-            call={call}
-            className="grow tabular-nums"
-            size="heading"
-          >
-            {times}
-          </CallClock>
-          {wait ? (
-            <CallClock
-              call={call}
-              size="heading"
-            >
-              {wait}
-            </CallClock>
-          ) : null}
-        </View>
         <View className="flex-row items-start gap-3">
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+            {ride.route.mode === 'bus' && <RoutePill route={ride.route} />}
+            <CallClock call={call}>{times}</CallClock>
+            {towards ? <Text size="detail">{towards}</Text> : null}
+          </View>
+          {wait ? <CallClock call={call}>{wait}</CallClock> : null}
+        </View>
+        <View className="flex-row flex-wrap items-start justify-end gap-x-3">
           <Text
-            className="flex-1"
+            className="shrink grow basis-36"
             size="detail"
             tone="faint"
           >

@@ -9,30 +9,35 @@ import { useDistanceText } from '@/hooks/useDistanceText'
 import { useNow } from '@/hooks/useNow'
 import { pairCall } from '@/utils/calls/call'
 import { runKey } from '@/utils/runs'
-import { replacementText } from '@/utils/trains/lineText'
+import { replacementText, setDownTexts } from '@/utils/trains/closureText'
 
 interface Props {
+  reply: BetweenReply
   substitute: NonNullable<BetweenReply['substitute']>
   mode: LineBadge['mode']
 }
 
-export const Substitutes = ({ mode, substitute }: Props) => {
+export const Substitutes = ({ mode, reply: { changeAt, from }, substitute }: Props) => {
   const { t } = useTranslation('trains')
   const distanceText = useDistanceText()
   const isListed = useIsListed()
   const now = useNow(MINUTE_MS)
-  const { rides, stop } = substitute
-  const notice = replacementText(substitute, mode, now)
+  const { rides, setDownOnly, stop } = substitute
+  const notices: string[] = [
+    replacementText(substitute, mode, now, { namesLines: changeAt !== null }),
+    ...setDownTexts(setDownOnly, from.name),
+  ]
+  if (rides.length === 0 && stop)
+    notices.push(
+      changeAt ? t('pair.changeAt', { station: changeAt }) : t('replacement.partWay'),
+      t('replacement.stopFor', { near: stop.near, stop: stop.name }),
+    )
 
   return (
     <>
       <PairNotice
         icon="bus-front"
-        text={
-          rides.length === 0 && stop
-            ? t('replacement.partWay', { near: stop.near, notice, stop: stop.name })
-            : notice
-        }
+        text={notices.join(' ')}
       />
       {rides
         .filter((ride) => isListed(pairCall(ride)))

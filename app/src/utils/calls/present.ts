@@ -43,11 +43,13 @@ export const presentCall = (call: Call, outdated: boolean) => {
   }
 }
 
+export const isFarOff = (call: Call, nowMs: number) => callMs(call) - nowMs > LONGEST_COUNTDOWN_MS
+
 /** A countdown, or the day of a call that is far off. Null where there is nothing to count down to. */
 export const waitText = (call: Call, outdated: boolean, nowMs: number) => {
   const atMs = callMs(call)
   if (call.status === 'cancelled') return null
-  if (atMs - nowMs > LONGEST_COUNTDOWN_MS) return dayText(atMs)
+  if (isFarOff(call, nowMs)) return dayText(atMs)
   const isOverdue = call.lastSeenLateSec !== undefined && atMs < nowMs
   return outdated || isOverdue ? null : countdownText(atMs, nowMs)
 }

@@ -1,19 +1,16 @@
 import { delayMinutes } from '@halfpast/contract/status'
-import { adelaideDate, clockTime } from '@halfpast/contract/time'
-import type {
-  LineBadge,
-  LineReason,
-  LineState,
-  LineStatus,
-  Replacement,
-} from '@halfpast/contract/trains'
+import { adelaideDate, HOUR_MS } from '@halfpast/contract/time'
+import type { LineBadge, LineReason, LineState, LineStatus } from '@halfpast/contract/trains'
 import { t } from 'i18next'
 
-import { relativeDayText, whenText } from '@/utils/trains/whenText'
+import { clockOf } from '@/utils/timeText'
+import { replacementText } from '@/utils/trains/closureText'
+import { listText } from '@/utils/trains/listText'
+import { whenText } from '@/utils/trains/whenText'
 
 type Mode = LineBadge['mode']
 
-export const STATE_TONES = {
+const STATE_TONES = {
   closed: 'bad',
   major_delays: 'bad',
   minor_delays: 'warn',
@@ -23,37 +20,30 @@ export const STATE_TONES = {
   part_closed: 'bad',
 } as const satisfies Record<LineState, string>
 
-const listText = (items: string[]) =>
-  items.length < 2
-    ? items.join()
-    : t('trains:replacement.list', {
-        last: items.slice(-1).join(),
-        others: items.slice(0, -1).join(', '),
-      })
+/** A longer pause than this is more than the night's. */
+const LONGEST_NIGHT_MS = 12 * HOUR_MS
+const MOST_NAMED = 2
 
-export const replacementText = (
-  { buses, from, lastDate, section }: Replacement,
-  mode: Mode,
-  nowMs: number,
-) => {
-  const today = adelaideDate(nowMs)
-  const fromMs = Date.parse(from)
-  const firstDate = adelaideDate(Math.max(fromMs, nowMs))
-  const until = lastDate > firstDate ? ` ${relativeDayText(lastDate, today)}` : ''
-  const what = t('trains:replacement.buses', {
-    buses: listText(buses),
-    count: buses.length,
-    mode,
-    section: section ? t('trains:replacement.section', section) : '',
-  })
-  return fromMs <= nowMs
-    ? t('trains:replacement.current', { until, what })
-    : t('trains:replacement.coming', {
-        day: relativeDayText(firstDate, today),
-        time: clockTime(fromMs),
-        until,
-        what,
-      })
+/** Green would contradict a warning under it. */
+export const stateTone = ({ standing, state, warnings }: LineStatus, outdated: boolean) =>
+  outdated || (state === 'on_time' && (standing || warnings.length > 0))
+    ? 'faint'
+    : STATE_TONES[state]
+
+/** When an idle line starts again, if that is as soon as usual. */
+const resumesAt = ({ reason }: LineStatus, nowMs: number) =>
+  reason.kind === 'next_train' && reason.at && Date.parse(reason.at) - nowMs < LONGEST_NIGHT_MS
+    ? clockOf(reason.at)
+    : null
+
+const isOneCancelled = ({ reason }: LineStatus) => reason.kind === 'cancelled' && reason.count === 1
+
+export const stateText = (line: LineStatus, nowMs: number) => {
+  const { mode, state } = line
+  const time = resumesAt(line, nowMs)
+  if (time)
+    return t(state === 'not_running' ? 'trains:state.until' : 'trains:state.next', { mode, time })
+  return t(isOneCancelled(line) ? 'trains:state.oneCancelled' : `trains:state.${state}`)
 }
 
 const lateText = (
@@ -70,8 +60,30 @@ const lateText = (
   })
 }
 
+const cancellationsText = ({ cancellations, mode }: LineStatus, count: number) =>
+  count > MOST_NAMED || cancellations.length === 0
+    ? t('trains:reason.cancelled', { count, mode })
+    : t('trains:reason.cancelledRuns', {
+        count,
+        runs: listText(
+          cancellations.map(({ departAt, origin }) =>
+            t('trains:reason.run', { origin, time: clockOf(departAt) }),
+          ),
+        ),
+      })
+
+const standingText = ({ count, near }: NonNullable<LineStatus['standing']>, mode: Mode) =>
+  near.length > MOST_NAMED
+    ? t('trains:reason.standingBetween', {
+        count,
+        mode,
+        names: listText([...near.slice(0, 1), ...near.slice(-1)]),
+      })
+    : t('trains:reason.standingNear', { count, mode, names: listText(near) })
+
 /** Why a line is in its state, in one sentence. */
-export const reasonText = ({ mode, reason, state, tracked }: LineStatus, nowMs: number): string => {
+export const reasonText = (line: LineStatus, nowMs: number): string => {
+  const { mode, reason, state, tracked } = line
   switch (reason.kind) {
     case 'replaced':
       return replacementText(reason, mode, nowMs)
@@ -79,12 +91,17 @@ export const reasonText = ({ mode, reason, state, tracked }: LineStatus, nowMs: 
       return t('trains:reason.cutShort', { mode, ...reason.section })
     case 'all_cancelled':
       return t('trains:reason.allCancelled', { mode })
+    case 'no_service':
+      return t('trains:reason.noService', { mode })
     case 'cancelled':
-      return t('trains:reason.cancelled', { count: reason.count, mode })
+      return cancellationsText(line, reason.count)
     case 'late':
       return lateText(reason, mode)
     case 'next_train':
-      if (!reason.at) return t('trains:reason.noTrains', { mode })
+      if (!reason.at)
+        return t(`trains:reason.${state === 'not_running' ? 'noTrains' : 'timetableEnded'}`, {
+          mode,
+        })
       return t(`trains:reason.${state === 'not_running' ? 'firstTrain' : 'nextTrain'}`, {
         mode,
         when: whenText(reason.at, adelaideDate(nowMs)),
@@ -96,29 +113,18 @@ export const reasonText = ({ mode, reason, state, tracked }: LineStatus, nowMs: 
   }
 }
 
-export const trackedText = ({ running, tracked }: LineStatus) =>
-  running > 0 ? t('trains:tracked', { running, tracked }) : null
-
-/** Each piece of works once, with all the lines that it touches. */
-export const comingWorks = (lines: LineStatus[], nowMs: number) => {
-  const announced = lines.flatMap((line) => line.announcedWorks.map((text) => ({ line, text })))
-  const timetabled = lines
-    .flatMap((line) =>
-      line.comingReplacements.map((works) => ({
-        fromMs: Date.parse(works.from),
-        line,
-        text: replacementText(works, line.mode, nowMs),
-      })),
-    )
-    .sort((a, b) => a.fromMs - b.fromMs)
-  const all = [...timetabled, ...announced]
-  return all
-    .filter(({ text }, index) => all.findIndex((other) => other.text === text) === index)
-    .map(({ line, text }) => ({
-      lineId: line.id,
-      lineNames: listText(
-        all.filter((other) => other.text === text).map((other) => other.line.name),
-      ),
-      text,
-    }))
+/** A sentence for each thing that is wrong on a line, and none when all is as usual. */
+export const troubleTexts = (line: LineStatus, nowMs: number) => {
+  const { cancellations, mode, reason, standing, warnings } = line
+  const stateSaysAll =
+    ['none_late', 'untracked', 'no_service'].includes(reason.kind) ||
+    resumesAt(line, nowMs) !== null
+  const hidesCancellations =
+    cancellations.length > 0 && !['cancelled', 'all_cancelled', 'no_service'].includes(reason.kind)
+  return [
+    ...warnings,
+    standing && standingText(standing, mode),
+    stateSaysAll ? null : reasonText(line, nowMs),
+    hidesCancellations ? cancellationsText(line, cancellations.length) : null,
+  ].filter((text) => text !== null)
 }

@@ -2,40 +2,51 @@ import type { Mode } from '@halfpast/contract/network'
 import type { BetweenReply, PairRide, Whereabouts } from '@halfpast/contract/trains'
 import { t } from 'i18next'
 
+import { clockOf } from '@/utils/timeText'
+import { limitedText, stoppingText } from '@/utils/trains/stoppingText'
 import { whenText } from '@/utils/trains/whenText'
 
-const joined = (parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ')
+/** Some phrases as one line, which starts with a capital. */
+export const joined = (parts: (string | null | undefined)[]) =>
+  parts
+    .filter(Boolean)
+    .join(' · ')
+    .replace(/^./, (first) => first.toUpperCase())
 
 export const whereText = ({ kind, station }: Whereabouts, mode: Mode) =>
   t(`trains:where.${kind}`, { mode, station })
 
-/** The line under a train's times. A cancelled one names the next that runs. */
-export const rideDetail = (
-  ride: PairRide,
-  pair: BetweenReply,
-  outdated: boolean,
-  today: string,
-) => {
-  const { express, route, skips, status, stopsBetween, whereabouts } = ride
+/** Whether a drawing of the train says all that its whereabouts do. */
+export const isDrawn = ({ whereabouts }: PairRide) =>
+  ['at', 'just_left', 'near', 'approaching'].includes(whereabouts?.kind ?? '')
 
-  if (status === 'cancelled') {
-    const next =
-      pair.trains.slice(pair.trains.indexOf(ride)).find((other) => other.status !== 'cancelled') ??
-      pair.later
-    return joined([
-      skips && t('trains:ride.skips', { station: pair[skips].name }),
-      next &&
-        t('trains:ride.nextLeaves', { mode: route.mode, when: whenText(next.departAt, today) }),
-    ])
+export const timesText = ({ arriveAt, departAt }: PairRide) =>
+  `${clockOf(departAt)} – ${clockOf(arriveAt)}`
+
+/** The phrases that describe a train between two stations. Each is null when there is nothing to say. */
+export const rideWords = (ride: PairRide, { from }: BetweenReply, outdated: boolean) => {
+  const { express, last, route, stopping, towards, whereabouts } = ride
+  const startsHere = whereabouts?.kind === 'starts' && whereabouts.station === from.name
+  const pattern = [
+    express ? t('trains:ride.express') : limitedText(stopping),
+    stopping && stoppingText(stopping, route.mode),
+  ]
+  return {
+    last: last ? t('trains:ride.last', { mode: route.mode }) : null,
+    stopping: pattern.filter(Boolean).join(', ') || null,
+    times: timesText(ride),
+    towards: towards && t('trains:ride.towards', { headsign: towards }),
+    where: whereabouts && !outdated && !startsHere ? whereText(whereabouts, route.mode) : null,
   }
+}
 
-  const where = whereabouts
-    ? whereText(whereabouts, route.mode)
-    : status === 'scheduled' && t('trains:ride.untracked')
+/** Why a train cannot be ridden, and when the next that runs leaves. */
+export const cancelledText = (ride: PairRide, pair: BetweenReply, today: string) => {
+  const next =
+    pair.trains.slice(pair.trains.indexOf(ride)).find((other) => other.status !== 'cancelled') ??
+    pair.later
   return joined([
-    pair.lines.length > 1 && route.name,
-    express && t('trains:ride.express'),
-    stopsBetween === 0 ? t('trains:ride.nonStop') : t('trains:ride.stops', { count: stopsBetween }),
-    !outdated && ride !== pair.later && where,
+    ride.skips && t('trains:ride.skips', { station: pair[ride.skips].name }),
+    next && t('trains:ride.nextLeaves', { when: whenText(next.departAt, today) }),
   ])
 }
