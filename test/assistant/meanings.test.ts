@@ -1,12 +1,10 @@
 import { clockTime } from '@halfpast/contract/time'
 import { parseQuestion } from '@halfpast/server/assistant/parse'
-import { importTimetable } from '@halfpast/server/timetable/importTimetable'
 import { expect, test } from 'vitest'
 
-import { sampleZip } from '../../dev/sample/gtfs'
-import { placesOn } from '../places/support'
+import { samplePlaces } from '../places/support'
 
-const places = placesOn(await importTimetable(await sampleZip(), 'sample'))
+const places = await samplePlaces()
 const NIGHT_MS = Date.parse('2027-03-02T03:00:00+10:30')
 const parse = (text, answering?) => parseQuestion(places, { text, answering }, NIGHT_MS)
 const endsOf = ({ candidates }) =>

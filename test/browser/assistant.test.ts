@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest'
 
+import { SAVED } from '../saved/screens'
 import { openApp } from '../support/browser'
 import { optionCards } from '../support/planScreen'
 import { startStack } from '../support/stack'
@@ -68,6 +69,66 @@ test('with location denied, the origin is asked for and can be typed', async () 
     (await app.page.getByText('Elizabeth station', { exact: true }).boundingBox()).y
   await expect.poll(topOfQuestion).toBeLessThan(100)
   await app.screenshot('assistant-follow-up')
+})
+
+test('an answer completes the question', async () => {
+  const app = await openAssistant()
+  const chips = () => app.page.getByRole('group', { name: 'What I understood' }).last().innerText()
+  const answer = async (question, reply, words) => {
+    await app.ask(question)
+    await app.see(reply)
+    await app.ask(words)
+    await optionCards(app.page).first().waitFor()
+  }
+
+  await answer('from Elizabeth', 'Where are you going?', 'to Glenelg')
+  expect(await chips()).toMatch(/From Elizabeth.*To Glenelg.*Leave now/s)
+
+  await answer('from the airport', 'Where are you going?', 'Glenelg by 5pm, least walking')
+  expect(await chips()).toMatch(/From Adelaide Airport.*To Glenelg.*Less walking.*Arrive by 17:00/s)
+
+  await answer('to Westfield', 'Which “westfield” do you mean?', 'Marion')
+  expect(await chips()).toMatch(/From here.*To Westfield Marion/s)
+})
+
+test("a flight's margin is on the time's chip, and a walk is answered as a walk", async () => {
+  const app = await openAssistant()
+  await app.ask('from norwood for a 11am flight')
+  await app.see(/you leave at 08:\d\d/)
+  await app.screenshot('assistant-flight')
+  await app.tap('Arrive by 09:30, 90 min early')
+  await app.tap('Leave now')
+  await app.tap('Show trips')
+  await app.see('Leave now')
+  await app.see(/you arrive at 0[89]:\d\d/)
+
+  await app.ask('how long to walk to the zoo')
+  await app.see(/^It takes 2\d min to walk to Adelaide Zoo: /)
+  expect(await optionCards(app.page).count()).toBe(0)
+  await app.screenshot('assistant-walk')
+  await app.tap('Compare ways to get there')
+  await optionCards(app.page).first().waitFor()
+})
+
+test('lines, routes and saved routes are known by name', async () => {
+  const app = await openAssistant({ colorScheme: 'dark', storage: SAVED })
+  await app.ask('work')
+  await app.see('From Norwood')
+  await app.see('To Currie St')
+
+  await app.ask('take me home')
+  await app.see('Save a route as “home”, and I will know where that is. Where are you going?')
+
+  await app.ask('any delays on the gawler line')
+  await app.page.getByRole('button', { name: /^Gawler, .*tracked/ }).waitFor()
+  await app.screenshot('assistant-line')
+  await app.checkAccess()
+
+  await app.ask('next 174 bus')
+  await app.see(/^Open the route/)
+  await app.screenshot('assistant-route')
+  await app.tap(/^174 /)
+  await app.page.waitForURL(/\/route\/174/)
 })
 
 test('what cannot be answered gets a reason, and markup stays text', async () => {

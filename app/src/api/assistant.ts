@@ -1,7 +1,6 @@
-import { parseReplySchema } from '@halfpast/contract/assistant'
-import type { LatLon } from '@halfpast/contract/geo'
+import { parseReplySchema, type ParseRequest } from '@halfpast/contract/assistant'
 
 import { request } from '@/api/client'
 
-export const parseQuestion = (text: string, near: LatLon | null) =>
-  request(parseReplySchema, '/assistant/parse', { json: { near, text }, method: 'post' })
+export const parseQuestion = (json: ParseRequest) =>
+  request(parseReplySchema, '/assistant/parse', { json, method: 'post' })

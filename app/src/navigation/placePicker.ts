@@ -19,3 +19,6 @@ export const pickPlace = (end: JourneyEndName, onPick: PlaceQuestion['onPick']) 
       onPick(place)
     },
   })
+
+/** Goes on from the picker's search to its map. */
+export const pickOnMap = () => router.navigate('/place-on-map')

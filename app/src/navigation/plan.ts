@@ -37,6 +37,7 @@ export const WHERE_TO: PlaceQuestion = {
   end: 'destination',
   onPick: (place) =>
     openPlan(place ? { destination: place } : { destination: 'here', origin: null }),
+  withServices: true,
 }
 
 export const askWhereTo = () => askForPlace(WHERE_TO)

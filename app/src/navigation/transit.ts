@@ -4,6 +4,8 @@ import type { Run } from '@/utils/runs'
 
 export const openStop = (id: string) => router.push({ params: { id }, pathname: '/stop/[id]' })
 
+export const openRoute = (id: string) => router.push({ params: { id }, pathname: '/route/[id]' })
+
 /** `from` and `to` are the stops or stations where the rider gets on and off. */
 export const openTrip = (run: Run, ride: { from?: string; to?: string; call?: number } = {}) =>
   router.push({

@@ -7,6 +7,8 @@ export interface PlaceQuestion {
   end: JourneyEndName
   /** Null stands for the rider's current location. */
   onPick: (place: Place | null) => void
+  /** The search also leads to routes, and to a stop's departures. */
+  withServices?: boolean
 }
 
 export const usePlacePicker = create<{ question: PlaceQuestion | null }>(() => ({ question: null }))

@@ -4,6 +4,7 @@ export const assistant = {
     here: 'here',
     origin: 'From {{place}}',
     understood: 'What I understood',
+    withMargin: '{{when}}, {{minutes}} min early',
   },
   compare: {
     also: '; ',
@@ -32,18 +33,23 @@ export const assistant = {
   examples: {
     airport: 'Airport to Norwood by 9 tomorrow',
     distance: 'How far is Glenelg from the city?',
+    line: 'Any delays on the Gawler line?',
     market: 'Least walking option to the Central Market',
     train: 'Train from Elizabeth to Adelaide Oval',
   },
+  lines_one: 'This is how the line is running.',
+  lines_other: 'This is how the lines are running.',
   modes: { both: 'Any mode', bus: 'Buses only', train: 'Trains only' },
   needs: {
     ambiguous: 'Which “{{said}}” do you mean?',
     other: 'Somewhere else',
     unknown: 'I could not find “{{said}}”.',
+    unsaved: 'Save a route as “{{said}}”, and I will know where that is.',
   },
   notATrip:
-    'I could not find a trip in that. I can only plan trips and give distances, like these:',
+    'I could not find a trip in that. I can plan trips, give distances and look up routes, like these:',
   openInPlan: 'Open in Plan',
+  otherWays: 'Compare ways to get there',
   question: {
     empty: 'Type where you want to go.',
     label: 'Your question',
@@ -51,8 +57,11 @@ export const assistant = {
     send: 'Ask',
     tooLong: 'That is {{length, number}} characters. Keep it to {{limit}}.',
   },
+  routes_one: 'Open the route to see where it is now, and when it is next at each stop.',
+  routes_other: 'Open a route to see where it is now, and when it is next at each stop.',
   showAgain: 'Show this answer',
   title: 'Assistant',
+  walk: 'It takes {{duration}} to walk to {{destination}}: {{walk}}, or {{straight}} in a straight line.',
   welcome: 'Where would you like to go?',
   welcomeHint:
     'Ask in your own words, and I will compare the buses, trains and trams. For example:',

@@ -59,7 +59,7 @@ export const parseQuestion = (
     const narrowed = `${answering.choosing} ${ends[answering.end]}`
     if (choicesFor(narrowed).length > 0) ends[answering.end] = narrowed
   }
-  const ownPlaces = ownPlacesIn(rest, ends)
+  const ownPlaces = ownPlacesIn(rest, ends, answering?.end)
   const goal = ends.destination || (catchesAFlight(sentence) ? 'airport' : '')
 
   // With no trip, "change" and "bus" wish for nothing: "how do I change my password?"

@@ -32,6 +32,8 @@ const KIND_LABELS: Record<RouteKind, string> = {
   industrial: 'Industrial service',
 }
 
+/** What follows the way in "via Paradise (operates Monday - Friday)". */
+const SMALL_PRINT = /(?: \(|(?<=[a-z]{2})\.(?: |$)).*/s
 const FREE_BUS = /^City Connector/
 
 /** Reads "O-Bahn" and "G 10" as one term each. */
@@ -69,7 +71,10 @@ export const catalogueOf = ({
   const listed = Array.from(byLine, ([id, members]): ListedRoute => {
     const busiest = members[0]!.route
     const label = KIND_LABELS[busiest.kind]
-    const detail = detailOf(label, busiest.lineId ? busiest.longName : busiest.description)
+    const detail = detailOf(
+      label,
+      busiest.lineId ? busiest.longName : busiest.description.replace(SMALL_PRINT, ''),
+    )
     return {
       found: { ...busiest.badge, id, title: titleOf(busiest), detail },
       isPublic: busiest.kind !== 'school' && busiest.kind !== 'industrial',

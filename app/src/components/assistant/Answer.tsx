@@ -6,13 +6,14 @@ import { EndQuestion } from '@/components/assistant/EndQuestion'
 import type { ReadingProps } from '@/components/assistant/ReadingChips'
 import { Says } from '@/components/assistant/Says'
 import { TripAnswer } from '@/components/assistant/TripAnswer'
+import { Button } from '@/components/kit/Button'
 import { Skeleton } from '@/components/kit/Skeleton'
 import { Text } from '@/components/kit/Text'
 import { useJourney } from '@/hooks/plan/useJourney'
 import { openEndOf } from '@/utils/assistant/reading'
 
 export const Answer = ({ onCorrect, reading }: ReadingProps) => {
-  const { t } = useTranslation('plan')
+  const { t } = useTranslation(['assistant', 'plan'])
   const { journey, locationProblem } = useJourney(reading)
   const openEnd = openEndOf(reading, locationProblem === null)
 
@@ -22,7 +23,7 @@ export const Answer = ({ onCorrect, reading }: ReadingProps) => {
     return (
       <>
         <Says>{OUTSIDE_REGION_MESSAGE}</Says>
-        <Text tone="faint">{t('problems.outside_regionHint')}</Text>
+        <Text tone="faint">{t('plan:problems.outside_regionHint')}</Text>
       </>
     )
   }
@@ -37,9 +38,29 @@ export const Answer = ({ onCorrect, reading }: ReadingProps) => {
     )
   }
   if (!journey) return <Skeleton rows={2} />
+  if (reading.onFoot) {
+    return (
+      <>
+        <DistanceAnswer
+          journey={journey}
+          wording="walk"
+        />
+        <Button
+          label={t('otherWays')}
+          onPress={() => onCorrect({ onFoot: false })}
+          variant="soft"
+        />
+      </>
+    )
+  }
   return (
     <>
-      {reading.wantsDistance && <DistanceAnswer journey={journey} />}
+      {reading.wantsDistance && (
+        <DistanceAnswer
+          journey={journey}
+          wording="distance"
+        />
+      )}
       <TripAnswer
         journey={journey}
         onAnyMode={() => onCorrect({ modeFilter: 'both' })}

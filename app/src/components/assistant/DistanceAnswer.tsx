@@ -11,7 +11,13 @@ import type { Journey } from '@/utils/plan/journey'
 import { walkDistanceText } from '@/utils/plan/wording'
 import { durationText } from '@/utils/timeText'
 
-export const DistanceAnswer = ({ journey: { destination, origin } }: { journey: Journey }) => {
+interface Props {
+  journey: Journey
+  /** Which the sentence leads with. */
+  wording: 'distance' | 'walk'
+}
+
+export const DistanceAnswer = ({ journey: { destination, origin }, wording }: Props) => {
   const { t } = useTranslation('assistant')
   const distanceText = useDistanceText()
   return (
@@ -26,7 +32,7 @@ export const DistanceAnswer = ({ journey: { destination, origin } }: { journey: 
     >
       {({ approximate, meters }) => (
         <Says>
-          {t('distance', {
+          {t(wording, {
             destination: destination.name,
             duration: durationText(Math.ceil(walkSeconds(meters) / 60)),
             straight: distanceText(metersBetween(origin, destination)),

@@ -17,12 +17,12 @@ interface Props extends ReadingProps {
 /** Asks for an end that was unsaid, unknown or ambiguous. */
 export const EndQuestion = ({ end, locationProblem, onCorrect, reading }: Props) => {
   const { t } = useTranslation(['assistant', 'plan'])
-  const { candidates, said } = reading.heard[end]
+  const { candidates, isOwn, said } = reading.heard[end]
   const isAmbiguous = candidates.length > 1
 
   const reason = () => {
     if (reading[end] === 'here' && locationProblem) return t(`plan:problems.${locationProblem}`)
-    return said ? t('needs.unknown', { said }) : ''
+    return said ? t(isOwn ? 'needs.unsaved' : 'needs.unknown', { said }) : ''
   }
 
   return (

@@ -9,6 +9,7 @@ const EXAMPLES = [
   { icon: 'plane', key: 'airport' },
   { icon: MODE_ICONS.train, key: 'train' },
   { icon: 'ruler', key: 'distance' },
+  { icon: 'clock', key: 'line' },
 ] as const
 
 export const Examples = ({ onAsk }: { onAsk: (text: string) => void }) => {

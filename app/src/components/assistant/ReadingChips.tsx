@@ -9,19 +9,20 @@ import { useToday } from '@/hooks/plan/useToday'
 import { pickPlace } from '@/navigation/placePicker'
 import { whenSheet } from '@/navigation/plan'
 import type { Reading } from '@/utils/assistant/reading'
-import type { JourneyEndName, PlanForm } from '@/utils/plan/journey'
+import type { JourneyEndName } from '@/utils/plan/journey'
 import { whenText } from '@/utils/plan/wording'
 
 export interface ReadingProps {
   reading: Reading
-  onCorrect: (change: Partial<PlanForm>) => void
+  onCorrect: (change: Partial<Reading>) => void
 }
 
-/** What was understood, as chips that correct it. The mode and time show only when they were said. */
+/** What was understood, as chips that correct it. The mode shows only when it was said. */
 export const ReadingChips = ({ onCorrect, reading }: ReadingProps) => {
   const { t } = useTranslation(['assistant', 'plan'])
   const today = useToday()
   const [asked] = useState(reading)
+  const when = whenText(reading.when, today)
 
   const endChip = (end: JourneyEndName) => {
     const choice = reading[end]
@@ -61,15 +62,18 @@ export const ReadingChips = ({ onCorrect, reading }: ReadingProps) => {
           values={modeFilterSchema.options}
         />
       )}
-      {asked.when.kind !== 'now' && (
-        <Chip
-          icon="clock"
-          label={whenText(reading.when, today)}
-          onPress={() =>
-            whenSheet.open({ initial: reading.when, onChoose: (when) => onCorrect({ when }) })
-          }
-        />
-      )}
+      <Chip
+        icon="clock"
+        label={
+          reading.marginMin > 0 ? t('chips.withMargin', { minutes: reading.marginMin, when }) : when
+        }
+        onPress={() =>
+          whenSheet.open({
+            initial: reading.when,
+            onChoose: (chosen) => onCorrect({ marginMin: 0, when: chosen }),
+          })
+        }
+      />
     </View>
   )
 }

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next'
 import { Answer } from '@/components/assistant/Answer'
 import { Examples } from '@/components/assistant/Examples'
 import { ReadingChips, type ReadingProps } from '@/components/assistant/ReadingChips'
+import { RouteAnswer } from '@/components/assistant/RouteAnswer'
 import { Says } from '@/components/assistant/Says'
 import { Button } from '@/components/kit/Button'
 import { Failure } from '@/components/kit/Failure'
 import { Skeleton } from '@/components/kit/Skeleton'
+import { RouteRows } from '@/components/place/RouteRows'
 import type { Conversation, Exchange } from '@/hooks/assistant/useConversation'
 
 interface Props {
@@ -16,7 +18,7 @@ interface Props {
 
 export const Reply = ({ conversation, exchange }: Props) => {
   const { t } = useTranslation('assistant')
-  const { error, id, reading } = exchange
+  const { error, id, reading, routes = [] } = exchange
 
   if (error)
     return (
@@ -30,6 +32,14 @@ export const Reply = ({ conversation, exchange }: Props) => {
       <Skeleton
         height={44}
         rows={2}
+      />
+    )
+  const isOpen = conversation.openId === id
+  if (reading === null && routes.length > 0)
+    return (
+      <RouteAnswer
+        isOpen={isOpen}
+        routes={routes}
       />
     )
   if (reading === null) {
@@ -48,8 +58,11 @@ export const Reply = ({ conversation, exchange }: Props) => {
   return (
     <>
       <ReadingChips {...props} />
-      {conversation.openId === id ? (
-        <Answer {...props} />
+      {isOpen ? (
+        <>
+          <Answer {...props} />
+          <RouteRows routes={routes} />
+        </>
       ) : (
         <Button
           className="self-start"

@@ -24,7 +24,13 @@ const GroupTitle = ({ children, title }: { title: string; children?: ReactNode }
 )
 
 /** Places that need no typing: the rider's recent ones, then popular ones. */
-export const KnownPlaces = ({ onPick }: { onPick: OnPlace }) => {
+export const KnownPlaces = ({
+  onPick,
+  withDepartures,
+}: {
+  onPick: OnPlace
+  withDepartures?: boolean
+}) => {
   const { t } = useTranslation('plan')
   const recent = useRecentPlaces(({ places }) => places)
   const popular = POPULAR_PLACES.filter(({ name }) => !recent.some((place) => place.name === name))
@@ -44,6 +50,7 @@ export const KnownPlaces = ({ onPick }: { onPick: OnPlace }) => {
       <PlaceRows
         onPick={onPick}
         places={recent}
+        withDepartures={withDepartures}
       />
       <GroupTitle title={t('picker.popular')} />
       <PlaceRows

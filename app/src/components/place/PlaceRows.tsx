@@ -1,8 +1,12 @@
 import type { FoundPlace, PlaceKind } from '@halfpast/contract/places'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
+import { Chip } from '@/components/kit/Chip'
 import type { IconName } from '@/components/kit/Icon'
 import { ListRow } from '@/components/kit/ListRow'
 import { MODE_ICONS } from '@/constants/modes'
+import { openStop } from '@/navigation/transit'
 import { rememberPlace } from '@/stores/recentPlaces'
 import { barePlace, type OnPlace } from '@/utils/plan/places'
 
@@ -18,17 +22,45 @@ const KIND_ICONS = {
   venue: 'store',
 } satisfies Record<PlaceKind, IconName>
 
-export const PlaceRows = ({ onPick, places }: { places: FoundPlace[]; onPick: OnPlace }) =>
-  places.map((place) => (
-    <ListRow
-      key={`${place.name} ${place.lat} ${place.lon}`}
-      detail={place.detail}
-      icon={KIND_ICONS[place.kind]}
-      onPress={() => {
-        onPick(barePlace(place))
-        rememberPlace(place)
-      }}
-      title={place.name}
-      trailing={false}
-    />
-  ))
+interface Props {
+  places: FoundPlace[]
+  onPick: OnPlace
+  /** A stop or station also offers its departures. */
+  withDepartures?: boolean
+}
+
+export const PlaceRows = ({ onPick, places, withDepartures }: Props) => {
+  const { t } = useTranslation('plan')
+  return places.map((place) => {
+    const { detail, kind, lat, lon, name, stopId } = place
+    return (
+      <View
+        key={`${name} ${lat} ${lon} ${stopId}`}
+        className="flex-row items-center gap-2"
+      >
+        <View className="flex-1">
+          <ListRow
+            detail={detail}
+            icon={KIND_ICONS[kind]}
+            onPress={() => {
+              onPick(barePlace(place))
+              rememberPlace(place)
+            }}
+            title={name}
+            trailing={false}
+          />
+        </View>
+        {withDepartures && stopId ? (
+          <Chip
+            aria-label={t('picker.departuresFrom', { name })}
+            label={t('picker.departures')}
+            onPress={() => {
+              openStop(stopId)
+              rememberPlace(place)
+            }}
+          />
+        ) : null}
+      </View>
+    )
+  })
+}

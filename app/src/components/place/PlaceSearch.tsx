@@ -1,4 +1,5 @@
 import { MAX_SEARCH_LENGTH } from '@halfpast/contract/places'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -11,24 +12,21 @@ import { Loaded } from '@/components/kit/Loaded'
 import { Screen } from '@/components/kit/Screen'
 import { KnownPlaces } from '@/components/place/KnownPlaces'
 import { PlaceRows } from '@/components/place/PlaceRows'
-import type { RiderLocation } from '@/hooks/location/useRiderLocation'
+import { RouteRows } from '@/components/place/RouteRows'
+import { useRiderLocation } from '@/hooks/location/useRiderLocation'
 import { usePlaceSearch } from '@/hooks/place/usePlaceSearch'
+import { pickOnMap } from '@/navigation/placePicker'
 import type { PlaceQuestion } from '@/stores/placePicker'
 
-interface Props extends PlaceQuestion {
-  location: RiderLocation
-  typed: string
-  onType: (text: string) => void
-  onUseMap: () => void
-}
-
-export const PlaceSearch = ({ end, location, onPick, onType, onUseMap, typed }: Props) => {
+export const PlaceSearch = ({ end, onPick, withServices }: PlaceQuestion) => {
   const { t } = useTranslation('plan')
+  const location = useRiderLocation()
+  const [typed, setTyped] = useState('')
   const search = usePlaceSearch(typed.trim(), location.position)
 
   const header = (
     <>
-      <Header title={t(`picker.${end}`)} />
+      <Header title={t(`picker.${withServices ? 'title' : end}`)} />
       <Input
         autoCorrect={false}
         autoFocus
@@ -38,8 +36,8 @@ export const PlaceSearch = ({ end, location, onPick, onType, onUseMap, typed }: 
         label={t('picker.search')}
         labelHidden
         maxLength={MAX_SEARCH_LENGTH}
-        onChangeText={onType}
-        placeholder={t('picker.placeholder')}
+        onChangeText={setTyped}
+        placeholder={t(withServices ? 'picker.anything' : 'picker.placeholder')}
         value={typed}
       />
     </>
@@ -61,25 +59,32 @@ export const PlaceSearch = ({ end, location, onPick, onType, onUseMap, typed }: 
             )}
             <ListRow
               icon="map-pinned"
-              onPress={onUseMap}
+              onPress={pickOnMap}
               title={t('picker.onMap')}
               tone="accent"
             />
             <Divider />
-            <KnownPlaces onPick={onPick} />
+            <KnownPlaces
+              onPick={onPick}
+              withDepartures={withServices}
+            />
           </>
         ) : (
           <Loaded query={search}>
-            {({ places, text }) =>
-              places.length > 0 ? (
-                <PlaceRows
-                  onPick={onPick}
-                  places={places}
-                />
+            {({ places, routes, text }) =>
+              places.length > 0 || (withServices && routes.length > 0) ? (
+                <>
+                  {withServices && <RouteRows routes={routes} />}
+                  <PlaceRows
+                    onPick={onPick}
+                    places={places}
+                    withDepartures={withServices}
+                  />
+                </>
               ) : (
                 <EmptyState
-                  action={{ label: t('picker.onMap'), onPress: onUseMap }}
-                  body={t('picker.noMatchHint')}
+                  action={{ label: t('picker.onMap'), onPress: pickOnMap }}
+                  body={t(withServices ? 'picker.noMatchHintAnything' : 'picker.noMatchHint')}
                   icon="search-x"
                   title={t('picker.noMatch', { text })}
                 />

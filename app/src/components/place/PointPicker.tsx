@@ -18,7 +18,6 @@ interface Props {
   start: LatLon
   rider: LatLon | null
   onPick: OnPlace
-  onBack: () => void
 }
 
 const SAME_SPOT_METERS = 8
@@ -36,7 +35,7 @@ const Pin = () => (
   </View>
 )
 
-export const PointPicker = ({ onBack, onPick, rider, start }: Props) => {
+export const PointPicker = ({ onPick, rider, start }: Props) => {
   const { t } = useTranslation('plan')
   const [camera] = useState({ center: start, zoom: 14.5 })
   const [point, setPoint] = useState(start)
@@ -68,7 +67,6 @@ export const PointPicker = ({ onBack, onPick, rider, start }: Props) => {
       }
       header={
         <Header
-          onBack={onBack}
           subtitle={t('picker.dragHint')}
           title={t('picker.onMap')}
         />

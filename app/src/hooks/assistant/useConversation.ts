@@ -1,38 +1,50 @@
+import type { FoundRoute } from '@halfpast/contract/places'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 
 import { parseQuestion } from '@/api/assistant'
 import { useRiderLocation } from '@/hooks/location/useRiderLocation'
-import { readingAfter, type Reading } from '@/utils/assistant/reading'
+import { useSavedRoutes } from '@/stores/savedRoutes'
+import { questionOf, readingAfter, type Reading } from '@/utils/assistant/reading'
 
 export interface Exchange {
   id: number
   text: string
-  /** Undefined until the server has read the question, and null when it names no place. */
+  /** Undefined until the server has read the question, and null when it is about no trip. */
   reading?: Reading | null
+  routes?: FoundRoute[]
   error?: Error
 }
 
 /** The questions asked on this visit. Nothing of them is stored. */
 export const useConversation = () => {
   const { position, status } = useRiderLocation()
+  const savedRoutes = useSavedRoutes(({ routes }) => routes)
   const [exchanges, setExchanges] = useState<Exchange[]>([])
   // Only one answer is open at a time, so that old ones do not keep asking the planner.
   const [openId, setOpenId] = useState(0)
 
-  const update = (id: number, change: (all: Exchange[]) => Partial<Exchange>) =>
-    setExchanges((all) => all.map((each) => (each.id === id ? { ...each, ...change(all) } : each)))
+  const canLocate = status === 'found' || status === 'finding'
+
+  const update = (id: number, change: Partial<Exchange>) =>
+    setExchanges((all) => all.map((each) => (each.id === id ? { ...each, ...change } : each)))
 
   const { mutate: read } = useMutation({
-    mutationFn: ({ text }: Exchange) => parseQuestion(text, position),
-    onError: (error, { id }) => update(id, () => ({ error })),
-    onMutate: ({ id }) => update(id, () => ({ error: undefined })),
-    onSuccess: (reply, { id, text }) => {
-      const canLocate = status === 'found' || status === 'finding'
-      update(id, (all) => ({
-        reading: readingAfter(all[id - 1]?.reading, { canLocate, reply, text }),
-      }))
+    mutationFn: async ({ id, text }: Exchange) => {
+      const previous = exchanges.slice(0, id).findLast(({ reading }) => reading)?.reading ?? null
+      const reply = await parseQuestion({
+        answering: questionOf(previous, canLocate),
+        near: position,
+        text,
+      })
+      return {
+        reading: readingAfter(previous, { canLocate, reply, savedRoutes }),
+        routes: reply.routes,
+      }
     },
+    onError: (error, { id }) => update(id, { error }),
+    onMutate: ({ id }) => update(id, { error: undefined }),
+    onSuccess: (understood, { id }) => update(id, understood),
   })
 
   const ask = (text: string) => {
@@ -43,7 +55,7 @@ export const useConversation = () => {
   }
 
   const correct = (id: number, reading: Reading) => {
-    update(id, () => ({ reading }))
+    update(id, { reading })
     setOpenId(id)
   }
 

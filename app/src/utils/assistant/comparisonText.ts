@@ -1,9 +1,4 @@
-import {
-  modeFilterSchema,
-  prioritySchema,
-  type Itinerary,
-  type PlanReply,
-} from '@halfpast/contract/plan'
+import type { Itinerary, ModeFilter, PlanReply } from '@halfpast/contract/plan'
 import { adelaideDate } from '@halfpast/contract/time'
 import { getFixedT } from 'i18next'
 
@@ -23,21 +18,25 @@ const wayText = (option: Itinerary) => {
   return t('compare.by', { modes: modes.join(t('compare.and')) })
 }
 
-/** The best option of each way to go (train, bus, tram, a mix or on foot), the asked-for one first. */
+/**
+ * The best option of each way to go (train, bus, tram, a mix or on foot), the asked-for one first.
+ * The best by bus heads Plan's list for buses, and may be missing from its list for all modes.
+ */
 const bestOfEachWay = (reply: PlanReply, journey: Journey, nowMs: number) => {
+  const bestFirst = (modeFilter: ModeFilter) => {
+    const options = shownOptions(reply, { ...journey, modeFilter }, nowMs)
+    const leavesLatest = journey.priority === 'fastest' && isArriveBy(journey)
+    return leavesLatest ? options.sort((a, b) => departMs(b) - departMs(a)) : options
+  }
+  const heads = ([journey.modeFilter, 'train', 'bus'] as const).flatMap((mode) =>
+    bestFirst(mode).slice(0, 1),
+  )
+
   const best = new Map<string, Itinerary>()
-  for (const priority of [journey.priority, ...prioritySchema.options]) {
-    for (const modeFilter of [journey.modeFilter, ...modeFilterSchema.options]) {
-      const options = shownOptions(reply, { ...journey, modeFilter, priority }, nowMs)
-      if (priority === 'fastest' && isArriveBy(journey)) {
-        options.sort((a, b) => departMs(b) - departMs(a))
-      }
-      for (const option of options) {
-        const modes = modesOf(option)
-        const way = modes.length > 1 ? 'mixed' : modes.join()
-        if (!best.has(way)) best.set(way, option)
-      }
-    }
+  for (const option of [...heads, ...bestFirst('both')]) {
+    const modes = modesOf(option)
+    const way = modes.length > 1 ? 'mixed' : modes.join()
+    if (!best.has(way)) best.set(way, option)
   }
   return [...best.values()].slice(0, MOST_WAYS)
 }
