@@ -49,6 +49,8 @@ export const openItinerary = (journey: Journey, options: Itinerary[], chosenId: 
 
 export interface WhenQuestion {
   initial: When
+  /** A stop's board has only departures to ask about. */
+  forBoard?: boolean
   onChoose: (when: When) => void
 }
 

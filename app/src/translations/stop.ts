@@ -1,9 +1,15 @@
 export const stop = {
+  all: 'All',
+  buses: 'Buses',
   chooseGroup: 'Which route’s group?',
   code: 'Stop code {{code}}',
   connections: 'Connecting stops',
   empty: 'No services in the next 2 hours.',
+  emptyThen: 'No services within 2 hours of that time.',
+  later: 'Later',
   leaves: 'leaves {{time}}',
+  next: 'The next leaves {{when}}.',
+  now: 'Now',
   openGroup: 'Open group',
   restriction: {
     booking: 'Booking needed',
@@ -11,7 +17,12 @@ export const stop = {
     school: 'School service',
   },
   ride: '{{route}} to {{headsign}}',
+  routes: 'Route',
   setAlert: 'Set alert',
+  show: 'Show departures',
+  showNext: 'Show from then',
+  substitutes: 'Replacement buses',
+  substituteStop: '{{stop}}, {{distance}} away',
   title: 'Stop',
   waiting: 'Waiting for the incoming {{mode}}',
 } as const

@@ -40,6 +40,7 @@ export const trains = {
     swap: 'Swap {{from}} and {{to}}',
   },
   picker: {
+    alias: 'For {{alias}}',
     change: 'Needs a change',
     choose: 'Choose a station',
     from: 'From',
@@ -79,6 +80,8 @@ export const trains = {
     buses_other: 'Buses {{buses}} replace {{mode}}s{{section}}',
     coming: '{{what}} from {{time}} {{day}} until the last service{{until}}.',
     current: '{{what}} until the last service{{until}}.',
+    from: 'Buses from {{station}}',
+    hint: 'Tap any closed station to see where and when its buses leave.',
     partWay: 'None goes all the way.',
     section: ' between {{from}} and {{to}}',
     setDownOnly: '{{headsign}}-bound buses only set down at {{station}}.',

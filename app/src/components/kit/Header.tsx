@@ -10,13 +10,15 @@ import { goBack } from '@/navigation/goBack'
 interface Props {
   title: string
   subtitle?: string
+  /** Follows the subtitle. */
+  stamp?: ReactNode
   /** A tab's header: a large title and no way back. */
   tab?: boolean
   trailing?: ReactNode
   onBack?: () => void
 }
 
-export const Header = ({ onBack = goBack, subtitle, tab, title, trailing }: Props) => {
+export const Header = ({ onBack = goBack, stamp, subtitle, tab, title, trailing }: Props) => {
   const { t } = useTranslation()
   return (
     <View
@@ -37,14 +39,18 @@ export const Header = ({ onBack = goBack, subtitle, tab, title, trailing }: Prop
         >
           {title}
         </Text>
-        {subtitle ? (
-          <Text
-            size="detail"
-            tone="faint"
-          >
-            {subtitle}
-          </Text>
-        ) : null}
+        <View className="flex-row flex-wrap items-center gap-x-2.5">
+          {subtitle ? (
+            <Text
+              className="shrink"
+              size="detail"
+              tone="faint"
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+          {stamp}
+        </View>
       </View>
       {trailing}
     </View>

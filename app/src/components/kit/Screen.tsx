@@ -12,10 +12,12 @@ interface Props {
   advert?: ReactNode
   /** False for content that brings its own list or map, and its own gutter. */
   scroll?: boolean
+  /** When this changes, the content starts again from its top. */
+  scrollKey?: string
   children: ReactNode
 }
 
-export const Screen = ({ advert, children, footer, header, scroll = true }: Props) => {
+export const Screen = ({ advert, children, footer, header, scroll = true, scrollKey }: Props) => {
   const { bottom, top } = useSafeAreaInsets()
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined
 
@@ -31,6 +33,7 @@ export const Screen = ({ advert, children, footer, header, scroll = true }: Prop
         {header}
         {scroll ? (
           <ScrollView
+            key={scrollKey}
             className="flex-1"
             contentContainerClassName="gap-3 px-4 pt-1 pb-6"
             keyboardShouldPersistTaps="handled"

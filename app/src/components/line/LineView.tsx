@@ -7,6 +7,7 @@ import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'r
 import { Banner } from '@/components/kit/Banner'
 import { Text } from '@/components/kit/Text'
 import { Diagram } from '@/components/line/Diagram'
+import { FindBuses } from '@/components/line/FindBuses'
 import { LineSummary } from '@/components/line/LineSummary'
 import { LiveBanner } from '@/components/transit/LiveBanner'
 import { ServiceAlerts } from '@/components/transit/ServiceAlerts'
@@ -30,10 +31,12 @@ export const LineView = ({ diagram }: { diagram: DiagramReply }) => {
     .filter((ends) => ends.every((end) => stations.some(({ id }) => id === end)))
     .flat()
 
+  const replaced = line.reason.kind === 'replaced'
+
   const showOwnStation = ({ nativeEvent }: LayoutChangeEvent) => {
     const y =
       nativeEvent.layout.y + stations.findIndex(({ id }) => id === ownIds[0]) * scale.rowHeight
-    if (!hasScrolled.current && y > height / 2)
+    if (!hasScrolled.current && !replaced && !notice && y > height / 2)
       scroller.current?.scrollTo({ animated: false, y: y - height / 2.5 })
     hasScrolled.current = true
   }
@@ -47,8 +50,14 @@ export const LineView = ({ diagram }: { diagram: DiagramReply }) => {
         contentContainerClassName="px-4 pb-8"
         stickyHeaderIndices={[1]}
       >
-        <View className={notice || alerts.length > 0 ? 'gap-3 pt-3' : undefined}>
+        <View className={notice || replaced || alerts.length > 0 ? 'gap-3 pt-3' : undefined}>
           <LiveBanner />
+          {replaced && (
+            <FindBuses
+              diagram={diagram}
+              ownIds={ownIds}
+            />
+          )}
           <ServiceAlerts folded={alerts} />
         </View>
         <View className="bg-canvas">

@@ -23,8 +23,14 @@ import { dayName } from '@/utils/plan/wording'
 const KINDS = ['now', 'depart', 'arrive'] as const
 const STEP_MS = 5 * MINUTE_MS
 
-export const WhenForm = ({ initial, onDone }: { initial: When; onDone: (when: When) => void }) => {
-  const { t } = useTranslation('plan')
+interface Props {
+  initial: When
+  forBoard?: boolean
+  onDone: (when: When) => void
+}
+
+export const WhenForm = ({ forBoard, initial, onDone }: Props) => {
+  const { t } = useTranslation(['plan', 'stop'])
   const { TimePicker } = usePlatform()
   const nowMs = useNow(STEP_MS)
   const today = adelaideDate(nowMs)
@@ -45,7 +51,10 @@ export const WhenForm = ({ initial, onDone }: { initial: When; onDone: (when: Wh
       <Segmented
         label={t('when.title')}
         onChange={(chosen) => move({ kind: chosen })}
-        options={KINDS.map((value) => ({ label: t(`when.kinds.${value}`), value }))}
+        options={KINDS.filter((value) => !forBoard || value !== 'arrive').map((value) => ({
+          label: t(`when.kinds.${value}`),
+          value,
+        }))}
         value={kind}
       />
       <View>
@@ -88,7 +97,7 @@ export const WhenForm = ({ initial, onDone }: { initial: When; onDone: (when: Wh
         />
       </View>
       <Button
-        label={t('when.done')}
+        label={t(forBoard ? 'stop:show' : 'when.done')}
         onPress={() => onDone(kind === 'now' ? NOW : { atMs: adelaideInstant(date, time), kind })}
       />
     </>

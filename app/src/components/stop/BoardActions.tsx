@@ -1,15 +1,16 @@
+import type { RouteBadge, StopDetail } from '@halfpast/contract/network'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Button } from '@/components/kit/Button'
-import { useStopRoutes } from '@/hooks/stop/useStopRoutes'
 import { openRouteGroup, stopGroupsSheet } from '@/navigation/groups'
 
-export const BoardActions = ({ stopId }: { stopId: string }) => {
+/** With a `route` chosen on the board, neither action asks for it again. */
+export const BoardActions = ({ route, stop }: { stop: StopDetail; route?: RouteBadge }) => {
   const { t } = useTranslation('stop')
-  const routes = useStopRoutes(stopId)
-  const onlyRoute = routes.data?.length === 1 ? routes.data[0] : undefined
+  const { id: stopId, routes } = stop
+  const onlyRoute = route ?? (routes.length === 1 ? routes[0] : undefined)
 
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -17,7 +18,8 @@ export const BoardActions = ({ stopId }: { stopId: string }) => {
         className="grow"
         icon="bell"
         label={t('setAlert')}
-        onPress={() => router.push({ params: { stopId }, pathname: '/alert' })}
+        onPress={() => router.push({ params: { routeId: route?.id, stopId }, pathname: '/alert' })}
+        variant="soft"
       />
       <Button
         className="grow"

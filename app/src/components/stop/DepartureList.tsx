@@ -1,12 +1,11 @@
-import type { Departure } from '@halfpast/contract/live'
 import { View } from 'react-native'
 
 import { Divider } from '@/components/kit/Divider'
 import { DepartureRow } from '@/components/stop/DepartureRow'
-import { departureKey } from '@/utils/stop/board'
+import { departureKey, type ListedDeparture } from '@/utils/stop/board'
 
 interface Props {
-  departures: Departure[]
+  departures: ListedDeparture[]
   brief?: boolean
 }
 

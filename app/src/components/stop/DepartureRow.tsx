@@ -1,19 +1,26 @@
-import type { Departure } from '@halfpast/contract/live'
+import { adelaideDate } from '@halfpast/contract/time'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { Tag } from '@/components/kit/Tag'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
+import { LineStripe } from '@/components/trains/LineStripe'
 import { CallClock, StruckTime } from '@/components/transit/CallClock'
 import { RoutePill } from '@/components/transit/RoutePill'
 import { StatusLabel } from '@/components/transit/StatusLabel'
-import { useCall, useWait } from '@/hooks/useCall'
+import { useToday } from '@/hooks/plan/useToday'
+import { useCall, useCountdown } from '@/hooks/useCall'
+import { useDistanceText } from '@/hooks/useDistanceText'
 import { openTrip } from '@/navigation/transit'
+import { callMs } from '@/utils/calls/call'
 import { spokenCall } from '@/utils/calls/present'
-import { departureNotes } from '@/utils/stop/board'
+import { dayName } from '@/utils/plan/wording'
+import { departureNotes, type ListedDeparture } from '@/utils/stop/board'
+import { limitedText, standsOut, stoppingText } from '@/utils/trains/stoppingText'
 
 interface Props {
-  departure: Departure
+  departure: ListedDeparture
   /** One line of text, for a card on the map. */
   brief?: boolean
 }
@@ -22,46 +29,81 @@ export const DepartureRow = ({ brief, departure }: Props) => {
   const { t } = useTranslation('stop')
   const { call, headsign, route, stopId } = departure
   const shown = useCall(departure)
-  const wait = useWait(departure)
+  const countdown = useCountdown(departure)
+  const today = useToday()
+  const notes = departureNotes(departure, useDistanceText())
   const { cancelled, time, was } = shown
-  const moved = wait !== null && was !== null
-  const notes = departureNotes(departure)
-  const details = (wait === null ? notes : [time, ...notes]).join(' · ')
+  const stopping = cancelled ? null : departure.stopping
+  const pattern = stopping && stoppingText(stopping, route.mode)
+  const limited = limitedText(stopping)
+  const date = adelaideDate(callMs(departure))
+  const day = date > today ? dayName(date, today) : null
+  const details = [countdown ? time : day, ...notes].filter(Boolean).join(' · ')
+  const numberOfLines = brief ? 1 : undefined
 
   return (
     <Touchable
       aria-label={spokenCall(shown, [
         t('ride', { headsign, route: route.name }),
         t('leaves', { time }),
+        day,
         ...notes,
+        limited,
+        pattern,
       ])}
       className="flex-row items-center gap-3 py-2"
       onPress={() => openTrip(departure, { call, from: stopId })}
     >
+      {route.lineId !== null && <LineStripe color={route.color} />}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-0.5">
-        <RoutePill route={route} />
+        {route.lineId === null && <RoutePill route={route} />}
         <View className="shrink grow basis-22">
-          <Text
-            numberOfLines={brief ? 1 : undefined}
-            struck={cancelled}
-            tone={cancelled ? 'faint' : 'ink'}
-          >
-            {headsign}
-          </Text>
-          {details ? (
+          <View className="flex-row flex-wrap items-center gap-x-2">
             <Text
-              numberOfLines={brief ? 1 : undefined}
+              className="shrink"
+              numberOfLines={numberOfLines}
+              struck={cancelled}
+              tone={cancelled ? 'faint' : 'ink'}
+              weight="medium"
+            >
+              {headsign}
+            </Text>
+            {limited && !brief ? (
+              <Tag
+                label={limited}
+                tone="faint"
+              />
+            ) : null}
+          </View>
+          {details || pattern ? (
+            <Text
+              numberOfLines={numberOfLines}
               size="detail"
               tone="faint"
             >
-              {moved && <StruckTime call={departure} />}
-              {moved ? ` ${details}` : details}
+              {countdown && was ? (
+                <>
+                  <StruckTime call={departure} />{' '}
+                </>
+              ) : null}
+              {details && pattern ? `${details} · ` : details}
+              {stopping && standsOut(stopping) ? (
+                <Text
+                  size="detail"
+                  tone="faint"
+                  weight="semibold"
+                >
+                  {pattern}
+                </Text>
+              ) : (
+                pattern
+              )}
             </Text>
           ) : null}
         </View>
       </View>
-      <View className="items-end">
-        <CallClock call={departure}>{wait}</CallClock>
+      <View className="max-w-[45%] items-end">
+        <CallClock call={departure}>{countdown}</CallClock>
         <StatusLabel call={departure} />
       </View>
     </Touchable>

@@ -2,12 +2,11 @@ import type { ListedStation } from '@halfpast/contract/trains'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { Card } from '@/components/kit/Card'
 import { ListRow } from '@/components/kit/ListRow'
 import { Loaded } from '@/components/kit/Loaded'
 import { Skeleton } from '@/components/kit/Skeleton'
 import { NearestDepartures } from '@/components/trains/NearestDepartures'
-import { LineColors } from '@/components/transit/LineColors'
+import { SolidPanel } from '@/components/trains/SolidPanel'
 import { LiveScope } from '@/components/transit/LiveScope'
 import { useBoard } from '@/hooks/stop/useBoard'
 import { useDistanceText } from '@/hooks/useDistanceText'
@@ -24,13 +23,18 @@ export const NearestStation = ({ meters, station }: { meters: number; station: L
 
   return (
     <LiveScope query={query}>
-      <LineColors color={color}>
-        <Card className="py-0.5">
+      <View className="bg-surface overflow-hidden rounded-2xl">
+        <SolidPanel
+          className="z-10 py-0.5"
+          color={color}
+        >
           <ListRow
             detail={t('nearest.label', { distance: distanceText(meters) })}
             onPress={() => openStop(station.id)}
             title={station.name}
           />
+        </SolidPanel>
+        <View className="-mt-px px-4">
           <Loaded
             query={query}
             skeleton={
@@ -45,13 +49,12 @@ export const NearestStation = ({ meters, station }: { meters: number; station: L
             {(board) => (
               <NearestDepartures
                 board={board}
-                mode={station.mode}
                 rows={ROWS}
               />
             )}
           </Loaded>
-        </Card>
-      </LineColors>
+        </View>
+      </View>
     </LiveScope>
   )
 }

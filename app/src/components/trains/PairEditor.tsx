@@ -3,6 +3,7 @@ import { LegendList } from '@legendapp/list/react-native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useDebounce } from 'use-debounce'
 
 import { EmptyState } from '@/components/kit/EmptyState'
 import { Input } from '@/components/kit/Input'
@@ -20,12 +21,15 @@ interface Props {
 }
 
 const ENDS = ['from', 'to'] as const
+/** The list changes under the finger, so the second of two quick taps must choose nothing. */
+const DOUBLE_TAP_MS = 500
 
 /** Asks for one end and then the other, and is done as soon as it has both. */
 export const PairEditor = ({ initial, list, onChosen }: Props) => {
   const { t } = useTranslation('trains')
   const [draft, setDraft] = useState<Partial<StationPair>>(initial ?? {})
   const [end, setEnd] = useState<keyof StationPair>('from')
+  const [settledEnd] = useDebounce(end, DOUBLE_TAP_MS)
   const [text, setText] = useState('')
   const nearestId = useNearestStation()?.station.id
   const otherEnd = end === 'from' ? 'to' : 'from'
@@ -33,14 +37,16 @@ export const PairEditor = ({ initial, list, onChosen }: Props) => {
 
   const likely = (station: ListedStation) =>
     other ? sharedLineIds(station, other).length > 0 : station.id === nearestId
-  const stations = searchStations(list, text, likely).filter(({ id }) => id !== other?.id)
+  const found = searchStations(list, text, likely).filter(({ station }) => station.id !== other?.id)
 
-  const detailOf = (station: ListedStation) => {
-    const lineNames = linesAt(list, station)
-      .map(({ name }) => name)
-      .join(', ')
-    if (other) return likely(station) ? lineNames : `${t('picker.change')} · ${lineNames}`
-    return likely(station) ? `${t('picker.nearest')} · ${lineNames}` : lineNames
+  const detailOf = ({ alias, station }: (typeof found)[number]) => {
+    const lineNames = linesAt(list, station).map(({ name }) => name)
+    const hint = other
+      ? !likely(station) && t('picker.change')
+      : likely(station) && t('picker.nearest')
+    return [alias && t('picker.alias', { alias }), hint, lineNames.join(', ')]
+      .filter(Boolean)
+      .join(' · ')
   }
 
   const choose = (station: ListedStation) => {
@@ -69,38 +75,46 @@ export const PairEditor = ({ initial, list, onChosen }: Props) => {
           label={t('picker.search')}
           labelHidden
           onChangeText={setText}
-          onSubmitEditing={() => text.trim() && stations[0] && choose(stations[0])}
+          onSubmitEditing={() => text.trim() && found[0] && choose(found[0].station)}
           placeholder={t('picker.search')}
           submitBehavior="submit"
           value={text}
         />
       </View>
-      <LegendList
-        key={`${end} ${text}`}
-        data={stations}
-        estimatedItemSize={58}
-        extraData={nearestId}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        keyExtractor={({ id }) => id}
-        ListEmptyComponent={
-          <EmptyState
-            body={t('picker.noMatchHint')}
-            icon="search"
-            title={t('picker.noMatch')}
-          />
-        }
-        recycleItems
-        renderItem={({ item }) => (
-          <ListRow
-            detail={detailOf(item)}
-            icon={MODE_ICONS[item.mode]}
-            onPress={() => choose(item)}
-            title={item.name}
+      <View className="flex-1">
+        <LegendList
+          key={`${end} ${text}`}
+          data={found}
+          estimatedItemSize={58}
+          extraData={nearestId}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          keyExtractor={({ station }) => station.id}
+          ListEmptyComponent={
+            <EmptyState
+              body={t('picker.noMatchHint')}
+              icon="search"
+              title={t('picker.noMatch')}
+            />
+          }
+          recycleItems
+          renderItem={({ item }) => (
+            <ListRow
+              detail={detailOf(item)}
+              icon={MODE_ICONS[item.station.mode]}
+              onPress={() => choose(item.station)}
+              title={item.station.name}
+            />
+          )}
+          style={{ flex: 1 }}
+        />
+        {settledEnd !== end && (
+          <View
+            className="absolute inset-0"
+            collapsable={false}
           />
         )}
-        style={{ flex: 1 }}
-      />
+      </View>
     </>
   )
 }

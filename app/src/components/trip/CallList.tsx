@@ -15,7 +15,7 @@ import { stopName } from '@/utils/trip/tripText'
 interface Props {
   trip: TripReply
   ends: RideEnds
-  onAlight: (call: number) => void
+  onAlight: (call: number, stopId: string) => void
 }
 
 export const CallList = ({ ends, onAlight, trip }: Props) => {
@@ -34,9 +34,9 @@ export const CallList = ({ ends, onAlight, trip }: Props) => {
 
   const colorAt = (call: number) =>
     !cancelled && call >= next && call <= ends.alight ? stroke : grey
-  const choose = (call: number) => {
+  const choose = (call: number, stopId: string) => {
     setOpen({ ...open, later: false })
-    onAlight(call)
+    onAlight(call, stopId)
   }
 
   const rowOf = (stop: TripStop, call: number) => {
@@ -72,7 +72,9 @@ export const CallList = ({ ends, onAlight, trip }: Props) => {
         <CallRow
           action={actions.get(call)}
           name={name}
-          onPress={!cancelled && canGetOff(stop, call, ends) ? () => choose(call) : undefined}
+          onPress={
+            !cancelled && canGetOff(stop, call, ends) ? () => choose(call, stop.stopId) : undefined
+          }
           stacksTimes={trip.route.mode === 'bus'}
           stop={stop}
           track={track}

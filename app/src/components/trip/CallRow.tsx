@@ -8,8 +8,9 @@ import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
 import { CallClock, StruckTime } from '@/components/transit/CallClock'
 import { useCall } from '@/hooks/useCall'
-import { arrivalCall, departureCall } from '@/utils/calls/call'
+import { departureCall } from '@/utils/calls/call'
 import { spokenCall } from '@/utils/calls/present'
+import { arrivalAt } from '@/utils/trip/arrival'
 
 interface Props {
   stop: TripStop
@@ -27,7 +28,7 @@ const ROW = 'min-h-12 flex-row items-center gap-2.5'
 export const CallRow = ({ action, name, onPress, stacksTimes, stop, track }: Props) => {
   const { t } = useTranslation('trip')
   const { disrupted, passed, skipped } = stop
-  const call = action === 'getOff' ? arrivalCall(stop) : departureCall(stop)
+  const call = action === 'getOff' ? arrivalAt(stop).call : departureCall(stop)
   const shown = useCall(call)
   const { cancelled, statusTone, statusWords, time, timeTone, was } = shown
   // No status stands beside the time, so a moved one takes its colour.

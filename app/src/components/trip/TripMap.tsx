@@ -39,7 +39,7 @@ export const TripMap = ({ ends, trip }: { ends: RideEnds; trip: TripReply }) => 
 
   return (
     <View
-      className="bg-surface mx-4 mb-2 overflow-hidden rounded-2xl"
+      className="bg-surface mx-4 mt-1 mb-2 overflow-hidden rounded-2xl"
       style={{ height: height * SHARE_OF_SCREEN }}
     >
       <MapCanvas

@@ -10,13 +10,17 @@ import { Screen } from '@/components/kit/Screen'
 import { Text } from '@/components/kit/Text'
 import { Freshness } from '@/components/transit/Freshness'
 import { Arrival } from '@/components/trip/Arrival'
+import { Boarding } from '@/components/trip/Boarding'
 import { CallList } from '@/components/trip/CallList'
 import { Onward } from '@/components/trip/Onward'
 import { TripMap } from '@/components/trip/TripMap'
 import { TripWarnings } from '@/components/trip/TripWarnings'
+import { Trust } from '@/components/trip/Trust'
 import { VehicleFacts } from '@/components/trip/VehicleFacts'
+import { useRideEnds } from '@/hooks/trip/useRideEnds'
 import { useOutdated } from '@/hooks/useFreshness'
-import { alertParams, rideEnds, type RideParams } from '@/utils/trip/ride'
+import { arrivalAt } from '@/utils/trip/arrival'
+import { alertParams, type RideParams } from '@/utils/trip/ride'
 import { stopName, tripSubtitle, tripTitle } from '@/utils/trip/tripText'
 
 interface Props {
@@ -26,19 +30,18 @@ interface Props {
 
 export const TripView = ({ ride, trip }: Props) => {
   const { t } = useTranslation('trip')
-  const [chosenCall, setChosenCall] = useState<number>()
   const [showsMap, setShowsMap] = useState(false)
   const outdated = useOutdated()
-  const linked = rideEnds(trip.stops, ride)
-  const ends = { ...linked, alight: chosenCall ?? linked.alight }
+  const { choose, ends, hasDestination } = useRideEnds(trip, ride)
+  const board = trip.stops[ends.board ?? -1]
   const destination = trip.stops[ends.alight]
-  const willArrive = destination && !destination.passed && destination.status !== 'cancelled'
+  const willArrive = destination && arrivalAt(destination).tense === 'arrives'
 
   const header = (
     <>
       <Header
         subtitle={tripSubtitle(trip)}
-        title={tripTitle(trip)}
+        title={tripTitle(trip, ends)}
         trailing={
           <>
             {outdated && <Freshness />}
@@ -52,6 +55,12 @@ export const TripView = ({ ride, trip }: Props) => {
           </>
         }
       />
+      {destination && (
+        <Arrival
+          stop={destination}
+          trip={trip}
+        />
+      )}
       {showsMap && (
         <TripMap
           ends={ends}
@@ -72,10 +81,15 @@ export const TripView = ({ ride, trip }: Props) => {
       }
       header={header}
     >
-      {destination && (
-        <Arrival
-          board={trip.stops[ends.board ?? -1]}
+      {willArrive && (
+        <Trust
           stop={destination}
+          trip={trip}
+        />
+      )}
+      {board && !board.passed && board.status !== 'cancelled' && (
+        <Boarding
+          stop={board}
           trip={trip}
         />
       )}
@@ -84,7 +98,7 @@ export const TripView = ({ ride, trip }: Props) => {
         trip={trip}
       />
       {!outdated && <VehicleFacts vehicle={trip.vehicle} />}
-      {willArrive && !ride.to && (
+      {willArrive && !hasDestination && (
         <Text
           size="detail"
           tone="faint"
@@ -94,7 +108,7 @@ export const TripView = ({ ride, trip }: Props) => {
       )}
       <CallList
         ends={ends}
-        onAlight={setChosenCall}
+        onAlight={choose}
         trip={trip}
       />
       {willArrive && (

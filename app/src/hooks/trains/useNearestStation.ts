@@ -1,10 +1,14 @@
+import type { ListedStation } from '@halfpast/contract/trains'
+
 import { useRiderLocation } from '@/hooks/location/useRiderLocation'
 import { useStations } from '@/hooks/trains/useStations'
 import { nearestStation } from '@/utils/trains/stationSearch'
 
+const isRailway = ({ mode }: ListedStation) => mode === 'train'
+
 /** Worked out on the phone, so the rider's position goes nowhere. */
-export const useNearestStation = () => {
+export const useNearestStation = (among = isRailway) => {
   const { position } = useRiderLocation()
   const { data } = useStations()
-  return position && data ? nearestStation(data.stations, position) : undefined
+  return position && data ? nearestStation(data.stations.filter(among), position) : undefined
 }

@@ -1,7 +1,36 @@
-import type { Departure } from '@halfpast/contract/live'
+import { LINES } from '@halfpast/contract/lines'
+import type { Departure, DeparturesReply, SubstituteDeparture } from '@halfpast/contract/live'
+import type { RouteBadge } from '@halfpast/contract/network'
 import { t } from 'i18next'
 
 import { runKey } from '@/utils/runs'
+
+/** With nothing chosen, a board has the next 10 departures of every route. */
+export interface BoardChoice {
+  route?: RouteBadge
+  atMs?: number
+  limit?: number
+}
+
+export type ListedDeparture = Departure | SubstituteDeparture
+
+/** What an ordinary board already knows of a choice, if anything. */
+export const narrowed = (board: DeparturesReply | undefined, { atMs, route }: BoardChoice) => {
+  if (!board || atMs !== undefined) return undefined
+  if (!route) return board
+  const departures = board.departures.filter((each) => each.route.name === route.name)
+  return departures.length > 0 ? { ...board, departures, substitute: null } : undefined
+}
+
+/** For a short list: a station's own departures, or while it is closed the buses that stand in. */
+export const trainsOrBuses = ({ departures, substitute }: DeparturesReply): ListedDeparture[] =>
+  departures.length > 0 ? departures : (substitute?.departures ?? [])
+
+/** Lines in their usual order, then the other routes. */
+export const linesFirst = (routes: RouteBadge[]) => [
+  ...LINES.flatMap(({ id }) => routes.filter(({ lineId }) => lineId === id)),
+  ...routes.filter(({ lineId }) => !LINES.some(({ id }) => id === lineId)),
+]
 
 export const departureKey = (departure: Departure) => `${runKey(departure)} ${departure.call}`
 
@@ -14,9 +43,19 @@ export const byDirection = (departures: Departure[]) =>
       direction,
     }))
 
-export const departureNotes = ({ restriction, route, waitingForIncoming, zone }: Departure) =>
-  [
-    zone,
+export const departureNotes = (
+  departure: ListedDeparture,
+  distanceText: (meters: number) => string,
+) => {
+  const { restriction, route, waitingForIncoming, zone } = departure
+  return [
+    'stop' in departure
+      ? t('stop:substituteStop', {
+          distance: distanceText(departure.stop.meters),
+          stop: departure.stop.name,
+        })
+      : zone,
     restriction && t(`stop:restriction.${restriction}`),
     waitingForIncoming ? t('stop:waiting', { mode: route.mode }) : null,
   ].filter((note) => note !== null)
+}

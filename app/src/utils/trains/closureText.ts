@@ -1,7 +1,8 @@
 import type { Replacement } from '@halfpast/contract/closures'
+import type { DeparturesReply } from '@halfpast/contract/live'
 import type { Mode } from '@halfpast/contract/network'
 import { adelaideDate, clockTime } from '@halfpast/contract/time'
-import type { LineStatus } from '@halfpast/contract/trains'
+import { shortStationName, type LineStatus } from '@halfpast/contract/trains'
 import { t } from 'i18next'
 
 import { listText } from '@/utils/trains/listText'
@@ -35,6 +36,17 @@ export const replacementText = (
 
 export const setDownTexts = (headsigns: string[], station: string) =>
   headsigns.map((headsign) => t('trains:replacement.setDownOnly', { headsign, station }))
+
+export const boardClosureText = ({ stop, substitute }: DeparturesReply, nowMs: number) => {
+  if (!substitute) return null
+  const namesLines = stop.routes.length > 1
+  return [
+    ...substitute.closures.map((closure) =>
+      replacementText(closure, stop.mode, nowMs, { namesLines }),
+    ),
+    ...setDownTexts(substitute.setDownOnly, shortStationName(stop.name)),
+  ].join(' ')
+}
 
 /** Each piece of works once, with all the lines that it touches. */
 export const comingWorks = (lines: LineStatus[], nowMs: number) => {

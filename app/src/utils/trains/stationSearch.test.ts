@@ -7,12 +7,25 @@ const list = {
     { id: 'g', name: 'Gawler' },
     { id: 'o', name: 'Outer Harbor' },
   ],
-  stations: Object.entries({
-    Elizabeth: 'g',
-    'Gawler Oval': 'g',
-    'Outer Harbor': 'o',
-    'St Clair': 'o',
-  }).map(([name, line]) => ({ lineIds: [line], mode: 'train', name })),
+  stations: [
+    ['Adelaide', 'x', 'City', 'Adelaide Oval'],
+    ['Adelaide Showground', 'x', 'Royal Show'],
+    ['City South', 'tram'],
+    ['East Grange', 'x', 'Grange'],
+    ['Elizabeth', 'g'],
+    ['Gawler Oval', 'g'],
+    ['Grange', 'x'],
+    ['Outer Harbor', 'o'],
+    ['St Clair', 'o'],
+    ['Glenelg East', 'tram'],
+    ['Jetty Rd', 'tram', 'Jetty Road', 'Glenelg'],
+    ['Moseley Square', 'tram', 'Glenelg'],
+  ].map(([name, line, ...aliases]) => ({
+    aliases,
+    lineIds: [line],
+    mode: line === 'tram' ? 'tram' : 'train',
+    name,
+  })),
 }
 
 test.each([
@@ -22,7 +35,13 @@ test.each([
   ['st', ['St Clair']],
   ['gawler', ['Gawler Oval', 'Elizabeth']],
   ['outer harbour', ['Outer Harbor', 'St Clair']],
+  ['Grange', ['Grange', 'East Grange']],
+  ['grange stn', ['Grange', 'East Grange']],
+  ['gran', ['Grange', 'East Grange']],
+  ['the city', ['Adelaide', 'City South']],
+  ['glenelg', ['Moseley Square', 'Jetty Rd', 'Glenelg East']],
+  ['showgrounds', ['Adelaide Showground']],
   ['(x', []],
 ])('"%s"', (text, names) => {
-  expect(searchStations(list, text, () => false).map(({ name }) => name)).toEqual(names)
+  expect(searchStations(list, text, () => false).map(({ station }) => station.name)).toEqual(names)
 })

@@ -3,13 +3,15 @@ import { isExpress, shortStationName } from '@halfpast/contract/trains'
 import { t } from 'i18next'
 
 import { ageText, clockOf } from '@/utils/timeText'
+import type { RideEnds } from '@/utils/trip/ride'
 
 /** A bus stop keeps its whole name, side and zone included. */
 export const stopName = ({ route }: TripReply, { name }: TripStop) =>
   route.lineId ? shortStationName(name) : name
 
-export const tripTitle = (trip: TripReply) => {
-  const [first, last] = [trip.stops[0], trip.stops.at(-1)]
+/** Riders know a service by its timetable time at their own stop. */
+export const tripTitle = (trip: TripReply, { board }: RideEnds) => {
+  const [first, last] = [trip.stops[board ?? 0], trip.stops.at(-1)]
   if (!first || !last) return trip.headsign
   return t('trip:title', {
     destination: trip.route.mode === 'train' ? stopName(trip, last) : trip.headsign,

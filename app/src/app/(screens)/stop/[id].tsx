@@ -1,42 +1,70 @@
 import { useLocalSearchParams } from 'expo-router'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { Header } from '@/components/kit/Header'
 import { Loaded } from '@/components/kit/Loaded'
 import { Screen } from '@/components/kit/Screen'
-import { Text } from '@/components/kit/Text'
+import { Skeleton } from '@/components/kit/Skeleton'
 import { Advert } from '@/components/shell/Advert'
 import { Board } from '@/components/stop/Board'
 import { BoardActions } from '@/components/stop/BoardActions'
+import { BoardChips } from '@/components/stop/BoardChips'
 import { Freshness } from '@/components/transit/Freshness'
 import { LiveScope } from '@/components/transit/LiveScope'
-import { useBoard } from '@/hooks/stop/useBoard'
+import { useChosenBoard } from '@/hooks/stop/useChosenBoard'
+import type { BoardChoice } from '@/utils/stop/board'
 
 const BoardScreen = () => {
   const { t } = useTranslation('stop')
   const { id } = useLocalSearchParams<{ id: string }>()
-  const query = useBoard(id)
-  const stop = query.data?.stop
-  const facts = [stop?.code && t('code', { code: stop.code }), stop?.suburb].filter(Boolean)
+  const [choice, setChoice] = useState<BoardChoice>({})
+  const { query, stop } = useChosenBoard(id, choice)
+
+  const header = (
+    <>
+      <Header
+        stamp={<Freshness />}
+        subtitle={stop?.code ? t('code', { code: stop.code }) : (stop?.suburb ?? undefined)}
+        title={stop?.name ?? t('title')}
+      />
+      {stop && (
+        <BoardChips
+          choice={choice}
+          onChange={setChoice}
+          routes={stop.routes}
+        />
+      )}
+    </>
+  )
 
   return (
     <LiveScope query={query}>
       <Screen
         advert={<Advert placement="stop" />}
-        footer={stop && <BoardActions stopId={id} />}
-        header={<Header title={stop?.name ?? t('title')} />}
+        footer={
+          stop && (
+            <BoardActions
+              route={choice.route}
+              stop={stop}
+            />
+          )
+        }
+        header={header}
+        scrollKey={`${choice.route?.id} ${choice.atMs}`}
       >
-        <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text
-            size="detail"
-            tone="faint"
-          >
-            {facts.join(' · ')}
-          </Text>
-          <Freshness />
-        </View>
-        <Loaded query={query}>{(board) => <Board board={board} />}</Loaded>
+        <Loaded
+          query={query}
+          skeleton={<Skeleton rows={8} />}
+        >
+          {(board) => (
+            <Board
+              board={board}
+              choice={choice}
+              onChange={setChoice}
+            />
+          )}
+        </Loaded>
       </Screen>
     </LiveScope>
   )
