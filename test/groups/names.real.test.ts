@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import { refuseOffensivePost } from '@halfpast/server/accounts/wordFilter'
-import { findTopics } from '@halfpast/server/groups/topics'
 import { parse } from 'csv-parse/sync'
 import { beforeAll, describe, expect, test } from 'vitest'
 
+import { placesOn } from '../places/support'
 import { realTimetable } from '../support/realTimetable'
 
 const data = process.env.REAL_DATA_DIR
@@ -42,14 +42,14 @@ describe.skipIf(!data)('on the real timetable and places', () => {
     expect([...new Set(texts)].filter(isRefused)).toEqual([])
   })
 
-  test.each(['Modbury', 'Marion', 'Elizabeth'])(
-    'a search for %s gives public routes first',
-    (text) => {
-      const isSchool = findTopics(timetable, { text }).map(
-        ({ route }) => timetable.routes.find(({ id }) => id === route.id).kind === 'school',
+  test('a search for a suburb gives its public routes before any school bus', async () => {
+    const { routesMatching } = await placesOn(timetable)
+    for (const suburb of ['Modbury', 'Norwood', 'Marion', 'Elizabeth']) {
+      const isSchool = routesMatching(suburb).map(
+        (route) => timetable.routes.find(({ id }) => id === route.id).kind === 'school',
       )
-      expect(isSchool[0]).toBe(false)
+      expect(isSchool.slice(0, 5)).not.toContain(true)
       expect(isSchool).toEqual(isSchool.toSorted((a, b) => a - b))
-    },
-  )
+    }
+  })
 })

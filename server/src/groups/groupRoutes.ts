@@ -44,7 +44,7 @@ export const groupRoutes: CommunityRoutes = async (app, { context, db, actorOf }
     { schema: { body: groupSearchSchema, response: { 200: groupMatchesSchema } } },
     async (request) => {
       const actor = await actorOf(request)
-      const topics = findTopics(context.timetable.current(), request.body)
+      const topics = findTopics(context, request.body)
       return { matches: await withGroups(db, actor, topics) }
     },
   )
@@ -53,7 +53,7 @@ export const groupRoutes: CommunityRoutes = async (app, { context, db, actorOf }
     { schema: { body: routeChoiceSchema, response: { 200: groupSchema } } },
     async (request) => {
       const actor = await actorOf(request)
-      return createGroup(db, actor, topicOfRoute(context.timetable.current(), request.body.routeId))
+      return createGroup(db, actor, topicOfRoute(context, request.body.routeId))
     },
   )
   app.get('/groups/:id', { schema: { params, response: { 200: groupSchema } } }, async (request) =>
