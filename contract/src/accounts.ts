@@ -35,7 +35,7 @@ export const codeRequestSchema = z.object({ email: emailSchema })
 export const verifyRequestSchema = z.object({ email: emailSchema, code: codeSchema })
 
 /** Only ever sent to its owner. `displayName` is null until the first sign-in has asked for one. */
-export const profileSchema = z.object({
+export const userProfileSchema = z.object({
   userId: z.uuid(),
   email: z.string(),
   displayName: z.string().nullable(),
@@ -44,7 +44,7 @@ export const profileSchema = z.object({
   rulesAccepted: z.boolean(),
   hasPasskey: z.boolean(),
 })
-export type Profile = z.infer<typeof profileSchema>
+export type UserProfile = z.infer<typeof userProfileSchema>
 
 export const profileChangeSchema = z.object({
   displayName: displayNameSchema.optional(),
@@ -57,7 +57,7 @@ export const profileChangeSchema = z.object({
 })
 export type ProfileChange = z.infer<typeof profileChangeSchema>
 
-export const signedInSchema = z.object({ token: z.string(), profile: profileSchema })
+export const signedInSchema = z.object({ token: z.string(), profile: userProfileSchema })
 export type SignedIn = z.infer<typeof signedInSchema>
 
 /** `GET /auth/methods`. An e-mail code is always offered. */

@@ -54,13 +54,13 @@ const riderSchema = z.object({ userId: z.uuid(), displayName: z.string().nullabl
 export type Rider = z.infer<typeof riderSchema>
 export const blockListSchema = z.object({ blocked: z.array(riderSchema) })
 
-const memberSchema = riderSchema.extend({
+const membershipSchema = riderSchema.extend({
   groupId: z.uuid(),
   role: roleSchema,
   joinedAt: z.iso.datetime(),
 })
-export type Member = z.infer<typeof memberSchema>
-export const memberListSchema = z.object({ members: z.array(memberSchema) })
+export type Membership = z.infer<typeof membershipSchema>
+export const memberListSchema = z.object({ members: z.array(membershipSchema) })
 
 export const tagSchema = z.enum(['delay', 'crowded', 'cancelled', 'info'])
 export type Tag = z.infer<typeof tagSchema>
@@ -98,6 +98,6 @@ export type Post = z.infer<typeof postSchema>
 export const postListSchema = z.object({
   posts: z.array(postSchema),
   /** The asker's own posts that reports or the moderator took out of `posts`. */
-  withheld: z.array(postSchema).optional(),
+  withheld: z.array(postSchema).default([]),
 })
 export type PostList = z.infer<typeof postListSchema>

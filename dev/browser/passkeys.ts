@@ -13,6 +13,9 @@ const nullIfClosed = (error: Error) => {
 
 export const browserPasskeys: Passkeys = {
   isSupported: browserSupportsWebAuthn,
-  create: (optionsJSON) => startRegistration({ optionsJSON }).catch(nullIfClosed),
+  create: (optionsJSON) =>
+    startRegistration({ optionsJSON }).catch((error: Error) =>
+      error.name === 'InvalidStateError' ? ('exists' as const) : nullIfClosed(error),
+    ),
   assert: (optionsJSON) => startAuthentication({ optionsJSON }).catch(nullIfClosed),
 }

@@ -1,19 +1,25 @@
 import {
   contactSchema,
+  devicesSchema,
   passkeyCreationOptionsSchema,
   passkeyRequestOptionsSchema,
-  type Profile,
+  type UserProfile,
   type ProfileChange,
-  profileSchema,
+  userProfileSchema,
   signedInSchema,
+  signInMethodsSchema,
 } from '@halfpast/contract/accounts'
+import { HOUR_MS, MINUTE_MS } from '@halfpast/contract/time'
 import { queryOptions } from '@tanstack/react-query'
 import { z } from 'zod'
 
-import { request } from '@/api/client'
+import { apiUrl, request } from '@/api/client'
 import { isRequestAtFault, PasskeyFailure } from '@/api/failures'
 import { queryClient } from '@/api/queryClient'
 import type { Passkeys } from '@/platform/passkeys'
+import { trueNow } from '@/stores/clock'
+import { forgetCodeRequest, noteCodeRequest } from '@/stores/codeRequest'
+import { forgetDrafts } from '@/stores/drafts'
 import { beginSession, endSession, useSession } from '@/stores/session'
 
 /** The first part of the key of every query whose reply belongs to the signed-in user. */
@@ -33,7 +39,7 @@ export const failAsOffline = (cause: unknown) => {
 }
 
 export const profileQuery = queryOptions({
-  queryFn: () => request(profileSchema, '/me', { asUser: true }).catch(failAsOffline),
+  queryFn: () => request(userProfileSchema, '/me', { asUser: true }).catch(failAsOffline),
   queryKey: [ACCOUNT_KEY, 'profile'],
 })
 
@@ -42,19 +48,41 @@ export const contactQuery = queryOptions({
   queryKey: ['contact'],
 })
 
-const showProfile = (profile: Profile) => queryClient.setQueryData(profileQuery.queryKey, profile)
+export const signInMethodsQuery = queryOptions({
+  queryFn: () => request(signInMethodsSchema, '/auth/methods'),
+  queryKey: ['signInMethods'],
+  staleTime: HOUR_MS,
+})
+
+export const devicesQuery = queryOptions({
+  queryFn: () => request(devicesSchema, '/me/devices', { asUser: true }),
+  queryKey: [ACCOUNT_KEY, 'devices'],
+})
+
+export const privacyPolicyUrl = () => apiUrl('/privacy')
+
+const showProfile = (profile: UserProfile) =>
+  queryClient.setQueryData(profileQuery.queryKey, profile)
 
 export const changeProfile = async (json: ProfileChange) =>
-  showProfile(await request(profileSchema, '/me', { asUser: true, json, method: 'PATCH' }))
+  showProfile(await request(userProfileSchema, '/me', { asUser: true, json, method: 'PATCH' }))
 
 const signIn = async (path: string, json: unknown) => {
   const { profile, token } = await request(signedInSchema, path, { json, method: 'POST' })
   showProfile(profile)
+  forgetCodeRequest()
   await beginSession(token)
 }
 
-export const sendCode = (email: string) =>
-  request(z.unknown(), '/auth/email-code', { json: { email }, method: 'POST' })
+/** The server answers only once its mail server has, which can take far longer than other calls. */
+export const sendCode = (email: string) => {
+  noteCodeRequest(email, trueNow())
+  return request(z.unknown(), '/auth/email-code', {
+    json: { email },
+    method: 'POST',
+    timeout: MINUTE_MS,
+  })
+}
 
 export const signInWithCode = (email: string, code: string) =>
   signIn('/auth/verify', { code, email })
@@ -73,16 +101,24 @@ export const addPasskey = async (passkeys: Passkeys) => {
     method: 'POST',
   })
   const json = await passkeys.create(options).catch(failOnPhone)
-  if (json) showProfile(await request(profileSchema, path, { asUser: true, json, method: 'POST' }))
+  if (json === null || json === 'exists') return json
+  showProfile(await request(userProfileSchema, path, { asUser: true, json, method: 'POST' }))
+  void queryClient.invalidateQueries(devicesQuery)
+  return 'added'
 }
 
-/** Works offline too: the phone forgets the only copy of the token, which then expires unused. */
-export const signOut = () => {
-  request(z.unknown(), '/auth/sign-out', { asUser: true, method: 'POST' }).catch(() => {})
-  return endSession()
+/** Asks for a change that has no reply, and then brings all that the account shows up to date. */
+export const act = async (method: string, path: string) => {
+  await request(z.unknown(), path, { asUser: true, method })
+  void queryClient.invalidateQueries({ queryKey: [ACCOUNT_KEY] })
 }
+
+export const removePasskey = (id: string) => act('DELETE', `/me/passkeys/${id}`)
+export const signOutOthers = () => act('POST', '/auth/sign-out-others')
 
 export const deleteAccount = async () => {
+  const { userId } = await queryClient.ensureQueryData(profileQuery)
   await request(z.unknown(), '/me', { asUser: true, method: 'DELETE' })
+  forgetDrafts(userId)
   await endSession()
 }

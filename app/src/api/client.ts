@@ -32,15 +32,16 @@ const readBody = (response: Response) =>
 interface RequestOptions extends Omit<Options, 'headers'> {
   /** Sends the session's token. A 401 then ends the session, which brings up Sign-in where the rider is. */
   asUser?: boolean
+  /** With `asUser`, in place of the session's. */
+  token?: string | null
 }
 
 /** The one way to call the server. The reply is checked against `schema`, and sets the app's clock. */
 export const request = async <Reply>(
   schema: z.ZodType<Reply>,
   path: string,
-  { asUser, ...options }: RequestOptions = {},
+  { asUser, token = useSession.getState().token, ...options }: RequestOptions = {},
 ) => {
-  const { token } = useSession.getState()
   const sentAt = Date.now()
   const response = await ky(apiUrl(path), {
     headers: asUser ? { authorization: `Bearer ${token}` } : {},

@@ -1,29 +1,50 @@
 import { channelOf, type GroupEvent } from '@halfpast/contract/groupEvents'
 import { type GroupMatch, groupSchema, type NewPost, postSchema } from '@halfpast/contract/groups'
-import { z } from 'zod'
+import type { QueryKey } from '@tanstack/react-query'
 
+import { act, profileQuery } from '@/api/account'
 import { request } from '@/api/client'
-import { groupQuery, GROUPS_KEY, postsQuery } from '@/api/groupQueries'
+import { groupQuery, GROUPS_KEY, membersQuery, postsQuery } from '@/api/groupQueries'
 import { queryClient } from '@/api/queryClient'
 import { feedAfter } from '@/utils/groups/feedAfter'
 
 export const refreshGroups = () => queryClient.invalidateQueries({ queryKey: GROUPS_KEY })
 
 /** Drops a fetch under way, which may have been answered before the change that calls for this. */
-const refetchFeed = async (groupId: string) => {
-  await queryClient.cancelQueries(postsQuery(groupId))
-  await queryClient.invalidateQueries(postsQuery(groupId))
+const refetch = async ({ queryKey }: { queryKey: QueryKey }) => {
+  await queryClient.cancelQueries({ queryKey })
+  await queryClient.invalidateQueries({ queryKey })
+}
+
+/** Whether the event takes a post from others' feeds that this rider goes on seeing, in a new state. */
+const staysForRider = (groupId: string, event: GroupEvent) => {
+  if (!('postId' in event)) return false
+  const group = queryClient.getQueryData(groupQuery(groupId).queryKey)
+  if (group?.role === 'moderator' && event.type === 'post.hidden') return true
+  const rider = queryClient.getQueryData(profileQuery.queryKey)
+  const posts = queryClient.getQueryData(postsQuery(groupId).queryKey) ?? []
+  return posts.some(({ id, userId }) => id === event.postId && userId === rider?.userId)
 }
 
 export const showEvent = (groupId: string, event: GroupEvent) => {
+  const group = groupQuery(groupId)
   const feed = postsQuery(groupId)
-  const moderating = queryClient.getQueryData(groupQuery(groupId).queryKey)?.role === 'moderator'
-  const needsReview = moderating && event.type === 'post.hidden'
-  if (!needsReview) {
-    queryClient.setQueryData(feed.queryKey, (old) => old && { posts: feedAfter(old.posts, event) })
+  const members = membersQuery(groupId)
+
+  if (event.type === 'joined') {
+    for (const query of [group, feed, members]) void refetch(query)
+  } else if (event.type === 'members.changed') {
+    const { memberCount, role } = event
+    if (role !== queryClient.getQueryData(group.queryKey)?.role) void refetch(feed)
+    queryClient.setQueryData(group.queryKey, (old) => old && { ...old, memberCount, role })
+    if (queryClient.isFetching(group)) void refetch(group)
+    void refetch(members)
+  } else if (staysForRider(groupId, event)) {
+    void refetch(feed)
+  } else {
+    queryClient.setQueryData(feed.queryKey, (old) => old && feedAfter(old, event))
+    if (queryClient.isFetching(feed)) void refetch(feed)
   }
-  if (needsReview || event.type === 'joined' || queryClient.isFetching(feed))
-    void refetchFeed(groupId)
 }
 
 export const sendPost = async (groupId: string, json: NewPost) => {
@@ -50,14 +71,11 @@ export const enterGroup = async ({ group, route }: GroupMatch) => {
   return entered
 }
 
-const act = async (method: string, path: string) => {
-  await request(z.unknown(), path, { asUser: true, method })
-  void refreshGroups()
-}
-
 export const leaveGroup = (groupId: string) => act('DELETE', `/groups/${groupId}/members/me`)
 export const removeMember = ({ groupId, userId }: { groupId: string; userId: string }) =>
   act('DELETE', `/groups/${groupId}/members/${userId}`)
+export const dismissRemoval = (groupId: string) =>
+  act('DELETE', `/groups/${groupId}/removal-notice`)
 export const reportPost = (postId: string) => act('POST', `/posts/${postId}/report`)
 export const restorePost = (postId: string) => act('POST', `/posts/${postId}/restore`)
 export const removePost = (postId: string) => act('DELETE', `/posts/${postId}`)

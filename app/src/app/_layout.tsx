@@ -2,6 +2,7 @@ import { Sheet } from '@lodev09/react-native-true-sheet/navigation/expo-router'
 import { ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 
+import { useSignOutDelivery } from '@/hooks/account/useSignOutDelivery'
 import { useReminderSync } from '@/hooks/reminders/useReminderSync'
 import { useAppFonts } from '@/hooks/shell/useAppFonts'
 import { useNavigationTheme } from '@/hooks/shell/useNavigationTheme'
@@ -17,6 +18,7 @@ const AppLayout = () => {
   const sheetOptions = useSheetOptions()
   const fontsReady = useAppFonts()
   useQueryWakeUps()
+  useSignOutDelivery()
   useReminderSync(fontsReady)
 
   if (!fontsReady) return null

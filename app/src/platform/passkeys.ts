@@ -8,6 +8,7 @@ import type {
 /** The system's passkey prompts. Each gives null when the rider closes it. */
 export type Passkeys = {
   isSupported(): boolean
-  create(options: PasskeyCreationOptions): Promise<PasskeyRegistration | null>
+  /** Gives 'exists' when the phone already holds one of `excludeCredentials`. */
+  create(options: PasskeyCreationOptions): Promise<PasskeyRegistration | 'exists' | null>
   assert(options: PasskeyRequestOptions): Promise<PasskeyAssertion | null>
 }

@@ -1,11 +1,11 @@
-import type { Profile, ProfileChange, SignedIn } from '@halfpast/contract/accounts'
+import type { UserProfile, ProfileChange, SignedIn } from '@halfpast/contract/accounts'
 
 import type { Db } from '../database/database'
 import { redeemCode } from './emailCodes'
 import { actAs, type Actor, signedOut, startSession } from './sessions'
 import { refuseOffensiveName } from './wordFilter'
 
-export const readProfile = async (db: Db, userId: string): Promise<Profile> => {
+export const readProfile = async (db: Db, userId: string): Promise<UserProfile> => {
   const { createdAt, ...user } = await db
     .selectFrom('users')
     .select((eb) => [

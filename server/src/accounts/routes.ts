@@ -6,7 +6,7 @@ import {
   passkeyRegistrationSchema,
   passkeyRequestOptionsSchema,
   profileChangeSchema,
-  profileSchema,
+  userProfileSchema,
   signedInSchema,
   verifyRequestSchema,
 } from '@halfpast/contract/accounts'
@@ -34,7 +34,7 @@ import { endOtherSessions, endOwnSession } from './sessions'
 export const accountRoutes: CommunityRoutes = async (app, { context, db, now, actorOf }) => {
   const party = () => relyingPartyOf(context.settings)
   const signedIn = { 200: signedInSchema }
-  const profile = { 200: profileSchema }
+  const profile = { 200: userProfileSchema }
 
   app.post(
     '/auth/email-code',

@@ -1,5 +1,5 @@
 import { Refusal } from '@halfpast/contract/errors'
-import type { Member } from '@halfpast/contract/groups'
+import type { Membership } from '@halfpast/contract/groups'
 import { sql } from 'kysely'
 
 import { actAs, type Actor } from '../accounts/sessions'
@@ -94,7 +94,7 @@ export const dismissRemovalNotice = (db: Db, { userId }: Actor, groupId: string)
     .where((eb) => eb.and({ groupId, userId }))
     .execute()
 
-export const listMembers = async (db: Db, actor: Actor, groupId: string): Promise<Member[]> => {
+export const listMembers = async (db: Db, actor: Actor, groupId: string): Promise<Membership[]> => {
   await requireRole(db, actor, groupId, 'moderator')
   const members = await db
     .selectFrom('memberships')

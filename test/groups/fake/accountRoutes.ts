@@ -6,7 +6,7 @@ import {
   passkeyAssertionSchema,
   passkeyRegistrationSchema,
   profileChangeSchema,
-  profileSchema,
+  userProfileSchema,
   verifyRequestSchema,
 } from '@halfpast/contract/accounts'
 import { MINUTE_MS } from '@halfpast/contract/time'
@@ -15,7 +15,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { type FakeUser, refuse, type State } from './state'
 
 const showProfile = (user: FakeUser) =>
-  profileSchema.parse({ ...user, hasPasskey: user.passkeys.size > 0 })
+  userProfileSchema.parse({ ...user, hasPasskey: user.passkeys.size > 0 })
 
 /** Passkeys are matched by id alone: the fake checks no signature. */
 export const addAccountRoutes = (app: FastifyInstance, state: State) => {

@@ -1,11 +1,11 @@
 import { EventEmitter } from 'node:events'
 
-import type { Passkey, Profile } from '@halfpast/contract/accounts'
+import type { Passkey, UserProfile } from '@halfpast/contract/accounts'
 import { Refusal, type RefusalKind } from '@halfpast/contract/errors'
 import type { Group, Post } from '@halfpast/contract/groups'
 import type { FastifyRequest } from 'fastify'
 
-export type FakeUser = Omit<Profile, 'hasPasskey'> & {
+export type FakeUser = Omit<UserProfile, 'hasPasskey'> & {
   lastPostAt: number
   blocked: Set<string>
   /** By credential id. */

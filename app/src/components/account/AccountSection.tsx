@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { addPasskey, deleteAccount, signOut } from '@/api/account'
+import { deleteAccount } from '@/api/account'
+import { signOut } from '@/api/accountSignOut'
 import { BlockedRiders } from '@/components/account/BlockedRiders'
 import { ContactRow } from '@/components/account/ContactRow'
+import { Devices } from '@/components/account/Devices'
+import { PrivacyRow } from '@/components/account/PrivacyRow'
 import { ProfileRow } from '@/components/account/ProfileRow'
-import { TaskButton } from '@/components/account/TaskButton'
 import { Heading } from '@/components/kit/Heading'
 import { ListRow } from '@/components/kit/ListRow'
 import { Text } from '@/components/kit/Text'
@@ -15,7 +17,7 @@ import { usePlatform } from '@/platform/platform'
 
 export const AccountSection = () => {
   const { t } = useTranslation('groups')
-  const { passkeys } = usePlatform()
+  const { secureStorage } = usePlatform()
   const { data: profile, signedOut } = useProfile()
 
   const askToDelete = () =>
@@ -33,23 +35,15 @@ export const AccountSection = () => {
       {profile && (
         <View className="gap-2">
           <ProfileRow profile={profile} />
-          {passkeys.isSupported() && (
-            <TaskButton
-              icon="key-round"
-              label={t(profile.hasPasskey ? 'account.anotherPasskey' : 'signIn.addPasskey')}
-              task={() => addPasskey(passkeys)}
-              variant="soft"
-            />
-          )}
+          <Devices />
           <BlockedRiders />
         </View>
       )}
-      <ContactRow />
       {!signedOut && (
         <>
           <ListRow
             icon="log-out"
-            onPress={() => void signOut()}
+            onPress={() => void signOut(secureStorage)}
             title={t('account.signOut')}
           />
           <ListRow
@@ -60,6 +54,8 @@ export const AccountSection = () => {
           />
         </>
       )}
+      <ContactRow />
+      <PrivacyRow />
     </View>
   )
 }

@@ -1,10 +1,10 @@
-import type { Profile } from '@halfpast/contract/accounts'
+import type { UserProfile } from '@halfpast/contract/accounts'
 
 import { ListRow } from '@/components/kit/ListRow'
 import { displayNameSheet } from '@/navigation/groups'
 import { riderName } from '@/utils/groups/text'
 
-export const ProfileRow = ({ profile }: { profile: Profile }) => (
+export const ProfileRow = ({ profile }: { profile: UserProfile }) => (
   <ListRow
     detail={profile.email}
     icon="user-round"

@@ -1,24 +1,37 @@
-import { emailSchema } from '@halfpast/contract/accounts'
+import { CODE_LIFETIME_MIN, emailSchema } from '@halfpast/contract/accounts'
+import { MINUTE_MS } from '@halfpast/contract/time'
+import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { sendCode, signInWithPasskey } from '@/api/account'
 import { CodeStep } from '@/components/account/CodeStep'
 import { FieldForm } from '@/components/account/FieldForm'
+import { PrivacyRow } from '@/components/account/PrivacyRow'
 import { Step } from '@/components/account/Step'
 import { TaskButton } from '@/components/account/TaskButton'
-import { usePlatform } from '@/platform/platform'
+import { usePasskeys } from '@/hooks/account/usePasskeys'
+import { trueNow } from '@/stores/clock'
+import { noteCodeRequest, useCodeRequest } from '@/stores/codeRequest'
 
 export const SignIn = () => {
   const { t } = useTranslation('groups')
-  const { passkeys } = usePlatform()
-  const [{ email, sent }, setAttempt] = useState({ email: '', sent: false })
+  const passkeys = usePasskeys()
+  const { askedAt, email } = useCodeRequest()
+  const [openedAt] = useState(trueNow)
+  const { error, mutate, reset, status } = useMutation({ mutationFn: sendCode })
 
-  if (sent)
+  // Whatever the server answers, and even if it never does, a code may reach the rider.
+  if (status !== 'idle' || openedAt - askedAt < CODE_LIFETIME_MIN * MINUTE_MS)
     return (
       <CodeStep
         email={email}
-        onBack={() => setAttempt({ email, sent: false })}
+        onBack={() => {
+          noteCodeRequest(email, 0)
+          reset()
+        }}
+        onResend={() => mutate(email)}
+        sending={{ error, status }}
       />
     )
   return (
@@ -34,14 +47,11 @@ export const SignIn = () => {
         hint={t('signIn.emailHint')}
         inputMode="email"
         label={t('signIn.email')}
-        onSubmit={async (address) => {
-          await sendCode(address)
-          setAttempt({ email: address, sent: true })
-        }}
+        onSubmit={async (address) => mutate(address)}
         schema={emailSchema}
         submitLabel={t('signIn.sendCode')}
       />
-      {passkeys.isSupported() && (
+      {passkeys && (
         <TaskButton
           icon="key-round"
           label={t('signIn.passkey')}
@@ -49,6 +59,7 @@ export const SignIn = () => {
           variant="soft"
         />
       )}
+      <PrivacyRow />
     </Step>
   )
 }

@@ -5,15 +5,15 @@ import { failureText } from '@/api/failures'
 import { Button } from '@/components/kit/Button'
 import { Text } from '@/components/kit/Text'
 
-interface Props extends ComponentProps<typeof Button> {
-  task: () => Promise<unknown>
-  doneText?: string
+interface Props<Result> extends ComponentProps<typeof Button> {
+  task: () => Promise<Result>
+  doneText?: (result: Result) => string | null
 }
 
 /** A button that waits for the server, and says below itself how that went. */
-export const TaskButton = ({ doneText, task, ...button }: Props) => {
-  const { error, isPending, isSuccess, mutate } = useMutation({ mutationFn: task })
-  const outcome = isSuccess ? doneText : failureText(error)
+export const TaskButton = <Result,>({ doneText, task, ...button }: Props<Result>) => {
+  const { data, error, isPending, isSuccess, mutate } = useMutation({ mutationFn: task })
+  const outcome = isSuccess ? doneText?.(data) : failureText(error)
   return (
     <>
       <Button

@@ -1,4 +1,4 @@
-import type { Profile } from '@halfpast/contract/accounts'
+import type { UserProfile } from '@halfpast/contract/accounts'
 import { useTranslation } from 'react-i18next'
 
 import { addPasskey } from '@/api/account'
@@ -6,14 +6,14 @@ import { NameForm } from '@/components/account/NameForm'
 import { Step } from '@/components/account/Step'
 import { TaskButton } from '@/components/account/TaskButton'
 import { Button } from '@/components/kit/Button'
-import { usePlatform } from '@/platform/platform'
+import { usePasskeys } from '@/hooks/account/usePasskeys'
 
 /** After the first sign-in: a display name, then the offer of a passkey. */
-export const Welcome = ({ onSkip, profile }: { profile: Profile; onSkip: () => void }) => {
+export const Welcome = ({ onSkip, profile }: { profile: UserProfile; onSkip: () => void }) => {
   const { t } = useTranslation('groups')
-  const { passkeys } = usePlatform()
+  const passkeys = usePasskeys()
 
-  return profile.displayName === null ? (
+  return profile.displayName === null || !passkeys ? (
     <Step
       body={t('signIn.nameBody')}
       icon="user-round"

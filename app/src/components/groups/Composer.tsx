@@ -1,4 +1,4 @@
-import type { Profile } from '@halfpast/contract/accounts'
+import type { UserProfile } from '@halfpast/contract/accounts'
 import { tagSchema } from '@halfpast/contract/groups'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
@@ -11,7 +11,7 @@ import { rulesSheet } from '@/navigation/groups'
 
 const COUNT_SHOWN_FROM = 40
 
-export const Composer = ({ groupId, profile }: { groupId: string; profile: Profile }) => {
+export const Composer = ({ groupId, profile }: { groupId: string; profile: UserProfile }) => {
   const { t } = useTranslation('groups')
   const draft = useComposer(groupId, profile)
 

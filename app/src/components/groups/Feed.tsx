@@ -6,6 +6,8 @@ import { View } from 'react-native'
 
 import { Disconnected } from '@/components/groups/Disconnected'
 import { PostCard } from '@/components/groups/PostCard'
+import { WithheldPost } from '@/components/groups/WithheldPost'
+import { Button } from '@/components/kit/Button'
 import { EmptyState } from '@/components/kit/EmptyState'
 import { Loaded } from '@/components/kit/Loaded'
 import { Skeleton } from '@/components/kit/Skeleton'
@@ -30,6 +32,15 @@ export const Feed = ({ group, userId }: { group: Group; userId: string }) => {
     if (ownNewestId) void list.current?.scrollToOffset({ animated: false, offset: 0 })
   }, [ownNewestId])
 
+  const moderating = group.role === 'moderator'
+  const awaitsReview = (post: Post) => moderating && post.state === 'reported'
+  const reviewCount = feed.data?.filter(awaitsReview).length ?? 0
+  const showReview = () =>
+    void list.current?.scrollToIndex({
+      animated: false,
+      index: feed.data?.findIndex(awaitsReview) ?? 0,
+    })
+
   return (
     <Loaded
       query={feed}
@@ -44,6 +55,16 @@ export const Feed = ({ group, userId }: { group: Group; userId: string }) => {
           {feed.disconnected && (
             <View className="px-4 pb-2">
               <Disconnected onRetry={feed.refetch} />
+            </View>
+          )}
+          {reviewCount > 0 && (
+            <View className="px-4 pb-2">
+              <Button
+                icon="eye-off"
+                label={t('feed.toReview', { count: reviewCount })}
+                onPress={showReview}
+                variant="soft"
+              />
             </View>
           )}
           <LegendList
@@ -61,14 +82,18 @@ export const Feed = ({ group, userId }: { group: Group; userId: string }) => {
             keyExtractor={(post) => post.id}
             keyboardDismissMode="on-drag"
             recycleItems={false}
-            renderItem={({ item: post }) => (
-              <PostCard
-                moderating={group.role === 'moderator'}
-                onOptions={actionsFor(post).length > 0 ? () => showMenu(post) : undefined}
-                own={post.userId === userId}
-                post={post}
-              />
-            )}
+            renderItem={({ item: post }) =>
+              post.state === 'visible' || awaitsReview(post) ? (
+                <PostCard
+                  moderating={moderating}
+                  onOptions={() => showMenu(post)}
+                  own={post.userId === userId}
+                  post={post}
+                />
+              ) : (
+                <WithheldPost post={post} />
+              )
+            }
             style={{ flex: 1 }}
             tabIndex={0}
           />

@@ -17,10 +17,18 @@ export const GroupFinder = () => {
   const [typed, setTyped] = useState('')
   const [text] = useDebounce(typed.trim(), TYPING_PAUSE_MS)
   const search = typed && text ? { text } : routeId && { routeId }
-  const clear = () => {
-    setTyped('')
-    forgetRoute()
+
+  // The later of the two wins: typing forgets the route, and a route that is asked for clears the text.
+  const type = (value: string) => {
+    setTyped(value)
+    if (routeId) forgetRoute()
   }
+  const [lastRouteId, setLastRouteId] = useState(routeId)
+  if (routeId !== lastRouteId) {
+    setLastRouteId(routeId)
+    if (routeId) setTyped('')
+  }
+  const clear = () => type('')
 
   return (
     <>
@@ -32,7 +40,7 @@ export const GroupFinder = () => {
           label={t('list.search')}
           labelHidden
           maxLength={100}
-          onChangeText={setTyped}
+          onChangeText={type}
           placeholder={t('list.searchPlaceholder')}
           value={typed}
         />

@@ -6,6 +6,7 @@ import { TaskButton } from '@/components/account/TaskButton'
 import { GroupRow } from '@/components/groups/GroupRow'
 import { Card } from '@/components/kit/Card'
 import { ListRow } from '@/components/kit/ListRow'
+import { Text } from '@/components/kit/Text'
 import { RoutePill } from '@/components/transit/RoutePill'
 import { openGroup } from '@/navigation/groups'
 import { membershipText } from '@/utils/groups/text'
@@ -22,16 +23,25 @@ export const MatchCard = ({ match, onEntered }: { match: GroupMatch; onEntered: 
         leading={<RoutePill route={route} />}
         title={name}
       />
-      <TaskButton
-        aria-label={t(group ? 'list.joinNamed' : 'list.createNamed', { name: route.name })}
-        label={t(group ? 'list.join' : 'list.create')}
-        task={async () => {
-          const entered = await enterGroup(match)
-          onEntered()
-          openGroup(entered)
-        }}
-        variant={group ? 'primary' : 'soft'}
-      />
+      {group?.removed ? (
+        <Text
+          size="detail"
+          tone="faint"
+        >
+          {t('members.cannotRejoin')}
+        </Text>
+      ) : (
+        <TaskButton
+          aria-label={t(group ? 'list.joinNamed' : 'list.createNamed', { name: route.name })}
+          label={t(group ? 'list.join' : 'list.create')}
+          task={async () => {
+            const entered = await enterGroup(match)
+            onEntered()
+            openGroup(entered)
+          }}
+          variant={group ? 'primary' : 'soft'}
+        />
+      )}
     </Card>
   )
 }

@@ -1,4 +1,4 @@
-import type { Member } from '@halfpast/contract/groups'
+import type { Membership } from '@halfpast/contract/groups'
 import { useTranslation } from 'react-i18next'
 
 import { removeMember } from '@/api/groupActions'
@@ -9,7 +9,7 @@ import { confirmSheet } from '@/navigation/sheets'
 import { removalQuestion, riderName } from '@/utils/groups/text'
 import { dayText } from '@/utils/timeText'
 
-export const MemberRow = ({ member }: { member: Member }) => {
+export const MemberRow = ({ member }: { member: Membership }) => {
   const { t } = useTranslation('groups')
   const name = riderName(member)
 

@@ -17,7 +17,7 @@ interface Props {
   post: Post
   own: boolean
   moderating: boolean
-  onOptions?: () => void
+  onOptions: () => void
 }
 
 export const PostCard = ({ moderating, onOptions, own, post }: Props) => {
@@ -63,16 +63,14 @@ export const PostCard = ({ moderating, onOptions, own, post }: Props) => {
         </View>
         <Text className="overflow-hidden">{post.text}</Text>
       </View>
-      {onOptions && (
-        <IconButton
-          className="absolute top-1 right-1"
-          icon="ellipsis"
-          label={t('post.options', { name })}
-          onPress={onOptions}
-          tone="faint"
-        />
-      )}
-      {onOptions && post.state === 'reported' && (
+      <IconButton
+        className="absolute top-1 right-1"
+        icon="ellipsis"
+        label={t('post.options', { name })}
+        onPress={onOptions}
+        tone="faint"
+      />
+      {post.state === 'reported' && (
         <Banner
           action={{ label: t('post.review'), onPress: onOptions }}
           icon="eye-off"

@@ -1,4 +1,4 @@
-import type { Profile } from '@halfpast/contract/accounts'
+import type { UserProfile } from '@halfpast/contract/accounts'
 import { type NewPost, POST_MAX, type Tag } from '@halfpast/contract/groups'
 import { characterCount, tidyText } from '@halfpast/contract/userText'
 import { useMutation } from '@tanstack/react-query'
@@ -10,7 +10,7 @@ import { sendPost } from '@/api/groupActions'
 import { SECOND_MS } from '@/constants/time'
 import { useClock } from '@/hooks/useNow'
 import { trueNow } from '@/stores/clock'
-import { editDraft, settleDraft, useDrafts } from '@/stores/drafts'
+import { draftOf, editDraft, settleDraft, useDrafts } from '@/stores/drafts'
 
 /** A screen reader speaks each change of the countdown. */
 const COUNTDOWN_STEP_SEC = 5
@@ -18,19 +18,19 @@ const COUNTDOWN_STEP_SEC = 5
 const waitOf = (error: Error | null) =>
   error instanceof ApiRefusal ? error.body.error.retryAfterSec : undefined
 
-export const useComposer = (groupId: string, { userId }: Profile) => {
+export const useComposer = (groupId: string, { userId }: UserProfile) => {
   const { t } = useTranslation('groups')
-  const key = `${userId} ${groupId}`
-  const draft = useDrafts((drafts) => drafts[key])
+  const owner = { groupId, userId }
+  const draft = useDrafts((state) => draftOf(state, owner))
   const [allowedAt, setAllowedAt] = useState(0)
   const waitSec = useClock(
     (now) =>
       Math.ceil(Math.max(0, allowedAt - now) / SECOND_MS / COUNTDOWN_STEP_SEC) * COUNTDOWN_STEP_SEC,
   )
   const { error, isPending, mutate, reset } = useMutation({
-    mutationFn: (post: NewPost) => sendPost(groupId, post),
+    mutationFn: ({ draftId, tag, text }: NewPost) => sendPost(groupId, { draftId, tag, text }),
     onError: (refusal) => setAllowedAt(trueNow() + (waitOf(refusal) ?? 0) * SECOND_MS),
-    onSuccess: (post) => settleDraft(key, post),
+    onSuccess: settleDraft,
   })
 
   const left = POST_MAX - characterCount(tidyText(draft?.text ?? ''))
@@ -46,10 +46,10 @@ export const useComposer = (groupId: string, { userId }: Profile) => {
     problem: problem(),
     send: () => draft && mutate(draft),
     sending: isPending,
-    setTag: (tag: Tag | null) => editDraft(key, { tag }),
+    setTag: (tag: Tag | null) => editDraft(owner, { tag }),
     setText: (text: string) => {
       if (error) reset()
-      editDraft(key, { text })
+      editDraft(owner, { text })
     },
     tag: draft?.tag ?? null,
     text: draft?.text ?? '',

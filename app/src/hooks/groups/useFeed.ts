@@ -21,8 +21,13 @@ export const useFeed = (groupId: string) => {
   const online = useSyncExternalStore(onOnlineChange, () => onlineManager.isOnline())
   const active = useSyncExternalStore(onActiveChange, () => focusManager.isFocused())
   // The slow poll covers a socket that died in a tunnel without closing.
-  const { data, error, refetch } = useQuery({ ...postsQuery(groupId), refetchInterval: MINUTE_MS })
+  const { data, dataUpdatedAt, error, errorUpdatedAt, refetch } = useQuery({
+    ...postsQuery(groupId),
+    refetchInterval: MINUTE_MS,
+  })
+  const isFailing = errorUpdatedAt > dataUpdatedAt
 
+  // Subscribes afresh as soon as the server answers again, and not when the back-off runs out.
   useEffect(() => {
     if (!token || !online || !active) return undefined
     return groupEvents(groupId, token, {
@@ -30,9 +35,9 @@ export const useFeed = (groupId: string) => {
       onEnd: (reason) => void (reason === 'signedOut' ? endSession(token) : refreshGroups()),
       onEvent: (event) => showEvent(groupId, event),
     })
-  }, [active, groupEvents, groupId, online, refetch, token])
+  }, [active, groupEvents, groupId, isFailing, online, refetch, token])
 
   const oldest = now - POST_LIFETIME_HOURS * HOUR_MS
-  const posts = data?.posts.filter(({ createdAt }) => Date.parse(createdAt) >= oldest)
+  const posts = data?.filter(({ createdAt }) => Date.parse(createdAt) >= oldest)
   return { data: posts, disconnected: !online || error !== null, error, refetch }
 }

@@ -15,7 +15,8 @@ export const usePostActions = (group: Group, userId: string) => {
     const byOther = post.userId !== userId
     const hidden = post.state === 'reported'
     const actions: (MenuAction | false)[] = [
-      hidden && { icon: 'eye', label: t('post.restore'), task: () => restorePost(post.id) },
+      hidden &&
+        moderating && { icon: 'eye', label: t('post.restore'), task: () => restorePost(post.id) },
       byOther &&
         !hidden &&
         !post.reportedByMe && {
@@ -38,16 +39,27 @@ export const usePostActions = (group: Group, userId: string) => {
         },
         task: () => block(post.userId),
       },
-      moderating && {
+      !byOther && {
         icon: 'trash-2',
-        label: t('post.remove'),
+        label: t('post.delete'),
         question: {
           body: t('post.removeBody'),
-          confirmLabel: t('members.remove'),
-          title: t('post.removeTitle'),
+          confirmLabel: t('post.deleteConfirm'),
+          title: t('post.deleteTitle'),
         },
         task: () => removePost(post.id),
       },
+      moderating &&
+        byOther && {
+          icon: 'trash-2',
+          label: t('post.remove'),
+          question: {
+            body: t('post.removeBody'),
+            confirmLabel: t('members.remove'),
+            title: t('post.removeTitle'),
+          },
+          task: () => removePost(post.id),
+        },
       moderating &&
         byOther && {
           icon: 'user-x',

@@ -8,8 +8,14 @@ const nullIfClosed = (error: Error & { code?: string }) => {
   throw error
 }
 
+// Android passes WebAuthn's name on, and iOS only the number of `matchedExcludedCredential`.
+const EXCLUDED = /InvalidStateError|AuthorizationError\D+1006/
+
 export const phonePasskeys: Passkeys = {
   isSupported,
-  create: (options) => create(options).catch(nullIfClosed),
+  create: (options) =>
+    create(options).catch((error: Error) =>
+      EXCLUDED.test(error.message) ? ('exists' as const) : nullIfClosed(error),
+    ),
   assert: (options) => get(options).catch(nullIfClosed),
 }
