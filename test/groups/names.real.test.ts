@@ -43,13 +43,13 @@ describe.skipIf(!data)('on the real timetable and places', () => {
   })
 
   test('a search for a suburb gives its public routes before any school bus', async () => {
-    const { routesMatching } = await placesOn(timetable)
+    const { routesMatching } = placesOn(timetable)
     for (const suburb of ['Modbury', 'Norwood', 'Marion', 'Elizabeth']) {
-      const isSchool = routesMatching(suburb).map(
-        (route) => timetable.routes.find(({ id }) => id === route.id).kind === 'school',
+      const isReserved = routesMatching(suburb).map((route) =>
+        ['school', 'industrial'].includes(timetable.routes.find(({ id }) => id === route.id).kind),
       )
-      expect(isSchool.slice(0, 5)).not.toContain(true)
-      expect(isSchool).toEqual(isSchool.toSorted((a, b) => a - b))
+      expect(isReserved.slice(0, 5)).not.toContain(true)
+      expect(isReserved).toEqual(isReserved.toSorted((a, b) => a - b))
     }
   })
 })

@@ -4,7 +4,7 @@ import escapeHtml from 'escape-html'
 import { page } from './webPage'
 
 const POLICY = `
-  <p>Halfpast keeps nothing about you unless you make an account, and only Groups needs one. We don't track you, and we don't sell your data.</p>
+  <p>Halfpast keeps nothing about you unless you sign in, and only Groups needs that. We don't track you, and we don't sell your data.</p>
 
   <h2>On your phone</h2>
   <p>Saved routes, alerts, favourites, recent places, unsent posts and settings are stored only on your phone. “Clear local data” in Settings removes them.</p>
@@ -14,7 +14,7 @@ const POLICY = `
 
   <h2>Your account</h2>
   <ul>
-    <li>We keep your e-mail address, display name, passkeys' public keys, groups, removals from groups, blocked riders, and when you joined, accepted the rules and last posted, until you delete the account.</li>
+    <li>We keep your e-mail address, display name, passkeys' public keys and dates, groups, removals from groups, blocked riders, and when you joined, accepted the rules and last posted, until you delete the account.</li>
     <li>Posts and reports are deleted after ${POST_LIFETIME_HOURS} hours.</li>
     <li>A sign-in code is kept in scrambled form for up to a day, and a phone's sign-in for 90 days after its last use.</li>
   </ul>

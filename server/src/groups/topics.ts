@@ -11,6 +11,8 @@ import { derived } from '../util/derived'
 export type Topic = Omit<GroupMatch, 'group'>
 
 const MAX_MATCHES = 20
+/** Looking for the group of their line, riders use the word for buses too. */
+const LINE = /\sline\b/i
 
 const topicsOf = derived(({ routes }: Timetable) => {
   const topics = new Map<string, Topic>()
@@ -23,7 +25,10 @@ const topicsOf = derived(({ routes }: Timetable) => {
 
 export const findTopics = ({ timetable, places }: Context, search: GroupSearch): Topic[] => {
   const topics = topicsOf(timetable.current())
-  const routes = 'routeId' in search ? [{ id: search.routeId }] : places.routesMatching(search.text)
+  const routes =
+    'routeId' in search
+      ? [{ id: search.routeId }]
+      : places.routesMatching(search.text.replace(LINE, ''))
   return routes.slice(0, MAX_MATCHES).flatMap(({ id }) => topics.get(lineKey(id)) ?? [])
 }
 

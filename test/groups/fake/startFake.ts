@@ -10,7 +10,7 @@ import { addGroupRoutes } from './groupRoutes'
 import { addPostRoutes } from './postRoutes'
 import { createState } from './state'
 
-/** The accounts and groups routes in memory. contract.test.ts holds it to the real server. */
+/** The accounts and groups routes in memory. contract.slow.test.ts holds it to the real server. */
 export const startFake = async (): Promise<Backend> => {
   let nowMs = Date.parse('2027-03-02T08:00:00+10:30')
   const state = createState(() => nowMs)

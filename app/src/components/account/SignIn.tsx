@@ -22,7 +22,8 @@ export const SignIn = () => {
   const { error, mutate, reset, status } = useMutation({ mutationFn: sendCode })
 
   // Whatever the server answers, and even if it never does, a code may reach the rider.
-  if (status !== 'idle' || openedAt - askedAt < CODE_LIFETIME_MIN * MINUTE_MS)
+  const hasAsked = status !== 'idle' || openedAt - askedAt < CODE_LIFETIME_MIN * MINUTE_MS
+  if (email && hasAsked)
     return (
       <CodeStep
         email={email}

@@ -91,7 +91,10 @@ export const Feed = ({ group, userId }: { group: Group; userId: string }) => {
                   post={post}
                 />
               ) : (
-                <WithheldPost post={post} />
+                <WithheldPost
+                  onOptions={() => showMenu(post)}
+                  post={post}
+                />
               )
             }
             style={{ flex: 1 }}

@@ -8,7 +8,7 @@ import { Banner } from '@/components/kit/Banner'
 import { clockOf } from '@/utils/timeText'
 
 /** What an author sees in place of their hidden or removed post. */
-export const WithheldPost = ({ post }: { post: Post }) => {
+export const WithheldPost = ({ onOptions, post }: { post: Post; onOptions: () => void }) => {
   const { t } = useTranslation('groups')
   const time = clockOf(post.createdAt)
   return (
@@ -20,6 +20,7 @@ export const WithheldPost = ({ post }: { post: Post }) => {
         />
       ) : (
         <Banner
+          action={{ label: t('post.ownOptions'), onPress: onOptions }}
           icon="eye-off"
           text={t('post.ownHidden', { time })}
           tone="accent"

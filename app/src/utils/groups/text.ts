@@ -10,11 +10,6 @@ export const membershipText = ({ memberCount, role }: Group) => {
   return role === 'moderator' ? t('members.moderating', { members, ns }) : members
 }
 
-export const groupDetail = (group: Group) =>
-  group.reviewCount > 0
-    ? `${membershipText(group)}\n${t('feed.toReview', { count: group.reviewCount, ns })}`
-    : membershipText(group)
-
 export const removalQuestion = (rider: Rider) => ({
   body: t('members.removeBody', { ns }),
   confirmLabel: t('members.removeConfirm', { ns }),
