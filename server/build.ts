@@ -19,6 +19,8 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
+  // Folds named numbers into the planner's inner loops, which a bundle would make variables.
+  minifySyntax: true,
   legalComments: 'linked',
   sourcemap: 'linked',
   sourcesContent: false,

@@ -1,5 +1,17 @@
 /** The margin that the planner allows for a change is part of this. */
 const TIGHT_CHANGE_SEC = 180
 
-/** `spareSec` is what is left of a change after its walk. */
-export const isTightChange = (spareSec: number) => spareSec <= TIGHT_CHANGE_SEC
+/** Getting off one vehicle and on to another takes this, even at one stop. */
+const STEP_ACROSS_SEC = 60
+
+/** A tight change is worth a warning only when missing it makes the rider this much later. */
+export const COSTLY_MISS_SEC = 10 * 60
+
+/**
+ * `spareSec` is what is left of a change after its walk. `likelyLaterSec` is how far the likely
+ * range of the arrival before it runs past the expected time, or null without live data.
+ */
+export const isTightChange = (spareSec: number, likelyLaterSec: number | null = null) =>
+  likelyLaterSec === null
+    ? spareSec <= TIGHT_CHANGE_SEC
+    : spareSec < likelyLaterSec + STEP_ACROSS_SEC

@@ -1,8 +1,8 @@
 import { z } from 'zod'
 
 import { latLonSchema } from './geo'
-import { type CallTime, callTimeSchema, liveStampSchema } from './live'
-import { modeSchema, routeBadgeSchema } from './network'
+import { type CallTime, callTimeSchema, disruptionSchema, liveStampSchema } from './live'
+import { modeSchema, placeSchema, routeBadgeSchema } from './network'
 import { dateSchema, instantSchema } from './time'
 import { walkSchema } from './walk'
 
@@ -66,7 +66,7 @@ export type WalkLeg = z.infer<typeof walkLegSchema>
 /** When a ride is at one of its ends, in the terms of a `Departure`. */
 export type RideTime = CallTime
 
-/** A service alert that closes or moves the stop where the rider gets on or off. */
+/** A service alert that may keep the rider from getting on or off at a stop. */
 const stopWarningSchema = z.object({
   alertId: z.string(),
   stopId: z.string(),
@@ -97,7 +97,7 @@ const rideLegSchema = z.object({
   arrival: callTimeSchema,
   /** The vehicle of the previous ride carries on as this one, so this is not a transfer. */
   stayAboard: z.boolean(),
-  /** Set on the ride that a tight change leads to. */
+  /** Set on the ride that a tight change leads to, if missing it costs 10 minutes. The place is `from`. */
   tightChange: tightChangeSchema.nullable(),
   warnings: z.array(stopWarningSchema),
   route: routeBadgeSchema,
@@ -113,6 +113,14 @@ export type Leg = z.infer<typeof legSchema>
 
 export const isRide = (leg: Leg): leg is RideLeg => leg.kind !== 'walk'
 
+const againSchema = z.object({
+  departAt: instantSchema,
+  /** When the first ride leaves its stop. */
+  boardAt: instantSchema,
+  arriveAt: instantSchema,
+})
+export type Again = z.infer<typeof againSchema>
+
 const itinerarySchema = z.object({
   /** The same for the same runs between the same stops, so it outlasts a refresh. */
   id: z.string(),
@@ -124,6 +132,12 @@ const itinerarySchema = z.object({
   transfers: z.int(),
   /** The filters under which it is worth showing: the best bus may be a poor choice beside a train. */
   offeredUnder: z.array(modeFilterSchema),
+  /** The priorities that list it under each filter. Null, for all, in a plan that version 1.0 kept. */
+  listedUnder: z.record(modeFilterSchema, z.array(prioritySchema)).nullable().default(null),
+  /** Its place among the reply's options as most people would rank them, from 0. */
+  preference: z.int().default(0),
+  /** The next two times that the same way goes, or for arrive-by the two before, nearest first. */
+  again: z.array(againSchema).default([]),
   legs: z.array(legSchema),
 })
 export type Itinerary = z.infer<typeof itinerarySchema>
@@ -137,6 +151,47 @@ const emptyReasonSchema = z.enum([
 ])
 export type EmptyReason = z.infer<typeof emptyReasonSchema>
 
+const noteFields = {
+  /** The filter under which it holds. */
+  modeFilter: modeFilterSchema,
+  /** The first ride of the trip that the note tells of, or the one that is cancelled. */
+  ride: z.object({ route: routeBadgeSchema, fromName: z.string(), startAt: instantSchema }),
+  /** When that trip ends. */
+  arriveAt: instantSchema,
+}
+
+/** What does not fit a list. A tap plans the same request with the fields of `replan` in place of its own. */
+const planNoteSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('cancelled'), ...noteFields, disruption: disruptionSchema }),
+  /** It arrives up to 10 minutes after the deadline, and leaves much later than any that is in time. */
+  z.object({
+    kind: z.literal('just_late'),
+    ...noteFields,
+    replan: z.object({ arriveBy: instantSchema }),
+  }),
+  /** Nothing goes all the way until morning. This gets nearest, `metersLeft` away in a straight line. */
+  z.object({
+    kind: z.literal('last_service'),
+    ...noteFields,
+    metersLeft: z.int(),
+    replan: z.object({ destination: placeSchema }),
+  }),
+  /** For a rider who can be driven to or from a station, which is so many metres from each end it replaces. */
+  z.object({
+    kind: z.literal('nearest_station'),
+    ...noteFields,
+    meters: z.object({ origin: z.int(), destination: z.int() }).partial(),
+    replan: z.object({ origin: placeSchema, destination: placeSchema }).partial(),
+  }),
+  /** The list is empty, but there is a trip on the next morning. */
+  z.object({
+    kind: z.literal('next_morning'),
+    ...noteFields,
+    replan: z.object({ departAt: instantSchema }),
+  }),
+])
+export type PlanNote = z.infer<typeof planNoteSchema>
+
 export const planReplySchema = liveStampSchema.extend({
   /** Why `itineraries` is empty; null when it is not. */
   emptyReason: emptyReasonSchema.nullable(),
@@ -144,6 +199,7 @@ export const planReplySchema = liveStampSchema.extend({
   itineraries: z.array(itinerarySchema),
   /** The rest of what the other priorities and filters show. */
   alternatives: z.array(itinerarySchema),
+  notes: z.array(planNoteSchema).default([]),
 })
 export type PlanReply = z.infer<typeof planReplySchema>
 

@@ -1,78 +1,59 @@
-import { memoize } from './memoize'
 import type { Itinerary, Leg, ModeFilter, Priority } from './plan'
+import { clockMinutesBetween, secFromIso } from './time'
 
 export const MAX_ITINERARIES = 5
 
-/** Less walking and Fewer transfers compare options that leave within this of the earliest to arrive. */
-export const COMPARISON_WINDOW_SEC = 30 * 60
-
-/** As much of an itinerary as ranking reads. */
-export type Rankable = Omit<Itinerary, 'legs'> & { legs: readonly Pick<Leg, 'kind'>[] }
+/** What a whole journey comes to. */
+export type Outcome = { departSec: number; arriveSec: number; transfers: number; meters: number }
 
 export type RankingChoice = { priority: Priority; modeFilter: ModeFilter; arriveBy: boolean }
 
-type Measure = (option: Rankable) => number
+export const outcomeOf = ({ departAt, arriveAt, transfers, walkMeters }: Itinerary): Outcome => ({
+  departSec: secFromIso(departAt),
+  arriveSec: secFromIso(arriveAt),
+  transfers,
+  meters: walkMeters,
+})
 
-const msOf = memoize(Date.parse, 1024)
+export const durationMinOf = ({ departSec, arriveSec }: Pick<Outcome, 'departSec' | 'arriveSec'>) =>
+  Math.max(1, clockMinutesBetween(departSec, arriveSec))
 
-const arrival: Measure = (option) => msOf(option.arriveAt)
-const lateDeparture: Measure = (option) => -msOf(option.departAt)
-const duration: Measure = (option) => option.durationMin
-const walking: Measure = (option) => option.walkMeters
-const transfers: Measure = (option) => option.transfers
+type Order = (a: Outcome, b: Outcome) => number
 
-/** Falls back on the id, so that the order never depends on the order given. */
-const leastOf =
-  (...measures: Measure[]) =>
-  (a: Rankable, b: Rankable) => {
-    for (const measure of measures) {
-      const difference = measure(a) - measure(b)
-      if (difference !== 0) return difference
-    }
-    return Number(a.id > b.id) - Number(a.id < b.id)
-  }
+const byArrival: Order = (a, b) =>
+  a.arriveSec - b.arriveSec ||
+  a.transfers - b.transfers ||
+  a.meters - b.meters ||
+  b.departSec - a.departSec
 
-const TIE_BREAKS = [arrival, transfers, walking, lateDeparture]
+const byDuration: Order = (a, b) => durationMinOf(a) - durationMinOf(b) || byArrival(a, b)
 
-const ORDER = {
-  fastest: leastOf(...TIE_BREAKS),
-  less_walking: leastOf(walking, duration, ...TIE_BREAKS),
-  fewer_transfers: leastOf(transfers, duration, ...TIE_BREAKS),
-} satisfies Record<Priority, unknown>
-
-const latestFirst = leastOf(lateDeparture, ...TIE_BREAKS)
+/** The order of each priority's list. */
+export const ORDER: Record<Priority, Order> = {
+  fastest: byArrival,
+  less_walking: (a, b) => a.meters - b.meters || byDuration(a, b),
+  fewer_transfers: (a, b) => a.transfers - b.transfers || byDuration(a, b),
+}
 
 export const filterAllows = (modeFilter: ModeFilter, kind: Leg['kind']) =>
   modeFilter === 'both' || kind === 'walk' || kind === modeFilter
 
-/** The options that a mode filter leaves. */
-const optionsUnder = <T extends Rankable>(options: readonly T[], modeFilter: ModeFilter) =>
-  options.filter(
-    ({ offeredUnder, legs }) =>
-      offeredUnder.includes(modeFilter) && legs.every(({ kind }) => filterAllows(modeFilter, kind)),
-  )
-
 /** The option that an arrive-by list marks as leaving latest. */
-export const latestToLeave = <T extends Rankable>(options: readonly T[]): T | undefined =>
-  [...options].sort(latestFirst)[0]
+export const latestToLeave = <T extends Itinerary>(options: readonly T[]): T | undefined =>
+  [...options].sort((a, b) => secFromIso(b.departAt) - secFromIso(a.departAt))[0]
 
 /**
  * The list that a rider sees. Given a reply's `itineraries` and `alternatives` together, it gives
  * for any priority and filter what the server would have answered.
  */
-export const rankItineraries = <T extends Rankable>(
+export const rankItineraries = <T extends Itinerary>(
   options: readonly T[],
-  { priority, modeFilter, arriveBy }: RankingChoice,
-): T[] => {
-  const byTime = optionsUnder(options, modeFilter).sort(arriveBy ? latestFirst : ORDER.fastest)
-  const [best] = byTime
-  if (!best) return []
-  if (priority === 'fastest') return byTime.slice(0, MAX_ITINERARIES).sort(ORDER.fastest)
-
-  // Without a window, tomorrow's direct bus could outrank tonight's last train.
-  const earliness = arriveBy ? arrival : lateDeparture
-  return byTime
-    .filter((option) => earliness(best) - earliness(option) <= COMPARISON_WINDOW_SEC * 1000)
-    .sort(ORDER[priority])
+  { priority, modeFilter }: Omit<RankingChoice, 'arriveBy'>,
+): T[] =>
+  options
+    .filter(
+      ({ listedUnder, offeredUnder }) =>
+        listedUnder?.[modeFilter].includes(priority) ?? offeredUnder.includes(modeFilter),
+    )
+    .sort((a, b) => ORDER[priority](outcomeOf(a), outcomeOf(b)) || a.preference - b.preference)
     .slice(0, MAX_ITINERARIES)
-}

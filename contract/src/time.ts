@@ -92,3 +92,7 @@ export const isoFromSec = (sec: number) => {
 export const secFromMs = (ms: number) => Math.floor(ms / 1000)
 
 export const secFromIso = (iso: string) => secFromMs(Date.parse(iso))
+
+/** What a rider gets by subtracting two times as a clock shows them. */
+export const clockMinutesBetween = (fromSec: number, toSec: number) =>
+  Math.floor(toSec / 60) - Math.floor(fromSec / 60)

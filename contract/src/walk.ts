@@ -9,6 +9,15 @@ export const MAX_WALK_METERS = 1500
 
 export const walkSeconds = (meters: number): number => Math.ceil(meters / WALK_SPEED_MPS)
 
+/** A distance as riders are told it. */
+export const shownMeters = (meters: number) => Math.round(meters / 10) * 10
+
+/** The walks of one journey, each rounded so that together they make the rounded total. */
+export const shownParts = (parts: readonly number[], shown = shownMeters) => {
+  let sum = 0
+  return parts.map((part) => shown((sum += part)) - shown(sum - part))
+}
+
 const turnSchema = z.enum([
   'depart',
   'straight',

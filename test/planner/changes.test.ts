@@ -131,9 +131,18 @@ describe('a tight change', () => {
   })
 
   test('counts walking the rest of the way', async () => {
-    const trips = '08:22:30 08:25 \n 08:45 08:48 \n stop C near=B north=500'
+    const trips = '08:22:30 08:25 \n 08:45 08:48 \n stop C near=B north=900'
     expect(await changeOnto(trips)).toMatchObject({
-      tightChange: { arriveAtIfMissed: '2027-03-02T08:32:30+10:30' },
+      tightChange: { arriveAtIfMissed: '2027-03-02T08:39:10+10:30' },
+    })
+  })
+
+  test('is not worth a warning when missing it costs under ten minutes', async () => {
+    expect(await changeOnto('08:22:30 08:30 \n 08:32 08:39:59')).toMatchObject({
+      tightChange: null,
+    })
+    expect(await changeOnto('08:22:30 08:30 \n 08:32 08:40')).toMatchObject({
+      tightChange: { spareSec: 150 },
     })
   })
 

@@ -13,10 +13,10 @@ describe('priorities and filters', () => {
     stop Hub near=Home east=4000
     route GAW train days=tue
       Station Work
-      08:20   08:45
+      08:20   08:38
     route 222 days=tue
       Corner Work
-      08:05  08:50
+      08:05  08:40
     route 1 days=tue
       Home  Hub
       08:01 08:10  every=3 until=08:16
@@ -27,8 +27,8 @@ describe('priorities and filters', () => {
 
   test.each([
     ['fastest', 'Home 08:01 1 Hub 08:10 > walk 390 > Hub2 08:18 2 Work 08:28'],
-    ['less_walking', 'walk 200 > Corner 08:05 222 Work 08:50'],
-    ['fewer_transfers', 'walk 900 > Station 08:20 GAW Work 08:45'],
+    ['less_walking', 'walk 200 > Corner 08:05 222 Work 08:40'],
+    ['fewer_transfers', 'walk 900 > Station 08:20 GAW Work 08:38'],
   ] as const)('%s puts its own best first', async (priority, best) => {
     const lines = await planOn(network, 'Home to Work at 08:00', { priority })
     expect(lines).toHaveLength(5)
@@ -41,7 +41,7 @@ describe('priorities and filters', () => {
         Home  Work
         08:20 08:30`
     expect(await planOn(beaten, 'Home to Work at 08:00', { modeFilter: 'train' })).toEqual([
-      'walk 900 > Station 08:20 GAW Work 08:45',
+      'walk 900 > Station 08:20 GAW Work 08:38',
     ])
     expect(
       await planOn(beaten, 'Home to Work at 08:00', { priority: 'fewer_transfers' }),
@@ -98,26 +98,85 @@ describe('what no person would choose', () => {
         B     C
         08:32 08:32:20`
     expect(await planOn(network, 'A to Door at 07:55')).toEqual(direct)
-    expect(
-      (await planOn(network, 'A to Door at 08:05'))[0],
-      'unless it is the true best',
-    ).toContain('B 08:32 2 C 08:32:20')
+    expect(await planOn(network, 'A to Door at 08:05'), 'even as the first to arrive').toEqual([
+      direct[1],
+    ])
   })
 
-  test('Less walking keeps its true best, with the direct ride beside it', async () => {
-    const network = `
+  test.each([
+    ['08:29:29', 2],
+    ['08:29:31', 1],
+  ])(
+    'saving 390 m with a transfer, to arrive at %s in place of 08:15, leaves %i',
+    async (at, count) => {
+      // At 5 minutes for each 100 m, that is worth the transfer and 14.5 minutes.
+      const network = `
       route 1 days=tue
         A     B
         08:00 08:10
-      stop C near=B north=60
+      stop C near=B north=300
       route 2 days=tue
         B     C
-        08:20 08:21`
-    expect(await planOn(network, 'A to B 260n at 07:55', { priority: 'less_walking' })).toEqual([
-      'A 08:00 1 B 08:10 > B 08:20 2 C 08:21 > walk 182',
-      'A 08:00 1 B 08:10 > walk 260',
+        08:20 ${at}`
+      const lines = await planOn(network, 'A to C at 07:55', { priority: 'less_walking' })
+      expect(lines).toHaveLength(count)
+      expect(lines.at(-1)).toBe('A 08:00 1 B 08:10 > walk 390')
+    },
+  )
+
+  test('Less walking does not wait 20 minutes to save 130 m, though Fastest lists that trip', async () => {
+    const network = `${best}
+      stop Near near=Door east=100
+      route 1 days=tue
+        A     Near
+        07:40 07:50`
+    const sooner = 'A 07:40 1 Near 07:50 > walk 130'
+    expect(await planOn(network, 'A to Door at 07:35', { priority: 'less_walking' })).toEqual([
+      sooner,
     ])
+    expect(await planOn(network, 'A to Door at 07:35')).toEqual([sooner, direct[0]])
   })
+
+  test.each([
+    ['08:45:01', false],
+    ['08:45', true],
+  ])(
+    'riding into town and out again, to arrive at %s in place of 08:50, is offered: %s',
+    async (at, isOffered) => {
+      const network = `
+      stop Town
+      route OUT train days=tue
+        Town  Home  Beach
+        08:10 -     ${at}
+        08:01 08:05 08:50
+      route IN train days=tue
+        Home  Town
+        08:00 08:04`
+      const lines = await planOn(network, 'Home to Beach at 07:55')
+      expect(lines.some((line) => line.includes('Town'))).toBe(isOffered)
+    },
+  )
+
+  test.each(['at 07:55', 'by 09:00'])(
+    'a rider crosses the road rather than ride on and back (%s)',
+    async (when) => {
+      const network = `
+      stop Town
+      stop Fork
+      stop Across near=Fork north=30
+      stop A near=Fork east=3000
+      stop B near=Fork north=3000
+      route 1 days=tue
+        A     Fork  Town
+        08:00 08:10 08:15
+      route 2 days=tue
+        Town  Across B
+        08:20 08:25  08:35`
+      expect(await planOn(network, `A to B ${when}`)).toEqual([
+        'A 08:00 1 Fork 08:10 > walk 39 > Across 08:25 2 B 08:35',
+      ])
+    },
+  )
 
   test('ways of reaching one train do not crowd out the next', async () => {
     const feeders = [1, 2, 3, 4, 5].map(
@@ -134,12 +193,11 @@ describe('what no person would choose', () => {
         08:00   08:40  every=30 until=08:30`
     expect((await planOn(network, 'Home to City at 07:00')).map((line) => line.slice(-5))).toEqual([
       '08:40',
-      '08:40',
       '09:10',
     ])
   })
 
-  test('one pair of buses makes two cards at most, however many places there are to change', async () => {
+  test('one pair of buses makes one card, in the form that suits the priority', async () => {
     const places = [1, 2, 3, 4]
     const network = `
       route 1 days=tue
@@ -153,9 +211,56 @@ describe('what no person would choose', () => {
         08:15 08:20 08:25 08:30 08:40 08:46 08:52 08:58`
     expect(await planOn(network, 'A to D at 07:55')).toEqual([
       'A 08:00 1 B1 08:05 > walk 65 > C1 08:15 2 D1 08:40 > walk 780',
+    ])
+    expect(await planOn(network, 'A to D at 07:55', { priority: 'less_walking' })).toEqual([
       'A 08:00 1 B1 08:05 > walk 65 > C1 08:15 2 D4 08:58',
+      // Only the recommended option may repeat a vehicle.
+      'A 08:00 1 B1 08:05 > walk 65 > C1 08:15 2 D1 08:40 > walk 780',
     ])
   })
+})
+
+test('places go to different ways before later departures, and numbers that link the same stops are one way', async () => {
+  const corridor = [1, 2, 3, 4, 5, 6].map(
+    (n) => `route 50${n} days=tue \n A B \n 08:${6 + 4 * n} 08:${26 + 4 * n}`,
+  )
+  const network = `${corridor.join('\n')}
+    route GAW train days=tue
+      A     B
+      08:38 08:53`
+  const { itineraries } = await replyOn(network, 'A to B at 08:00')
+  expect(itineraries.map(({ legs }) => legs[0].routeId)).toEqual([
+    '501',
+    '502',
+    '503',
+    '504',
+    'GAW',
+  ])
+  expect(itineraries[0].again.map(({ boardAt }) => boardAt.slice(11, 16))).toEqual([
+    '08:14',
+    '08:18',
+  ])
+})
+
+test.each([
+  ['at 07:50', ['08:28:20 08:30 09:10:00', '08:58:20 09:00 09:40:00']],
+  ['by 09:45', ['08:28:20 08:30 09:10:00', '07:58:20 08:00 08:40:00']],
+])('the same way goes again only when its connection does (%s)', async (when, expected) => {
+  const network = `
+    route 411 days=tue
+      A     B
+      07:50 08:00  every=10 until=09:30
+    route GAW train days=tue
+      B     C
+      08:15 08:40  every=30 until=09:45`
+  const { itineraries } = await replyOn(network, `A 130n to C ${when}`)
+  const { again } = itineraries.find(({ preference }) => preference === 0)
+  expect(
+    again.map(
+      ({ departAt, boardAt, arriveAt }) =>
+        `${departAt.slice(11, 19)} ${boardAt.slice(11, 16)} ${arriveAt.slice(11, 19)}`,
+    ),
+  ).toEqual(expected)
 })
 
 test.each([

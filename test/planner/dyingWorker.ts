@@ -1,4 +1,4 @@
-import plan, { type PlanTask } from '@halfpast/server/planner/plan.task'
+import plan, { type PlanTask } from '@halfpast/server/planner/threads/plan.task'
 
 /** The planner's task, except that a journey from "Nowhere" ends its thread. */
 export default (task: PlanTask) =>

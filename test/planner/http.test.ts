@@ -7,7 +7,7 @@ import { type Stack, startStack } from '../support/stack'
 import { lineOf, placeOf } from './planOn'
 
 const network = `
-  service term days=tue from=2027-02-01 to=2027-04-09
+  service term days=tue add=2027-02-01,2027-04-09 from=2027-02-01 to=2027-04-09
   route GAW train service=term
        A     B
     t1 08:10 08:30

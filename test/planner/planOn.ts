@@ -11,7 +11,7 @@ import { isoFromSec } from '@halfpast/contract/time'
 import { emptySnapshot } from '@halfpast/server/live/snapshot'
 import { plan } from '@halfpast/server/planner/plan'
 import { queryOf } from '@halfpast/server/planner/query'
-import { groundOf } from '@halfpast/server/planner/walks'
+import { transitDataOf } from '@halfpast/server/planner/transitData'
 import type { Timetable } from '@halfpast/server/timetable/timetable'
 
 import { timetableOf } from '../support/network'
@@ -57,7 +57,7 @@ export const replyOn = async (
     planRequestSchema.parse({ ...requestOf(timetable, question), ...choices }),
     0,
   )
-  const reply = planReplySchema.parse(plan(groundOf(timetable, null), snapshot, query))
+  const reply = planReplySchema.parse(plan(transitDataOf(timetable, null), snapshot, query))
   const faults = faultsOfReply({ timetable, snapshot }, query, reply)
   if (faults.length > 0) throw new Error(faults.join('\n'))
   return reply

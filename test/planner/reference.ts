@@ -96,11 +96,16 @@ export const everyJourney = (view: LiveView, serviceDate: string, query: PlanQue
   )
 }
 
+/** Its minutes, 5 more for each transfer, and 5 more for each 100 m, in seconds. */
+const weightOf = ({ departSec, arriveSec, transfers, meters }: Outcome) =>
+  arriveSec - departSec + 300 * transfers + 3 * meters
+
+/** Less walking is a merit only in one that weighs less. */
 const isAsGood = (a: Outcome, b: Outcome) =>
   a.departSec >= b.departSec &&
   a.arriveSec <= b.arriveSec &&
   a.transfers <= b.transfers &&
-  a.meters <= b.meters
+  (a.meters <= b.meters || weightOf(a) <= weightOf(b))
 
 const reflect = (outcome: Outcome) => ({
   ...outcome,

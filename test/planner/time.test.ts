@@ -1,4 +1,3 @@
-import { latestToLeave } from '@halfpast/contract/ranking'
 import { describe, expect, test } from 'vitest'
 
 import { lineOf, planOn, replyOn } from './planOn'
@@ -21,7 +20,19 @@ describe('arrive-by', () => {
       '08:10',
       '08:20',
     ])
-    expect(lineOf(latestToLeave(itineraries)!)).toBe('Glenelg 08:20 GLNELG Victoria 08:55')
+    expect(lineOf(itineraries.find(({ preference }) => preference === 0))).toBe(
+      'Glenelg 08:20 GLNELG Victoria 08:55',
+    )
+  })
+
+  test('leaves out what arrives over 45 minutes before the recommended one', async () => {
+    expect(
+      await planOn(trams.replace('every=10', 'every=20'), 'Glenelg to Victoria by 09:00'),
+    ).toEqual([
+      'Glenelg 07:40 GLNELG Victoria 08:15',
+      'Glenelg 08:00 GLNELG Victoria 08:35',
+      'Glenelg 08:20 GLNELG Victoria 08:55',
+    ])
   })
 
   test('counts the last walk, to the second', async () => {
@@ -139,7 +150,6 @@ test("Monday's bus is offered on Friday night, and Friday's to a rider due early
     '2027-03-08T07:00:00+10:30',
   ])
   expect(await departures(network, 'A to B by 2027-03-08 06:00')).toEqual([
-    '2027-03-04T07:00:00+10:30',
     '2027-03-05T07:00:00+10:30',
   ])
 })

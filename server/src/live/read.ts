@@ -1,5 +1,4 @@
 // All that the rest of the server may know of live data. The linter keeps it to this file.
-export { changesStop } from './alerts/changesStop'
 export * from './alerts/concerns'
 export { likelyRange } from './estimate/likelyRange'
 export { nearestRun } from './match/findRun'

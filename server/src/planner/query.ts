@@ -8,7 +8,7 @@ import type { z } from 'zod'
 
 import { firstServiceDate, lastServiceDate } from '../timetable/serviceDays'
 import type { Timetable } from '../timetable/timetable'
-import { stopsOfPlace } from './walks'
+import { stopsOfPlace } from './ends'
 
 export type PlanQuery = RankingChoice & {
   origin: JourneyEnd

@@ -1,63 +1,71 @@
-import { NEVER } from './rules'
+import type { Outcome } from '@halfpast/contract/ranking'
 
-/** A journey so far: a rider who has just got off, or is ready to get on, or has arrived. */
-export type Label = {
-  stop: number
-  sec: number
-  departSec: number
+import { accessWeight, changeWeight, type Criteria, egressWeight } from './criteria'
+import { ARRIVE_SEC, CHAIN, DEPART_SEC, POSITION } from './links'
+import type { EndWalk } from './schedule'
+import type { Start } from './starts'
+
+/** A journey so far, whose rider has just got on a link, or off it. */
+export type Label = Criteria & {
+  aboard: boolean
+  link: number
   meters: number
-  rides: number
-  /** The last ride, and the call at which the rider got off it. */
-  rider: Rider
-  alightCall: number
-  /** Another label of the same round has turned out better. */
-  beaten: boolean
+  /** The last arrival of interest for a rider who set out when this one did. */
+  deadlineSec: number
+  previous: Label | null
 }
 
-/** A journey so far whose rider is aboard a run. */
-export type Rider = {
-  run: number
-  call: number
-  departSec: number
-  meters: number
-  /** What came before: a change, or the same vehicle's previous run, or neither at the start. */
-  changedFrom: Label | null
-  stayedFrom: Rider | null
+export const firstLabel = (links: Int32Array, start: Start, deadlineSec: number): Label => ({
+  departSec: start.departSec,
+  sec: links[start.link + DEPART_SEC]!,
+  transfers: 0,
+  weight: accessWeight(start.departSec, start.meters),
+  aboard: true,
+  link: start.link,
+  meters: start.meters,
+  deadlineSec,
+  previous: null,
+})
+
+const after = (previous: Label, link: number, sec: number, meters: number, weight: number) =>
+  ({
+    departSec: previous.departSec,
+    sec,
+    transfers: previous.transfers + (previous.aboard ? 0 : 1),
+    weight: previous.weight + weight,
+    aboard: !previous.aboard,
+    link,
+    meters: previous.meters + meters,
+    deadlineSec: previous.deadlineSec,
+    previous,
+  }) satisfies Label
+
+export const gettingOff = (links: Int32Array, aboard: Label, link: number) =>
+  after(aboard, link, links[link + ARRIVE_SEC]!, 0, 0)
+
+export const changingTo = (links: Int32Array, off: Label, link: number, meters: number) =>
+  after(off, link, links[link + DEPART_SEC]!, meters, changeWeight(meters))
+
+export const walkingToTheEnd = (links: Int32Array, aboard: Label, link: number, walk: EndWalk) => {
+  const sec = links[link + ARRIVE_SEC]! + walk.seconds
+  return after(aboard, link, sec, walk.meters, egressWeight(sec, walk.meters))
 }
 
-export const listIn = <T>(lists: Map<number, T[]>, key: number) => {
-  let list = lists.get(key)
-  if (!list) lists.set(key, (list = []))
-  return list
-}
+/** The connections of a chain from one position to another, both included. */
+export type Stretch = { chain: number; first: number; last: number }
 
-/** Labels come in order of rides, so those in a bag never have more than the one being judged. */
-export const isBeaten = (bag: Label[], sec: number, departSec: number, meters: number) => {
-  for (let index = bag.length - 1; index >= 0; index--) {
-    const other = bag[index]!
-    if (other.sec <= sec && other.departSec >= departSec && other.meters <= meters) return true
+/** A whole journey as the search sees it, which in the mirror is from end to start. */
+export type Path = Outcome & { stretches: Stretch[] }
+
+export const pathOf = (links: Int32Array, ended: Label): Path => {
+  const stretches: Stretch[] = []
+  for (let off: Label | null = ended; off; off = off.previous!.previous) {
+    stretches.unshift({
+      chain: links[off.link + CHAIN]!,
+      first: links[off.previous!.link + POSITION]!,
+      last: links[off.link + POSITION]!,
+    })
   }
-  return false
-}
-
-/** Adds a label that none in the bag beats, and takes out those of its round that it beats. */
-export const addLabel = (bag: Label[], label: Label) => {
-  let kept = 0
-  for (const other of bag) {
-    other.beaten =
-      label.rides === other.rides &&
-      label.sec <= other.sec &&
-      label.departSec >= other.departSec &&
-      label.meters <= other.meters
-    if (!other.beaten) bag[kept++] = other
-  }
-  bag[kept++] = label
-  if (kept < bag.length) bag.length = kept
-}
-
-/** The least walking among the finished journeys that leave no earlier and arrive no later. */
-export const metersToBeat = (byWalking: Label[], departSec: number, arriveSec: number) => {
-  for (const other of byWalking)
-    if (other.sec <= arriveSec && other.departSec >= departSec) return other.meters
-  return NEVER
+  const { departSec, sec, transfers, meters } = ended
+  return { departSec, arriveSec: sec, transfers, meters, stretches }
 }

@@ -1,144 +1,93 @@
-import { journeyOf } from './journey'
-import { addLabel, isBeaten, type Label, listIn, type Rider } from './labels'
-import { Prospects } from './prospects'
-import type { Approach, Start } from './question'
-import { patienceUntil, Riders } from './riders'
-import { MAX_RIDES } from './rules'
-import { departureAt, firstRunFrom, type Schedule } from './schedule'
-import type { Corridor } from './survey'
+import { walkSeconds } from '@halfpast/contract/walk'
+import FlatQueue from 'flatqueue'
 
-/** McRAPTOR with a bag of labels at each stop, for journeys of exactly `maxRides` rides. */
-class ParetoSearch {
-  private readonly alightedBags = new Map<number, Label[]>()
-  private readonly readyBags = new Map<number, Label[]>()
-  private readonly riders: Riders
-  private alighted: Label[] = []
-  private rides = 1
-
-  constructor(
-    private readonly schedule: Schedule,
-    private readonly egress: (Approach | undefined)[],
-    private readonly corridor: Corridor,
-    private readonly prospects: Prospects,
-    private readonly maxRides: number,
-  ) {
-    this.riders = new Riders(schedule, corridor, this)
-  }
-
-  search(starts: Start[]) {
-    for (const { run, call, departSec, meters } of starts)
-      this.board(run, call, departSec, meters, null)
-    while (!this.riders.isEmpty) {
-      this.riders.rideAll()
-      const ready = this.walk()
-      this.rides++
-      for (const label of ready) if (!label.beaten) this.catchRuns(label)
-    }
-  }
-
-  private board(
-    run: number,
-    call: number,
-    departSec: number,
-    meters: number,
-    changedFrom: Label | null,
-  ) {
-    const { callStop } = this.schedule
-    const sec = departureAt(this.schedule, call, run)
-    if (changedFrom && sec > patienceUntil(changedFrom.sec)) return
-    const ridesLeft = this.maxRides - this.rides + 1
-    if (meters < this.prospects.allowanceWhenReady(callStop[call]!, sec, departSec, ridesLeft))
-      this.riders.board({ run, call, departSec, meters, changedFrom, stayedFrom: null })
-  }
-
-  private catchRuns(label: Label) {
-    const { stopFirstBoarding, boardings, boardingLane, laneFirstRun } = this.schedule
-    const { callDepartures, departures } = this.schedule
-    const { laneRides } = this.corridor.backward.vehicles
-    const { stop, sec, departSec, meters } = label
-    for (let index = stopFirstBoarding[stop]!; index < stopFirstBoarding[stop + 1]!; index++) {
-      const lane = boardingLane[index]!
-      if (laneRides[lane]! > this.maxRides - label.rides) continue
-      const call = boardings[index]!
-      const end = laneFirstRun[lane + 1]!
-      const run = firstRunFrom(departures, callDepartures[call]!, laneFirstRun[lane]!, end, sec)
-      if (run < end) this.board(run, call, departSec, meters, label)
-    }
-  }
-
-  alight(rider: Rider, alightCall: number, sec: number) {
-    const { prospects, rides } = this
-    const { departSec, meters } = rider
-    const stop = this.schedule.callStop[alightCall]!
-    const ridesLeft = this.maxRides - rides
-    if (ridesLeft === 0) {
-      const egress = this.egress[stop]
-      if (egress)
-        prospects.finish({
-          stop,
-          sec: sec + egress.seconds,
-          departSec,
-          meters: meters + egress.meters,
-          rides,
-          rider,
-          alightCall,
-          beaten: false,
-        })
-      return
-    }
-    const least = meters + prospects.leastMetersAfterAlighting(ridesLeft)[stop]!
-    if (least >= prospects.totalAfterAlighting(stop, sec, departSec, ridesLeft)) return
-    const bag = listIn(this.alightedBags, stop)
-    if (isBeaten(bag, sec, departSec, meters)) return
-    const label = { stop, sec, departSec, meters, rides, rider, alightCall, beaten: false }
-    addLabel(bag, label)
-    this.alighted.push(label)
-  }
-
-  private walk() {
-    const { prospects, rides } = this
-    const { changes } = this.schedule
-    const ridesLeft = this.maxRides - rides
-    const leastMeters = prospects.leastMetersWhenReady(ridesLeft)
-    const ready: Label[] = []
-    for (const from of this.alighted) {
-      if (from.beaten) continue
-      const { departSec, rider, alightCall } = from
-      const total = prospects.totalAfterAlighting(from.stop, from.sec, departSec, ridesLeft)
-      for (
-        let change = changes.first[from.stop]!;
-        change < changes.first[from.stop + 1]!;
-        change++
-      ) {
-        const stop = changes.toStop[change]!
-        const meters = from.meters + changes.meters[change]!
-        if (meters >= total) break
-        if (meters + leastMeters[stop]! >= total) continue
-        const sec = from.sec + changes.seconds[change]!
-        if (meters >= prospects.allowanceWhenReady(stop, sec, departSec, ridesLeft)) continue
-        const bag = listIn(this.readyBags, stop)
-        if (isBeaten(bag, sec, departSec, meters)) continue
-        const label = { stop, sec, departSec, meters, rides, rider, alightCall, beaten: false }
-        addLabel(bag, label)
-        ready.push(label)
-      }
-    }
-    this.alighted = []
-    return ready
-  }
-}
+import { listIn } from '../../util/listIn'
+import type { Bounds } from './bounds'
+import { addToBag, atBest, isDominated } from './criteria'
+import { changingTo, firstLabel, gettingOff, type Label, pathOf, walkingToTheEnd } from './labels'
+import {
+  ABOARD,
+  boundAt,
+  CHAIN,
+  CHANGING,
+  DEPART_SEC,
+  LATER,
+  linkFrom,
+  NEXT,
+  NO_LINK,
+  TO_STOP,
+  WAITING,
+} from './links'
+import { MAX_CHANGE_WAIT_SEC, MAX_TRANSFERS } from './rules'
+import { egressByStop, NO_STOP } from './schedule'
+import type { Start } from './starts'
 
 /**
- * The Pareto set over departure, arrival, rides and metres, among the journeys that keep to a
- * corridor. As in bounded McRAPTOR (Delling, Dibbelt and Pajor, 2019), a
- * backward search prunes it. Allowing one more ride at a time lets simple journeys prune the rest.
+ * Every path that no other dominates, among those that arrive by the deadline for their departure.
+ * It is multi-criteria A*: the label that could end lightest goes on first, so good journeys end
+ * early, and most labels are dropped because even their bounds are dominated by one of those.
  */
-export const paretoSet = (corridor: Corridor) => {
-  const { schedule } = corridor.question
-  const prospects = new Prospects(corridor)
-  const egress = Array<Approach | undefined>(schedule.stopCount).fill(undefined)
-  for (const approach of corridor.question.egress) egress[approach.stop] = approach
-  for (let rides = 1; rides <= MAX_RIDES; rides++)
-    new ParetoSearch(schedule, egress, corridor, prospects, rides).search(corridor.starts)
-  return prospects.finished.map((label) => journeyOf(schedule, label))
+export const paretoSet = (
+  { search, links, firstAtStop }: Bounds,
+  starts: Start[],
+  deadlineOf: (start: Start) => number,
+) => {
+  const { changes } = search.schedule
+  const egress = egressByStop(search)
+  const queue = new FlatQueue<Label>()
+  const onChain = new Map<number, Label[]>()
+  const atStop = new Map<number, Label[]>()
+  const ended: Label[] = []
+
+  const bagOf = ({ aboard, link }: Label) =>
+    aboard ? listIn(onChain, links[link + CHAIN]!) : listIn(atStop, links[link + TO_STOP]!)
+
+  const couldEndWell = (label: Label, bound: number) => {
+    const best = atBest(label, boundAt(links, bound))
+    return (
+      best.sec <= label.deadlineSec && best.transfers <= MAX_TRANSFERS && !isDominated(ended, best)
+    )
+  }
+
+  const offer = (label: Label) => {
+    const bound = label.link + (label.aboard ? ABOARD : CHANGING)
+    if (couldEndWell(label, bound) && addToBag(bagOf(label), label))
+      queue.push(label, atBest(label, boundAt(links, bound)).weight)
+  }
+
+  const ride = (aboard: Label) => {
+    for (let { link } = aboard; link !== NO_LINK; link = links[link + NEXT]!) {
+      const stop = links[link + TO_STOP]!
+      if (stop === NO_STOP) continue
+      if (!couldEndWell(aboard, link + ABOARD)) return
+      if (egress[stop]) {
+        const label = walkingToTheEnd(links, aboard, link, egress[stop])
+        if (label.sec <= label.deadlineSec) addToBag(ended, label)
+      }
+      offer(gettingOff(links, aboard, link))
+    }
+  }
+
+  const change = (off: Label) => {
+    if (!couldEndWell(off, off.link + CHANGING)) return
+    const stop = links[off.link + TO_STOP]!
+    for (let walk = changes.first[stop]!; walk < changes.first[stop + 1]!; walk++) {
+      const readySec = off.sec + changes.seconds[walk]!
+      const lastSec = off.sec + walkSeconds(changes.meters[walk]!) + MAX_CHANGE_WAIT_SEC
+      let link = linkFrom(links, firstAtStop[changes.toStop[walk]!]!, readySec)
+      for (; links[link + DEPART_SEC]! <= lastSec; link = links[link + LATER]!) {
+        const label = changingTo(links, off, link, changes.meters[walk]!)
+        if (!couldEndWell(label, link + WAITING)) break
+        offer(label)
+      }
+    }
+  }
+
+  for (const start of starts) offer(firstLabel(links, start, deadlineOf(start)))
+  for (let label = queue.pop(); label; label = queue.pop()) {
+    if (!bagOf(label).includes(label)) continue
+    if (label.aboard) ride(label)
+    else change(label)
+  }
+  return ended.map((label) => pathOf(links, label))
 }

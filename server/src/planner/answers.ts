@@ -1,0 +1,55 @@
+import { modeFilterSchema } from '@halfpast/contract/plan'
+import { filterAllows } from '@halfpast/contract/ranking'
+
+import type { LiveSnapshot } from '../live/read'
+import { routeOfTrip } from '../timetable/trips'
+import { type Choice, choose } from './choose/choose'
+import { endsOf } from './ends'
+import { ridesOf } from './journey'
+import { justLateNote } from './notes/otherTimes'
+import { periodAround } from './period/period'
+import type { Planning } from './planning'
+import type { PlanQuery } from './query'
+import type { TransitData } from './transitData'
+
+/** What was chosen under the filter of `planning`. */
+export type Answer = Choice & { planning: Planning }
+
+/** Searches under each filter, since filtering afterwards would lose the best train trip. */
+const underEachFilter = (planning: Planning): Answer[] => {
+  const byAnyMode = choose({ ...planning, modeFilter: 'both' })
+  const modesUsed = byAnyMode.options
+    .flatMap(ridesOf)
+    .map(({ times }) => routeOfTrip(planning.timetable, times.trip).mode)
+  return modeFilterSchema.options.map((modeFilter) => {
+    const filtered = { ...planning, modeFilter }
+    // A filter that forbids nothing that was found would find the same again.
+    const isSame = modesUsed.every((mode) => filterAllows(modeFilter, mode))
+    return { ...(isSame ? byAnyMode : choose(filtered)), planning: filtered }
+  })
+}
+
+/** Enough to bridge a long weekend in either direction. */
+const PERIODS_AHEAD = [1]
+const PERIODS_BACK = [-1, -2]
+
+/** An answer for each filter, that for every mode first. It looks past the day's own period only if that has nothing. */
+export const answersTo = (transit: TransitData, snapshot: LiveSnapshot, query: PlanQuery) => {
+  const ends = endsOf(transit, query.origin, query.destination)
+  const planningIn = (offset: number): Planning => {
+    const period = periodAround(transit, snapshot, query, offset)
+    return { ...query, ...transit, ...ends, snapshot, period }
+  }
+
+  const onTheDay = underEachFilter(planningIn(0))
+  const byAnyMode = onTheDay[0]!
+  if (byAnyMode.options.length > 0 || ends.access.length === 0 || ends.egress.length === 0)
+    return onTheDay
+  // Being a few minutes late beats travelling the night before.
+  if (justLateNote(byAnyMode.planning, [])) return onTheDay
+  for (const offset of query.arriveBy ? PERIODS_BACK : PERIODS_AHEAD) {
+    const answers = underEachFilter(planningIn(offset))
+    if (answers[0]!.options.length > 0) return answers
+  }
+  return onTheDay
+}

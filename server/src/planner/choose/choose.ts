@@ -1,0 +1,44 @@
+import { prioritySchema } from '@halfpast/contract/plan'
+import { MAX_ITINERARIES } from '@halfpast/contract/ranking'
+
+import type { Journey } from '../journey'
+import type { Planning } from '../planning'
+import { sensibleJourneys } from '../sensible'
+import { listOf } from './lists'
+import { type Option, optionOf, type Rejection } from './option'
+import { worthwhileAmong } from './worthwhile'
+
+const choiceAmong = (planning: Planning, options: Option[]) => {
+  const rejections: Rejection[] = []
+  const worthwhile = worthwhileAmong(options, rejections)
+  const lists = prioritySchema.options.map((priority) => ({
+    priority,
+    ...listOf(planning, priority, worthwhile),
+  }))
+  return { options, worthwhile, rejections, lists }
+}
+
+/** Every sensible option under one filter, those that are worthwhile, and each priority's list. */
+export type Choice = ReturnType<typeof choiceAmong>
+
+/** Only Fastest looks beyond the comparison window. */
+const isComplete = ({ lists }: Choice) => {
+  const { list, rejections } = lists.find(({ priority }) => priority === 'fastest')!
+  return list.length === MAX_ITINERARIES || rejections.some(({ rule }) => rule === 'too_early')
+}
+
+const keyOf = ({ departSec, arriveSec, transfers, meters }: Journey) =>
+  [departSec, arriveSec, transfers, meters].join()
+
+/** Searches further and further ahead until the lists are full. */
+export const choose = (planning: Planning): Choice => {
+  const options = new Map<string, Option>()
+  let choice = choiceAmong(planning, [])
+  for (const journeys of sensibleJourneys(planning)) {
+    for (const journey of journeys)
+      if (!options.has(keyOf(journey))) options.set(keyOf(journey), optionOf(planning, journey))
+    choice = choiceAmong(planning, [...options.values()])
+    if (isComplete(choice)) break
+  }
+  return choice
+}

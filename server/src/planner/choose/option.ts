@@ -1,0 +1,113 @@
+import { hash } from 'node:crypto'
+
+import { COSTLY_MISS_SEC } from '@halfpast/contract/change'
+
+import { noServiceAlert, runKey } from '../../live/read'
+import type { Ride } from '../../rides/ride'
+import { arrivalsTheSameWay, spareIfTight } from '../changes'
+import { type Journey, ridesOf, type Stage } from '../journey'
+import { facing, type Planning } from '../planning'
+import type { Span } from '../search/rules'
+import { stagesLike } from '../ways'
+import { settle } from './settle'
+
+/** A journey, with all that the choice asks about it. */
+export type Option = Journey & {
+  id: string
+  /** Its times as a depart-at query sees them. */
+  faced: Span
+  doublesBack: boolean
+  /** The agency says that one of its rides has no service. */
+  closed: boolean
+  /** The stage and the run of its longest ride. Null on foot. */
+  main: { stage: Stage; run: string } | null
+  /** By stage, the seconds to spare in a tight change to it that going on the same way would not make good. */
+  tightSpareSec: (number | null)[]
+  /** What it costs most people, in seconds of riding. The least is recommended. */
+  cost: number
+}
+
+const BOARDING_COST = 300
+const METER_COST = 0.6
+const TIGHT_CHANGE_COST = 180
+/** Waiting at home, or at the far end, is easier than travelling. */
+const IDLE_SEC_COST = 0.75
+/** More than separates any two options that run. */
+const CLOSED_COST = 1e6
+
+const idOf = ({ timetable }: Planning, journey: Journey) => {
+  const parts = ridesOf(journey).map(({ times, board, alight }) => [
+    timetable.trips.ids[times.trip],
+    times.serviceDate,
+    board,
+    alight,
+  ])
+  return parts.length === 0 ? 'walk' : hash('sha1', parts.join()).slice(0, 12)
+}
+
+const mainOf = (journey: Journey): Option['main'] => {
+  const secOf = ({ times, board, alight }: Ride) =>
+    times.arrivals[alight]! - times.departures[board]!
+  const [ride] = ridesOf(journey).toSorted((a, b) => secOf(b) - secOf(a))
+  if (!ride) return null
+  return {
+    stage: journey.stages.find(({ rides }) => rides.includes(ride))!,
+    run: runKey(ride.times),
+  }
+}
+
+const isClosed = (planning: Planning, { rides, from, to }: Stage) =>
+  rides.some(({ times, board }) =>
+    noServiceAlert(planning, { run: times, stops: [from, to], atSec: times.departures[board]! }),
+  )
+
+const tightSpareOf = (planning: Planning, journey: Journey) =>
+  journey.stages.map((stage, index) => {
+    const spareSec = index === 0 ? null : spareIfTight(planning, journey.stages[index - 1]!, stage)
+    if (spareSec === null) return null
+    const next = stagesLike(
+      planning,
+      stage,
+      stage.departSec + 1,
+      stage.departSec + 2 * COSTLY_MISS_SEC,
+    )
+    const arriveSec = Math.min(...arrivalsTheSameWay(planning, journey, index, next))
+    return arriveSec - journey.arriveSec >= COSTLY_MISS_SEC ? spareSec : null
+  })
+
+export const optionOf = (planning: Planning, found: Journey): Option => {
+  const journey = settle(planning, found)
+  const faced = facing(planning, journey)
+  const closed = journey.stages.some((stage) => isClosed(planning, stage))
+  const tightSpareSec = tightSpareOf(planning, journey)
+  const cost =
+    faced.departSec * IDLE_SEC_COST +
+    (faced.arriveSec - faced.departSec) +
+    journey.stages.length * BOARDING_COST +
+    journey.meters * METER_COST +
+    tightSpareSec.filter((sec) => sec !== null).length * TIGHT_CHANGE_COST +
+    (closed ? CLOSED_COST : 0)
+  return {
+    ...journey,
+    id: idOf(planning, journey),
+    faced,
+    closed,
+    main: mainOf(journey),
+    tightSpareSec,
+    cost,
+  }
+}
+
+/** Why an option is not listed, and the one that it lost to. */
+export type Rejection = {
+  option: Option
+  rule:
+    | 'doubles_back'
+    | 'saves_too_little_walking'
+    | 'gains_too_little'
+    | 'outside_window'
+    | 'same_vehicle'
+    | 'too_early'
+    | 'no_room'
+  beside?: Option
+}

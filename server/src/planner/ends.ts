@@ -1,0 +1,70 @@
+import { metersBetween } from '@halfpast/contract/geo'
+import type { JourneyEnd } from '@halfpast/contract/plan'
+import { MAX_WALK_METERS, walkSeconds } from '@halfpast/contract/walk'
+
+import { stopsWithinWalk } from '../streets/stopWalks'
+import { walkBetween } from '../streets/walk'
+import { isServed } from '../timetable/stops'
+import type { Timetable } from '../timetable/timetable'
+import type { Changes, EndWalk } from './search/schedule'
+import type { TransitData } from './transitData'
+
+/** The walks at the two ends of a journey. */
+export type Ends = {
+  access: EndWalk[]
+  egress: EndWalk[]
+  /** The walk all the way, if it is short enough. */
+  directMeters: number | null
+}
+
+/** A place that names a stop further from it than this was saved before the stop moved. */
+const AT_STOP_METERS = 300
+
+const endWalkOf = (stop: number, meters: number): EndWalk => ({
+  stop,
+  meters,
+  seconds: walkSeconds(meters),
+})
+
+/** The stops within a change of one, itself first, without the margin. */
+export const walksFromStop = ({ first, toStop, meters }: Changes, from: number) =>
+  Array.from(meters.subarray(first[from], first[from + 1]), (walk, index) =>
+    endWalkOf(toStop[first[from]! + index]!, walk),
+  )
+
+/** The stops of a station, for a rider who is brought to it or fetched from it. */
+export const walksAtStation = ({ stops }: Timetable, station: number) =>
+  stops[station]!.members.map((stop) => endWalkOf(stop, 0))
+
+/** The stops that a place is: the one it names, or all those of a station. */
+export const stopsOfPlace = (timetable: Timetable, place: JourneyEnd) => {
+  const stop = timetable.stops[timetable.stopIndexById.get(place.stopId ?? '') ?? -1]
+  return stop && metersBetween(stop, place) <= AT_STOP_METERS ? stop.members : []
+}
+
+/** The stops that a rider can walk to from a place, or from which to it. */
+export const walksFromPlace = ({ timetable, walkNetwork }: TransitData, place: JourneyEnd) => {
+  const own = stopsOfPlace(timetable, place)
+  const others = stopsWithinWalk(walkNetwork, place, MAX_WALK_METERS).filter(
+    ({ stop }) => !own.includes(stop),
+  )
+  return [...own.map((stop) => ({ stop, meters: 0 })), ...others]
+    .filter(({ stop }) => isServed(timetable, stop))
+    .map(({ stop, meters }) => endWalkOf(stop, meters))
+}
+
+const directMetersOf = ({ walkNetwork }: TransitData, from: JourneyEnd, to: JourneyEnd) => {
+  if (metersBetween(from, to) > MAX_WALK_METERS) return null
+  const { meters } = walkBetween(walkNetwork.streets, from, to)
+  return meters <= MAX_WALK_METERS ? meters : null
+}
+
+export const endsOf = (
+  transit: TransitData,
+  origin: JourneyEnd,
+  destination: JourneyEnd,
+): Ends => ({
+  access: walksFromPlace(transit, origin),
+  egress: walksFromPlace(transit, destination),
+  directMeters: directMetersOf(transit, origin, destination),
+})

@@ -1,0 +1,68 @@
+import { metersBetween } from '@halfpast/contract/geo'
+import type { PlanNote } from '@halfpast/contract/plan'
+import { inRegion } from '@halfpast/contract/region'
+import {
+  addDays,
+  adelaideDate,
+  adelaideInstant,
+  clockTime,
+  secFromMs,
+} from '@halfpast/contract/time'
+
+import { walksAtStation } from '../ends'
+import type { Journey } from '../journey'
+import { type Planning, searchOf, startSecOf } from '../planning'
+import { reachFrom } from '../search/reach'
+import { NEVER } from '../search/rules'
+import { firstJourneys } from '../sensible'
+import { noteOf, placeOfStop } from './note'
+
+const NIGHT = { from: '18:00', to: '04:00' }
+
+/** A trip that leaves more than this share of the distance is no help. */
+const MOST_SHARE_LEFT = 0.5
+
+/** The nearest stop may be reached only by breaking a rule of travel, so a few are tried. */
+const STOPS_TRIED = 3
+
+/** The seconds until the night ends, or null by day. */
+const nightLeftAt = (atSec: number) => {
+  const [date, time] = [adelaideDate(atSec * 1000), clockTime(atSec * 1000)]
+  if (time >= NIGHT.to && time < NIGHT.from) return null
+  return secFromMs(adelaideInstant(addDays(date, time < NIGHT.to ? 0 : 1), NIGHT.to)) - atSec
+}
+
+export const lastServiceNote = (planning: Planning, found: Journey[]): PlanNote | undefined => {
+  const { timetable, origin, destination, atSec } = planning
+  const leftSec = planning.arriveBy ? null : nightLeftAt(atSec)
+  if (leftSec === null || found.some(({ departSec }) => departSec < atSec + leftSec))
+    return undefined
+
+  const startSec = startSecOf(planning)
+  const { alightedSec } = reachFrom(searchOf(planning), startSec, { untilSec: startSec + leftSec })
+  const mostMeters = MOST_SHARE_LEFT * metersBetween(origin, destination)
+  const metersLeftOf = (stop: number) =>
+    Math.round(metersBetween(timetable.stops[stop]!, destination))
+  const reached = timetable.stops
+    .filter(
+      (stop, index) =>
+        alightedSec[index]! < NEVER && inRegion(stop) && metersLeftOf(index) <= mostMeters,
+    )
+    .map(({ station }) => station)
+    .toSorted((a, b) => metersLeftOf(a) - metersLeftOf(b))
+
+  for (const station of [...new Set(reached)].slice(0, STOPS_TRIED)) {
+    const [first] = firstJourneys(
+      { ...planning, egress: walksAtStation(timetable, station) },
+      leftSec,
+    )
+    if (!first) continue
+    return {
+      kind: 'last_service',
+      ...noteOf(planning, first),
+      metersLeft: metersLeftOf(station),
+      replan: { destination: placeOfStop(timetable, station) },
+    }
+  }
+  return undefined
+}

@@ -1,0 +1,81 @@
+import { metersBetween } from '@halfpast/contract/geo'
+import type { PlanNote } from '@halfpast/contract/plan'
+import { HOUR_SEC } from '@halfpast/contract/time'
+
+import { comingRuns } from '../../rides/coming'
+import { boardingsAt } from '../../timetable/calls'
+import { riderStops } from '../../timetable/stops'
+import type { Timetable } from '../../timetable/timetable'
+import { derived } from '../../util/derived'
+import { walksAtStation } from '../ends'
+import type { Journey } from '../journey'
+import { type Planning, usableWalks } from '../planning'
+import { firstJourneys } from '../sensible'
+import { noteOf, placeOfStop } from './note'
+
+type End = 'origin' | 'destination'
+const WALKS_OF = { origin: 'access', destination: 'egress' } as const
+
+/** A rider with no trip in this time might ask for a lift, to one that is over within it. */
+const SOON_SEC = 3 * HOUR_SEC
+
+const stationsOf = derived((timetable: Timetable) =>
+  riderStops(timetable).filter(({ mode }) => mode === 'train'),
+)
+
+/** The nearest from which trains leave around the query's time, which a closed line's do not. */
+const stationNear = (planning: Planning, end: End) => {
+  const { timetable, atSec, arriveBy } = planning
+  const fromSec = arriveBy ? atSec - SOON_SEC : atSec
+  return stationsOf(timetable)
+    .map((stop) => ({
+      end,
+      station: stop.station,
+      meters: Math.round(metersBetween(stop, planning[end])),
+    }))
+    .toSorted((a, b) => a.meters - b.meters)
+    .find(
+      ({ station }) =>
+        comingRuns(planning, boardingsAt(timetable, station), fromSec, fromSec + SOON_SEC, 1)
+          .length > 0,
+    )
+}
+
+const drivenAt = (planning: Planning, ends: End[]): PlanNote | undefined => {
+  const { timetable, origin, destination } = planning
+  const drives = ends.flatMap((end) => stationNear(planning, end) ?? [])
+  const drivenMeters = drives.reduce((sum, { meters }) => sum + meters, 0)
+  if (drives.length < ends.length || drivenMeters >= metersBetween(origin, destination))
+    return undefined
+
+  const driven = { ...planning }
+  for (const { end, station } of drives) driven[WALKS_OF[end]] = walksAtStation(timetable, station)
+  const [first] = firstJourneys(driven, SOON_SEC)
+  return (
+    first && {
+      kind: 'nearest_station',
+      ...noteOf(planning, first),
+      meters: Object.fromEntries(drives.map(({ end, meters }) => [end, meters])),
+      replan: Object.fromEntries(
+        drives.map(({ end, station }) => [end, placeOfStop(timetable, station)]),
+      ),
+    }
+  )
+}
+
+/** Tries a lift at the ends that have no stop within a walk, and else at one end and then the other. */
+export const nearestStationNote = (planning: Planning, found: Journey[]) => {
+  const { atSec, arriveBy } = planning
+  if (
+    found.some(
+      (journey) => Math.abs((arriveBy ? journey.arriveSec : journey.departSec) - atSec) <= SOON_SEC,
+    )
+  )
+    return undefined
+  const stopless = (['origin', 'destination'] as const).filter(
+    (end) => usableWalks(planning, planning[WALKS_OF[end]]).length === 0,
+  )
+  return stopless.length > 0
+    ? drivenAt(planning, stopless)
+    : (drivenAt(planning, ['origin']) ?? drivenAt(planning, ['destination']))
+}

@@ -1,0 +1,23 @@
+import type { Answer } from '../answers'
+import { periodAround } from '../period/period'
+import { usableWalks } from '../planning'
+import { cancelledNote } from './cancelled'
+import { lastServiceNote } from './lastService'
+import { nearestStationNote } from './nearestStation'
+import { justLateNote, nextMorningNote } from './otherTimes'
+
+/** What a rider should know under one filter, beyond its lists. One near miss is enough. */
+export const notesOn = ({ planning: answered, worthwhile }: Answer) => {
+  // The options may be days away, but a note is about the time that was asked for.
+  const planning = { ...answered, period: periodAround(answered, answered.snapshot, answered) }
+  const isServed = [planning.access, planning.egress].every(
+    (walks) => usableWalks(planning, walks).length > 0,
+  )
+  return [
+    cancelledNote(planning, worthwhile),
+    justLateNote(planning, worthwhile) ??
+      (isServed ? lastServiceNote(planning, worthwhile) : undefined) ??
+      (planning.modeFilter === 'bus' ? undefined : nearestStationNote(planning, worthwhile)),
+    nextMorningNote(planning, worthwhile),
+  ].filter((note) => note !== undefined)
+}

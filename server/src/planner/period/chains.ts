@@ -1,0 +1,133 @@
+import { type Mode, modeSchema } from '@halfpast/contract/network'
+
+import type { Run, RunTimes } from '../../live/read'
+import { canAlight, canBoard, restrictionAt, stopsOfPattern } from '../../timetable/patterns'
+import { runsOn, type ServiceDay } from '../../timetable/serviceDays'
+import { runsThrough } from '../../timetable/through'
+import type { Timetable } from '../../timetable/timetable'
+import { nextTripInBlock, patternOfTrip, routeOfTrip } from '../../timetable/trips'
+import { derived } from '../../util/derived'
+import type { Span } from '../search/rules'
+import { NO_STOP } from '../search/schedule'
+
+/** A run as the search needs it. It reaches a call at `shiftSec + arrivals[firstTime + call]`. */
+export type ChainRun = Run & {
+  /** The stop of each call, or `NO_STOP` where nobody may get on. */
+  boardStops: Int32Array
+  alightStops: Int32Array
+  arrivals: Int32Array
+  departures: Int32Array
+  firstTime: number
+  shiftSec: number
+}
+
+/** The runs of one vehicle through which a rider may stay aboard, in order. */
+export type Chain = Span & { mode: number; runs: ChainRun[] }
+
+export const modeBit = (mode: Mode) => 1 << modeSchema.options.indexOf(mode)
+
+export const arrivalAt = (run: ChainRun, call: number) =>
+  run.shiftSec + run.arrivals[run.firstTime + call]!
+
+export const departureAt = (run: ChainRun, call: number) =>
+  run.shiftSec + run.departures[run.firstTime + call]!
+
+export const lastCallOf = (run: ChainRun) => run.boardStops.length - 1
+
+const endSecOf = (run: ChainRun) => arrivalAt(run, lastCallOf(run))
+
+const chainOf = (mode: number, runs: ChainRun[]): Chain => ({
+  departSec: departureAt(runs[0]!, 0),
+  arriveSec: endSecOf(runs.at(-1)!),
+  mode,
+  runs,
+})
+
+/** For each pattern, where anyone may get on and off. Null for one that is not open to everyone. */
+export const publicStopsOf = derived((timetable: Timetable) =>
+  Array.from({ length: timetable.patterns.count }, (_, pattern) => {
+    const stopsWhere = (may: typeof canBoard) =>
+      stopsOfPattern(timetable, pattern).map((stop, call) =>
+        may(timetable, pattern, call) && !restrictionAt(timetable, pattern, call) ? stop : NO_STOP,
+      )
+    const [boardStops, alightStops] = [stopsWhere(canBoard), stopsWhere(canAlight)]
+    const isPublic = [...boardStops, ...alightStops].some((stop) => stop !== NO_STOP)
+    return isPublic ? { boardStops, alightStops } : null
+  }),
+)
+
+/** The chains of one service day at their scheduled times, in seconds since `zeroSec`. */
+export const chainsOn = (timetable: Timetable, day: ServiceDay, zeroSec: number) => {
+  const { trips, times } = timetable
+  const runs = new Map<number, ChainRun>()
+  for (let trip = 0; trip < trips.count; trip++) {
+    const stops = publicStopsOf(timetable)[patternOfTrip(timetable, trip)]
+    if (!stops || !runsOn(timetable, trip, day)) continue
+    runs.set(trip, {
+      trip,
+      serviceDate: day.date,
+      boardStops: stops.boardStops,
+      alightStops: stops.alightStops,
+      arrivals: times.arrival,
+      departures: times.departure,
+      firstTime: trips.firstTime[trip]!,
+      shiftSec: (day.startSec - zeroSec) | 0,
+    })
+  }
+
+  const nextOf = new Map<ChainRun, ChainRun>()
+  for (const run of runs.values()) {
+    const next = runs.get(nextTripInBlock(timetable, run.trip, day))
+    if (next && runsThrough(timetable, run.trip, next.trip)) nextOf.set(run, next)
+  }
+  const continuations = new Set(nextOf.values())
+  return [...runs.values()].flatMap((first) => {
+    if (continuations.has(first)) return []
+    const through = []
+    for (let run: ChainRun | undefined = first; run; run = nextOf.get(run)) through.push(run)
+    return joined(modeBit(routeOfTrip(timetable, first.trip).mode), through)
+  })
+}
+
+/** Breaks a vehicle's runs where one is missing, or leaves before the one before it has arrived. */
+const joined = (mode: number, runs: (ChainRun | null)[]) => {
+  const parts: ChainRun[][] = []
+  runs.forEach((run, index) => {
+    const before = runs[index - 1]
+    if (!run) return
+    if (before && endSecOf(before) <= departureAt(run, 0)) parts.at(-1)!.push(run)
+    else parts.push([run])
+  })
+  return parts.map((part) => chainOf(mode, part))
+}
+
+const liveRunOf = (run: ChainRun, live: RunTimes, zeroSec: number): ChainRun | null => {
+  if (live.cancelled) return null
+  const sinceZero = (secs: readonly number[]) => new Int32Array(secs.map((sec) => sec - zeroSec))
+  const unlessSkipped = (stops: Int32Array) =>
+    live.skippedCalls.reduce((open, call) => open.with(call, NO_STOP), stops)
+  return {
+    trip: run.trip,
+    serviceDate: run.serviceDate,
+    boardStops: unlessSkipped(run.boardStops),
+    alightStops: unlessSkipped(run.alightStops),
+    arrivals: sinceZero(live.arrivals),
+    departures: sinceZero(live.departures),
+    firstTime: 0,
+    shiftSec: 0,
+  }
+}
+
+/** What becomes of a scheduled chain, given the live times of some of its runs. */
+export const liveChainsOf = (
+  { mode, runs }: Chain,
+  liveTimesOf: (run: Run) => RunTimes | undefined,
+  zeroSec: number,
+) =>
+  joined(
+    mode,
+    runs.map((run) => {
+      const live = liveTimesOf(run)
+      return live ? liveRunOf(run, live, zeroSec) : run
+    }),
+  )

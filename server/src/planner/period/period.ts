@@ -1,0 +1,133 @@
+import { memoize } from '@halfpast/contract/memoize'
+import { addDays, adelaideDate, clockTime, serviceDayStartSec } from '@halfpast/contract/time'
+
+import { type LiveSnapshot, runKey } from '../../live/read'
+import { serviceDaysBetween } from '../../timetable/serviceDays'
+import type { Timetable } from '../../timetable/timetable'
+import { derived } from '../../util/derived'
+import type { PlanQuery } from '../query'
+import { mirrorSpan } from '../search/mirror'
+import type { Schedule } from '../search/schedule'
+import type { TransitData } from '../transitData'
+import { type Chain, chainsOn, liveChainsOf } from './chains'
+import { overlap, packHour, spanOfHour } from './connections'
+
+const PERIOD_DAYS = 2
+
+/** A period starts this long before its first service day, which begins at 01:00 when clocks go back. */
+const LEAD_SEC = 3600
+
+const REMEMBERED_PERIODS = 3
+/** A busy hour takes about half a megabyte on Adelaide's timetable. */
+const REMEMBERED_HOURS = 64
+
+/** Two service days, and the night that runs into the first, ready to search in both directions. */
+export type Period = {
+  firstDate: string
+  /** The epoch seconds that its times count from. */
+  zeroSec: number
+  chains: Chain[]
+  forward: Schedule
+  mirrored: Schedule
+}
+
+const schedulesOf = (
+  { timetable, changes }: TransitData,
+  chains: Chain[],
+  hoursOf: (mirrored: boolean) => Schedule['connectionsIn'],
+) => {
+  const chainMode = new Uint8Array(chains.map(({ mode }) => mode))
+  const span = { departSec: 0, arriveSec: 0 }
+  for (const { arriveSec } of chains) span.arriveSec = Math.max(span.arriveSec, arriveSec)
+
+  const scheduleOf = (mirrored: boolean): Schedule => {
+    const { departSec, arriveSec } = mirrored ? mirrorSpan(span) : span
+    return {
+      stopCount: timetable.stops.length,
+      changes,
+      chainMode,
+      firstSec: departSec,
+      lastSec: arriveSec,
+      connectionsIn: hoursOf(mirrored),
+    }
+  }
+  return { forward: scheduleOf(false), mirrored: scheduleOf(true) }
+}
+
+const scheduledChainsOf = derived((timetable: Timetable) =>
+  memoize((firstDate: string) => {
+    const zeroSec = serviceDayStartSec(firstDate) - LEAD_SEC
+    const lastStartSec = serviceDayStartSec(addDays(firstDate, PERIOD_DAYS - 1))
+    const chains = serviceDaysBetween(timetable, zeroSec, lastStartSec)
+      .flatMap((day) => chainsOn(timetable, day, zeroSec))
+      .filter(({ arriveSec }) => arriveSec >= 0)
+    const chainOfRun = new Map(
+      chains.flatMap(({ runs }, chain) => runs.map((run) => [runKey(run), chain])),
+    )
+    return { zeroSec, chains, chainOfRun }
+  }, REMEMBERED_PERIODS),
+)
+
+/** By "first date, hour, mirrored". All periods share one store, which bounds its size. */
+const scheduledHoursOf = derived((timetable: Timetable) =>
+  memoize((key: string) => {
+    const [firstDate = '', hour, mirrored] = key.split(',')
+    const { chains } = scheduledChainsOf(timetable)(firstDate)
+    return packHour(chains, Number(hour), mirrored === 'true')
+  }, REMEMBERED_HOURS),
+)
+
+/** Chains keep their numbers, so that the hours which no live run touches need not be packed again. */
+const livePeriodOf = (transit: TransitData, { runs }: LiveSnapshot, firstDate: string): Period => {
+  const { zeroSec, chains: scheduled, chainOfRun } = scheduledChainsOf(transit.timetable)(firstDate)
+  const chains = [...scheduled]
+  const changed: Chain[] = []
+  for (const index of new Set([...runs.keys()].flatMap((key) => chainOfRun.get(key) ?? []))) {
+    const chain = chains[index]!
+    const parts = liveChainsOf(chain, (run) => runs.get(runKey(run)), zeroSec)
+    chains[index] = parts[0] ?? { ...chain, runs: [] }
+    chains.push(...parts.slice(1))
+    changed.push(chain, ...parts)
+  }
+
+  const schedules = schedulesOf(transit, chains, (mirrored) => {
+    const liveHour = memoize((hour: number) => {
+      const span = spanOfHour(hour, mirrored)
+      return changed.some((chain) => overlap(chain, span)) ? packHour(chains, hour, mirrored) : null
+    }, REMEMBERED_HOURS)
+    return (hour) =>
+      liveHour(hour) ?? scheduledHoursOf(transit.timetable)([firstDate, hour, mirrored].join())
+  })
+  return { firstDate, zeroSec, chains, ...schedules }
+}
+
+/** A snapshot belongs to one timetable, and so to one set of changes on each thread. */
+const livePeriods = new WeakMap<LiveSnapshot, (firstDate: string) => Period>()
+
+export const periodFrom = (
+  { timetable, walkNetwork, changes }: TransitData,
+  snapshot: LiveSnapshot,
+  firstDate: string,
+) => {
+  const transit = { timetable, walkNetwork, changes }
+  const periods =
+    livePeriods.get(snapshot) ??
+    memoize((date: string) => livePeriodOf(transit, snapshot, date), REMEMBERED_PERIODS)
+  livePeriods.set(snapshot, periods)
+  return periods(firstDate)
+}
+
+/** A rider who must arrive before this may well set out the evening before. */
+const END_OF_NIGHT = '05:00'
+
+/** The period in which a query is searched first, or the one that is `offset` periods after that. */
+export const periodAround = (
+  transit: TransitData,
+  snapshot: LiveSnapshot,
+  { atSec, arriveBy }: Pick<PlanQuery, 'atSec' | 'arriveBy'>,
+  offset = 0,
+) => {
+  const isOvernight = arriveBy && clockTime(atSec * 1000) < END_OF_NIGHT
+  const days = offset * PERIOD_DAYS - (isOvernight ? 1 : 0)
+  return periodFrom(transit, snapshot, addDays(adelaideDate(atSec * 1000), days))
+}

@@ -1,0 +1,25 @@
+import { deserialize } from 'node:v8'
+
+import { planReplySchema } from '@halfpast/contract/plan'
+import { workerData } from 'piscina'
+
+import type { LiveSnapshot } from '../../live/read'
+import { plan } from '../plan'
+import type { PlanQuery } from '../query'
+import type { TransitData } from '../transitData'
+
+/** A snapshot serialised into shared memory, so that sending it with every query copies nothing. */
+export type PackedSnapshot = { revision: number; bytes: Uint8Array }
+export type PlanTask = { query: PlanQuery; packed: PackedSnapshot }
+
+const transit: TransitData = workerData
+let snapshot: LiveSnapshot | undefined
+
+const unpack = ({ revision, bytes }: PackedSnapshot): LiveSnapshot =>
+  snapshot?.revision === revision ? snapshot : deserialize(bytes)
+
+/** Gives the reply as checked JSON, which leaves the main thread nothing to do but send it. */
+export default ({ query, packed }: PlanTask) => {
+  snapshot = unpack(packed)
+  return JSON.stringify(planReplySchema.parse(plan(transit, snapshot, query)))
+}
