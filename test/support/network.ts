@@ -7,7 +7,7 @@ import { ZipFile } from 'yazl'
 import { gtfsFilesOf } from './networkNotation'
 
 /** Whole files by name, which replace or add to those of the notation. */
-export type GtfsText = Record<string, string>
+export type GtfsText = Record<string, string | Uint8Array>
 
 /** The timetable that the real loader makes of a network. networkNotation.ts describes the notation. */
 export const timetableOf = (network: string, files: GtfsText = {}) => {

@@ -90,6 +90,20 @@ describe('a cut-off or largely broken feed is refused with the file, line and ca
     )
   })
 
+  test('a short file of which no row can be read', () => {
+    const holidays = 'service_id,date,exception_type\ndaily,8/3/2027,2\ndaily,26/3/2027,2\n'
+    expect(() => timetableOf(NETWORK, { 'calendar_dates.txt': holidays })).toThrow(
+      '2 of the 2 rows of calendar_dates.txt cannot be read',
+    )
+  })
+
+  test('text in UTF-16, though one stray letter is only noted', () => {
+    const saved = (encoding: BufferEncoding) =>
+      timetableOf(NETWORK, { 'stops.txt': Buffer.from(files['stops.txt']!.replace(',A,', ',Café,'), encoding) })
+    expect(() => saved('utf16le')).toThrow('stops.txt, line 1: the text is not UTF-8')
+    expect(saved('latin1').dropped.first).toEqual(['stops.txt: the text is not UTF-8'])
+  })
+
   test('headers with no rows', () => {
     expect(() =>
       timetableOf(

@@ -24,7 +24,7 @@ type Header = {
 const CHUNK_BYTES = 1 << 16
 const LINE_FEED = 10
 const CARRIAGE_RETURN = 13
-/** Even the shortest file may have this many rows at fault. */
+/** Even a short file may have this many rows at fault, if it has others. */
 const FEW_FAULTS = 5
 
 /** A large file would outgrow a string. GTFS allows no line break inside a value, so any line end is a safe cut. */
@@ -106,6 +106,7 @@ export const readTable = (
   if (rows > 0 && shortFaultyLine === line && endsMidLine)
     throw gtfsError(file, line, 'the file is cut off')
   const faulty = faults.count - faultsBefore
-  if (faulty > Math.max(FEW_FAULTS, rows * MOST_FAULTY_SHARE))
+  const isAllFaulty = rows > 1 && faulty === rows
+  if (isAllFaulty || faulty > Math.max(FEW_FAULTS, rows * MOST_FAULTY_SHARE))
     throw tooManyFaults(`${faulty} of the ${rows} rows of ${file} cannot be read`, faults)
 }
