@@ -59,8 +59,9 @@ export const comingRuns = <At extends Boarding>(
     .toSorted((a, b) => a.departSec - b.departSec || a.due.trip - b.due.trip)
     .slice(0, limit)
     .map(({ due, live, departSec }) => ({
-      ...due.at,
       times: live ?? scheduledTimes(timetable, due),
       departSec,
+      // V8 is many times slower to add fields after a spread.
+      ...due.at,
     }))
 }

@@ -33,9 +33,11 @@ const entriesByRoute = derived(({ alerts, alertTerms }: LiveSnapshot) => {
 
 const routeIdsOf = (timetable: Timetable, { run, routeIds, stops = [] }: AlertSubject) => {
   if (run) return [routeOfTrip(timetable, run.trip).id]
-  const callingAt = (stop: number) =>
-    timetable.stops[stop]!.routes.map((route) => timetable.routes[route]!.id)
-  return routeIds ?? stops.flatMap(callingAt)
+  if (routeIds) return routeIds
+  const calling: string[] = []
+  for (const stop of stops)
+    for (const route of timetable.stops[stop]!.routes) calling.push(timetable.routes[route]!.id)
+  return calling
 }
 
 const isInForce = ({ periods }: AlertTerms, sec: number) =>
@@ -61,19 +63,21 @@ const alertsWhere = (
   subject: AlertSubject,
   test: (entry: Entry, namesStop: boolean) => boolean,
 ) => {
-  const { run, atSec } = subject
-  const stops =
-    subject.stops?.flatMap((stop) => timetable.stops[stop]!.members) ??
-    (run ? stopsOfPattern(timetable, patternOfTrip(timetable, run.trip)) : [])
+  const { run, stops, atSec } = subject
+  const isItsStop = (stop: number) =>
+    stops
+      ? stops.includes(stop) || stops.includes(timetable.stops[stop]!.station)
+      : run !== undefined &&
+        stopsOfPattern(timetable, patternOfTrip(timetable, run.trip)).includes(stop)
   const found = new Set<ServiceAlert>()
   for (const routeId of routeIdsOf(timetable, subject)) {
     for (const entry of entriesByRoute(snapshot).get(routeId) ?? []) {
-      const namesStop = entry.scope.stops.some((stop) => stops.includes(stop))
+      const namesStop = entry.scope.stops.some(isItsStop)
       if (!test(entry, namesStop) || !takesIn(timetable, entry.scope, subject)) continue
       if (atSec === undefined || isInForce(entry.terms, atSec)) found.add(entry.alert)
     }
   }
-  return found.size === 0 ? [] : snapshot.alerts.filter((alert) => found.has(alert))
+  return found.size <= 1 ? [...found] : snapshot.alerts.filter((alert) => found.has(alert))
 }
 
 /**
