@@ -145,3 +145,9 @@ test("Trip marks a stop by whether it is closed when the run is there, a line cl
 
   expect(['GAWC-0800', 't1'].map(marked)).toEqual([['ML1'], ['44']])
 })
+
+test('an empty message of alerts clears them', async () => {
+  const after = await withAlerts({ header: 'Works' })
+
+  expect((await liveOf(timetable, { at: '08:05' }, { after })).snapshot.alerts).toEqual([])
+})

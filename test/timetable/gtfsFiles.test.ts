@@ -99,7 +99,9 @@ describe('a cut-off or largely broken feed is refused with the file, line and ca
 
   test('text in UTF-16, though one stray letter is only noted', () => {
     const saved = (encoding: BufferEncoding) =>
-      timetableOf(NETWORK, { 'stops.txt': Buffer.from(files['stops.txt']!.replace(',A,', ',Café,'), encoding) })
+      timetableOf(NETWORK, {
+        'stops.txt': Buffer.from(files['stops.txt']!.replace(',A,', ',Café,'), encoding),
+      })
     expect(() => saved('utf16le')).toThrow('stops.txt, line 1: the text is not UTF-8')
     expect(saved('latin1').dropped.first).toEqual(['stops.txt: the text is not UTF-8'])
   })
