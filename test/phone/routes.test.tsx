@@ -1,58 +1,16 @@
-import { fork } from 'node:child_process'
-import { once } from 'node:events'
-import { dirname, join } from 'node:path'
-import { runInThisContext } from 'node:vm'
+import { fireEvent, render, screen } from '@testing-library/react-native'
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
-import { router } from 'expo-router'
-
-const PATIENT = { timeout: 30_000 }
+import { connectPhoneTo, go, PATIENT, see, tap } from './driver'
 
 let server
 let ReleaseApp
 
 beforeAll(async () => {
-  server = fork('test/phone/serve.ts', {
-    env: { ...process.env, TSX_TSCONFIG_PATH: 'test/tsconfig.json' },
-    execArgv: ['--import', 'tsx'],
-  })
-  const [{ nowMs, token, url }] = await once(server, 'message', {
-    signal: AbortSignal.timeout(60_000),
-  })
-  jest.doMock('expo-secure-store', () => ({ getItemAsync: async () => token }))
-  const [realNow, shift] = [Date.now, nowMs - Date.now()]
-  Date.now = () => realNow() + shift
-  process.env.EXPO_PUBLIC_API_URL = url
-  // A phone's fetch and sockets are native code, so Node's stand in for them.
-  Object.assign(
-    globalThis,
-    runInThisContext('({ AbortController, AbortSignal, fetch, Headers, Request, Response })'),
-    { WebSocket: require(join(dirname(require.resolve('ws/package.json')), 'index.js')) },
-  )
+  server = await connectPhoneTo('test/phone/serve.ts')
   ReleaseApp = require('@/ReleaseApp').ReleaseApp
 })
 
-afterAll(async () => {
-  server.disconnect()
-  await once(server, 'exit')
-})
-
-// A browser draws text anywhere, but a phone only inside a Text.
-const bareText = (node) =>
-  node.children.flatMap((child) => {
-    if (typeof child !== 'string') return bareText(child)
-    return node.type === 'Text' ? [] : [child]
-  })
-
-const see = async (text) => {
-  await screen.findAllByText(text, undefined, PATIENT)
-  expect(bareText(screen.UNSAFE_root)).toEqual([])
-}
-const tap = async (name) => {
-  const [button] = await screen.findAllByRole('button', { name }, PATIENT)
-  await act(async () => fireEvent.press(button))
-}
-const go = (path) => act(async () => router.navigate(path))
+afterAll(() => server.stop())
 
 test('the release root renders every route', async () => {
   render(<ReleaseApp />)

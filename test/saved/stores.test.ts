@@ -16,6 +16,8 @@ const start = async () => {
     ...(await import('@/stores/alerts')),
     ...(await import('@/stores/issuedReminders')),
     ...(await import('@/stores/preferences')),
+    ...(await import('@/stores/recentPlaces')),
+    ...(await import('@/stores/stationPairs')),
     labels: () => app.useSavedRoutes.getState().routes.map(({ label }) => label),
   }
   await app.settleStores()
@@ -31,6 +33,8 @@ test('what the first release stored opens whole, and reading writes nothing', as
     app.useAlerts,
     app.useIssuedReminders,
     app.usePreferences,
+    app.useRecentPlaces,
+    app.useStationPairs,
   ]) {
     expect(store.getState()).toEqual(version1[`halfpast.store.${store.storeName}`].state)
   }
