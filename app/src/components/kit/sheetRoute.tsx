@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router'
+import { Redirect, useNavigation } from 'expo-router'
 import { useEffect, useRef, useState, type ComponentType } from 'react'
 
 import type { SheetLink } from '@/navigation/defineSheet'
@@ -8,7 +8,7 @@ type CloseSheet = (afterwards?: () => void) => void
 
 export type SheetProps<Question> = Question & { close: CloseSheet }
 
-/** The default export of a route in `app/(sheets)`. Opened by a link, with nothing to ask, it closes. */
+/** The default export of a route in `app/(sheets)`. Opened by a link, with nothing to ask, it leads to the map. */
 export const sheetRoute = <Question extends object>(
   link: SheetLink<Question>,
   Content: ComponentType<SheetProps<NoInfer<Question>>>,
@@ -26,8 +26,7 @@ export const sheetRoute = <Question extends object>(
         if (action.current) setTimeout(action.current)
         action.current = undefined
       })
-      if (!question) navigation.goBack()
-    }, [navigation, question])
+    }, [navigation])
 
     const close: CloseSheet = (afterwards) => {
       // The rider has dragged it away while its task was running.
@@ -36,13 +35,13 @@ export const sheetRoute = <Question extends object>(
       navigation.goBack()
     }
 
-    return (
-      question && (
-        <Content
-          {...question}
-          close={close}
-        />
-      )
+    return question ? (
+      <Content
+        {...question}
+        close={close}
+      />
+    ) : (
+      <Redirect href="/" />
     )
   }
   return SheetRoute
