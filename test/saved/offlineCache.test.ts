@@ -69,7 +69,7 @@ test("an answer is kept, and the phone's older copy never replaces it", async ()
   const disk = installStorage(keptByVersion1)
   const app = await start()
   const query = app.boardQuery('A')
-  const answer = { ...BOARD, departures: [] }
+  const answer = Object.assign({}, BOARD, { departures: [] })
   await app.queryClient.fetchQuery({ ...query, queryFn: () => answer })
 
   expect((await app.lastReply(query)).reply.departures).toEqual([])
