@@ -22,3 +22,4 @@ export type Replacement = z.infer<typeof replacementSchema>
 
 /** `meters` is the straight line from the station that the stop stands in for. */
 export const substituteStopSchema = z.object({ id: z.string(), name: z.string(), meters: z.int() })
+export type SubstituteStop = z.infer<typeof substituteStopSchema>

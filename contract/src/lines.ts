@@ -14,7 +14,7 @@ export const LINES: readonly Line[] = [
     id: 'gawler',
     name: 'Gawler',
     mode: 'train',
-    color: '#C23B33',
+    color: '#A43B2B',
     routeIds: ['GAWC', 'GAW', 'SALIS'],
   },
   { id: 'seaford', name: 'Seaford', mode: 'train', color: '#F26A00', routeIds: ['SEAFRD', 'NOAR'] },

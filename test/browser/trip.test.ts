@@ -14,7 +14,7 @@ test("the rider's arrival leads, and any later stop can become the destination",
   ]
   const app = await openRailway('08:04', { ...PEAK, alerts })
   await app.tap(/just left Parafield/)
-  await app.see('07:50 to Adelaide')
+  await app.see('08:05 to Adelaide')
   await app.see('Arrives at Adelaide')
   await app.see(/^Likely between 08:1\d and 08:\d\d$/)
   await app.see(/^From the train’s position, \d+ s ago$/)
@@ -31,6 +31,10 @@ test("the rider's arrival leads, and any later stop can become the destination",
   await app.tap('2 earlier stops')
   await app.hear(/^Salisbury, .*passed/)
   await app.tap(/^Islington/)
+  await app.see('Arrives at Islington')
+  await app.tap('Back')
+  await app.restart('/trains')
+  await app.tap(/just left Parafield/)
   await app.see('Arrives at Islington')
   await app.tap('Set alert')
   await app.page.waitForURL(/\/alert\?.*stopId=MAW1.*toStopId=ISL/)
@@ -51,6 +55,49 @@ test('the train moves down the list and shows on the map, and the trip outlasts 
   await app.see('Arrives at Adelaide')
   await app.gone(/^Likely/)
   await app.checkAccess()
+})
+
+test('the arrival stays in view at the foot of the list', async () => {
+  const app = await openRailway(
+    '08:00',
+    {},
+    { path: '/trip/in-0800', size: { width: 320, height: 568 } },
+  )
+  const heading = app.page.getByText('Arrives at Adelaide')
+  const before = await heading.boundingBox()
+  await app.page
+    .getByRole('button', { name: /min to spare/ })
+    .last()
+    .scrollIntoViewIfNeeded()
+  expect((await app.page.getByText(/^From the timetable/).boundingBox()).y).toBeLessThan(before.y)
+  expect(await heading.boundingBox()).toEqual(before)
+})
+
+test('reopened after its end, a trip gives its real arrival, or is still cancelled', async () => {
+  const cancelled = { tripId: 'in-0740', cancelled: true }
+  const app = await openRailway(
+    '08:04',
+    { updates: [cancelled], positions: [seenAt('in-0750', 0.2)] },
+    { path: '/settings' },
+  )
+  const report = async (minutes, live) => {
+    await app.stack.advance(minutes * MINUTE_MS - 1000)
+    await app.stack.setFeeds(steady(live))
+    await app.advance(1000)
+  }
+  await report(23, { positions: [seenAt('in-0750', 4.8)] })
+  await report(1, { positions: [seenAt('in-0750', 5, 0)] })
+  await report(1, { updates: [{ tripId: 'in-0820', stops: 'ISL +0' }] })
+  await app.advance(5 * MINUTE_MS)
+
+  await app.restart('/trip/in-0750')
+  await app.see('Arrived at Adelaide')
+  await app.see('08:28')
+  await app.see('late 13 min')
+  await app.screenshot('trip-arrived')
+  await app.restart('/trip/in-0740')
+  await app.see('This train is cancelled.')
+  await app.see('Was due at Adelaide')
 })
 
 test('a bus on a detour says which stop it misses', async () => {

@@ -19,9 +19,13 @@ export const PEAK = {
 /** Feeds that say the same thing afresh at every poll. */
 export const steady = (live) => (nowSec) => feedsOf({ at: nowSec * 1000, ...live })
 
+/** As version 1.0 kept it, with no positions. */
 export const storedPair = async (stack, ...names) => {
   const { stations } = await stack.get('/trains/stations')
-  const [from, to] = names.map((name) => stations.find((station) => station.name === name))
+  const [from, to] = names.map((wanted) => {
+    const { id, name, mode, lineIds } = stations.find((station) => station.name === wanted)
+    return { id, name, mode, lineIds }
+  })
   return {
     'halfpast.store.stationPairs': JSON.stringify({ version: 1, state: { pairs: [{ from, to }] } }),
   }
@@ -39,7 +43,8 @@ export const openRailway = async (
   })
   onTestFinished(stack.close)
   const storage = pair ? await storedPair(stack, ...pair) : {}
-  const app = await openApp(stack, { path: '/trains', storage, ...options })
+  const location = pair ? null : undefined
+  const app = await openApp(stack, { path: '/trains', storage, location, ...options })
   /** Waits for a row by what a screen reader says of it. */
   const hear = (label) => app.page.getByLabel(label).filter({ visible: true }).first().waitFor()
   return { ...app, stack, hear }

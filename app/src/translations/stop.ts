@@ -22,7 +22,6 @@ export const stop = {
   show: 'Show departures',
   showNext: 'Show from then',
   substitutes: 'Replacement buses',
-  substituteStop: '{{stop}}, {{distance}} away',
   title: 'Stop',
   waiting: 'Waiting for the incoming {{mode}}',
 } as const

@@ -85,7 +85,8 @@ export const trains = {
     partWay: 'None goes all the way.',
     section: ' between {{from}} and {{to}}',
     setDownOnly: '{{headsign}}-bound buses only set down at {{station}}.',
-    stop: 'From {{stop}}, {{distance}} from the station',
+    stop: 'from {{stop}}',
+    stopAway: 'from {{stop}}, {{distance}} from the station',
     stopFor: 'For {{near}}, the buses stop at {{stop}}.',
   },
   ride: {

@@ -26,3 +26,6 @@ export const distanceText = (meters: number, units: Units, form: 'short' | 'spok
   const { count, unit } = measure(meters, units)
   return t(`distance.${form}.${unit}`, { count })
 }
+
+/** Words a distance in the rider's units. */
+export type DistanceText = (meters: number) => string

@@ -43,7 +43,7 @@ export const TrainMarker = ({ mode, scale, train }: Props) => {
   const glide = useGlide(shiftTo(at), shiftTo(outdated ? at : soon))
   const label = [
     t('diagram.train', { destination, vehicle: t(`common:modes.${mode}`) }),
-    status === 'scheduled' ? t('diagram.status.scheduled') : statusWords,
+    status === 'scheduled' && !train.lastSeenLateSec ? t('diagram.status.scheduled') : statusWords,
     whereabouts && whereText(whereabouts, mode),
   ]
 

@@ -31,8 +31,8 @@ export const Board = ({ board, choice, onChange }: Props) => {
   return (
     <>
       <LiveBanner />
-      <ServiceAlerts alerts={board.alerts} />
       <Closure board={board} />
+      <ServiceAlerts alerts={board.alerts} />
       {departures.length === 0 && !substitute && !board.timetableEnded && (
         <NoDepartures
           choice={choice}

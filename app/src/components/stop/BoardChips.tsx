@@ -27,34 +27,35 @@ export const BoardChips = ({ choice: { atMs, route }, onChange, routes }: Props)
     })
 
   return (
-    <ScrollView
-      className="grow-0"
-      contentContainerClassName="gap-2 px-4 pb-2"
-      horizontal
-      showsHorizontalScrollIndicator={false}
-    >
-      <Chip
-        icon="clock"
-        label={atMs === undefined ? t('now') : timeAndDay(atMs, today)}
-        onPress={askForTime}
-      />
-      {routes.length > 1 && (
-        <View
-          aria-label={t('routes')}
-          className="flex-row gap-2"
-          role="radiogroup"
-        >
-          {[undefined, ...linesFirst(routes)].map((each) => (
-            <Chip
-              key={each?.id ?? ''}
-              checked={each?.id === route?.id}
-              label={each?.name ?? t('all')}
-              onPress={() => onChange({ atMs, route: each })}
-              role="radio"
-            />
-          ))}
-        </View>
-      )}
-    </ScrollView>
+    <View>
+      <ScrollView
+        contentContainerClassName="gap-2 px-4 pb-2"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+      >
+        <Chip
+          icon="clock"
+          label={atMs === undefined ? t('now') : timeAndDay(atMs, today)}
+          onPress={askForTime}
+        />
+        {routes.length > 1 && (
+          <View
+            aria-label={t('routes')}
+            className="flex-row gap-2"
+            role="radiogroup"
+          >
+            {[undefined, ...linesFirst(routes)].map((each) => (
+              <Chip
+                key={each?.id ?? ''}
+                checked={each?.id === route?.id}
+                label={each?.name ?? t('all')}
+                onPress={() => onChange({ atMs, route: each })}
+                role="radio"
+              />
+            ))}
+          </View>
+        )}
+      </ScrollView>
+    </View>
   )
 }

@@ -5,10 +5,9 @@ import { View } from 'react-native'
 import { Tag } from '@/components/kit/Tag'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
-import { LineStripe } from '@/components/trains/LineStripe'
+import { DetailLine } from '@/components/stop/DetailLine'
+import { RouteMark } from '@/components/stop/RouteMark'
 import { CallClock, StruckTime } from '@/components/transit/CallClock'
-import { RoutePill } from '@/components/transit/RoutePill'
-import { StatusLabel } from '@/components/transit/StatusLabel'
 import { useToday } from '@/hooks/plan/useToday'
 import { useCall, useCountdown } from '@/hooks/useCall'
 import { useDistanceText } from '@/hooks/useDistanceText'
@@ -54,11 +53,10 @@ export const DepartureRow = ({ brief, departure }: Props) => {
       className="flex-row items-center gap-3 py-2"
       onPress={() => openTrip(departure, { call, from: stopId })}
     >
-      {route.lineId !== null && <LineStripe color={route.color} />}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-0.5">
-        {route.lineId === null && <RoutePill route={route} />}
-        <View className="shrink grow basis-22">
-          <View className="flex-row flex-wrap items-center gap-x-2">
+      <RouteMark route={route} />
+      <View className="flex-1">
+        <View className="flex-row items-start gap-2">
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
             <Text
               className="shrink"
               numberOfLines={numberOfLines}
@@ -75,36 +73,30 @@ export const DepartureRow = ({ brief, departure }: Props) => {
               />
             ) : null}
           </View>
-          {details || pattern ? (
+          <CallClock call={departure}>{countdown}</CallClock>
+        </View>
+        <DetailLine
+          call={departure}
+          numberOfLines={numberOfLines}
+        >
+          {countdown && was ? (
+            <>
+              <StruckTime call={departure} />{' '}
+            </>
+          ) : null}
+          {details && pattern ? `${details} · ` : details}
+          {stopping && standsOut(stopping) ? (
             <Text
-              numberOfLines={numberOfLines}
               size="detail"
               tone="faint"
+              weight="semibold"
             >
-              {countdown && was ? (
-                <>
-                  <StruckTime call={departure} />{' '}
-                </>
-              ) : null}
-              {details && pattern ? `${details} · ` : details}
-              {stopping && standsOut(stopping) ? (
-                <Text
-                  size="detail"
-                  tone="faint"
-                  weight="semibold"
-                >
-                  {pattern}
-                </Text>
-              ) : (
-                pattern
-              )}
+              {pattern}
             </Text>
-          ) : null}
-        </View>
-      </View>
-      <View className="max-w-[45%] items-end">
-        <CallClock call={departure}>{countdown}</CallClock>
-        <StatusLabel call={departure} />
+          ) : (
+            pattern
+          )}
+        </DetailLine>
       </View>
     </Touchable>
   )

@@ -22,7 +22,7 @@ const LARGEST_SCALE = 1.3
 export const HeroTime = ({ call, children, countdown }: Props) => {
   const { live } = useCall(call)
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-1">
       <View className="shrink flex-row flex-wrap items-baseline gap-x-2.5">
         <CallClock
           call={call}

@@ -1,6 +1,7 @@
 import { adelaideDate } from '@halfpast/contract/time'
 import type { BetweenReply, PairRide } from '@halfpast/contract/trains'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
@@ -29,7 +30,7 @@ export const NextTrain = ({ reply, ride }: { reply: BetweenReply; ride: PairRide
   const aside = isLater && !countdown ? relativeDayText(adelaideDate(callMs(call)), today) : last
   const approach = outdated || isLater ? null : reply.approach
   const untracked = approach && ride.status === 'scheduled' && !where ? t('ride.untracked') : null
-  const note = joined([towards, isDrawn(ride) ? null : where, untracked])
+  const note = joined([stopping, isDrawn(ride) ? null : where, untracked])
 
   return (
     <Touchable
@@ -38,7 +39,8 @@ export const NextTrain = ({ reply, ride }: { reply: BetweenReply; ride: PairRide
         times,
         countdown,
         aside,
-        joined([stopping, towards, where, untracked]),
+        towards,
+        joined([stopping, where, untracked]),
       ])}
       className="pb-3.5"
       onPress={() => openTrip(ride, { from: reply.from.id, to: reply.to.id })}
@@ -49,15 +51,19 @@ export const NextTrain = ({ reply, ride }: { reply: BetweenReply; ride: PairRide
       >
         {aside ? <Text weight="semibold">{aside}</Text> : null}
       </HeroTime>
-      <Text>
-        <StruckTime
-          call={call}
-          size="body"
-        />
-        <Text weight="semibold">{shown.was ? ` ${times}` : times}</Text>
-        {stopping ? ` · ${stopping}` : null}
-      </Text>
-      {note ? <Text size="detail">{note}</Text> : null}
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <StruckTime call={call} />
+        <Text weight="semibold">{times}</Text>
+        {towards ? <Text className="shrink">{towards}</Text> : null}
+        {note ? (
+          <Text
+            className={towards ? 'w-full' : 'shrink'}
+            size="detail"
+          >
+            {note}
+          </Text>
+        ) : null}
+      </View>
       {approach && (
         <ApproachStrip
           key={runKey(ride)}

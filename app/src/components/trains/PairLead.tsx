@@ -30,12 +30,13 @@ export const PairLead = ({ className, pair, query: { data, error } }: Props) => 
   const isListed = useIsListed()
   const { from, to } = pair
   const names = { from: from.name, to: to.name }
+  const shared = sharedLineIds(from, to)
   const lead = data && leadOf(data, isListed)
 
   return (
     <SolidPanel
       className={className}
-      color={lead?.route.color ?? lineColorOf(sharedLineIds(from, to))}
+      color={lead?.route.color ?? lineColorOf(shared.length > 0 ? shared : from.lineIds)}
     >
       <View className="flex-row items-center gap-2 pt-0.5">
         <Touchable

@@ -32,12 +32,6 @@ export const PairRides = (props: PairListProps) => {
           <ServiceAlerts alerts={alerts} />
         </View>
       )}
-      {changeAt && !substitute ? (
-        <PairNotice
-          icon="shuffle"
-          text={t('pair.changeAt', { station: changeAt })}
-        />
-      ) : null}
       {lines.length > 0 && trains.length === 0 && !substitute && !timetableEnded && (
         <PairNotice
           icon="moon"
@@ -58,6 +52,12 @@ export const PairRides = (props: PairListProps) => {
           substitute={substitute}
         />
       )}
+      {changeAt ? (
+        <PairNotice
+          icon="shuffle"
+          text={t('pair.changeAt', { station: changeAt })}
+        />
+      ) : null}
       {stranded && (
         <CardAction
           icon="route"

@@ -4,9 +4,9 @@ import { View } from 'react-native'
 import { Divider } from '@/components/kit/Divider'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
+import { DetailLine } from '@/components/stop/DetailLine'
 import { CallClock } from '@/components/transit/CallClock'
 import { RoutePill } from '@/components/transit/RoutePill'
-import { StatusLabel } from '@/components/transit/StatusLabel'
 import { useCall, useWait } from '@/hooks/useCall'
 import { openTrip } from '@/navigation/transit'
 import { pairCall } from '@/utils/calls/call'
@@ -44,16 +44,7 @@ export const RideRow = ({ detail, ends, ride, towards = null }: Props) => {
           </View>
           {wait ? <CallClock call={call}>{wait}</CallClock> : null}
         </View>
-        <View className="flex-row flex-wrap items-start justify-end gap-x-3">
-          <Text
-            className="shrink grow basis-36"
-            size="detail"
-            tone="faint"
-          >
-            {detail}
-          </Text>
-          <StatusLabel call={call} />
-        </View>
+        <DetailLine call={call}>{detail}</DetailLine>
       </Touchable>
     </>
   )

@@ -9,7 +9,8 @@ import { useDistanceText } from '@/hooks/useDistanceText'
 import { useNow } from '@/hooks/useNow'
 import { pairCall } from '@/utils/calls/call'
 import { runKey } from '@/utils/runs'
-import { replacementText, setDownTexts } from '@/utils/trains/closureText'
+import { replacementText, setDownTexts, substituteStopText } from '@/utils/trains/closureText'
+import { joined } from '@/utils/trains/rideText'
 
 interface Props {
   reply: BetweenReply
@@ -23,31 +24,26 @@ export const Substitutes = ({ mode, reply: { changeAt, from }, substitute }: Pro
   const isListed = useIsListed()
   const now = useNow(MINUTE_MS)
   const { rides, setDownOnly, stop } = substitute
-  const notices: string[] = [
+  const partWay = rides.length === 0 && stop
+  const notices = [
     replacementText(substitute, mode, now, { namesLines: changeAt !== null }),
     ...setDownTexts(setDownOnly, from.name),
+    partWay && !changeAt && t('replacement.partWay'),
+    partWay && t('replacement.stopFor', { near: stop.near, stop: stop.name }),
   ]
-  if (rides.length === 0 && stop)
-    notices.push(
-      changeAt ? t('pair.changeAt', { station: changeAt }) : t('replacement.partWay'),
-      t('replacement.stopFor', { near: stop.near, stop: stop.name }),
-    )
 
   return (
     <>
       <PairNotice
         icon="bus-front"
-        text={notices.join(' ')}
+        text={notices.filter(Boolean).join(' ')}
       />
       {rides
         .filter((ride) => isListed(pairCall(ride)))
         .map((ride) => (
           <RideRow
             key={runKey(ride)}
-            detail={t('replacement.stop', {
-              distance: distanceText(ride.board.meters),
-              stop: ride.board.name,
-            })}
+            detail={joined([substituteStopText(ride.board, distanceText)])}
             ends={{ from: ride.board.id, to: ride.alight.id }}
             ride={ride}
           />

@@ -25,7 +25,7 @@ export const Arrival = ({ stop, trip }: { trip: TripReply; stop: TripStop }) => 
   return (
     <SolidPanel
       accessible
-      className="mx-4 mb-1 rounded-2xl pt-3 pb-2"
+      className="mx-4 mb-1 rounded-2xl pt-3 pb-1.5"
       color={trip.route.color}
     >
       <Text

@@ -5,9 +5,9 @@ import { View } from 'react-native'
 
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
+import { DetailLine } from '@/components/stop/DetailLine'
+import { RouteMark } from '@/components/stop/RouteMark'
 import { CallClock } from '@/components/transit/CallClock'
-import { RoutePill } from '@/components/transit/RoutePill'
-import { StatusLabel } from '@/components/transit/StatusLabel'
 import { useDistanceText } from '@/hooks/useDistanceText'
 import { openTrip } from '@/navigation/transit'
 
@@ -22,20 +22,21 @@ export const OnwardRow = ({ service }: { service: OnwardService }) => {
 
   return (
     <Touchable
-      className="gap-1 py-2.5"
+      className="flex-row items-center gap-3 py-2"
       onPress={() => openTrip(service, { call, from: stopId })}
     >
-      <View className="flex-row items-center gap-2.5">
-        <RoutePill route={route} />
-        <Text className="flex-1">{headsign}</Text>
-        <CallClock call={service} />
-      </View>
-      <View className="flex-row items-start gap-3">
-        <Text
-          className="flex-1"
-          size="detail"
-          tone="faint"
-        >
+      <RouteMark route={route} />
+      <View className="flex-1">
+        <View className="flex-row items-start gap-2">
+          <Text
+            className="flex-1"
+            weight="medium"
+          >
+            {headsign}
+          </Text>
+          <CallClock call={service} />
+        </View>
+        <DetailLine call={service}>
           <Text
             size="detail"
             tone={isTightChange(spareSec) ? 'warn' : 'ink'}
@@ -44,8 +45,7 @@ export const OnwardRow = ({ service }: { service: OnwardService }) => {
             {spare}
           </Text>
           {walk ? ` · ${walk}` : null}
-        </Text>
-        <StatusLabel call={service} />
+        </DetailLine>
       </View>
     </Touchable>
   )

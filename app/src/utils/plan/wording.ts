@@ -8,12 +8,11 @@ import {
 } from '@halfpast/contract/time'
 import { getFixedT } from 'i18next'
 
+import type { DistanceText } from '@/utils/distanceText'
 import { NOTABLE_WALK_METERS } from '@/utils/plan/badges'
 import type { When } from '@/utils/plan/journey'
 import { ridesOf } from '@/utils/plan/options'
 import { dayText, durationText } from '@/utils/timeText'
-
-type DistanceText = (meters: number) => string
 
 const t = getFixedT(null, 'plan')
 

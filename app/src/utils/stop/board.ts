@@ -3,7 +3,9 @@ import type { Departure, DeparturesReply, SubstituteDeparture } from '@halfpast/
 import type { RouteBadge } from '@halfpast/contract/network'
 import { t } from 'i18next'
 
+import type { DistanceText } from '@/utils/distanceText'
 import { runKey } from '@/utils/runs'
+import { substituteStopText } from '@/utils/trains/closureText'
 
 /** With nothing chosen, a board has the next 10 departures of every route. */
 export interface BoardChoice {
@@ -34,27 +36,19 @@ export const linesFirst = (routes: RouteBadge[]) => [
 
 export const departureKey = (departure: Departure) => `${runKey(departure)} ${departure.call}`
 
-/** In alphabetical order, so that a refresh never swaps two directions. */
+/** "To" comes before "From", in an order that no refresh changes. */
 export const byDirection = (departures: Departure[]) =>
   [...new Set(departures.map(({ direction }) => direction))]
-    .sort((a, b) => (a ?? '').localeCompare(b ?? ''))
+    .sort((a, b) => (b ?? '').localeCompare(a ?? ''))
     .map((direction) => ({
       departures: departures.filter((departure) => departure.direction === direction),
       direction,
     }))
 
-export const departureNotes = (
-  departure: ListedDeparture,
-  distanceText: (meters: number) => string,
-) => {
+export const departureNotes = (departure: ListedDeparture, distanceText: DistanceText) => {
   const { restriction, route, waitingForIncoming, zone } = departure
   return [
-    'stop' in departure
-      ? t('stop:substituteStop', {
-          distance: distanceText(departure.stop.meters),
-          stop: departure.stop.name,
-        })
-      : zone,
+    'stop' in departure ? substituteStopText(departure.stop, distanceText) : zone,
     restriction && t(`stop:restriction.${restriction}`),
     waitingForIncoming ? t('stop:waiting', { mode: route.mode }) : null,
   ].filter((note) => note !== null)

@@ -1,12 +1,15 @@
-import type { Replacement } from '@halfpast/contract/closures'
+import type { Replacement, SubstituteStop } from '@halfpast/contract/closures'
 import type { DeparturesReply } from '@halfpast/contract/live'
 import type { Mode } from '@halfpast/contract/network'
 import { adelaideDate, clockTime } from '@halfpast/contract/time'
 import { shortStationName, type LineStatus } from '@halfpast/contract/trains'
 import { t } from 'i18next'
 
+import type { DistanceText } from '@/utils/distanceText'
 import { listText } from '@/utils/trains/listText'
 import { relativeDayText } from '@/utils/trains/whenText'
+
+const AT_THE_STATION_METERS = 100
 
 export const replacementText = (
   { buses, from, lastDate, lines, section }: Replacement,
@@ -33,6 +36,11 @@ export const replacementText = (
         what,
       })
 }
+
+export const substituteStopText = ({ meters, name }: SubstituteStop, distanceText: DistanceText) =>
+  meters > AT_THE_STATION_METERS
+    ? t('trains:replacement.stopAway', { distance: distanceText(meters), stop: name })
+    : t('trains:replacement.stop', { stop: name })
 
 export const setDownTexts = (headsigns: string[], station: string) =>
   headsigns.map((headsign) => t('trains:replacement.setDownOnly', { headsign, station }))

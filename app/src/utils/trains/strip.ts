@@ -2,7 +2,7 @@
 export const STRIP_MARKER = 28
 const END_INSET = 7
 /** Of the caption's type, with a little to spare between names. */
-const LETTER_WIDTH = 7
+const LETTER_WIDTH = 6.5
 
 /** A name may take two lines, but no word may be broken. */
 const lettersAcross = (name: string) =>

@@ -2,6 +2,7 @@ import type { TripReply, TripStop } from '@halfpast/contract/live'
 import { isExpress, shortStationName } from '@halfpast/contract/trains'
 import { t } from 'i18next'
 
+import { presentCall } from '@/utils/calls/present'
 import { ageText, clockOf } from '@/utils/timeText'
 import type { RideEnds } from '@/utils/trip/ride'
 
@@ -9,13 +10,14 @@ import type { RideEnds } from '@/utils/trip/ride'
 export const stopName = ({ route }: TripReply, { name }: TripStop) =>
   route.lineId ? shortStationName(name) : name
 
-/** Riders know a service by its timetable time at their own stop. */
+/** A service goes by its time at the rider's stop: the timetable's, or the live one while that is on time. */
 export const tripTitle = (trip: TripReply, { board }: RideEnds) => {
   const [first, last] = [trip.stops[board ?? 0], trip.stops.at(-1)]
   if (!first || !last) return trip.headsign
+  const { time, was } = presentCall(first, false)
   return t('trip:title', {
     destination: trip.route.mode === 'train' ? stopName(trip, last) : trip.headsign,
-    time: clockOf(first.scheduledAt),
+    time: was ?? time,
   })
 }
 
