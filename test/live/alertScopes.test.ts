@@ -1,3 +1,4 @@
+import { isRide } from '@halfpast/contract/plan'
 import { advance } from '@halfpast/server/live/advance'
 import { withFeed } from '@halfpast/server/live/decode/feeds'
 import { noServiceAlert, type LiveView } from '@halfpast/server/live/read'
@@ -8,6 +9,7 @@ import protobuf from 'protobufjs'
 import { expect, test } from 'vitest'
 
 import { encodeFeed } from '../../dev/simulator/feeds'
+import { replyOn } from '../planner/planOn'
 import { timetableOf } from '../support/network'
 import { secOf } from '../support/realtime'
 import { boardNow, timeOf, tripNow } from './printed'
@@ -115,6 +117,21 @@ test.each([
   const { snapshot } = await withAlerts({ effect, headerText, informedEntity: [selector] })
 
   expect(snapshot.alerts).toMatchObject([{ kind }])
+})
+
+test.each([
+  [{ routeIds: ['100'], effect: NO_SERVICE }, true],
+  [{ about: [{ agencyId: 'metro' }] }, true],
+  [{ about: [{ routeType: 2 }], effect: NO_SERVICE }, false],
+  [{ routeIds: ['100'], effect: NO_SERVICE, from: '20:00' }, false],
+])('a planned ride is warned of %j: %s', async (alert, isWarned) => {
+  const live = { at: '07:55', alerts: [{ header: 'No services today', ...alert }] }
+  const { itineraries } = await replyOn('route 100\n X Y\n 08:00 08:10', 'X to Y at 07:55', {
+    live,
+  })
+  const [ride] = itineraries[0]!.legs.filter(isRide)
+
+  expect(ride!.warnings.some(({ header }) => header === 'No services today')).toBe(isWarned)
 })
 
 test('two alerts with the same words about different stops are both kept', async () => {

@@ -23,7 +23,7 @@ import { callMeters } from '@halfpast/server/live/match/tracks'
 import { pointAlong, shapeOfPattern } from '@halfpast/server/timetable/shapes'
 import type { Timetable } from '@halfpast/server/timetable/timetable'
 import { patternOfTrip } from '@halfpast/server/timetable/trips'
-import bindings from 'gtfs-realtime-bindings'
+import bindings, { type transit_realtime } from 'gtfs-realtime-bindings'
 
 import { encodeFeed } from '../../dev/simulator/feeds'
 
@@ -50,6 +50,9 @@ export type LiveDescription = {
     body?: string
     url?: string
     routeIds?: string[]
+    /** Selectors other than plain routes. */
+    about?: transit_realtime.IEntitySelector[]
+    effect?: transit_realtime.Alert.Effect
     from?: Moment
     to?: Moment
   }[]
@@ -123,15 +126,18 @@ export const feedsOf = (live: LiveDescription): Record<FeedName, Uint8Array> => 
     ),
     alerts: encodeFeed(
       atSec,
-      alerts.map(({ header, body, url, routeIds = [], from = live.at, to }) => ({
-        alert: {
-          headerText: translated(header),
-          descriptionText: translated(body),
-          url: translated(url),
-          informedEntity: routeIds.map((routeId) => ({ routeId })),
-          activePeriod: [{ start: sec(from) }, ...(to ? [{ end: sec(to) }] : [])],
-        },
-      })),
+      alerts.map(
+        ({ header, body, url, routeIds = [], about = [], effect, from = live.at, to }) => ({
+          alert: {
+            headerText: translated(header),
+            descriptionText: translated(body),
+            url: translated(url),
+            informedEntity: [...routeIds.map((routeId) => ({ routeId })), ...about],
+            effect,
+            activePeriod: [{ start: sec(from) }, ...(to ? [{ end: sec(to) }] : [])],
+          },
+        }),
+      ),
     ),
   }
 }

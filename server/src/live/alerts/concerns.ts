@@ -9,7 +9,7 @@ import { listIn } from '../../util/listIn'
 import type { AlertScope, AlertTerms, LiveSnapshot, LiveView, Run } from '../snapshot'
 
 /** What a rider is looking at. Each part that is given narrows it. */
-export type AlertSubject = {
+type AlertSubject = {
   /** Stops or stations, by index. */
   stops?: readonly number[]
   /** A route, or those of a line. */
