@@ -71,6 +71,14 @@ test('a clear place has one candidate, an ambiguous one several, and an unknown 
   })
 })
 
+test('a reply holds the AssistantQuery', async () => {
+  expect(await stack.post('/assistant/parse', { text: 'Bus to Glenelg' })).toMatchObject({
+    text: 'Bus to Glenelg',
+    parsed: { origin: '', destination: 'glenelg', modeFilter: 'bus' },
+    createdAt: FRIDAY_AFTERNOON,
+  })
+})
+
 test('a question over 500 characters is refused', async () => {
   const { error } = await stack.post('/assistant/parse', { text: 'a'.repeat(501) })
   expect(error.message).toContain('Keep the question to 500 characters.')

@@ -29,13 +29,13 @@ test('an example gives a trip, and its chips correct it', async () => {
 
   await app.tap('Airport to Norwood by 9 tomorrow')
   await app.see('Arrive by 09:00 tomorrow')
-  await app.see(/^The fastest way is by bus: you leave at 0[78]:\d\d tomorrow\./)
+  await app.see(/The latest you can go is by bus: you leave at 0[78]:\d\d tomorrow\./)
   await app.screenshot('assistant-dark')
   await app.checkAccess()
 
   await app.tap('Priority: Fastest')
   await app.tap('Fewer transfers')
-  await app.see(/^The fewest transfers are by bus/)
+  await app.see(/The fewest transfers are by bus/)
 
   await app.tap('To Norwood')
   await app.page.getByLabel('Search places').fill('ttp')
@@ -120,7 +120,7 @@ test('lines, routes and saved routes are known by name', async () => {
   await app.see('Save a route as “home”, and I will know where that is. Where are you going?')
 
   await app.ask('any delays on the gawler line')
-  await app.page.getByRole('button', { name: /^Gawler, .*tracked/ }).waitFor()
+  await app.page.getByRole('button', { name: /^Gawler, Minor delays/ }).waitFor()
   await app.screenshot('assistant-line')
   await app.checkAccess()
 

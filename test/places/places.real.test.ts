@@ -34,6 +34,26 @@ describe.skipIf(!data)('on real data (skipped without REAL_DATA_DIR)', () => {
     expect((await find(name)).name).toBe(name)
   })
 
+  test.each([
+    ['cnr pulteney and rundle', 'Pulteney Street & Rundle Street', 'Adelaide'],
+    ['woolies norwood', 'Woolworths', 'Supermarket · Leabrook'],
+    ['the footy', 'Adelaide Oval', 'North Adelaide'],
+    ['george st', 'George Street', 'Adelaide'],
+    ['100 flinders st', 'Flinders Street', 'Adelaide'],
+  ])('"%s" finds %s', async (text, name, detail) => {
+    expect(await find(text)).toMatchObject({ name, detail })
+  })
+
+  test.each([
+    ['G10', 'G10'],
+    ['190 bus', '190'],
+    ['gawler line', 'GAWC'],
+    ['obahn', 'M44'],
+    ['free bus', '98A'],
+  ])('"%s" finds the route %s', async (text, id) => {
+    expect((await stack.post('/places/search', { text })).routes[0].id).toBe(id)
+  })
+
   test('every question is read rightly', () => {
     const { places, clock } = stack.context
     expect(misreadBy((text) => parseQuestion(places, { text }, clock.now()))).toEqual([])

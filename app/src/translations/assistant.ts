@@ -10,9 +10,11 @@ export const assistant = {
     also: '; ',
     and: ' and ',
     arrive: 'arrive at {{time}}',
+    atBest: 'At best, you {{outcome}}.',
     best: {
       fastest: 'The fastest way is {{way}}: you {{outcome}}.',
       fewer_transfers: 'The fewest transfers are {{way}}: you {{outcome}}.',
+      latest: 'The latest you can go is {{way}}: you {{outcome}}.',
       less_walking: 'The least walking is {{way}}: you {{outcome}}.',
     },
     by: 'by {{modes}}',
@@ -26,6 +28,7 @@ export const assistant = {
       fewer_transfers: '{{timing}} with {{transfers}}',
       less_walking: 'walk {{distance}} and {{timing}}',
     },
+    recommended: 'I recommend going {{way}}: you {{outcome}}.',
     walkIt: 'It is easiest to walk: {{distance}}, and you {{timing}}.',
   },
   distance:

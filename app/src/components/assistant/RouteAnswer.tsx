@@ -1,5 +1,6 @@
 import type { FoundRoute } from '@halfpast/contract/places'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { Says } from '@/components/assistant/Says'
 import { Card } from '@/components/kit/Card'
@@ -20,7 +21,7 @@ const LineStates = ({ routes }: { routes: FoundRoute[] }) => {
         <LiveScope query={query}>
           <Says>{t('lines', { count: routes.length })}</Says>
           <LiveBanner />
-          <Card className="py-1">
+          <View>
             {lines
               .filter(({ id }) => routes.some(({ lineId }) => lineId === id))
               .map((line) => (
@@ -29,7 +30,7 @@ const LineStates = ({ routes }: { routes: FoundRoute[] }) => {
                   line={line}
                 />
               ))}
-          </Card>
+          </View>
           <Freshness />
         </LiveScope>
       )}

@@ -1,3 +1,4 @@
+import { compareOptions } from '@halfpast/contract/comparison'
 import type { Itinerary, ModeFilter, PlanReply } from '@halfpast/contract/plan'
 import { adelaideDate } from '@halfpast/contract/time'
 import { getFixedT } from 'i18next'
@@ -41,7 +42,7 @@ const bestOfEachWay = (reply: PlanReply, journey: Journey, nowMs: number) => {
   return [...best.values()].slice(0, MOST_WAYS)
 }
 
-/** One sentence for the best option, and one for the best of the other ways to go. */
+/** A sentence each for Plan's recommended option, the best by the priority if that is another, and the other ways to go. */
 export const comparisonText = (
   reply: PlanReply,
   journey: Journey,
@@ -66,9 +67,26 @@ export const comparisonText = (
 
   const [best, ...rest] = bestOfEachWay(reply, journey, nowMs)
   if (!best) return ''
+  const choice = { ...journey, arriveBy: isArriveBy(journey) }
+  const advised = compareOptions(shownOptions(reply, journey, nowMs), choice).find(
+    ({ recommended }) => recommended,
+  )?.option
+  const contest = journey.priority === 'fastest' && choice.arriveBy ? 'latest' : journey.priority
   // The best of one mode need not be the best of all, so it is not called that.
-  const wording = journey.modeFilter === 'both' ? (`best.${journey.priority}` as const) : 'oneMode'
-  const lead = t(`compare.${ridesOf(best).length === 0 ? 'walkIt' : wording}`, factsOf(best))
-  const others = rest.map((option) => t('compare.other', factsOf(option))).join(t('compare.also'))
-  return others ? `${lead} ${t('compare.others', { others })}` : lead
+  const wording = journey.modeFilter === 'both' ? (`best.${contest}` as const) : 'oneMode'
+  const others = rest
+    .filter(({ id }) => id !== advised?.id)
+    .map((option) => t('compare.other', factsOf(option)))
+    .join(t('compare.also'))
+  const isAdvised = !advised || advised.id === best.id
+  const lead = isAdvised
+    ? t(`compare.${ridesOf(best).length === 0 ? 'walkIt' : wording}`, factsOf(best))
+    : t('compare.recommended', factsOf(advised))
+  return [
+    lead,
+    !isAdvised && t(`compare.${wording === 'oneMode' ? 'atBest' : wording}`, factsOf(best)),
+    others && t('compare.others', { others }),
+  ]
+    .filter(Boolean)
+    .join(' ')
 }
