@@ -51,6 +51,8 @@ export const option = (text: string) => {
     walkMeters: legs.reduce((sum, { meters = 0 }) => sum + meters, 0),
     transfers: Math.max(0, legs.filter(({ kind }) => kind !== 'walk').length - 1),
     offeredUnder: ['both', 'train', 'bus'],
+    preference: 0,
+    again: [],
     legs,
   } as Itinerary
 }

@@ -1,4 +1,10 @@
-import { type PlanReply, planReplySchema, type PlanRequest } from '@halfpast/contract/plan'
+import {
+  type Itinerary,
+  type PlanReply,
+  planReplySchema,
+  type PlanRequest,
+} from '@halfpast/contract/plan'
+import { rideKey, rideTimesReplySchema, rideTimesRequestOf } from '@halfpast/contract/rideTimes'
 import { hashKey, queryOptions, skipToken } from '@tanstack/react-query'
 
 import { request } from '@/api/client'
@@ -34,6 +40,17 @@ export const planQuery = (journey: Journey | null) => {
     placeholderData: (reply, previous) => (previous?.queryKey[1] === question ? reply : undefined),
     queryFn: journey ? ({ signal }) => fetchPlan(journey, signal) : skipToken,
     queryKey: ['journey', question, ends],
+  })
+}
+
+/** Each search's times are a query of their own, so that none from before it can move its options. */
+export const rideTimesQuery = (options: readonly Itinerary[], searchedAt: string | undefined) => {
+  const json = rideTimesRequestOf(options)
+  return queryOptions({
+    enabled: json.rides.length > 0,
+    queryFn: ({ signal }) =>
+      request(rideTimesReplySchema, '/plan/times', { json, method: 'post', signal }),
+    queryKey: ['rideTimes', searchedAt, json.rides.map(rideKey).join()],
   })
 }
 

@@ -20,7 +20,7 @@ import { replan } from '@/navigation/plan'
 import type { OpenedOptions } from '@/stores/itinerary'
 
 interface Props extends OpenedOptions {
-  plan: LiveQuery<PlanReply>
+  plan: Pick<LiveQuery<PlanReply>, 'data' | 'outdated'>
   saved?: { label: string }
 }
 

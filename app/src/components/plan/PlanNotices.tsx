@@ -1,12 +1,12 @@
-import type { Itinerary, PlanReply } from '@halfpast/contract/plan'
+import type { Itinerary } from '@halfpast/contract/plan'
 import { adelaideDate, HOUR_MS } from '@halfpast/contract/time'
 import { useTranslation } from 'react-i18next'
 
 import { ApiRefusal } from '@/api/failures'
 import { Banner } from '@/components/kit/Banner'
 import { LiveBanner } from '@/components/transit/LiveBanner'
+import type { LivePlan } from '@/hooks/plan/useLivePlan'
 import { useFreshness } from '@/hooks/useFreshness'
-import type { LiveQuery } from '@/hooks/useLiveQuery'
 import { useNow } from '@/hooks/useNow'
 import { askedTimeMs, type Journey } from '@/utils/plan/journey'
 import { departMs } from '@/utils/plan/options'
@@ -15,7 +15,7 @@ import { timeAndDay } from '@/utils/plan/wording'
 interface Props {
   journey: Journey
   options: Itinerary[]
-  query: LiveQuery<PlanReply>
+  query: LivePlan
 }
 
 /** What a rider must know before trusting the list. */
@@ -29,7 +29,7 @@ export const PlanNotices = ({ journey, options, query }: Props) => {
 
   return (
     <>
-      {query.error && freshness ? (
+      {query.error && query.outdated && freshness ? (
         <Banner
           action={{ label: t('common:retry'), onPress: () => void query.refetch() }}
           icon="wifi-off"

@@ -14,7 +14,7 @@ import { allOptions, ridesOf } from '@/utils/plan/options'
 export const useFollowedOptions = (
   opened: Itinerary[],
   shownAt: number,
-  plan: LiveQuery<PlanReply>,
+  plan: Pick<LiveQuery<PlanReply>, 'data' | 'outdated'>,
 ) => {
   const [known, setKnown] = useState<{ options: Itinerary[]; reply?: PlanReply }>({
     options: opened,

@@ -1,20 +1,31 @@
 import { metersBetween, type LatLon } from '@halfpast/contract/geo'
+import { MINUTE_MS } from '@halfpast/contract/time'
 import { useState } from 'react'
 
 import { useRiderLocation } from '@/hooks/location/useRiderLocation'
+import { useNow } from '@/hooks/useNow'
 import type { EndChoice, Journey, PlanForm } from '@/utils/plan/journey'
 import { currentLocationAt } from '@/utils/plan/places'
 
 /** A position wanders this far while its owner stands still. */
 const GPS_DRIFT_METERS = 40
 
+/** Each new position is a new search, so one is taken at most once a minute. */
+const useSteadyPosition = (position: LatLon | null) => {
+  const minute = useNow(MINUTE_MS)
+  const [{ at, movedIn }, setSteady] = useState({ at: position, movedIn: 0 })
+  if (!at || !position) {
+    if (at !== position) setSteady({ at: position, movedIn: 0 })
+  } else if (movedIn !== minute && metersBetween(at, position) > GPS_DRIFT_METERS) {
+    setSteady({ at: position, movedIn: minute })
+  }
+  return at
+}
+
 /** A form as a journey, once both of its ends are known. */
 export const useJourney = (form: PlanForm) => {
   const { position, status } = useRiderLocation()
-  const [steady, setSteady] = useState<LatLon | null>(position)
-  const moved =
-    steady && position ? metersBetween(steady, position) > GPS_DRIFT_METERS : steady !== position
-  if (moved) setSteady(position)
+  const steady = useSteadyPosition(position)
 
   const placeOf = (end: EndChoice) => (end === 'here' ? steady && currentLocationAt(steady) : end)
   const origin = placeOf(form.origin)
