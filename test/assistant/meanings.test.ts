@@ -38,6 +38,8 @@ test.each([
   ['to glenelg after my 3pm class', '> Glenelg', '15:00 +0'],
   ['from work to glenelg at 5', '> Glenelg', '17:00 +0'],
   ['I have an exam, need a bus to the city at 8', '> Adelaide city centre', '08:00 +0'],
+  ['flight at 10:30pm from glenelg', 'Glenelg > Adelaide Airport', 'by 21:00 +90'],
+  ['finish at the zoo at 5, get me home', 'Adelaide Zoo >', '17:00 +0'],
   ['to the airport for a 4am flight', '> Adelaide Airport', 'now'],
 ])('"%s" goes %s, %s', (text, ends, when) => {
   const { time, ...reply } = parse(text)
@@ -69,6 +71,7 @@ test.each([
   ['is the port dock train on time', 'Port Dock', ''],
   ['next 174 bus', '174', ''],
   ["where's the j1", 'J1', ''],
+  ["where's my 174", '174', ''],
   ['is the 174 cancelled', '174', ''],
   ['when is the next tram', 'Tram', ''],
   ['does the 174 go to the city', '174', 'city'],

@@ -162,6 +162,7 @@ Footy Banners,sports,Angle Vale,-34.639,138.635
     ['norwood woolies', 'Woolworths (Supermarket · Leabrook)'],
     ['coles norwood', 'Coles (Supermarket · Norwood)'],
     ['kmart near ttp', 'Kmart (Department store · Modbury)'],
+    ['coles on portrush rd', 'Coles (Supermarket · Norwood)'],
     ['bunnos', 'Bunnings Warehouse (Hardware · Kent Town)'],
     ['goody', 'Goodwood (Suburb)'],
     ["HJ's norwood", "Hungry Jack's (Fast food · Norwood)"],

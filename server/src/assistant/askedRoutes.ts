@@ -15,7 +15,7 @@ const ONLY_TROUBLE = /^(?:are there )?(?:any )?(?:delays|disruptions|cancellatio
 
 const NUMBER = /^[a-z]?\d{1,4}[a-z]?$/
 const BESIDE_A_NUMBER = /^(?:bus|buses|route|service|number)$/
-const BEFORE_A_NUMBER = /^(?:|the|next|last|first|is|wheres|whens)$/
+const BEFORE_A_NUMBER = /^(?:|the|my|our|next|last|first|is|wheres|whens)$/
 const AFTER_A_TIME_OR_DISTANCE = /^(?:[ap]m|train|tram|m|metres|meters|mins?|minutes)$/
 const MODE = /\b(?:o-?bahn|tram|train|ferry)(?=s?\b)/
 

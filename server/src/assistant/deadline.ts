@@ -52,7 +52,7 @@ export const roleOfTime = (before: string, after: string): TimeRole => {
 
 const CATCHES_A_FLIGHT = cue(
   `${anyOf('for, catch, catching, make, have, got')} ${OWN} (?:\\S+ ){0,2}${FLIGHT}`,
-  `${FLIGHT} ${anyOf('leaves, departs, out, is')}`,
+  `${FLIGHT} ${anyOf('leaves, departs, out, is, at')}`,
 )
 
 /** Then the airport goes without saying. */

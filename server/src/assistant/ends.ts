@@ -23,8 +23,9 @@ type Mention = Omit<Phrase, 'before'> & { lead: Lead }
 const ASKS_THE_WAY = cue(
   anyOf(`(?:get|getting|go|going)(?: me| us)? there, from, route, way, directions, far, fastest,
     quickest, walking, transfers, appointment, appt, interview, start work, (?:get|getting|go|going) to`),
-  `${TIME}.*${EVENT}|${EVENT}.*${TIME}`,
 )
+const TIMED_EVENT = cue(`${TIME}.*${EVENT}`, `${EVENT}.*${TIME}`)
+const GOES_HOME = cue(anyOf('(?:get|go|going|head\\w*|me|us|bus|train|tram|way) home'))
 
 /** What may stand between the two places of "Norwood to Glenelg". */
 const ONWARD = new RegExp(
@@ -107,16 +108,20 @@ export const endsOf = (sentence: string, tests: PlaceTests, asked?: End) => {
     return { ...ends, [asked]: ends[asked] || answer.text }
   }
 
-  const isTrip = origin !== undefined || says(sentence, ASKS_THE_WAY)
+  const needsDestination = origin !== undefined || says(sentence, TIMED_EVENT)
+  const isTrip = needsDestination || says(sentence, ASKS_THE_WAY)
   if (isTrip || namesAMode(sentence)) destination ??= sure(ledBy('maybeTo'))
 
   if (destination) {
     if (!FROM_HERE.test(sentence)) origin ??= sure(ledBy('at'))
+  } else if (says(sentence, GOES_HOME)) {
+    origin ??= sure(ledBy('at', 'none'))
   } else if (isTrip) {
     const first = mentions.find(({ text }) =>
       sentence.replaceAll(GLUE, ' ').startsWith(`${text} from`),
     )
-    destination = sure(ledBy('at', 'none')) ?? first ?? (origin && known(ledBy('at')))
+    destination =
+      sure(ledBy('at', 'none')) ?? first ?? (needsDestination ? known(ledBy('at')) : undefined)
   } else if (mentions.length === 1) {
     destination = sure(ledBy('none'))
   }

@@ -20,7 +20,7 @@ const LEADS = {
     (?:arrive|arriving|be|get off|alight) (?:at|in), ending(?: up)?(?: at| in| is)?,
     (?:far|away|close|kms?|ks|kilomet\\w+|walk) (?:is|are), (?:am i|are we) from,
     (?:get|drop) (?:me|us)(?: off)? ${AT}, (?:to|be at|start) (?:my )?work ${AT},
-    meet (?:me |us |you )?at`),
+    (?:get|go|going|head\\w*|me|us) home ${AT}, meet (?:me |us |you )?at`),
   riderAt: endingIn(`${RIDER}(?: \\w+)? (?:${AT}|by)`),
   at: endingIn(AT),
   thing: endingIn('an?, any, some, my, his, her, their, take, taking, bring, bringing'),

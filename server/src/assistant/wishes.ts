@@ -74,7 +74,7 @@ const NO_DISTANCE = cue(
 const WALKS_ALL_THE_WAY = cue(
   `(?<!(?:matter|care|mind) )${anyOf('how (?:long|far|many (?:mins|minutes|kms?))')}${gap(6)}${anyOf('walk, walking, on foot')}`,
   anyOf(`(?:can|could|should) (?:i|we|you) (?:just )?walk, (?:want to|wanna|going to|gonna) walk (?:to|from|there),
-    walkable, far to walk, walk(?:ing)? (?:time|distance|directions|route), (?:on|by) foot`),
+    walkable, (?:far|time) to walk, walk(?:ing)? (?:time|distance|directions|route), (?:on|by) foot`),
   '^walk(?:ing)?(?: me)? (?:to|from|home)\\b',
   '\\bhow long\\b.* (?:walking|to walk|if (?:i|we) walk)(?: \\W)*$',
 )

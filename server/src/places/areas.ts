@@ -1,4 +1,4 @@
-import { metersBetween } from '@halfpast/contract/geo'
+import { type LatLon, metersBetween } from '@halfpast/contract/geo'
 import type { PlaceKind } from '@halfpast/contract/places'
 import { MINOR_WORDS, termOf } from '@halfpast/contract/words'
 
@@ -13,6 +13,7 @@ const LONGEST_AREA_WORDS = 3
 const NEAR_WORDS = new Set(['near', 'by', 'around', 'opposite'])
 
 const AREA_METERS = 3000
+const STREET_METERS = 800
 const NEXT_DOOR_POINTS = -12
 
 /** A well-known street is an area with or without its "Street". */
@@ -23,20 +24,23 @@ const areaNamed = (sources: Sources, terms: string[]) =>
       .map((place) => pointOf(table, place)),
   )[0]
 
-/** Parts the words into the longest name of an area at either end, and the rest. */
-const queryInArea = (sources: Sources, words: string[]): Query | null => {
+const streetNamed = ({ gazetteer }: Sources, terms: string[], rider: LatLon) =>
+  gazetteer &&
+  placesNamed(gazetteer.table, terms)
+    .filter((place) => kindAt(gazetteer.table, place) === 'street')
+    .map((place) => pointOf(gazetteer.table, place))
+    .toSorted((a, b) => metersBetween(rider, a) - metersBetween(rider, b))[0]
+
+/** Parts the words into the longest name of an area at either end, or of a street at the end, and the rest. */
+const splitOffArea = (sources: Sources, { words, near: rider }: Query) => {
   const terms = words.map(termOf)
   for (let count = Math.min(LONGEST_AREA_WORDS, words.length); count > 0; count--) {
     const last = areaNamed(sources, terms.slice(-count))
-    const near = last ?? areaNamed(sources, terms.slice(0, count))
-    if (!near) continue
-    const rest = (last ? words.slice(0, -count) : words.slice(count)).filter(
-      (word) => !NEAR_WORDS.has(word),
-    )
-    const restTerms = rest.map(termOf)
-    const namesAThing =
-      restTerms.some((term) => !MINOR_WORDS.has(term)) && !areaNamed(sources, restTerms)
-    return namesAThing ? { words: rest, near } : null
+    if (last) return { near: last, meters: AREA_METERS, rest: words.slice(0, -count) }
+    const street = streetNamed(sources, terms.slice(-count), rider)
+    if (street) return { near: street, meters: STREET_METERS, rest: words.slice(0, -count) }
+    const first = areaNamed(sources, terms.slice(0, count))
+    if (first) return { near: first, meters: AREA_METERS, rest: words.slice(count) }
   }
   return null
 }
@@ -54,14 +58,17 @@ export const withNextDoor = (
   const isFound = hits.some(
     ({ place, worstFit }) => worstFit >= Fit.unfinished && place.kind !== 'stop',
   )
-  const inArea = !isFound && queryInArea(sources, query.words)
-  if (!inArea) return hits
+  const area = !isFound && splitOffArea(sources, query)
+  if (!area) return hits
+  const words = area.rest.filter((word) => !NEAR_WORDS.has(word))
+  const terms = words.map(termOf)
+  if (terms.every((term) => MINOR_WORDS.has(term)) || areaNamed(sources, terms)) return hits
 
-  const nextDoor = search(inArea).filter(
+  const nextDoor = search({ ...query, words, near: area.near }).filter(
     ({ place, worstFit }) =>
       worstFit >= Fit.petName &&
       KINDS_IN_AN_AREA.has(place.kind) &&
-      metersBetween(place, inArea.near) <= AREA_METERS,
+      metersBetween(place, area.near) <= area.meters,
   )
   return [
     ...hits,
