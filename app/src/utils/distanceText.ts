@@ -1,3 +1,4 @@
+import { shownMeters } from '@halfpast/contract/walk'
 import { t } from 'i18next'
 import { z } from 'zod'
 
@@ -25,6 +26,12 @@ const measure = (meters: number, units: Units) => {
 export const distanceText = (meters: number, units: Units, form: 'short' | 'spoken' = 'short') => {
   const { count, unit } = measure(meters, units)
   return t(`distance.${form}.${unit}`, { count })
+}
+
+/** A journey's walk in metres, rounded as it is written in each of the units. */
+export const SHOWN_WALK: Record<Units, (meters: number) => number> = {
+  imperial: (meters) => toTens(shownMeters(meters) / METERS_PER_FOOT) * METERS_PER_FOOT,
+  metric: shownMeters,
 }
 
 /** Words a distance in the rider's units. */

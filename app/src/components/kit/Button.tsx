@@ -12,6 +12,8 @@ const button = tv({
     words: 'shrink text-center',
   },
   variants: {
+    /** A narrow one, with its label under its icon. */
+    stacked: { true: { frame: 'min-w-12 flex-col gap-0.5 px-2 py-1', words: 'text-xs' } },
     variant: {
       danger: { frame: 'bg-bad-soft' },
       plain: { frame: 'min-h-11 px-2' },
@@ -35,10 +37,11 @@ export const Button = ({
   disabled,
   icon,
   label,
+  stacked,
   variant = 'primary',
   ...props
 }: Props) => {
-  const { frame, words } = button({ variant })
+  const { frame, words } = button({ stacked, variant })
   const tone = TONES[variant]
   const color = useThemeColor(tone)
 

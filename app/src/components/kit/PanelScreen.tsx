@@ -32,17 +32,19 @@ interface Props {
   /** Stays at the top of the panel, and drags it. */
   header?: ReactNode
   footer?: ReactNode
+  /** The share of the screen at which it opens, for content that needs more than usual. */
+  middle?: number
   /** Brings its own list and gutter. */
   children: ReactNode
 }
 
 /** A screen whose content stands on a panel over a map. Its grabber is dragged or tapped. */
-export const PanelScreen = ({ backdrop, children, footer, header }: Props) => {
+export const PanelScreen = ({ backdrop, children, footer, header, middle = MIDDLE }: Props) => {
   const { t } = useTranslation(['map', 'common'])
   const { bottom, top } = useSafeAreaInsets()
   const { height } = useWindowDimensions()
   const isRoomy = height / useTextScale() >= ROOMY_HEIGHT
-  const [share, setShare] = useState(isRoomy ? MIDDLE : HIGH)
+  const [share, setShare] = useState(isRoomy ? middle : HIGH)
   const tallest = height - top - BACK_BUTTON_ROOM
   const resting = Math.min(share * height, tallest)
   const shown = useSharedValue(resting)
@@ -55,7 +57,7 @@ export const PanelScreen = ({ backdrop, children, footer, header }: Props) => {
     .onUpdate(({ translationY }) => shown.set(clamp(resting - translationY, LOW * height, tallest)))
     .onEnd(({ velocityY }) => {
       const aim = (shown.get() - velocityY * FLICK_SEC) / height
-      const nearest = [LOW, MIDDLE, HIGH].reduce((best, each) =>
+      const nearest = [LOW, middle, HIGH].reduce((best, each) =>
         Math.abs(each - aim) < Math.abs(best - aim) ? each : best,
       )
       if (nearest === share) shown.set(withTiming(resting, { duration: MOTION_MS }))
@@ -63,11 +65,11 @@ export const PanelScreen = ({ backdrop, children, footer, header }: Props) => {
     })
 
   const [next, label] =
-    share === HIGH ? [LOW, t('panel.lower')] : [share === LOW ? MIDDLE : HIGH, t('panel.raise')]
+    share === HIGH ? [LOW, t('panel.lower')] : [share === LOW ? middle : HIGH, t('panel.raise')]
 
   return (
     <View className="bg-canvas flex-1 justify-end">
-      {backdrop({ bottom: Math.min(share, MIDDLE) * height, top: top + BACK_BUTTON_ROOM / 2 })}
+      {backdrop({ bottom: Math.min(share, middle) * height, top: top + BACK_BUTTON_ROOM / 2 })}
       <View
         className="absolute left-3"
         style={{ top: top + 12 }}

@@ -39,10 +39,10 @@ export const SaveRouteButton = ({ itinerary, journey, plan }: Props) => {
   return (
     <Button
       aria-label={saved && t('routes.savedAs', { label: saved.label })}
-      className="grow"
       icon={saved ? 'bookmark-check' : 'bookmark'}
       label={t(saved ? 'routes.isSaved' : 'routes.saveRoute')}
       onPress={() => saveRouteSheet.open(naming)}
+      stacked
       variant="soft"
     />
   )
