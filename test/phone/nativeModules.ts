@@ -50,7 +50,10 @@ jest.mock('expo-location', () => {
 })
 
 // jest-expo's generated mocks make these two synchronous calls return promises.
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => {} }) }))
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: () => ({ remove: () => {} }),
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+}))
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),
   getLastNotificationResponse: () => null,

@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query'
 
-import { ApiRefusal } from '@/api/failures'
-import { SECOND_MS } from '@/constants/time'
+import { ApiRefusal, isRequestAtFault } from '@/api/failures'
+import { LIVE_POLL_MS, SECOND_MS } from '@/constants/time'
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -9,6 +9,9 @@ export const queryClient = new QueryClient({
     queries: {
       // Offline, a query fails and says so. By default it would wait in silence.
       networkMode: 'always',
+      // The phone reports no reconnection when it was the server, or a weak signal, that failed.
+      refetchInterval: ({ state: { error } }) =>
+        error && !isRequestAtFault(error) ? LIVE_POLL_MS : false,
       refetchOnReconnect: true,
       retry: (failures, error) => failures < 1 && !(error instanceof ApiRefusal),
       retryDelay: SECOND_MS / 2,

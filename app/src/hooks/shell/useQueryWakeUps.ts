@@ -1,7 +1,10 @@
 import { focusManager, onlineManager } from '@tanstack/react-query'
-import { addNetworkStateListener } from 'expo-network'
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network'
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
+
+const noteNetwork = ({ isConnected }: NetworkState) =>
+  onlineManager.setOnline(isConnected !== false)
 
 /** Stops polling in the background, and refreshes on return and when the connection comes back. */
 export const useQueryWakeUps = () => {
@@ -9,9 +12,9 @@ export const useQueryWakeUps = () => {
     const app = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
     )
-    const network = addNetworkStateListener(({ isConnected }) =>
-      onlineManager.setOnline(isConnected !== false),
-    )
+    const network = addNetworkStateListener(noteNetwork)
+    // An app that starts offline would otherwise count as online, and miss the reconnection.
+    getNetworkStateAsync().then(noteNetwork, () => {})
     return () => {
       app.remove()
       network.remove()
