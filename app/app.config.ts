@@ -103,5 +103,8 @@ export default () => {
       'EXPO_PUBLIC_API_URL must start with https://, since phones block plain HTTP in a release.',
     )
   }
-  return halfpastConfig('./src/assets')
+  const config = halfpastConfig('./src/assets')
+  // Lets reminders through a Focus. A free Apple team cannot sign it, so only a release asks.
+  const entitlements = { 'com.apple.developer.usernotifications.time-sensitive': true }
+  return { ...config, ios: { ...config.ios, entitlements } }
 }

@@ -1,4 +1,10 @@
-/** The margin that the planner allows for a change is part of this. */
+/** Every change takes this on top of its walk, even at one stop. */
+export const CHANGE_MARGIN_SEC = 120
+
+/** From reaching the stop. */
+export const MAX_CHANGE_WAIT_SEC = 3600
+
+/** The margin is part of this. */
 const TIGHT_CHANGE_SEC = 180
 
 /** Getting off one vehicle and on to another takes this, even at one stop. */

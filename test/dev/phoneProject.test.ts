@@ -13,5 +13,6 @@ test("the development build takes the app's config, and a server on plain HTTP",
   const config = JSON.parse(stdout)
 
   expect(config).toMatchObject({ experiments: { reactCompiler: true }, scheme: 'halfpast' })
+  expect(config.ios.entitlements).toBeUndefined()
   expect(existsSync(join(project, config.icon))).toBe(true)
 })

@@ -46,6 +46,12 @@ test("iOS shares passkeys with the server's domain", async () => {
   ])
 })
 
+test('iOS lets reminders through a Focus', async () => {
+  expect(await read('ios/Halfpast/Halfpast.entitlements')).toMatch(
+    /<key>com.apple.developer.usernotifications.time-sensitive<\/key>\s*<true\/>/,
+  )
+})
+
 test('Android asks for no more than it needs, and keeps saved routes out of backups', async () => {
   const manifest = await read('android/app/src/main/AndroidManifest.xml')
 

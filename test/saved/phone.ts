@@ -22,6 +22,7 @@ const loadApp = async () => {
   return {
     ...(await import('@/utils/alerts/departureAlert')),
     ...(await import('@/reminders/syncReminders')),
+    ...(await import('@/reminders/clearLocalData')),
     ...(await import('@/stores/alerts')),
   }
 }

@@ -97,15 +97,31 @@ test('the soonest reminders fill the phone, and the last slot asks for the app t
   const phone = await startPhone(TRAMS, '2027-02-28 20:00')
   await phone.setAlert()
 
-  expect(phone.pending()).toHaveLength(64)
+  expect(phone.pending()).toHaveLength(60)
   expect(phone.pending()[0]).toBe('2027-03-01 06:00 Tram to City leaves at 06:10')
-  expect(phone.pending().at(-1)).toBe(`2027-03-04 07:00 ${TOP_UP}`)
+  expect(phone.pending().at(-1)).toBe(`2027-03-04 06:20 ${TOP_UP}`)
 
   phone.isOffline = true
   await phone.open('2027-03-03 20:00')
   phone.waitUntil('2027-03-06 00:00')
   expect(new Set(phone.fired()).size).toBe(95)
   expect(phone.fired().filter((line) => line.includes('Tram to City'))).toHaveLength(95)
+})
+
+test('other kinds of notification have room, and stay until local data is cleared', async () => {
+  const phone = await startPhone(TRAMS, '2027-02-28 20:00')
+  await phone.setAlert()
+  for (const id of ['a', 'b', 'c', 'd'])
+    await phone.notifier.schedule({ id, title: 'Get off' }, Date.now() + 60_000)
+  await phone.check()
+  expect(phone.pending()).toHaveLength(64)
+  expect(phone.pending().slice(3, 5)).toEqual([
+    '2027-02-28 20:01 Get off',
+    '2027-03-01 06:00 Tram to City leaves at 06:10',
+  ])
+
+  await phone.app.clearLocalData(phone)
+  expect(phone.pending()).toEqual([])
 })
 
 test('the limit is shared by all alerts', async () => {

@@ -163,6 +163,29 @@ test('a gateway is tried first, and the timetable fallback covers its failure', 
   expect(today(phone.pending())).toHaveLength(1)
 })
 
+test('a gateway is sent each reminder once, then only its changes and its withdrawal', async () => {
+  const phone = await startPhone(bus(FIRST), '2027-03-01 06:30')
+  const [schedule, cancel] = [vi.fn().mockResolvedValue(), vi.fn().mockResolvedValue()]
+  phone.pushGateway = { register: async () => 'token', schedule, cancel }
+  const { id } = await phone.setAlert()
+  const ids = schedule.mock.calls.map(([message]) => message.id)
+  expect([ids.length, phone.pending()]).toEqual([7, []])
+
+  schedule.mockClear()
+  await phone.check()
+  await phone.open('07:00')
+  await phone.open('08:05', [{ tripId: '1001', stops: 'A 08:24' }])
+  expect(schedule.mock.calls).toMatchObject([
+    [{ id: ids[0] }, Date.parse('2027-03-01T08:14:00+10:30')],
+  ])
+
+  phone.app.deleteAlert(id)
+  await phone.check()
+  await phone.check()
+  expect(cancel).toHaveBeenCalledTimes(ids.length)
+  expect(new Set(cancel.mock.calls.flat())).toEqual(new Set(ids))
+})
+
 test.each([
   [4, '08:14'],
   [-4, '08:06'],

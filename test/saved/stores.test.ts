@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs'
+
 import { expect, test, vi } from 'vitest'
 import { z } from 'zod'
 
@@ -141,8 +143,32 @@ test('deleting a route takes its alerts, and undoing puts both back in place', a
 test('clearing empties every store, also one that was never loaded', async () => {
   const disk = installStorage({ ...version1, 'halfpast.store.unloaded': 'Norwood' })
   const app = await start()
+  const typed = (await import('@/stores/memory')).createMemoryStore({ text: '' })
+  typed.setState({ text: 'Norwood' })
   await app.clearStores()
 
+  expect(typed.getState()).toEqual({ text: '' })
   expect(app.usePreferences.getState()).toMatchObject({ voice: true, units: 'metric' })
   expect([...disk.items.values()].join()).not.toMatch(/Norwood|1001/)
+})
+
+test('nothing but the session keeps data where clearing would miss it', () => {
+  const source = new URL('../../app/src/', import.meta.url)
+  const keepers = readdirSync(source, { recursive: true }).filter(
+    (file) =>
+      /\.tsx?$/.test(file) &&
+      /from '(zustand(\/vanilla)?|@react-native-async-storage.*)'/.test(
+        readFileSync(new URL(file, source), 'utf8'),
+      ),
+  )
+
+  expect(new Set(keepers)).toEqual(
+    new Set([
+      'api/offline/storage.ts',
+      'api/offline/version1.ts',
+      'stores/memory.ts',
+      'stores/persisted.ts',
+      'stores/session.ts',
+    ]),
+  )
 })

@@ -9,4 +9,6 @@ export interface PushGateway {
   register: () => Promise<string | null>
   /** Delivers the alert at `fireAt` (epoch milliseconds), replacing one with the same id. */
   schedule: (alert: AlertMessage, fireAt: number) => Promise<void>
+  /** Withdraws an alert. One that became the phone's own notification is withdrawn without this. */
+  cancel?: (id: string) => Promise<void>
 }

@@ -9,6 +9,11 @@ import { statusText } from '@/utils/calls/present'
 
 const ns = 'saved'
 
+const TOP_UP_ID = 'top-up'
+
+/** A reminder's id starts with its alert's. */
+export const isReminderId = (id: string) => id === TOP_UP_ID || /^[\da-f-]{36}\//.test(id)
+
 const textOf = ({ alert, service, replacement }: Reminder) => {
   const { disruption, headsign, leavesAt } = service
   const words = { ns, route: alert.route.name, headsign, time: clockTime(leavesAt) } as const
@@ -44,7 +49,7 @@ export const messagesOf = ({ reminders, topUpAt }: ReminderPlan) => {
   }))
   if (topUpAt !== null) {
     messages.push({
-      id: 'top-up',
+      id: TOP_UP_ID,
       title: t('notification.topUp', { ns }),
       body: t('notification.topUpHint', { ns }),
       path: '/saved?show=alerts',

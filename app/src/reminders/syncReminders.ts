@@ -9,6 +9,9 @@ import { trueNow } from '@/stores/clock'
 import { rememberIssued, useIssuedReminders } from '@/stores/issuedReminders'
 import { settleStores, wasRead } from '@/stores/persisted'
 
+/** Of the phone's pending notifications, these are left for other kinds. */
+const SPARE_SLOTS = 4
+
 const noteLastFired = (now: number) => {
   const fired = useIssuedReminders.getState().issued.filter(({ fireAt }) => fireAt <= now)
   fired.sort((a, b) => a.fireAt - b.fireAt)
@@ -36,7 +39,7 @@ const syncOnce = async (delivery: Delivery) => {
     scheduleOf: (alert) => kept[alerts.indexOf(alert)]?.reply,
     issued: useIssuedReminders.getState().issued,
     now,
-    capacity: delivery.notifier.capacity,
+    capacity: delivery.notifier.capacity - SPARE_SLOTS,
   })
   rememberIssued(issuedOf(plan))
   noteLastFired(now)

@@ -1,6 +1,7 @@
 import type { Place } from '@halfpast/contract/network'
 import type { Itinerary } from '@halfpast/contract/plan'
-import { create } from 'zustand'
+
+import { createMemoryStore } from '@/stores/memory'
 
 export interface GuidedJourney {
   itinerary: Itinerary
@@ -8,7 +9,9 @@ export interface GuidedJourney {
 }
 
 /** The journey being followed. It is never kept on the phone. */
-export const useGuidedJourney = create<{ journey: GuidedJourney | null }>(() => ({ journey: null }))
+export const useGuidedJourney = createMemoryStore<{ journey: GuidedJourney | null }>({
+  journey: null,
+})
 
 export const startGuidance = (itinerary: Itinerary, destination: Place) =>
   useGuidedJourney.setState({ journey: { destination, itinerary } })

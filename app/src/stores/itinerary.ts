@@ -1,6 +1,6 @@
 import type { Itinerary } from '@halfpast/contract/plan'
-import { create } from 'zustand'
 
+import { createMemoryStore } from '@/stores/memory'
 import type { Journey } from '@/utils/plan/journey'
 
 export interface OpenedOptions {
@@ -10,4 +10,6 @@ export interface OpenedOptions {
 }
 
 /** What the Itinerary screen shows. It stays out of the address, which would give away where riders go. */
-export const useOpenedOptions = create<{ opened: OpenedOptions | null }>(() => ({ opened: null }))
+export const useOpenedOptions = createMemoryStore<{ opened: OpenedOptions | null }>({
+  opened: null,
+})

@@ -4,6 +4,7 @@ import type { z } from 'zod'
 import { create } from 'zustand'
 import { persist, type PersistStorage } from 'zustand/middleware'
 
+import { useClearings } from '@/stores/memory'
 import { type Migration, openStoredState, type SetAside } from '@/stores/storedState'
 
 const KEY_PREFIX = 'halfpast.store.'
@@ -117,12 +118,13 @@ export const settleStores = async () => {
 export const wasRead = ({ storeName }: { storeName: string }) =>
   (useHealth.getState()[storeName] ?? 'unreadable') !== 'unreadable'
 
-/** Empties every store, also those that no screen has loaded yet. */
+/** Empties every store: those in memory, and those on the phone even if no screen has loaded them. */
 export const clearStores = async () => {
   await settleStores()
   const keys = await AsyncStorage.getAllKeys()
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)))
   for (const { reset } of stores.values()) reset()
+  useClearings.setState((count) => count + 1)
   await settleStores()
 }
 

@@ -1,6 +1,6 @@
 import type { Place } from '@halfpast/contract/network'
-import { create } from 'zustand'
 
+import { createMemoryStore } from '@/stores/memory'
 import type { JourneyEndName } from '@/utils/plan/journey'
 
 export interface PlaceQuestion {
@@ -11,4 +11,6 @@ export interface PlaceQuestion {
   withServices?: boolean
 }
 
-export const usePlacePicker = create<{ question: PlaceQuestion | null }>(() => ({ question: null }))
+export const usePlacePicker = createMemoryStore<{ question: PlaceQuestion | null }>({
+  question: null,
+})

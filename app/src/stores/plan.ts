@@ -1,14 +1,13 @@
-import { create } from 'zustand'
-
+import { createMemoryStore } from '@/stores/memory'
 import { NOW, type PlanForm } from '@/utils/plan/journey'
 
-export const usePlanForm = create<PlanForm>(() => ({
+export const usePlanForm = createMemoryStore<PlanForm>({
   destination: null,
   modeFilter: 'both',
   origin: 'here',
   priority: 'fastest',
   when: NOW,
-}))
+})
 
 export const changePlan = (change: Partial<PlanForm>) => usePlanForm.setState(change)
 

@@ -1,6 +1,6 @@
-import { create } from 'zustand'
+import { createMemoryStore } from '@/stores/memory'
 
 /** A question that is typed but not yet asked. It outlives the Assistant screen. */
-export const useQuestionDraft = create(() => ({ text: '' }))
+export const useQuestionDraft = createMemoryStore({ text: '' })
 
 export const setQuestionDraft = (text: string) => useQuestionDraft.setState({ text })

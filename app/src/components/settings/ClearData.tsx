@@ -1,20 +1,13 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { clearReplies } from '@/api/offline/cache'
 import { Banner } from '@/components/kit/Banner'
 import { Button } from '@/components/kit/Button'
 import { Heading } from '@/components/kit/Heading'
 import { Text } from '@/components/kit/Text'
 import { confirmSheet } from '@/navigation/sheets'
-import { type Platform, usePlatform } from '@/platform/platform'
-import { syncReminders } from '@/reminders/syncReminders'
-import { clearStores } from '@/stores/persisted'
-
-const clearLocalData = async (platform: Platform) => {
-  await clearStores()
-  await Promise.all([syncReminders(platform), clearReplies()])
-}
+import { usePlatform } from '@/platform/platform'
+import { clearLocalData } from '@/reminders/clearLocalData'
 
 export const ClearData = () => {
   const { t } = useTranslation('settings')

@@ -55,7 +55,13 @@ const schedule: Notifier['schedule'] = async ({ id, title, body, path }, fireAt)
   if (isDue) await Notifications.cancelScheduledNotificationAsync(id)
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: { path, fireAt } },
+    content: {
+      title,
+      body,
+      sound: true,
+      interruptionLevel: 'timeSensitive',
+      data: { path, fireAt },
+    },
     trigger: isDue
       ? { channelId: CHANNEL_ID }
       : {
