@@ -9,6 +9,7 @@ import { groups } from '@/translations/groups'
 import { guidance } from '@/translations/guidance'
 import { map } from '@/translations/map'
 import { plan } from '@/translations/plan'
+import { route } from '@/translations/route'
 import { saved } from '@/translations/saved'
 import { settings } from '@/translations/settings'
 import { stop } from '@/translations/stop'
@@ -22,6 +23,7 @@ const english = {
   guidance,
   map,
   plan,
+  route,
   saved,
   settings,
   stop,

@@ -119,6 +119,8 @@ export const plan = {
   },
   problems: {
     allModes: 'Show all modes',
+    approximate:
+      'Your location is only approximate, so a trip from it could start kilometres away.',
     beyond_timetable: 'No timetable for that day',
     denied: 'Location is off for Halfpast, so it cannot tell where you are.',
     no_service: 'No trips found',

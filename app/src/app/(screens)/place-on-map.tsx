@@ -8,7 +8,7 @@ import { goBack } from '@/navigation/goBack'
 /** A screen of its own, so that the system's Back returns to the search. */
 const PlaceOnMapScreen = () => {
   const { onPick } = usePlaceQuestion()
-  const { position } = useRiderLocation()
+  const { position, rough, status } = useRiderLocation()
 
   return (
     <PointPicker
@@ -17,7 +17,7 @@ const PlaceOnMapScreen = () => {
         onPick(place)
       }}
       rider={position}
-      start={position ?? CITY_CENTRE}
+      start={(status !== 'outside' && rough) || CITY_CENTRE}
     />
   )
 }

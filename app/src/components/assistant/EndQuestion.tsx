@@ -4,6 +4,7 @@ import type { ReadingProps } from '@/components/assistant/ReadingChips'
 import { Says } from '@/components/assistant/Says'
 import { Button } from '@/components/kit/Button'
 import { Card } from '@/components/kit/Card'
+import { LocationSettings } from '@/components/map/LocationSettings'
 import { PlaceRows } from '@/components/place/PlaceRows'
 import type { LocationProblem } from '@/hooks/plan/useJourney'
 import { pickPlace } from '@/navigation/placePicker'
@@ -46,6 +47,7 @@ export const EndQuestion = ({ end, locationProblem, onCorrect, reading }: Props)
         onPress={() => pickPlace(end, (place) => onCorrect({ [end]: place ?? 'here' }))}
         variant="soft"
       />
+      {reading[end] === 'here' && <LocationSettings problem={locationProblem} />}
     </>
   )
 }

@@ -7,6 +7,7 @@ import { GuidanceMap } from '@/components/guidance/GuidanceMap'
 import { GuidancePanel } from '@/components/guidance/GuidancePanel'
 import { Banner } from '@/components/kit/Banner'
 import { Screen } from '@/components/kit/Screen'
+import { ApproximateLocation } from '@/components/map/ApproximateLocation'
 import { LiveScope } from '@/components/transit/LiveScope'
 import { useGuidance } from '@/hooks/guidance/useGuidance'
 import { openPlan } from '@/navigation/plan'
@@ -48,6 +49,7 @@ export const Guide = ({ journey }: { journey: GuidedJourney }) => {
             text={t(fix ? 'vague' : 'finding')}
           />
         )}
+        <ApproximateLocation />
         {lost && (
           <Banner
             icon="route-off"

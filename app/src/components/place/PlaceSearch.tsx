@@ -10,6 +10,7 @@ import { Input } from '@/components/kit/Input'
 import { ListRow } from '@/components/kit/ListRow'
 import { Loaded } from '@/components/kit/Loaded'
 import { Screen } from '@/components/kit/Screen'
+import { ApproximateLocation } from '@/components/map/ApproximateLocation'
 import { KnownPlaces } from '@/components/place/KnownPlaces'
 import { PlaceRows } from '@/components/place/PlaceRows'
 import { RouteRows } from '@/components/place/RouteRows'
@@ -48,6 +49,7 @@ export const PlaceSearch = ({ end, onPick, withServices }: PlaceQuestion) => {
       <View className="px-1">
         {typed.trim() === '' ? (
           <>
+            <ApproximateLocation />
             {(location.status === 'found' || location.status === 'finding') && (
               <ListRow
                 icon="locate-fixed"

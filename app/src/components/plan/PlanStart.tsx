@@ -5,6 +5,7 @@ import { healthQuery } from '@/api/health'
 import { EmptyState } from '@/components/kit/EmptyState'
 import { Failure } from '@/components/kit/Failure'
 import { Skeleton } from '@/components/kit/Skeleton'
+import { LocationSettings } from '@/components/map/LocationSettings'
 import { KnownPlaces } from '@/components/place/KnownPlaces'
 import { PlanHead } from '@/components/plan/PlanHead'
 import type { LocationProblem } from '@/hooks/plan/useJourney'
@@ -35,7 +36,9 @@ export const PlanStart = ({ locationProblem }: { locationProblem: LocationProble
           body={t(`problems.${locationProblem}`)}
           icon="locate-off"
           title={t(`ends.${end}.question`)}
-        />
+        >
+          <LocationSettings problem={locationProblem} />
+        </EmptyState>
       )
     }
     if (origin && destination)

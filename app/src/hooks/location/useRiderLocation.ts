@@ -1,28 +1,26 @@
 import type { LatLon } from '@halfpast/contract/geo'
 import { inRegion } from '@halfpast/contract/region'
 import { MINUTE_MS } from '@halfpast/contract/time'
-import { Accuracy, getCurrentPositionAsync } from 'expo-location'
 
+import { locate } from '@/hooks/location/locate'
 import { useLocationAccess } from '@/hooks/location/useLocationAccess'
 import { useLiveQuery } from '@/hooks/useLiveQuery'
 import { useClock } from '@/hooks/useNow'
 import { sincePhoneTime } from '@/stores/clock'
 
-export type RiderLocation =
-  | { status: 'found'; position: LatLon }
-  | { status: 'finding' | 'denied' | 'unavailable' | 'outside'; position: null }
+export interface RiderLocation {
+  status: 'found' | 'finding' | 'denied' | 'unavailable' | 'approximate' | 'outside'
+  /** Set when `found`: exact, and inside the region, so that a journey can start there. */
+  position: LatLon | null
+  /** Set when `outside`, too. */
+  exact: LatLon | null
+  /** Set when `approximate`, too, and then it may be kilometres out. */
+  rough: LatLon | null
+}
 
 /** After this, as on coming back to the app, the rider may be anywhere. */
 const POSITION_LASTS_MS = 5 * MINUTE_MS
-
-const locate = async (): Promise<LatLon> => {
-  const { coords } = await getCurrentPositionAsync({
-    accuracy: Accuracy.High,
-    // With location switched off, Android would otherwise show its dialog at every poll.
-    mayShowUserSettingsDialog: false,
-  })
-  return { lat: coords.latitude, lon: coords.longitude }
-}
+const NOWHERE = { exact: null, position: null, rough: null }
 
 export const useRiderLocation = (): RiderLocation => {
   const access = useLocationAccess()
@@ -34,9 +32,11 @@ export const useRiderLocation = (): RiderLocation => {
 
   const expired = useClock(() => sincePhoneTime(dataUpdatedAt) > POSITION_LASTS_MS)
 
-  if (access === 'denied') return { position: null, status: 'denied' }
-  if (!data || expired) return { position: null, status: error ? 'unavailable' : 'finding' }
-  return inRegion(data)
-    ? { position: data, status: 'found' }
-    : { position: null, status: 'outside' }
+  if (access === 'denied') return { ...NOWHERE, status: 'denied' }
+  if (!data || expired) return { ...NOWHERE, status: error ? 'unavailable' : 'finding' }
+  const { isExact, point } = data
+  if (!isExact) return { ...NOWHERE, rough: point, status: 'approximate' }
+  return inRegion(point)
+    ? { exact: point, position: point, rough: point, status: 'found' }
+    : { exact: point, position: null, rough: point, status: 'outside' }
 }

@@ -5,6 +5,7 @@ import { Header } from '@/components/kit/Header'
 import { IconButton } from '@/components/kit/IconButton'
 import { Loaded } from '@/components/kit/Loaded'
 import { Screen } from '@/components/kit/Screen'
+import { ApproximateLocation } from '@/components/map/ApproximateLocation'
 import { StorageBanner } from '@/components/saved/StorageBanner'
 import { AllLines } from '@/components/trains/AllLines'
 import { Pairs } from '@/components/trains/Pairs'
@@ -46,6 +47,7 @@ const TrainsScreen = () => {
         <LiveBanner />
         <StorageBanner />
         <Pairs />
+        <ApproximateLocation />
         <Loaded query={query}>{({ lines }) => <AllLines lines={lines} />}</Loaded>
       </Screen>
     </LiveScope>

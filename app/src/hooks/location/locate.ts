@@ -1,0 +1,32 @@
+import { MINUTE_MS } from '@halfpast/contract/time'
+import type { QueryFunctionContext } from '@tanstack/react-query'
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getLastKnownPositionAsync,
+  type LocationObject,
+} from 'expo-location'
+
+const EXACT_METERS = 200
+
+const isExact = ({ coords }: LocationObject) => (coords.accuracy ?? 0) <= EXACT_METERS
+
+const recentFix = () =>
+  getLastKnownPositionAsync({ maxAge: MINUTE_MS, requiredAccuracy: EXACT_METERS })
+
+/** One poor fix, as under a roof, does not undo a good one of the last minute. */
+const newFix = async () => {
+  const fix = await getCurrentPositionAsync({
+    accuracy: Accuracy.High,
+    // With location switched off, Android would otherwise show its dialog at every poll.
+    mayShowUserSettingsDialog: false,
+  })
+  return isExact(fix) ? fix : ((await recentFix()) ?? fix)
+}
+
+/** A new fix can take seconds, so the first answer is one that the phone already has. */
+export const locate = async ({ client, queryKey }: QueryFunctionContext) => {
+  const isFirst = client.getQueryData(queryKey) === undefined
+  const fix = (isFirst && (await recentFix())) || (await newFix())
+  return { isExact: isExact(fix), point: { lat: fix.coords.latitude, lon: fix.coords.longitude } }
+}
