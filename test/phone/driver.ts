@@ -16,7 +16,9 @@ export const connectPhoneTo = async (script) => {
   })
   const [started] = await once(child, 'message', { signal: AbortSignal.timeout(60_000) })
   const { nowMs, token, url } = started
-  jest.doMock('expo-secure-store', () => ({ getItemAsync: async () => token }))
+  jest.doMock('expo-secure-store', () => ({
+    getItemAsync: async (key) => (key === 'halfpast.session' ? token : null),
+  }))
   const [realNow, shift] = [Date.now, nowMs - Date.now()]
   Date.now = () => realNow() + shift
   process.env.EXPO_PUBLIC_API_URL = url

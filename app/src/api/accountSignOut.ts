@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@halfpast/contract/time'
 import { queryOptions } from '@tanstack/react-query'
 import { z } from 'zod'
 
@@ -23,7 +22,7 @@ const passIfEnded = (error: unknown) => {
   if (!(error instanceof ApiRefusal && error.status === 401)) throw error
 }
 
-/** A query, so that it runs at the start, on a return to the app and when the connection comes back. */
+/** A query, so that it runs at each start and is tried again until it succeeds. */
 export const signOutDelivery = (storage: SecureStorage) =>
   queryOptions({
     queryFn: async () => {
@@ -36,7 +35,6 @@ export const signOutDelivery = (storage: SecureStorage) =>
       return null
     },
     queryKey: ['signOuts'],
-    refetchInterval: ({ state }) => (state.error ? MINUTE_MS : false),
   })
 
 /** Signs the phone out at once, with or without a connection. */

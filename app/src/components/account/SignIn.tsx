@@ -38,7 +38,6 @@ export const SignIn = () => {
   return (
     <Step
       body={t('signIn.emailBody')}
-
       title={t('signIn.emailTitle')}
     >
       <FieldForm
