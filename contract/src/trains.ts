@@ -225,6 +225,8 @@ export const betweenReplySchema = liveStampSchema.extend({
   alerts: z.array(serviceAlertSchema).default([]),
   /** Those of them that are in force, and may keep the rider from making the trip. */
   warningIds: z.array(z.string()).default([]),
+  /** An alert says that these trains do not run, and none of them is reporting. */
+  noService: z.boolean().default(false),
   /** Set when buses replace trains on the way. */
   substitute: replacementSchema
     .extend({

@@ -5,10 +5,11 @@ import { openRailway } from '../trains/openRailway'
 
 test('a board is narrowed to a line, lengthened and moved to another day', async () => {
   const app = await openRailway('08:04', {}, { path: '/stop/ADL' })
-  const rows = (name = '') => app.page.getByLabel(new RegExp(`^${name}.* leaves `)).count()
+  const rows = (name = '') =>
+    app.page.getByRole('button', { name: new RegExp(`^${name}.* leaves `) }).count()
   await app.hear('Gawler to Elizabeth, leaves 08:10, all stations, scheduled')
   expect(await rows()).toBe(10)
-  const belair = app.page.getByLabel('Belair to Belair, leaves 08:30')
+  const belair = app.page.getByRole('button', { name: 'Belair to Belair, leaves 08:30' })
   expect((await belair.innerText()).match(/Belair/g)).toHaveLength(1)
   await app.checkAccess()
 

@@ -37,7 +37,7 @@ test('a late train outlasts an empty feed, and is never said to have arrived', a
   await app.screenshot('trains-last-seen')
   await app.tap(/08:15 – 08:25, .* last seen 7 min late/)
   await app.advance(9 * MINUTE_MS)
-  await app.hear(/^Mawson Lakes, .*passed/)
+  await app.hear(/^Islington, .*passed/)
   await app.see('Arrives at Adelaide')
   await app.advance(5 * MINUTE_MS)
   await app.see('Was due at Adelaide')
@@ -60,6 +60,7 @@ test('an alert for every train shows on the pair, each line and the board', asyn
   await app.stack.setFeeds((nowSec) => ({ ...emptyFeeds(nowSec), alerts: noTrainsToday(nowSec) }))
   await app.advance(MINUTE_MS)
   await app.page.getByRole('button', { name: 'No services today', exact: true }).waitFor()
+  await app.see('No trains running')
   await app.hear('Belair, Closed, No services today')
   await app.screenshot('trains-no-service')
   await app.tap('Gawler, Closed, No services today')
@@ -70,7 +71,7 @@ test('an alert for every train shows on the pair, each line and the board', asyn
 
 test('offline, the last trains stay with their stamp and are no longer called live', async () => {
   const app = await openRailway('08:04', PEAK)
-  await app.see(/just left Parafield/)
+  await app.hear(/just left Parafield/)
   await app.setOffline(true)
   await app.advance(6 * MINUTE_MS)
   await app.see('as of 08:04')
@@ -99,7 +100,7 @@ test('train status survives a restart with no connection', async () => {
 
 test('a server that hangs leaves the last trains with their stamp, until it answers', async () => {
   const app = await openRailway('08:04', PEAK)
-  await app.see(/just left Parafield/)
+  await app.hear(/just left Parafield/)
   const hung = []
   await app.page.route('**/trains/between?*', (route) => void hung.push(route))
   await app.advance(15_000)

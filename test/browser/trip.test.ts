@@ -81,9 +81,9 @@ test('reopened after its end, a trip gives its real arrival, or is still cancell
     { path: '/settings' },
   )
   const report = async (minutes, live) => {
-    await app.stack.advance(minutes * MINUTE_MS - 1000)
-    await app.stack.setFeeds(steady(live))
-    await app.advance(1000)
+    const dueSec = (app.stack.clock.now() + minutes * MINUTE_MS) / 1000
+    await app.stack.setFeeds((nowSec) => steady(nowSec < dueSec ? {} : live)(nowSec))
+    await app.advance(minutes * MINUTE_MS)
   }
   await report(23, { positions: [seenAt('in-0750', 4.8)] })
   await report(1, { positions: [seenAt('in-0750', 5, 0)] })

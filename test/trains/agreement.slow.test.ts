@@ -2,6 +2,8 @@ import { MINUTE_MS, secFromIso, secFromMs } from '@halfpast/contract/time'
 import fc from 'fast-check'
 import { expect, onTestFinished, test } from 'vitest'
 
+import { arrivalAt } from '@/utils/trip/arrival'
+
 import { emptyFeeds } from '../../dev/simulator/feeds'
 import { startStack } from '../support/stack'
 import { unreliableFeed } from './unreliableFeed'
@@ -33,12 +35,15 @@ const expectStateOfDiagram = ({ line, trains }) => {
 const expectEvidence = ({ tripId, stops, estimate }, said, nowSec) => {
   const silenceAround = (sec) =>
     Math.min(...(said.stamps.get(tripId) ?? []).map((stamp) => Math.abs(sec - stamp)))
-  for (const { stopId, status, arrivedAt, passed } of stops) {
+  for (const stop of stops) {
+    const { stopId, status, arrivedAt, passed } = stop
+    const { call, tense } = arrivalAt(stop)
     if (LIVE.includes(status) && !passed && estimate.source !== 'incoming')
       expect(silenceAround(nowSec)).toBeLessThanOrEqual(OLDEST_EVIDENCE_SEC)
     if (said.withdrawn.has(tripId) || said.withdrawn.has(`${tripId} ${stopId}`))
       expect([status, arrivedAt]).toEqual(['cancelled', undefined])
-    if (arrivedAt) {
+    if (tense === 'wasDue') expect(LIVE).not.toContain(call.status)
+    if (tense === 'arrived') {
       expect(silenceAround(secFromIso(arrivedAt))).toBeLessThanOrEqual(ARRIVAL_EVIDENCE_SEC)
       expect(secFromIso(arrivedAt)).toBeLessThanOrEqual(nowSec)
     }
@@ -64,8 +69,7 @@ test.each([
     const tripOf = async ({ tripId, serviceDate }) => {
       const trip = await get(`/trips/${tripId}?date=${serviceDate}`)
       expectEvidence(trip, feed.said, secFromMs(stack.clock.now()))
-      const end = trip.stops.at(-1)
-      if (end.passed) met.add(end.arrivedAt ? 'arrived' : 'was due')
+      met.add(arrivalAt(trip.stops.at(-1)).tense)
       return trip
     }
 
@@ -136,7 +140,7 @@ test.each([
         'outage',
         'last seen late',
         'arrived',
-        'was due',
+        'wasDue',
       ]),
     )
     expect(Math.min(compared.board, compared.diagram)).toBeGreaterThan(50)

@@ -3,6 +3,9 @@ import { trainsBetween } from '@halfpast/server/trains/between'
 import { allLines } from '@halfpast/server/trains/lineStatus'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 
+import { searchStations } from '@/utils/trains/stationSearch'
+
+import { secOf } from '../support/realtime'
 import { RECORDED_SEC } from '../support/recording'
 import { startStack } from '../support/stack'
 import { momentOf } from './support'
@@ -131,6 +134,24 @@ describe.skipIf(!data)('the real timetable (skipped without REAL_DATA_DIR)', () 
     ])
   })
 
+  test.each([
+    ['Grange', 'Grange'],
+    ['city', 'Adelaide'],
+    ['glenelg', 'Stop 17 Moseley Square'],
+    ['showgrounds', 'Adelaide Showground'],
+    ['pt adelaide', 'Port Adelaide'],
+    ['RAH', 'Royal Adelaide Hospital'],
+  ])('the picker takes "%s" for %s', async (text, name) => {
+    const [first] = searchStations(await stack.get('/trains/stations'), text, () => false)
+    expect(first.station.name).toBe(name)
+  })
+
+  test('the picker takes each railway station for its own name', async () => {
+    const list = await stack.get('/trains/stations')
+    for (const station of list.stations.filter(({ mode }) => mode === 'train'))
+      expect(searchStations(list, station.name, () => false)[0].station).toBe(station)
+  })
+
   test("the tram's diagram has its two branches", async () => {
     const { stations, links } = await stack.get('/trains/lines/tram')
     const forks = links
@@ -157,5 +178,22 @@ describe.skipIf(!data)('the real timetable (skipped without REAL_DATA_DIR)', () 
     expect(replies.reduce((bytes, { rawPayload }) => bytes + rawPayload.length, 0)).toBeLessThan(
       3000,
     )
+  })
+
+  test('through a simulated peak, each summary counts the trains on its diagram', async () => {
+    await stack.setFeeds('simulated')
+    let lateTrains = 0
+    for (const time of ['07:05', '07:40', '08:10', '08:39']) {
+      await stack.advance(secOf(`2027-02-10 ${time}`) * 1000 - stack.clock.now())
+      for (const { id } of (await stack.get('/trains/lines')).lines) {
+        const { line, trains } = await stack.get(`/trains/lines/${id}`)
+        const late = trains.filter(({ status }) => status === 'late').length
+        expect(line.running).toBe(trains.length)
+        if (line.reason.kind !== 'cancelled')
+          expect(line.reason.kind === 'late' ? line.reason.count : 0).toBe(late)
+        lateTrains += late
+      }
+    }
+    expect(lateTrains).toBeGreaterThan(5)
   })
 })

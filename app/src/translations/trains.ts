@@ -14,6 +14,7 @@ export const trains = {
   },
   lead: {
     noDirect: 'No direct {{mode}}',
+    noService: 'No {{mode}}s running',
     noTimes: 'No times to show',
     replaced: 'Buses replace {{mode}}s',
   },

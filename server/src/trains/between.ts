@@ -2,7 +2,7 @@ import { Refusal } from '@halfpast/contract/errors'
 import { metersBetween } from '@halfpast/contract/geo'
 import { adelaideDate, HOUR_SEC } from '@halfpast/contract/time'
 
-import { alertsAbout, warningsAbout, type Moment } from '../live/read'
+import { alertsAbout, noServiceAlert, warningsAbout, type Moment } from '../live/read'
 import { comingRuns, type Coming } from '../rides/coming'
 import { canRide } from '../rides/ride'
 import { hopsFrom, type Hop } from '../timetable/calls'
@@ -69,7 +69,7 @@ const substituteOnEither = (moment: Moment, legs: Pair[]) => {
   return found ? { ...found, rides: [] } : null
 }
 
-const alertsOn = (moment: Moment, legs: Pair[]) => {
+const alertsOn = (moment: Moment, legs: Pair[], runs: Coming<Hop>[]) => {
   const subject = {
     stops: legs.flatMap(({ from, to }) => [from, to]),
     routeIds: legs.flatMap(({ hops }) =>
@@ -77,7 +77,14 @@ const alertsOn = (moment: Moment, legs: Pair[]) => {
     ),
   }
   const warnings = warningsAbout(moment, { ...subject, atSec: moment.nowSec })
-  return { alerts: alertsAbout(moment, subject), warningIds: warnings.map(({ id }) => id) }
+  const isWithdrawn = ({ times, departSec }: Coming<Hop>) =>
+    !times.estimate &&
+    noServiceAlert(moment, { stops: subject.stops, run: times, atSec: departSec }) !== undefined
+  return {
+    alerts: alertsAbout(moment, subject),
+    warningIds: warnings.map(({ id }) => id),
+    noService: runs.length > 0 && runs.every(isWithdrawn),
+  }
 }
 
 export const trainsBetween = (moment: Moment, fromId: string, toId: string) => {
@@ -106,6 +113,6 @@ export const trainsBetween = (moment: Moment, fromId: string, toId: string) => {
     later: after && !endsWithOrdinaryTrain ? describeRide(moment, after) : null,
     substitute:
       via === undefined ? substituteFor(moment, pair, nextSec) : substituteOnEither(moment, legs),
-    ...alertsOn(moment, legs),
+    ...alertsOn(moment, legs, runs),
   }
 }

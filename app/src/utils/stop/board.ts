@@ -25,7 +25,10 @@ export const narrowed = (board: DeparturesReply | undefined, { atMs, route }: Bo
 }
 
 /** For a short list: a station's own departures, or while it is closed the buses that stand in. */
-export const trainsOrBuses = ({ departures, substitute }: DeparturesReply): ListedDeparture[] =>
+export const trainsOrBuses = ({
+  departures,
+  substitute,
+}: Pick<DeparturesReply, 'departures' | 'substitute'>): ListedDeparture[] =>
   departures.length > 0 ? departures : (substitute?.departures ?? [])
 
 /** Lines in their usual order, then the other routes. */

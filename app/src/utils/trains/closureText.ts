@@ -45,7 +45,10 @@ export const substituteStopText = ({ meters, name }: SubstituteStop, distanceTex
 export const setDownTexts = (headsigns: string[], station: string) =>
   headsigns.map((headsign) => t('trains:replacement.setDownOnly', { headsign, station }))
 
-export const boardClosureText = ({ stop, substitute }: DeparturesReply, nowMs: number) => {
+export const boardClosureText = (
+  { stop, substitute }: Pick<DeparturesReply, 'stop' | 'substitute'>,
+  nowMs: number,
+) => {
   if (!substitute) return null
   const namesLines = stop.routes.length > 1
   return [
