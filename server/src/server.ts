@@ -5,6 +5,8 @@ import { createDatabaseService } from './database/service'
 import { communityRoutes } from './groups/routes'
 import { createApp, type AppOptions } from './http/app'
 import { healthRoutes } from './http/health'
+import { openExperience } from './live/learn/store'
+import { accuracyRoutes } from './live/routes'
 import { createLive } from './live/service'
 import { createPlaces } from './places/places'
 import { openGazetteer } from './places/read/openGazetteer'
@@ -43,7 +45,9 @@ export const buildServer = async (options: ServerOptions) => {
   const app = await createApp(options)
   const { log } = app
   const timetable = createTimetableService({ settings, clock, log })
-  const live = createLive({ feedUrl: settings.feedUrl, clock, timetable, log })
+  const store = await openExperience({ cacheDir: settings.cacheDir, clock, log })
+  const { experience } = store
+  const live = createLive({ feedUrl: settings.feedUrl, clock, timetable, log, experience })
   const places = createPlaces({ timetable, gazetteer })
   const database = createDatabaseService(settings.databaseUrl, log)
   const context: Context = { settings, clock, mailer, database, timetable, live, streets, places }
@@ -51,6 +55,7 @@ export const buildServer = async (options: ServerOptions) => {
   // Before the plugins close, or a swap could start their threads again.
   app.addHook('preClose', async () => {
     await Promise.all([timetable.stop(), live.stop()])
+    await store.close()
   })
   app.addHook('onClose', database.close)
   app.register(healthRoutes, {
@@ -58,6 +63,7 @@ export const buildServer = async (options: ServerOptions) => {
     feedTimes: () => ({ timetable: timetable.confirmedSec(), ...live.feedTimes() }),
     matchedShares: live.matchedShares,
   })
+  app.register(accuracyRoutes, { context, experience })
   for (const routes of ROUTES) app.register(routes, { context })
   await app.ready()
 

@@ -97,10 +97,23 @@ test('coming stops that an update leaves out stay as scheduled', async () => {
   expect(printedBoard(live, 'B')).toEqual(['t1 09:05 scheduled'])
 })
 
-test('where times run backwards, the earlier one wins', async () => {
-  expect(printedTrip(await predicted('09:04', 'B 09:06, C 09:19, D 09:16'), 't1')).toBe(
-    '(A 09:01) B 09:06 C 09:16 D 09:16 E 09:21',
-  )
+test.each([
+  ['too late', 'B 09:06, C 09:19, D 09:16', 'B 09:06 C 09:11 D 09:16 E 09:21'],
+  ['too early', 'B 09:06, C 09:05:55, D 09:17', 'B 09:06 C 09:11 D 09:17 E 09:22'],
+  ['the last', 'B 09:06, C 09:05:55', 'B 09:06 C 09:11 D 09:16 E 09:21'],
+  ['the first', 'B 09:14, C 09:11, D 09:16', 'B 09:06 C 09:11 D 09:16 E 09:21'],
+  ['just too soon after', 'B 09:06, C 09:06:20, D 09:16', 'B 09:06 C 09:11 D 09:16 E 09:21'],
+])(
+  'a time that contradicts its neighbours is dropped, and leaves them be: %s',
+  async (_, stops, trip) => {
+    expect(printedTrip(await predicted('09:04', stops), 't1')).toBe(`(A 09:01) ${trip}`)
+  },
+)
+
+test('where the delay steps down by more than a bus could gain, the nearer times stand', async () => {
+  const live = await predicted('09:13', 'B 09:14, C 09:19, D 09:15, E 09:20')
+
+  expect(printedTrip(live, 't1')).toBe('(A 09:09) B 09:14 C 09:19 D 09:24 E 09:29')
 })
 
 test('no run leaves its origin early', async () => {

@@ -24,6 +24,7 @@ const blankState = (timetable: Timetable, experience: Experience, nowSec: number
   predictions: new Map(),
   incoming: new Map(),
   tracks: new Map(),
+  watches: new Map(),
   alerts: NO_ALERTS,
 })
 

@@ -24,12 +24,13 @@ export type Estimate = {
   updatedSec: number
   /** Calls before this one have no live time. It is 0 unless an update leaves out coming stops. */
   fromCall: number
-  /** The stamp of the prediction that was weighed against the position, if one was. */
-  predictedAtSec?: number
 }
 
-/** How much sooner and later than estimated a vehicle is likely to come, by time ahead, in seconds. */
-export type Spread = readonly (readonly [soonerSec: number, laterSec: number])[]
+/**
+ * How many seconds sooner and later than estimated a vehicle is likely to come, in turn for each
+ * of a run's last calls. The calls before those share the first pair.
+ */
+export type Spread = readonly number[]
 
 /** With the time of the position, and the time that the vehicle was first seen at that spot. */
 export type RunProgress = Progress & { atSec: number; sinceSec: number }
@@ -46,7 +47,7 @@ export type RunTimes = Run & {
   departures: readonly number[]
   /** Null for a run with no live times, which is `scheduled` or `cancelled`. */
   estimate: Estimate | null
-  /** Read it with `likelyRange`. Runs in a like state share one, which keeps a snapshot small. */
+  /** Read it with `likelyRange`. */
   spread: Spread
   /** When positions showed the vehicle reach each call so far, or null where they did not. */
   arrived: readonly (number | null)[]

@@ -1,17 +1,19 @@
 import { positionFreshness } from '@halfpast/contract/status'
+import { adelaideDate } from '@halfpast/contract/time'
 
 import { runsThrough } from '../../timetable/through'
 import type { Timetable } from '../../timetable/timetable'
 import { routeOfTrip } from '../../timetable/trips'
 import { forEachInSlices } from '../../util/slices'
-import type { Experience } from '../learn/experience'
+import { turnDay, type Experience } from '../learn/experience'
+import { endWatch, seeTrack, startWatch, type Watch } from '../learn/watch'
 import { followingRun, type Incoming } from '../match/incoming'
 import type { Prediction } from '../match/predictions'
-import { callMeters, type Track } from '../match/tracks'
+import type { Track } from '../match/tracks'
 import { scheduledTimes } from '../runTimes'
 import { runKey, type RunTimes } from '../snapshot'
+import { withoutContradictions } from './contradictions'
 import type { Evidence, Turnaround } from './evidence'
-import { HABITS, wayOf } from './habits'
 import { estimateRun } from './oneRun'
 import { progressOf } from './progress'
 
@@ -22,6 +24,8 @@ export type Sightings = {
   predictions: ReadonlyMap<string, Prediction>
   incoming: ReadonlyMap<string, Incoming>
   tracks: ReadonlyMap<string, Track>
+  /** `liveRuns` keeps these up to date, in place. */
+  watches: Map<string, Watch>
 }
 
 const USABLE_SEC = 5 * 60
@@ -29,21 +33,27 @@ const USABLE_SEC = 5 * 60
 /** Data from the future is as suspect as old data: frozen, it would look fresh for hours. */
 export const isUsable = (atSec: number, nowSec: number) => Math.abs(nowSec - atSec) <= USABLE_SEC
 
-const arrivalsSeen = ({ previous, progress }: Evidence) => {
-  const known = previous?.arrived ?? []
-  if (!progress?.atStop || progress.nextCall < Math.max(1, known.length)) return known
-  const unseen = Array<null>(progress.nextCall - known.length).fill(null)
-  return [...known, ...unseen, progress.sinceSec]
-}
-
-/** The times of every run that the feeds bear on. `previous` are those of the last snapshot. */
+/**
+ * The times of every run that the feeds bear on, given those of the `previous` snapshot. Whatever
+ * the vehicles have done since is added to the experience.
+ */
 export const liveRuns = async (
-  { timetable, experience, predictions, incoming, tracks }: Sightings,
+  { timetable, experience, predictions, incoming, tracks, watches }: Sightings,
   previous: ReadonlyMap<string, RunTimes>,
   nowSec: number,
 ) => {
   const runs = new Map<string, RunTimes>()
-  const wayOfRun = ({ trip }: RunTimes) => wayOf(routeOfTrip(timetable, trip).mode)
+  const dropped = new Map(watches)
+  await turnDay(experience, adelaideDate(nowSec * 1000))
+
+  const watchOf = (key: string, scheduled: RunTimes) => {
+    const watch = watches.get(key) ?? startWatch(experience, timetable, scheduled)
+    watches.set(key, watch)
+    dropped.delete(key)
+    const track = tracks.get(key)
+    if (track) seeTrack(watch, track)
+    return watch
+  }
 
   const turnaroundOf = (key: string, isAtOrigin: boolean): Turnaround | null => {
     const link = incoming.get(key)
@@ -56,8 +66,7 @@ export const liveRuns = async (
     return { incoming: times, dueInSec, copiedDelaySec }
   }
 
-  const evidenceOf = (key: string, scheduled: RunTimes): Evidence => {
-    const habits = HABITS[wayOfRun(scheduled)]
+  const evidenceOf = (key: string, { course }: Watch, heldBy?: Turnaround): Evidence => {
     const update = predictions.get(key)
     const prediction = update?.calls.length && isUsable(update.atSec, nowSec) ? update : null
     const fix = tracks.get(key)?.fix
@@ -66,27 +75,29 @@ export const liveRuns = async (
       fix &&
       isUsable(fix.atSec, nowSec) &&
       (positionFreshness(nowSec - fix.atSec) === 'fresh' || fix.atSec > (prediction?.atSec ?? 0))
-    const progress = isTrusted
-      ? progressOf(scheduled, callMeters(timetable, scheduled.trip), fix, habits)
-      : null
-    const turnaround = prediction && turnaroundOf(key, progress?.nextCall === 0)
-    return { scheduled, habits, prediction, progress, turnaround, previous: previous.get(key) }
+    const progress = isTrusted ? progressOf(course, fix) : null
+    const turnaround = heldBy ?? (prediction && turnaroundOf(key, progress?.nextCall === 0))
+    const predicted = prediction ? withoutContradictions(course, prediction) : []
+    return { course, prediction, predicted, progress, turnaround, previous: previous.get(key) }
   }
 
-  const add = (key: string, evidence: Evidence) => {
+  const add = (key: string, scheduled: RunTimes, heldBy?: Turnaround) => {
+    const watch = watchOf(key, scheduled)
+    const evidence = evidenceOf(key, watch, heldBy)
     const { cancelled = false, skippedCalls = [] } = predictions.get(key) ?? {}
     const seen = tracks.get(key)?.vehicle
     const isVisible = seen && positionFreshness(Math.abs(nowSec - seen.atSec)) !== 'hidden'
     const vehicle = isVisible && !cancelled ? seen : null
-    const outcome = cancelled ? null : estimateRun(evidence, nowSec)
+    const outcome = cancelled ? null : estimateRun(watch, evidence, nowSec)
     if (!outcome && !vehicle && !cancelled && skippedCalls.length === 0) return
-    const { scheduled, progress } = evidence
+    const { progress } = evidence
     const isFresh = outcome && progress && positionFreshness(nowSec - progress.atSec) === 'fresh'
     runs.set(key, {
       ...scheduled,
       ...outcome,
-      spread: experience.spreads[wayOfRun(scheduled)],
-      arrived: arrivalsSeen(evidence),
+      arrived: watch.passages.map((passage, call) =>
+        passage && !cancelled && !skippedCalls.includes(call) ? passage.arrivedSec : null,
+      ),
       cancelled,
       skippedCalls,
       vehicle,
@@ -96,20 +107,25 @@ export const liveRuns = async (
 
   // Predictions are in order of departure, so an incoming run is worked out before the next.
   await forEachInSlices(tracks, ([key, { scheduled }]) => {
-    if (!predictions.has(key)) add(key, evidenceOf(key, scheduled))
+    if (!predictions.has(key)) add(key, scheduled)
   })
-  await forEachInSlices(predictions, ([key, { scheduled }]) => add(key, evidenceOf(key, scheduled)))
+  await forEachInSlices(predictions, ([key, { scheduled }]) => add(key, scheduled))
 
   // A late vehicle holds up its next run before the feed reaches that far. A bus may be swapped
   // for another, unless it runs on with riders aboard.
   await forEachInSlices(runs.values(), (times) => {
     const next = times.estimate && followingRun(timetable, times)
     if (!next || runs.get(runKey(next))?.estimate) return
-    if (wayOfRun(times) === 'road' && !runsThrough(timetable, times.trip, next.trip)) return
-    const evidence = evidenceOf(runKey(next), scheduledTimes(timetable, next))
+    const isTrain = routeOfTrip(timetable, times.trip).mode === 'train'
+    if (!isTrain && !runsThrough(timetable, times.trip, next.trip)) return
     const dueInSec = times.scheduledArrivals.at(-1)!
     const turnaround = { incoming: times, dueInSec, copiedDelaySec: null }
-    add(runKey(next), { ...evidence, turnaround })
+    add(runKey(next), scheduledTimes(timetable, next), turnaround)
+  })
+
+  await forEachInSlices(dropped, ([key, watch]) => {
+    endWatch(watch)
+    watches.delete(key)
   })
   return runs
 }

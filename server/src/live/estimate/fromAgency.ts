@@ -1,11 +1,12 @@
 import type { PredictedCall } from '../match/predictions'
 import type { RunTimes } from '../snapshot'
-
-/** A run's times while they are being worked out: epoch seconds, one for each call. */
-export type Draft = { arrivals: number[]; departures: number[] }
+import type { Course } from './course'
+import type { Draft } from './hops'
 
 /** The least of a timetabled wait that a late vehicle still takes. */
 const SHORTEST_WAIT_SEC = 30
+/** A vehicle that is further ahead than this has plainly not been waiting for its time. */
+const MOST_WAITED_SEC = 300
 
 /** A timetabled wait absorbs lateness, and is never cut short by an early vehicle. */
 export const departureAfter = (scheduled: RunTimes, call: number, arrivalSec: number) => {
@@ -13,28 +14,6 @@ export const departureAfter = (scheduled: RunTimes, call: number, arrivalSec: nu
   const waitSec = dueSec - scheduled.arrivals[call]!
   if (waitSec === 0 && call > 0) return arrivalSec
   return Math.max(dueSec, arrivalSec + Math.min(waitSec, SHORTEST_WAIT_SEC))
-}
-
-/** Where times run backwards, brings the earlier stops forward: the side on which nobody is left behind. */
-export const pullEarlier = (
-  { arrivals, departures }: Draft,
-  beforeCall: number,
-  limitSec: number,
-) => {
-  let latestSec = limitSec
-  for (let call = beforeCall - 1; call >= 0; call--) {
-    latestSec = departures[call] = Math.min(departures[call]!, latestSec)
-    latestSec = arrivals[call] = Math.min(arrivals[call]!, latestSec)
-  }
-}
-
-/** Makes a call's departure no earlier than `limitSec`, and all that follows no earlier than it. */
-export const pushLater = ({ arrivals, departures }: Draft, fromCall: number, limitSec: number) => {
-  let earliestSec = limitSec
-  for (let call = fromCall; call < arrivals.length; call++) {
-    if (call > fromCall) earliestSec = arrivals[call] = Math.max(arrivals[call]!, earliestSec)
-    earliestSec = departures[call] = Math.max(departures[call]!, earliestSec)
-  }
 }
 
 /** A time for every call. One that the agency left out carries the last delay that it gave, or else its first. */
@@ -52,7 +31,6 @@ export const timesFromPrediction = (scheduled: RunTimes, calls: readonly Predict
     draft.arrivals.push(arrivalSec)
     draft.departures.push(dueSec + delaySec)
   }
-  pullEarlier(draft, draft.arrivals.length, Infinity)
   return draft
 }
 
@@ -66,4 +44,29 @@ export const withoutEarlyStart = (calls: readonly PredictedCall[]): readonly Pre
     arrival: lifted(arrival),
     departure: departure === null ? null : lifted(departure),
   }))
+}
+
+/**
+ * A vehicle that waits for its time leaves on time however early it comes, and is that much less
+ * early at the next stop. An early departure that the agency itself gives is believed.
+ */
+export const waitForTime = (
+  { scheduled, waitsAt }: Course,
+  { arrivals, departures }: Draft,
+  calls: readonly PredictedCall[],
+  fromCall: number,
+) => {
+  let waitedSec = 0
+  const lifted = (sec: number, dueSec: number) => Math.max(sec, Math.min(dueSec, sec + waitedSec))
+  for (let call = fromCall; call < arrivals.length; call++) {
+    const [givenSec, dueSec] = [departures[call]!, scheduled.departures[call]!]
+    arrivals[call] = lifted(arrivals[call]!, scheduled.arrivals[call]!)
+    const waits =
+      givenSec < dueSec &&
+      givenSec >= dueSec - MOST_WAITED_SEC &&
+      waitsAt(call) &&
+      !calls.some((one) => one.call === call && one.departure !== null)
+    departures[call] = waits ? dueSec : lifted(givenSec, dueSec)
+    waitedSec = departures[call]! - givenSec
+  }
 }

@@ -1,39 +1,28 @@
 import { arrivalDelay } from '../runTimes'
-import type { RunTimes, Spread } from '../snapshot'
-import type { Way } from './habits'
+import type { Estimate, RunTimes } from '../snapshot'
 
-/** Where each row of the table ends, in seconds until the estimated arrival. */
-export const HORIZONS_SEC = [90, 180, 360, 600, 900, 1800, Infinity]
+/** Evidence is usually up to this old, so the learnt spread allows for that much. */
+const USUAL_AGE_SEC = 30
+/** Each further second out of sight may have been lost, and a little of it gained. */
+const SOONER_BY_AGE = 0.1
+const LATER_BY_AGE = 0.3
 
-/** Fitted by `bench/estimates.bench.ts --fit` to simulated days, not to real ones. */
-export const ERROR_BANDS: Record<Way, Spread> = {
-  rail: [
-    [5, 21],
-    [12, 29],
-    [17, 41],
-    [21, 64],
-    [22, 88],
-    [15, 123],
-    [0, 180],
-  ],
-  road: [
-    [10, 28],
-    [20, 48],
-    [28, 80],
-    [39, 118],
-    [47, 154],
-    [56, 215],
-    [64, 366],
-  ],
+export const rangeAround = (
+  { arrivals, spread, estimate }: Pick<RunTimes, 'arrivals' | 'spread'> & { estimate: Estimate },
+  call: number,
+  nowSec: number,
+) => {
+  const at = Math.max(0, spread.length - 2 * (arrivals.length - call))
+  const unseenSec = Math.max(0, nowSec - estimate.updatedSec - USUAL_AGE_SEC)
+  return {
+    fromSec: arrivals[call]! - spread[at]! - Math.round(unseenSec * SOONER_BY_AGE),
+    toSec: arrivals[call]! + spread[at + 1]! + Math.round(unseenSec * LATER_BY_AGE),
+  }
 }
-
-export const horizonRow = (aheadSec: number) =>
-  HORIZONS_SEC.findIndex((endSec) => aheadSec < endSec)
 
 /** When a run is likely to reach a call, in epoch seconds, or null where it has no live time. */
 export const likelyRange = (times: RunTimes, call: number, nowSec: number) => {
-  if (arrivalDelay(times, call) === null) return null
-  const expectedSec = times.arrivals[call]!
-  const [soonerSec, laterSec] = times.spread[horizonRow(expectedSec - nowSec)]!
-  return { fromSec: expectedSec - soonerSec, toSec: expectedSec + laterSec }
+  const { arrivals, spread, estimate } = times
+  if (!estimate || arrivalDelay(times, call) === null) return null
+  return rangeAround({ arrivals, spread, estimate }, call, nowSec)
 }

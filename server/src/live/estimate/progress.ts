@@ -1,19 +1,14 @@
 import { locateAlong } from '../../timetable/shapes'
 import type { Fix } from '../match/tracks'
-import type { RunProgress, RunTimes } from '../snapshot'
-import type { Habits } from './habits'
+import type { RunProgress } from '../snapshot'
+import type { Course } from './course'
 
 const HELD_AFTER_SEC = 120
 /** A vehicle that is still moving counts as at a stop only when it is right beside it. */
-const BESIDE_METERS = 20
+export const BESIDE_METERS = 20
 
-/** Where a fix lies among a run's stops, which are at `stops` metres along its shape. */
-export const progressOf = (
-  scheduled: RunTimes,
-  stops: Float32Array,
-  fix: Fix,
-  habits: Habits,
-): RunProgress => {
+/** Where a fix lies among a run's stops. */
+export const progressOf = ({ scheduled, stops, habits }: Course, fix: Fix): RunProgress => {
   const { segment, fraction } = locateAlong(stops, fix.meters)
   const nearest = fix.meters <= stops[0]! ? 0 : segment + Math.round(fraction)
   const reachMeters = fix.moving ? BESIDE_METERS : habits.platformMeters

@@ -1,7 +1,7 @@
 import { delayMinutes, statusOf } from '@halfpast/contract/status'
 
 import type { RunTimes } from '../snapshot'
-import type { Draft } from './fromAgency'
+import type { Draft } from './hops'
 
 /** A smaller change than this may be noise. Riders hear sooner of an earlier time than of a later one. */
 const NOISE_EARLIER_SEC = 10

@@ -8,6 +8,8 @@ import {
 import { locateAlong, shapePoint, type Shape } from '../../timetable/shapes'
 import type { Vehicle } from '../snapshot'
 
+type Heading = Pick<Vehicle, 'lat' | 'lon' | 'bearing' | 'metersPerSec'>
+
 /** A point of a shape near a vehicle: how far along the shape, and how far from the vehicle. */
 export type Pass = { meters: number; offMeters: number }
 
@@ -20,10 +22,10 @@ const WRONG_WAY_DEGREES = 120
 const isBeyond = (from: number, to: number, centre: number, reach: number) =>
   Math.min(from, to) > centre + reach || Math.max(from, to) < centre - reach
 
-export const showsItsWay = ({ bearing, metersPerSec }: Vehicle) =>
+export const showsItsWay = ({ bearing, metersPerSec }: Heading) =>
   bearing !== null && (metersPerSec ?? 0) >= STEADY_BEARING_METERS_PER_SEC
 
-const goesWrongWay = (vehicle: Vehicle, shapeBearing: number) =>
+const goesWrongWay = (vehicle: Heading, shapeBearing: number) =>
   showsItsWay(vehicle) &&
   Math.abs(((vehicle.bearing! - shapeBearing + 540) % 360) - 180) > WRONG_WAY_DEGREES
 
@@ -31,7 +33,7 @@ const goesWrongWay = (vehicle: Vehicle, shapeBearing: number) =>
  * Each place where a stretch of a shape passes a vehicle in the direction that it travels. A
  * loop, or a road used out and back, passes more than once.
  */
-export const passesOf = (shape: Shape, vehicle: Vehicle, fromMeters: number, toMeters: number) => {
+export const passesOf = (shape: Shape, vehicle: Heading, fromMeters: number, toMeters: number) => {
   const { lat, lon, meters } = shape
   const height = MOST_OFF_METERS / METERS_PER_DEGREE_LAT
   const width = MOST_OFF_METERS / metersPerDegreeLon(vehicle.lat)

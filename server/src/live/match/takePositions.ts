@@ -10,11 +10,26 @@ import { runKey, type Run, type Vehicle } from '../snapshot'
 import type { LiveState } from '../state'
 import { findRun } from './findRun'
 import { receive } from './reception'
-import { followVehicle, startTrack } from './tracks'
+import { followVehicle, isSamePoint, startTrack } from './tracks'
 
 type Sighting = { run: Run; vehicle: Vehicle }
 
 const FINISH_SEC = 60
+/** So many vehicles hardly ever all stay at the very same point. */
+const FROZEN_FLEET = 5
+
+/** Whether a message again gives only the points that were already known, under new stamps. */
+const isFrozen = ({ tracks }: LiveState, sightings: readonly Sighting[]) => {
+  let repeats = 0
+  for (const { run, vehicle } of sightings) {
+    const track = tracks.get(runKey(run))
+    if (!track) continue
+    if (!isSamePoint(track.vehicle, vehicle)) return false
+    const { fix, scheduled } = track
+    if (fix && fix.atSec > Math.max(fix.sinceSec, scheduled.departures[0]!)) repeats++
+  }
+  return repeats >= FROZEN_FLEET
+}
 
 const followAll = async (state: LiveState, sightings: readonly Sighting[], nowSec: number) => {
   const { timetable, snapshot, predictions } = state
@@ -54,6 +69,7 @@ export const takePositions = async (
     const run = findRun(state.timetable, name, vehicle.atSec)
     if (run) sightings.push({ run, vehicle })
   })
+  if (isFrozen(state, sightings)) return state
   const matchedSecs = sightings.map(({ vehicle }) => vehicle.atSec)
   const positions = receive(state.reception.positions, feed, matchedSecs)
   const tracks = positions.used === feed ? await followAll(state, sightings, nowSec) : state.tracks

@@ -11,6 +11,7 @@ export type Fix = {
   meters: number
   atSec: number
   moving: boolean
+  metersPerSec: number | null
   /** When the vehicle was first seen at this spot. */
   sinceSec: number
 }
@@ -28,6 +29,7 @@ export type Track = {
 /** 130 km/h, which is faster than any train or O-Bahn bus. */
 const TOP_METERS_PER_SEC = 36
 const METERS_PER_SEC_GAINED_EACH_SEC = 0.5
+const MOST_STALE_SEC = 300
 const GPS_SLACK_METERS = 100
 const SAME_SPOT_METERS = 15
 const WALKING_METERS_PER_SEC = 1.5
@@ -47,24 +49,32 @@ export const callMeters = (timetable: Timetable, trip: number) => {
   return timetable.calls.meters.subarray(firstCall[pattern], firstCall[pattern + 1])
 }
 
-const reachMeters = (before: Vehicle, now: Vehicle, elapsedSec: number) => {
+/** How far a vehicle can have gone since its last fix. */
+const reachMeters = (before: Vehicle, now: Vehicle, last: Fix) => {
+  const elapsedSec = now.atSec - last.atSec
   const fastest = Math.max(before.metersPerSec ?? Infinity, now.metersPerSec ?? Infinity)
   const speed = Math.min(TOP_METERS_PER_SEC, fastest + METERS_PER_SEC_GAINED_EACH_SEC * elapsedSec)
-  return speed * elapsedSec + GPS_SLACK_METERS
+  // With no speed to show that it stood, the point may have been stale since a poll before it first came.
+  const staleSec =
+    last.metersPerSec === null ? Math.min(now.atSec - last.sinceSec, MOST_STALE_SEC) : 0
+  return speed * (elapsedSec + staleSec) + GPS_SLACK_METERS
 }
 
 const isMoving = ({ metersPerSec }: Vehicle) => (metersPerSec ?? 0) > WALKING_METERS_PER_SEC
 
+export const isSamePoint = (a: Vehicle, b: Vehicle) => a.lat === b.lat && a.lon === b.lon
+
 /** A receiver that repeats one point at speed has lost its signal. That is not a held train. */
 const isStuck = (before: Vehicle, now: Vehicle) =>
-  now !== before && isMoving(now) && now.lat === before.lat && now.lon === before.lon
+  now !== before && isMoving(now) && isSamePoint(before, now)
 
 const fixAt = (meters: number, vehicle: Vehicle, last: Fix | null): Fix => {
+  const { atSec, metersPerSec } = vehicle
   const moving = isMoving(vehicle)
   if (last && meters - last.meters < SAME_SPOT_METERS) {
-    return moving ? last : { ...last, atSec: vehicle.atSec, moving: false }
+    return moving ? last : { ...last, atSec, moving, metersPerSec }
   }
-  return { meters, atSec: vehicle.atSec, moving, sinceSec: vehicle.atSec }
+  return { meters, atSec, moving, metersPerSec, sinceSec: atSec }
 }
 
 /** A track that has yet to be placed. */
@@ -105,7 +115,7 @@ export const followVehicle = (
 
   const fromMeters = last ? last.meters - GPS_SLACK_METERS : 0
   const toMeters = last
-    ? Math.max(last.meters, originEnd) + reachMeters(track.vehicle, vehicle, elapsedSec)
+    ? Math.max(last.meters, originEnd) + reachMeters(track.vehicle, vehicle, last)
     : Infinity
   const [best] = passesOf(shape, vehicle, fromMeters, toMeters)
     .filter(isPossible)

@@ -1,0 +1,92 @@
+import { countBelow } from '../../util/sorted'
+import { costOf, type Outcome } from '../score/cost'
+import { MIXES, RECORD, RECORD_ENDS_SEC, STANDING } from './layout'
+import type { Outlook } from './outlook'
+import { average, evidenceAt, nudge, weightAt } from './weights'
+
+/** The times that could be given for one arrival. */
+export type Opinions = {
+  outlook: Outlook
+  ownSec: number
+  /** By the fixed rules: the agency's time or the timetable's, held to what the position allows. */
+  draftSec: number
+  /** Just as the agency gave it. */
+  agencySec: number | null
+}
+
+/** When the two are so far apart, one has news or is mistaken, and that has a record of its own. */
+const APART_SEC = 180
+const LEAST_RECORD = 40
+/** Some hours of a railway's arrivals. */
+const RECORD_LENGTH = 1500
+const BIAS_FREEDOM = 30
+const LEAST_HOP_SHARE = 0.75
+
+const standingOf = ({ ownSec, agencySec }: Opinions) => {
+  if (agencySec === null) return STANDING.silent
+  return Math.abs(agencySec - ownSec) > APART_SEC ? STANDING.apart : STANDING.near
+}
+
+const recordOf = ({ outlook: { situation }, ownSec, agencySec }: Opinions, standing: number) => {
+  const row = countBelow(RECORD_ENDS_SEC, ownSec - situation.atSec)
+  return {
+    records: situation.lessons.ofStage[situation.start.stage].records,
+    first: (standing * RECORD_ENDS_SEC.length + row) * RECORD.slots,
+    end: agencySec === null ? RECORD.withAgency : RECORD.slots,
+  }
+}
+
+/** The time of the mix whose cost a record keeps in one `slot`. */
+const mixed = ({ ownSec, draftSec, agencySec }: Opinions, slot: number, biasSec: number) =>
+  slot < RECORD.withAgency
+    ? ownSec + MIXES[slot - RECORD.withDraft]! * (draftSec - ownSec)
+    : ownSec + MIXES[slot - RECORD.withAgency]! * (agencySec! + biasSec - ownSec)
+
+/** The mix of the opinions that has lately cost riders least, or null if the record is too short to tell. */
+const bestMix = (opinions: Opinions, standing = standingOf(opinions)): number | null => {
+  const { records, first, end } = recordOf(opinions, standing)
+  let best = RECORD.withDraft
+  if (evidenceAt(records, first + best) < LEAST_RECORD)
+    return standing === STANDING.apart ? bestMix(opinions, STANDING.near) : null
+  for (let slot = best + 1; slot < end; slot++) {
+    if (weightAt(records, first + slot) < weightAt(records, first + best)) best = slot
+  }
+  return mixed(opinions, best, weightAt(records, first + RECORD.agencyBiasSec))
+}
+
+const quickestHopSec = (from: Opinions, to: Opinions) =>
+  Math.min(
+    to.outlook.usualSec - from.outlook.usualSec,
+    to.draftSec - from.draftSec,
+    (to.agencySec ?? Infinity) - (from.agencySec ?? -Infinity),
+  )
+
+/** An arrival for each of a forecast's calls. Where there is no record to go by, the run goes on at the draft's pace. */
+export const weighed = (forecast: readonly Opinions[]) => {
+  let shiftSec = 0
+  return forecast.map((opinions, at) => {
+    const before = forecast[at - 1]
+    // Neighbours can be mixed differently, which must not show as a sudden spurt.
+    const soonestSec = before
+      ? before.draftSec + shiftSec + LEAST_HOP_SHARE * quickestHopSec(before, opinions)
+      : -Infinity
+    const sec = Math.round(Math.max(soonestSec, bestMix(opinions) ?? opinions.draftSec + shiftSec))
+    shiftSec = sec - opinions.draftSec
+    return sec
+  })
+}
+
+export const learnWeighing = (opinions: Opinions, outcome: Outcome) => {
+  const { records, first, end } = recordOf(opinions, standingOf(opinions))
+  const { lessons } = opinions.outlook.situation
+  const biasSlot = first + RECORD.agencyBiasSec
+  const biasSec = weightAt(records, biasSlot)
+  // Buses are so many that a record of the same length would span only minutes.
+  const length = RECORD_LENGTH * (lessons.mode === 'bus' ? 10 : 1)
+  for (let slot = RECORD.withDraft; slot < end; slot++) {
+    average(records, first + slot, costOf(mixed(opinions, slot, biasSec), outcome), length)
+  }
+  if (opinions.agencySec === null) return
+  const push = Math.sign(outcome.arrivedSec - opinions.agencySec - biasSec)
+  nudge((visit) => visit(records, biasSlot, BIAS_FREEDOM, 1), push)
+}
