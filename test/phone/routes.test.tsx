@@ -14,7 +14,7 @@ afterAll(() => server.stop())
 
 test('the release root renders every route', async () => {
   render(<ReleaseApp />)
-  await see('Where to?')
+  await see('Place, stop or route')
   await go('/stop/6665')
   await see('Set alert')
   await tap(/leaves \d\d:\d\d/)

@@ -14,6 +14,5 @@ export const map = {
   noStops: 'No stops near here. Move the map to find some.',
   onlyReserved: 'No public services in the next 2 hours.',
   panel: { lower: 'Show more of the map', raise: 'Show more of the list' },
-  search: 'Where to?',
   settings: 'Settings',
 } as const

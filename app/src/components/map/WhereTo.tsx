@@ -9,7 +9,7 @@ import { Touchable } from '@/components/kit/Touchable'
 import { askWhereTo } from '@/navigation/plan'
 
 export const WhereTo = () => {
-  const { t } = useTranslation('map')
+  const { t } = useTranslation(['map', 'plan'])
   return (
     <View className="border-line bg-raised mx-3 flex-row items-center rounded-2xl border pr-2 shadow-md">
       <Touchable
@@ -17,7 +17,7 @@ export const WhereTo = () => {
         onPress={askWhereTo}
       >
         <Icon name="search" />
-        <Text tone="faint">{t('search')}</Text>
+        <Text tone="faint">{t('plan:picker.anything')}</Text>
       </Touchable>
       <Button
         icon="message-circle"

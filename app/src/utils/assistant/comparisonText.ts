@@ -1,10 +1,9 @@
-import { compareOptions } from '@halfpast/contract/comparison'
 import type { Itinerary, ModeFilter, PlanReply } from '@halfpast/contract/plan'
 import { adelaideDate } from '@halfpast/contract/time'
 import { getFixedT } from 'i18next'
 
 import { isArriveBy, type Journey } from '@/utils/plan/journey'
-import { arriveMs, departMs, ridesOf, shownOptions } from '@/utils/plan/options'
+import { arriveMs, comparedOptions, departMs, ridesOf, shownOptions } from '@/utils/plan/options'
 import { timeAndDay } from '@/utils/plan/wording'
 
 const MOST_WAYS = 3
@@ -67,11 +66,11 @@ export const comparisonText = (
 
   const [best, ...rest] = bestOfEachWay(reply, journey, nowMs)
   if (!best) return ''
-  const choice = { ...journey, arriveBy: isArriveBy(journey) }
-  const advised = compareOptions(shownOptions(reply, journey, nowMs), choice).find(
+  const advised = comparedOptions(reply, journey, nowMs).find(
     ({ recommended }) => recommended,
   )?.option
-  const contest = journey.priority === 'fastest' && choice.arriveBy ? 'latest' : journey.priority
+  const contest =
+    journey.priority === 'fastest' && isArriveBy(journey) ? 'latest' : journey.priority
   // The best of one mode need not be the best of all, so it is not called that.
   const wording = journey.modeFilter === 'both' ? (`best.${contest}` as const) : 'oneMode'
   const others = rest
