@@ -156,7 +156,8 @@ const noteFields = {
   modeFilter: modeFilterSchema,
   /** The first ride of the trip that the note tells of, or the one that is cancelled. */
   ride: z.object({ route: routeBadgeSchema, fromName: z.string(), startAt: instantSchema }),
-  /** When that trip ends. */
+  /** When that trip starts and ends. */
+  departAt: instantSchema,
   arriveAt: instantSchema,
 }
 
@@ -169,14 +170,14 @@ const planNoteSchema = z.discriminatedUnion('kind', [
     ...noteFields,
     replan: z.object({ arriveBy: instantSchema }),
   }),
-  /** Nothing goes all the way until morning. This gets nearest, `metersLeft` away in a straight line. */
+  /** Nothing goes all the way until morning. This gets nearest, `metersLeft` away on foot. */
   z.object({
     kind: z.literal('last_service'),
     ...noteFields,
     metersLeft: z.int(),
     replan: z.object({ destination: placeSchema }),
   }),
-  /** For a rider who can be driven to or from a station, which is so many metres from each end it replaces. */
+  /** For a rider who can be driven to or from a station, which is `meters` in a straight line from each end that it replaces. */
   z.object({
     kind: z.literal('nearest_station'),
     ...noteFields,
@@ -200,6 +201,8 @@ export const planReplySchema = liveStampSchema.extend({
   /** The rest of what the other priorities and filters show. */
   alternatives: z.array(itinerarySchema),
   notes: z.array(planNoteSchema).default([]),
+  /** Set when walking all the way is over the limit for an itinerary, yet beats every option on time. */
+  longWalkMeters: z.int().nullable().default(null),
 })
 export type PlanReply = z.infer<typeof planReplySchema>
 

@@ -1,9 +1,10 @@
 import { modeFilterSchema } from '@halfpast/contract/plan'
 import { filterAllows } from '@halfpast/contract/ranking'
+import { HOUR_SEC } from '@halfpast/contract/time'
 
 import type { LiveSnapshot } from '../live/read'
 import { routeOfTrip } from '../timetable/trips'
-import { type Choice, choose } from './choose/choose'
+import { type Choice, choiceAmong, choose } from './choose/choose'
 import { endsOf } from './ends'
 import { ridesOf } from './journey'
 import { justLateNote } from './notes/otherTimes'
@@ -15,9 +16,19 @@ import type { TransitData } from './transitData'
 /** What was chosen under the filter of `planning`. */
 export type Answer = Choice & { planning: Planning }
 
+/** Arriving this early means travelling the night before. */
+const NIGHT_BEFORE_SEC = 4 * HOUR_SEC
+
+/** Being a few minutes late, which a note offers, beats travelling the night before. */
+const chooseInTime = (planning: Planning) => {
+  const choice = choose(planning)
+  const isNightBefore = choice.options.every(({ faced }) => faced.departSec > NIGHT_BEFORE_SEC)
+  return isNightBefore && justLateNote(planning, []) ? choiceAmong(planning, []) : choice
+}
+
 /** Searches under each filter, since filtering afterwards would lose the best train trip. */
 const underEachFilter = (planning: Planning): Answer[] => {
-  const byAnyMode = choose({ ...planning, modeFilter: 'both' })
+  const byAnyMode = chooseInTime({ ...planning, modeFilter: 'both' })
   const modesUsed = byAnyMode.options
     .flatMap(ridesOf)
     .map(({ times }) => routeOfTrip(planning.timetable, times.trip).mode)
@@ -25,7 +36,7 @@ const underEachFilter = (planning: Planning): Answer[] => {
     const filtered = { ...planning, modeFilter }
     // A filter that forbids nothing that was found would find the same again.
     const isSame = modesUsed.every((mode) => filterAllows(modeFilter, mode))
-    return { ...(isSame ? byAnyMode : choose(filtered)), planning: filtered }
+    return { ...(isSame ? byAnyMode : chooseInTime(filtered)), planning: filtered }
   })
 }
 
@@ -45,7 +56,6 @@ export const answersTo = (transit: TransitData, snapshot: LiveSnapshot, query: P
   const byAnyMode = onTheDay[0]!
   if (byAnyMode.options.length > 0 || ends.access.length === 0 || ends.egress.length === 0)
     return onTheDay
-  // Being a few minutes late beats travelling the night before.
   if (justLateNote(byAnyMode.planning, [])) return onTheDay
   for (const offset of query.arriveBy ? PERIODS_BACK : PERIODS_AHEAD) {
     const answers = underEachFilter(planningIn(offset))

@@ -15,10 +15,14 @@ export type Ends = {
   egress: EndWalk[]
   /** The walk all the way, if it is short enough. */
   directMeters: number | null
+  /** The same, if it is too long to offer but not too long to put a ride to shame. */
+  longWalkMeters: number | null
 }
 
 /** A place that names a stop further from it than this was saved before the stop moved. */
 const AT_STOP_METERS = 300
+
+const LONG_WALK_METERS = 2500
 
 const endWalkOf = (stop: number, meters: number): EndWalk => ({
   stop,
@@ -53,18 +57,15 @@ export const walksFromPlace = ({ timetable, walkNetwork }: TransitData, place: J
     .map(({ stop, meters }) => endWalkOf(stop, meters))
 }
 
-const directMetersOf = ({ walkNetwork }: TransitData, from: JourneyEnd, to: JourneyEnd) => {
-  if (metersBetween(from, to) > MAX_WALK_METERS) return null
-  const { meters } = walkBetween(walkNetwork.streets, from, to)
-  return meters <= MAX_WALK_METERS ? meters : null
+export const endsOf = (transit: TransitData, origin: JourneyEnd, destination: JourneyEnd): Ends => {
+  const meters =
+    metersBetween(origin, destination) > LONG_WALK_METERS
+      ? Infinity
+      : walkBetween(transit.walkNetwork.streets, origin, destination).meters
+  return {
+    access: walksFromPlace(transit, origin),
+    egress: walksFromPlace(transit, destination),
+    directMeters: meters <= MAX_WALK_METERS ? meters : null,
+    longWalkMeters: meters > MAX_WALK_METERS && meters <= LONG_WALK_METERS ? meters : null,
+  }
 }
-
-export const endsOf = (
-  transit: TransitData,
-  origin: JourneyEnd,
-  destination: JourneyEnd,
-): Ends => ({
-  access: walksFromPlace(transit, origin),
-  egress: walksFromPlace(transit, destination),
-  directMeters: directMetersOf(transit, origin, destination),
-})

@@ -1,11 +1,11 @@
 import type { Outcome } from '@halfpast/contract/ranking'
 
-import { type LiveView, runTimes } from '../live/read'
+import { runTimes } from '../live/read'
 import type { Ride } from '../rides/ride'
 import { stopAt } from '../timetable/patterns'
 import type { Timetable } from '../timetable/timetable'
 import { patternOfTrip } from '../timetable/trips'
-import { type Chain, lastCallOf } from './period/chains'
+import { lastCallOf } from './period/chains'
 import { facing, type Planning } from './planning'
 import type { Path, Stretch } from './search/labels'
 import type { Span } from './search/rules'
@@ -32,21 +32,23 @@ export const stageOf = (timetable: Timetable, rides: Ride[]): Stage => {
 
 export const ridesOf = ({ stages }: Journey) => stages.flatMap(({ rides }) => rides)
 
-const ridesOn = (view: LiveView, { runs }: Chain, { first, last }: Stretch) => {
+export const stageOn = (
+  { timetable, snapshot, period }: Planning,
+  { chain, first, last }: Stretch,
+) => {
   const rides: Ride[] = []
   let start = 0
-  for (const run of runs) {
+  for (const run of period.chains[chain]!.runs) {
     const board = Math.max(0, Math.min(first, last) - start)
     const alight = Math.min(lastCallOf(run), Math.max(first, last) + 1 - start)
     start += lastCallOf(run)
-    if (board < alight)
-      rides.push({ times: runTimes(view.timetable, view.snapshot, run), board, alight })
+    if (board < alight) rides.push({ times: runTimes(timetable, snapshot, run), board, alight })
   }
-  return rides
+  return stageOf(timetable, rides)
 }
 
 export const journeyOf = (planning: Planning, path: Path): Journey => {
-  const { chains, zeroSec } = planning.period
+  const { zeroSec } = planning.period
   const { departSec, arriveSec } = facing(planning, path)
   const stretches = planning.arriveBy ? path.stretches.toReversed() : path.stretches
   return {
@@ -54,8 +56,6 @@ export const journeyOf = (planning: Planning, path: Path): Journey => {
     arriveSec: zeroSec + arriveSec,
     transfers: path.transfers,
     meters: path.meters,
-    stages: stretches.map((stretch) =>
-      stageOf(planning.timetable, ridesOn(planning, chains[stretch.chain]!, stretch)),
-    ),
+    stages: stretches.map((stretch) => stageOn(planning, stretch)),
   }
 }

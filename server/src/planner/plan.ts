@@ -11,7 +11,7 @@ import { type LiveSnapshot, stampOf } from '../live/read'
 import { type Answer, answersTo } from './answers'
 import type { Option } from './choose/option'
 import type { Ends } from './ends'
-import { notesOn } from './notes/notes'
+import { longWalkOf, notesOn } from './notes/notes'
 import type { PlanQuery } from './query'
 import { againOf } from './reply/again'
 import { createLegDrawer } from './reply/legs'
@@ -68,5 +68,6 @@ export const plan = (transit: TransitData, snapshot: LiveSnapshot, query: PlanQu
     itineraries,
     alternatives: all.filter((itinerary) => !itineraries.includes(itinerary)),
     notes: answers.flatMap(notesOn),
+    longWalkMeters: longWalkOf(answers[0]!),
   }
 }

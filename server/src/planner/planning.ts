@@ -53,3 +53,10 @@ export const startSecOf = ({ period, arriveBy, atSec }: Planning) => {
 /** A span as a depart-at query would see it, so that one rule serves arrive-by too. */
 export const facing = ({ arriveBy }: Pick<PlanQuery, 'arriveBy'>, span: Span): Span =>
   arriveBy ? mirrorSpan(span) : span
+
+/** How long after the query's time a journey leaves and arrives, as a depart-at query would see it. */
+export const sinceAsked = (query: Pick<PlanQuery, 'arriveBy' | 'atSec'>, span: Span) =>
+  facing(query, {
+    departSec: span.departSec - query.atSec,
+    arriveSec: span.arriveSec - query.atSec,
+  })

@@ -1,45 +1,59 @@
 /** A way of going is a journey's stops for getting on and off, whatever the time and the route numbers. */
 import { metersBetween } from '@halfpast/contract/geo'
 
-import type { LiveView } from '../live/read'
-import { comingRuns } from '../rides/coming'
-import { canRide } from '../rides/ride'
-import { boardingsAt } from '../timetable/calls'
 import type { Timetable } from '../timetable/timetable'
 import { routeOfTrip } from '../timetable/trips'
-import { type Stage, stageOf } from './journey'
-import { publicStopsOf } from './period/chains'
+import { type Stage, stageOn } from './journey'
+import { modeBit, positionOfArrival } from './period/chains'
+import type { Planning } from './planning'
+import { rangesBetween } from './search/schedule'
 
 /** In the city, the routes of one corridor use stops up to this far apart. */
 const SAME_PLACE_METERS = 400
 
+export const routeOf = (timetable: Timetable, { rides }: Stage) =>
+  routeOfTrip(timetable, rides[0]!.times.trip)
+
 /** The same line or route, or another of its mode that links the same places. */
 export const isSameStage = (timetable: Timetable, a: Stage, b: Stage) => {
-  const routeOf = ({ rides }: Stage) => routeOfTrip(timetable, rides[0]!.times.trip)
-  const isNear = (stop: number, other: number) =>
-    metersBetween(timetable.stops[stop]!, timetable.stops[other]!) <= SAME_PLACE_METERS
+  const [route, other] = [routeOf(timetable, a), routeOf(timetable, b)]
+  const isNear = (stop: number, to: number) =>
+    metersBetween(timetable.stops[stop]!, timetable.stops[to]!) <= SAME_PLACE_METERS
   return (
-    routeOf(a).mode === routeOf(b).mode &&
-    (routeOf(a).name === routeOf(b).name || (isNear(a.from, b.from) && isNear(a.to, b.to)))
+    route.mode === other.mode &&
+    (route.name === other.name || (isNear(a.from, b.from) && isNear(a.to, b.to)))
   )
 }
 
 export const isSameWay = (timetable: Timetable, a: Stage[], b: Stage[]) =>
   a.length === b.length && a.every((stage, index) => isSameStage(timetable, stage, b[index]!))
 
-/** The runs of a stage's mode that anyone can ride between its two stops, and that leave between two times. */
-export const stagesLike = (view: LiveView, stage: Stage, fromSec: number, toSec: number) => {
-  const { timetable } = view
-  const hops = boardingsAt(timetable, stage.from).flatMap(({ pattern, board }) => {
-    const stops = publicStopsOf(timetable)[pattern]
-    const alight = stops?.alightStops.indexOf(stage.to, board + 1) ?? -1
-    return alight > board && stops!.boardStops[board] === stage.from
-      ? { pattern, board, alight }
-      : []
-  })
-  const { mode } = routeOfTrip(timetable, stage.rides[0]!.times.trip)
-  return comingRuns(view, hops, fromSec, toSec)
-    .filter((ride) => canRide(ride) && routeOfTrip(timetable, ride.times.trip).mode === mode)
-    .map((ride) => stageOf(timetable, [ride]))
-    .filter(({ departSec }) => departSec >= fromSec)
+/** A vehicle that takes this many times as long between two stops goes round some other way. */
+const SLOWEST_LIKE = 1.5
+const SLOWEST_EXTRA_SEC = 300
+
+/** The vehicles of a stage's mode that leave its first stop between two times, and go on to its last. */
+export const stagesLike = (planning: Planning, stage: Stage, fromSec: number, toSec: number) => {
+  const { chains, forward, zeroSec } = planning.period
+  const mode = modeBit(routeOf(planning.timetable, stage).mode)
+  const slowestSec = (stage.arriveSec - stage.departSec) * SLOWEST_LIKE + SLOWEST_EXTRA_SEC
+  const found: Stage[] = []
+  for (const { connections, first, end } of rangesBetween(
+    forward,
+    fromSec - zeroSec,
+    toSec - zeroSec,
+  )) {
+    const stops = connections.fromStop.subarray(0, end)
+    for (
+      let at = stops.indexOf(stage.from, first);
+      at >= 0;
+      at = stops.indexOf(stage.from, at + 1)
+    ) {
+      const [chain, position] = [connections.chain[at]!, connections.position[at]!]
+      const last = positionOfArrival(chains[chain]!, stage.to, position)
+      if (last !== null && chains[chain]!.mode === mode)
+        found.push(stageOn(planning, { chain, first: position, last }))
+    }
+  }
+  return found.filter(({ departSec, arriveSec }) => arriveSec - departSec <= slowestSec)
 }

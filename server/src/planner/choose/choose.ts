@@ -8,14 +8,14 @@ import { listOf } from './lists'
 import { type Option, optionOf, type Rejection } from './option'
 import { worthwhileAmong } from './worthwhile'
 
-const choiceAmong = (planning: Planning, options: Option[]) => {
+export const choiceAmong = (planning: Planning, options: Option[]) => {
   const rejections: Rejection[] = []
-  const worthwhile = worthwhileAmong(options, rejections)
+  const among = worthwhileAmong(planning, options, rejections)
   const lists = prioritySchema.options.map((priority) => ({
     priority,
-    ...listOf(planning, priority, worthwhile),
+    ...listOf(planning, priority, among),
   }))
-  return { options, worthwhile, rejections, lists }
+  return { options, worthwhile: among.worthwhile, rejections, lists }
 }
 
 /** Every sensible option under one filter, those that are worthwhile, and each priority's list. */

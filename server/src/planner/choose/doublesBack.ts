@@ -1,65 +1,81 @@
-import { type LatLon, metersBetween, projectOnSegment } from '@halfpast/contract/geo'
+import {
+  clampFraction,
+  type LatLon,
+  METERS_PER_DEGREE_LAT,
+  metersPerDegreeLon,
+} from '@halfpast/contract/geo'
 
 import { type Journey, type Stage, stopOfRide } from '../journey'
 import type { Planning } from '../planning'
 
-/** A journey passes a place when it comes this near it, and has left it when it is this far away. */
-const PASSES_METERS = 250
+/** A journey has left a place when it is this far away. */
 const LEAVES_METERS = 800
 
-/** Every call of a stage, both ends included. */
-export const callsOf = ({ timetable }: Planning, { rides }: Stage) =>
-  rides.flatMap((ride, index) =>
-    Array.from({ length: ride.alight - ride.board + 1 }, (_, step) => ({
-      index,
-      call: ride.board + step,
-      stop: stopOfRide(timetable, ride, ride.board + step),
-    })),
-  )
+/** How near it must come again to be back, given how far away it has been. */
+const backWithin = (furthestMeters: number) => Math.min(1000, 0.3 * furthestMeters)
 
-/** Whether a line that starts at a place leaves it, and then passes it again. */
-const returnsTo = ([place, ...line]: LatLon[]) => {
-  let hasLeft = false
-  let before = { point: place!, meters: 0 }
-  for (const point of line) {
-    const meters = metersBetween(place!, point)
-    // No part of a segment is nearer than this.
-    const leastMeters = (before.meters + meters - metersBetween(before.point, point)) / 2
+/** Every call of a stage, both ends included, with the index of its ride. */
+export const callsOf = ({ timetable }: Planning, { rides }: Stage) => {
+  const calls = []
+  for (const [index, ride] of rides.entries())
+    for (let call = ride.board; call <= ride.alight; call++)
+      calls.push({ index, call, stop: stopOfRide(timetable, ride, call) })
+  return calls
+}
+
+/** Metres east and north, which are several times quicker to compare than degrees. */
+type Point = { x: number; y: number; isCorner: boolean }
+
+const apart = (a: Point, b: Point) => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2)
+
+const toSegment = (place: Point, from: Point, to: Point) => {
+  const x = to.x - from.x
+  const y = to.y - from.y
+  const along = clampFraction(
+    ((place.x - from.x) * x + (place.y - from.y) * y) / (x * x + y * y || 1),
+  )
+  return apart(place, { x: from.x + along * x, y: from.y + along * y, isCorner: false })
+}
+
+/** Whether a line leaves one of its points, and then passes it again. */
+const returnsTo = (line: Point[], start: number) => {
+  const place = line[start]!
+  let furthest = 0
+  for (let at = start + 1; at < line.length; at++) {
     if (
-      hasLeft &&
-      leastMeters <= PASSES_METERS &&
-      projectOnSegment(place!, before.point, point).meters <= PASSES_METERS
+      furthest >= LEAVES_METERS &&
+      toSegment(place, line[at - 1]!, line[at]!) <= backWithin(furthest)
     )
       return true
-    hasLeft ||= meters >= LEAVES_METERS
-    before = { point, meters }
+    furthest = Math.max(furthest, apart(place, line[at]!))
   }
   return false
 }
 
 /**
- * Whether the rider goes past a place and comes back to it. The places tried are the two ends,
- * the stops for getting on and off, and those just out of reach of them.
+ * Whether the rider goes past a place and comes back to it. The places tried are the corners,
+ * which are the two ends and the stops for getting on and off, and the stops on the way into them.
  */
 export const doublesBack = (planning: Planning, { stages }: Journey) => {
   const { timetable, origin, destination } = planning
-  const parts = stages.map((stage) =>
-    callsOf(planning, stage).map(({ stop }) => timetable.stops[stop]!),
-  )
-  const line: LatLon[] = [origin, ...parts.flat(), destination]
-  const corners = new Set<LatLon>([
-    origin,
-    destination,
-    ...parts.flatMap((part) => [part[0]!, part.at(-1)!]),
-  ])
+  const metersPerLon = metersPerDegreeLon(origin.lat)
+  const pointOf = ({ lat, lon }: LatLon, isCorner: boolean): Point => ({
+    x: lon * metersPerLon,
+    y: lat * METERS_PER_DEGREE_LAT,
+    isCorner,
+  })
+  const line = [pointOf(origin, true)]
+  for (const stage of stages)
+    for (const { stop } of callsOf(planning, stage))
+      line.push(pointOf(timetable.stops[stop]!, stop === stage.from || stop === stage.to))
+  line.push(pointOf(destination, true))
 
   return [line, line.toReversed()].some((points) =>
     points.some((corner, index) => {
-      if (!corners.has(corner)) return false
-      const approach = points.findLastIndex(
-        (point, at) => at < index && metersBetween(point, corner) >= LEAVES_METERS,
-      )
-      return returnsTo(points.slice(index)) || (approach >= 0 && returnsTo(points.slice(approach)))
+      if (!corner.isCorner) return false
+      let approach = index
+      while (approach > 0 && apart(points[approach]!, corner) < LEAVES_METERS) approach--
+      return returnsTo(points, index) || returnsTo(points, approach)
     }),
   )
 }

@@ -1,11 +1,16 @@
 import type { Priority } from '@halfpast/contract/plan'
 import { MAX_ITINERARIES, ORDER } from '@halfpast/contract/ranking'
 
-import { listIn } from '../../util/listIn'
 import type { Planning } from '../planning'
 import { isSameStage, isSameWay } from '../ways'
 import type { Option, Rejection } from './option'
-import { comparedAmong, firstToArrive, weightOf } from './worthwhile'
+import {
+  firstToArrive,
+  savesBoardings,
+  savesWalkingOrTime,
+  weightOf,
+  type Worthwhile,
+} from './worthwhile'
 
 /** An arrive-by list leaves out what arrives this long before the recommended option. */
 const TOO_EARLY_SEC = 45 * 60
@@ -16,7 +21,65 @@ const paysTooMuch = (option: Option, other: Option) =>
   other.closed <= option.closed &&
   weightOf(option) + Math.max(0, option.faced.departSec - other.faced.departSec) > weightOf(other)
 
-const byArrival = (a: Option, b: Option) => a.faced.arriveSec - b.faced.arriveSec || a.cost - b.cost
+/** What a rider with another priority would give to be spared one boarding. */
+const FAIR_FOR_A_BOARDING_SEC = 15 * 60
+
+const onlySavesATransfer = (option: Option, other: Option) =>
+  option.stages.length > 0 &&
+  option.stages.length < other.stages.length &&
+  option.cost > other.cost &&
+  !savesBoardings(option, other, FAIR_FOR_A_BOARDING_SEC) &&
+  !savesWalkingOrTime(option, other)
+
+/** Why a priority does not list a worthwhile option, whatever room there is. */
+const objectionTo = (
+  { arriveBy }: Planning,
+  priority: Priority,
+  { worthwhile, compared, first }: Worthwhile,
+  option: Option,
+): Rejection | undefined => {
+  const lost = (
+    rule: Rejection['rule'],
+    among: Option[],
+    loses: (option: Option, other: Option) => boolean,
+  ) => {
+    const beside = among.find((other) => loses(option, other))
+    return beside && { option, rule, beside }
+  }
+  if (priority === 'fastest') {
+    if (option === first) return undefined
+    return (
+      lost(
+        'too_early',
+        arriveBy ? worthwhile.slice(0, 1) : [],
+        (a, b) => a.arriveSec < b.arriveSec - TOO_EARLY_SEC,
+      ) ?? lost('only_saves_a_transfer', worthwhile, onlySavesATransfer)
+    )
+  }
+  if (!compared.includes(option)) return { option, rule: 'outside_window' }
+  if (priority === 'fewer_transfers') return undefined
+  return (
+    lost('saves_too_little_walking', compared, paysTooMuch) ??
+    lost('only_saves_a_transfer', compared, onlySavesATransfer)
+  )
+}
+
+const shareAVehicle = ({ main: a }: Option, { main: b }: Option) =>
+  a === b || a?.runs.some((run) => b?.runs.includes(run)) === true
+
+/** Each main vehicle once, in the form that suits the priority, with the best first. */
+const formsOf = (priority: Priority, options: Option[]): Option[] => {
+  const best =
+    priority === 'fastest' ? firstToArrive(options) : options.toSorted(ORDER[priority])[0]
+  if (!best) return []
+  return [
+    best,
+    ...formsOf(
+      priority,
+      options.filter((option) => !shareAVehicle(option, best)),
+    ),
+  ]
+}
 
 /** Places go first to other main rides, then to other ways of reaching one, and last to later departures. */
 const fillPlaces = (
@@ -37,47 +100,28 @@ const fillPlaces = (
         list.push(option)
 }
 
-/** One priority's list, from the worthwhile options with the least costly first. */
-export const listOf = (planning: Planning, priority: Priority, worthwhile: Option[]) => {
-  const rejections: Rejection[] = []
-  const compared = comparedAmong(worthwhile)
+/** One priority's list, and why each of the other worthwhile options is not in it. */
+export const listOf = (planning: Planning, priority: Priority, among: Worthwhile) => {
+  const objections = among.worthwhile.map((option) =>
+    objectionTo(planning, priority, among, option),
+  )
+  const eligible = among.worthwhile.filter((_, index) => !objections[index])
+  const forms = formsOf(priority, eligible)
 
-  const objectionTo = (option: Option): Omit<Rejection, 'option'> | undefined => {
-    const [best] = worthwhile
-    if (priority === 'fastest') {
-      const isEarly = planning.arriveBy && option.arriveSec < best!.arriveSec - TOO_EARLY_SEC
-      return isEarly ? { rule: 'too_early', beside: best } : undefined
-    }
-    if (!compared.includes(option)) return { rule: 'outside_window' }
-    if (priority === 'fewer_transfers') return undefined
-    const beside = compared.find((other) => paysTooMuch(option, other))
-    return beside && { rule: 'saves_too_little_walking', beside }
-  }
-  const eligible = worthwhile.filter((option) => {
-    const objection = objectionTo(option)
-    if (objection) rejections.push({ option, ...objection })
-    return !objection
-  })
-  const [recommended] = eligible
+  // The priority's own best and the recommended option always have places.
+  const list = [...new Set([...forms.slice(0, 1), ...eligible.slice(0, 1)])]
+  fillPlaces(planning, list, forms, among.compared)
 
-  // Each main vehicle appears once, in the form that suits the priority.
-  const order = priority === 'fastest' ? byArrival : ORDER[priority]
-  const bestOf = (options: Option[]) =>
-    priority === 'fastest' ? firstToArrive(options) : options.toSorted(order)[0]
-  const byVehicle = new Map<string | undefined, Option[]>()
-  for (const option of eligible) listIn(byVehicle, option.main?.run).push(option)
-  const forms = [...byVehicle.values()].map((options) => bestOf(options)!).toSorted(order)
-
-  const list = [...new Set([bestOf(forms), recommended])].filter((option) => option !== undefined)
-  fillPlaces(planning, list, forms, compared)
-
-  for (const option of eligible.filter((each) => !list.includes(each))) {
-    const form = bestOf(byVehicle.get(option.main?.run)!)
-    rejections.push(
-      form === option
+  const leftOut = eligible
+    .filter((option) => !list.includes(option))
+    .map((option): Rejection => {
+      const beside = forms.find((form) => shareAVehicle(option, form))
+      return beside === option
         ? { option, rule: 'no_room' }
-        : { option, rule: 'same_vehicle', beside: form },
-    )
+        : { option, rule: 'same_vehicle', beside }
+    })
+  return {
+    list: list.toSorted(ORDER[priority]),
+    rejections: [...objections.filter((objection) => objection !== undefined), ...leftOut],
   }
-  return { list: list.toSorted(ORDER[priority]), rejections }
 }

@@ -6,34 +6,40 @@ import { noServiceAlert, runKey } from '../../live/read'
 import type { Ride } from '../../rides/ride'
 import { arrivalsTheSameWay, spareIfTight } from '../changes'
 import { type Journey, ridesOf, type Stage } from '../journey'
-import { facing, type Planning } from '../planning'
+import { type Planning, sinceAsked } from '../planning'
 import type { Span } from '../search/rules'
-import { stagesLike } from '../ways'
+import { routeOf, stagesLike } from '../ways'
 import { settle } from './settle'
 
 /** A journey, with all that the choice asks about it. */
 export type Option = Journey & {
   id: string
-  /** Its times as a depart-at query sees them. */
+  /** Its times since the query's, as a depart-at query sees them. */
   faced: Span
   doublesBack: boolean
   /** The agency says that one of its rides has no service. */
   closed: boolean
-  /** The stage and the run of its longest ride. Null on foot. */
-  main: { stage: Stage; run: string } | null
+  /** The stage of its longest ride, and the runs of that and any nearly as long. Null on foot. */
+  main: { stage: Stage; runs: string[] } | null
   /** By stage, the seconds to spare in a tight change to it that going on the same way would not make good. */
   tightSpareSec: (number | null)[]
-  /** What it costs most people, in seconds of riding. The least is recommended. */
+  /** What the travelling costs most people, in seconds on a bus. */
+  effort: number
+  /** The effort, and the wait before it. The least is recommended. */
   cost: number
 }
 
 const BOARDING_COST = 300
 const METER_COST = 0.6
+/** Trains and trams are smoother, and keep better time. */
+const RAIL_SEC_SAVING = 0.12
 const TIGHT_CHANGE_COST = 180
 /** Waiting at home, or at the far end, is easier than travelling. */
 const IDLE_SEC_COST = 0.75
 /** More than separates any two options that run. */
 const CLOSED_COST = 1e6
+
+const NEARLY_AS_LONG = 0.75
 
 const idOf = ({ timetable }: Planning, journey: Journey) => {
   const parts = ridesOf(journey).map(({ times, board, alight }) => [
@@ -48,13 +54,21 @@ const idOf = ({ timetable }: Planning, journey: Journey) => {
 const mainOf = (journey: Journey): Option['main'] => {
   const secOf = ({ times, board, alight }: Ride) =>
     times.arrivals[alight]! - times.departures[board]!
-  const [ride] = ridesOf(journey).toSorted((a, b) => secOf(b) - secOf(a))
-  if (!ride) return null
+  const rides = ridesOf(journey).toSorted((a, b) => secOf(b) - secOf(a))
+  const [longest] = rides
+  if (!longest) return null
   return {
-    stage: journey.stages.find(({ rides }) => rides.includes(ride))!,
-    run: runKey(ride.times),
+    stage: journey.stages.find((stage) => stage.rides.includes(longest))!,
+    runs: rides
+      .filter((ride) => secOf(ride) >= NEARLY_AS_LONG * secOf(longest))
+      .map(({ times }) => runKey(times)),
   }
 }
+
+const railSecOf = ({ timetable }: Planning, { stages }: Journey) =>
+  stages
+    .filter((stage) => routeOf(timetable, stage).lineId !== null)
+    .reduce((sec, stage) => sec + stage.arriveSec - stage.departSec, 0)
 
 const isClosed = (planning: Planning, { rides, from, to }: Stage) =>
   rides.some(({ times, board }) =>
@@ -77,12 +91,13 @@ const tightSpareOf = (planning: Planning, journey: Journey) =>
 
 export const optionOf = (planning: Planning, found: Journey): Option => {
   const journey = settle(planning, found)
-  const faced = facing(planning, journey)
+  const faced = sinceAsked(planning, journey)
   const closed = journey.stages.some((stage) => isClosed(planning, stage))
   const tightSpareSec = tightSpareOf(planning, journey)
-  const cost =
-    faced.departSec * IDLE_SEC_COST +
-    (faced.arriveSec - faced.departSec) +
+  const effort =
+    faced.arriveSec -
+    faced.departSec -
+    railSecOf(planning, journey) * RAIL_SEC_SAVING +
     journey.stages.length * BOARDING_COST +
     journey.meters * METER_COST +
     tightSpareSec.filter((sec) => sec !== null).length * TIGHT_CHANGE_COST +
@@ -94,7 +109,8 @@ export const optionOf = (planning: Planning, found: Journey): Option => {
     closed,
     main: mainOf(journey),
     tightSpareSec,
-    cost,
+    effort,
+    cost: effort + faced.departSec * IDLE_SEC_COST,
   }
 }
 
@@ -103,6 +119,8 @@ export type Rejection = {
   option: Option
   rule:
     | 'doubles_back'
+    | 'easier_to_walk'
+    | 'only_saves_a_transfer'
     | 'saves_too_little_walking'
     | 'gains_too_little'
     | 'outside_window'

@@ -1,5 +1,7 @@
 import { NOTABLE_WALK_METERS } from '@halfpast/contract/comparison'
+import { walkSeconds } from '@halfpast/contract/walk'
 
+import type { Planning } from '../planning'
 import { criteriaOf, dominates } from '../search/criteria'
 import type { Span } from '../search/rules'
 import { COMPARISON_WINDOW_SEC } from '../sensible'
@@ -42,7 +44,7 @@ export const firstToArrive = (options: Option[]) => {
 }
 
 /** Those that leave soon enough to be compared. Else tomorrow's bus could outrank tonight's last train. */
-export const comparedAmong = (options: Option[]) => {
+const comparedAmong = (options: Option[]) => {
   const first = firstToArrive(options)
   return options.filter(
     ({ faced }) => faced.departSec <= first!.faced.departSec + COMPARISON_WINDOW_SEC,
@@ -55,9 +57,17 @@ const doublesBackInVain = (option: Option, other: Option) =>
   spanBeside(option, other).arriveSec < option.faced.arriveSec + DOUBLING_BACK_GAIN_SEC &&
   spanBeside(option, other).departSec >= option.faced.departSec - ABOUT_AS_LATE_SEC
 
-/** Whether some rider would take an option over another: to change less, to walk less, or to save time. */
-const gainsEnough = (option: Option, other: Option) => {
-  if (option.stages.length < other.stages.length) return true
+/** What a rider who hates changing would give to be spared one boarding. */
+const MOST_FOR_A_BOARDING_SEC = 45 * 60
+
+/** Whether an option has fewer boardings than another, for at most so much more effort each. */
+export const savesBoardings = (option: Option, other: Option, mostSec: number) => {
+  const saved = other.stages.length - option.stages.length
+  return saved > 0 && option.effort - other.effort <= saved * mostSec
+}
+
+/** Whether some rider would take an option over another to walk less, or to save time. */
+export const savesWalkingOrTime = (option: Option, other: Option) => {
   const extraMeters = option.meters - other.meters
   if (extraMeters <= -NOTABLE_WALK_METERS && weightOf(option) <= weightOf(other)) return true
 
@@ -71,8 +81,27 @@ const gainsEnough = (option: Option, other: Option) => {
   )
 }
 
-/** The options that are worth a card under some priority, least costly first. */
-export const worthwhileAmong = (options: Option[], rejections: Rejection[]) => {
+/** A walk that is too long to offer still shows up a ride that takes longer and weighs more. */
+const isEasierToWalk = ({ longWalkMeters: meters }: Planning, option: Option) => {
+  if (meters === null) return false
+  const { departSec } = option
+  const walk = { departSec, arriveSec: departSec + walkSeconds(meters), transfers: 0, meters }
+  return dominates(criteriaOf(walk), criteriaOf(option))
+}
+
+export type Worthwhile = {
+  /** The options that are worth a card under some priority, least costly first. */
+  worthwhile: Option[]
+  /** Those of them that are in the comparison window. */
+  compared: Option[]
+  first: Option | undefined
+}
+
+export const worthwhileAmong = (
+  planning: Planning,
+  found: Option[],
+  rejections: Rejection[],
+): Worthwhile => {
   const survives = (
     option: Option,
     rule: Rejection['rule'],
@@ -86,6 +115,11 @@ export const worthwhileAmong = (options: Option[], rejections: Rejection[]) => {
     return !beside
   }
 
+  const options = found.filter((option) => {
+    const isShownUp = isEasierToWalk(planning, option)
+    if (isShownUp) rejections.push({ option, rule: 'easier_to_walk' })
+    return !isShownUp
+  })
   const straight = options.filter((option) =>
     survives(option, 'doubles_back', options, (other) => doublesBackInVain(option, other)),
   )
@@ -97,16 +131,18 @@ export const worthwhileAmong = (options: Option[], rejections: Rejection[]) => {
     const rivals = compared.includes(option)
       ? kept.filter((other) => compared.includes(other))
       : kept
-    const losesTo = (other: Option) => !gainsEnough(option, other)
+    const losesTo = (other: Option) =>
+      !savesBoardings(option, other, MOST_FOR_A_BOARDING_SEC) && !savesWalkingOrTime(option, other)
     if (option === first || survives(option, 'gains_too_little', rivals, losesTo)) kept.push(option)
   }
 
   // The search has applied this rule, but a journey may have been settled to walk further since.
-  return kept.filter(
+  const worthwhile = kept.filter(
     (option) =>
       option.stages.length === 0 ||
       survives(option, 'saves_too_little_walking', kept, (other) =>
         dominates(criteriaOf(other), criteriaOf(option)),
       ),
   )
+  return { worthwhile, compared: worthwhile.filter((option) => compared.includes(option)), first }
 }

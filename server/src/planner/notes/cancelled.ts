@@ -28,10 +28,7 @@ export const cancelledNote = (planning: Planning, worthwhile: Option[]): PlanNot
   const { timetable, atSec, arriveBy } = planning
   const { disrupted, snapshot } = undisruptedOf(planning.snapshot)
   const [best] = worthwhile
-  const withinSec = Math.min(
-    MAX_JOURNEY_SEC,
-    best ? Math.abs((arriveBy ? best.departSec : best.arriveSec) - atSec) : Infinity,
-  )
+  const withinSec = Math.min(MAX_JOURNEY_SEC, best ? best.faced.arriveSec : Infinity)
   const fromSec = arriveBy ? atSec - withinSec : atSec
   const isAnyOut = disrupted.some(
     ({ departures }) => departures[0]! <= fromSec + withinSec && departures.at(-1)! >= fromSec,

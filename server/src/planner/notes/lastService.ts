@@ -9,6 +9,7 @@ import {
   secFromMs,
 } from '@halfpast/contract/time'
 
+import { walkBetween } from '../../streets/walk'
 import { walksAtStation } from '../ends'
 import type { Journey } from '../journey'
 import { type Planning, searchOf, startSecOf } from '../planning'
@@ -22,8 +23,11 @@ const NIGHT = { from: '18:00', to: '04:00' }
 /** A trip that leaves more than this share of the distance is no help. */
 const MOST_SHARE_LEFT = 0.5
 
-/** The nearest stop may be reached only by breaking a rule of travel, so a few are tried. */
-const STOPS_TRIED = 3
+/** The nearest stop in a straight line may not be the nearest on foot. */
+const STOPS_TRIED = 4
+
+/** Nobody walks further than this, so it is not worth tracing along streets. */
+const WALKABLE_METERS = 5000
 
 /** The seconds until the night ends, or null by day. */
 const nightLeftAt = (atSec: number) => {
@@ -41,17 +45,26 @@ export const lastServiceNote = (planning: Planning, found: Journey[]): PlanNote 
   const startSec = startSecOf(planning)
   const { alightedSec } = reachFrom(searchOf(planning), startSec, { untilSec: startSec + leftSec })
   const mostMeters = MOST_SHARE_LEFT * metersBetween(origin, destination)
-  const metersLeftOf = (stop: number) =>
-    Math.round(metersBetween(timetable.stops[stop]!, destination))
+  const straightMeters = (stop: number) => metersBetween(timetable.stops[stop]!, destination)
   const reached = timetable.stops
     .filter(
       (stop, index) =>
-        alightedSec[index]! < NEVER && inRegion(stop) && metersLeftOf(index) <= mostMeters,
+        alightedSec[index]! < NEVER && inRegion(stop) && straightMeters(index) <= mostMeters,
     )
     .map(({ station }) => station)
-    .toSorted((a, b) => metersLeftOf(a) - metersLeftOf(b))
+  const nearest = [...new Set(reached)]
+    .map((station) => ({ station, meters: straightMeters(station) }))
+    .toSorted((a, b) => a.meters - b.meters)
+    .slice(0, STOPS_TRIED)
+    .map(({ station, meters }) => {
+      const streets = meters <= WALKABLE_METERS ? planning.walkNetwork.streets : null
+      return {
+        station,
+        meters: walkBetween(streets, timetable.stops[station]!, destination).meters,
+      }
+    })
 
-  for (const station of [...new Set(reached)].slice(0, STOPS_TRIED)) {
+  for (const { station, meters } of nearest.toSorted((a, b) => a.meters - b.meters)) {
     const [first] = firstJourneys(
       { ...planning, egress: walksAtStation(timetable, station) },
       leftSec,
@@ -60,7 +73,7 @@ export const lastServiceNote = (planning: Planning, found: Journey[]): PlanNote 
     return {
       kind: 'last_service',
       ...noteOf(planning, first),
-      metersLeft: metersLeftOf(station),
+      metersLeft: meters,
       replan: { destination: placeOfStop(timetable, station) },
     }
   }

@@ -1,5 +1,6 @@
 import { metersBetween } from '@halfpast/contract/geo'
 import type { PlanNote } from '@halfpast/contract/plan'
+import { filterAllows } from '@halfpast/contract/ranking'
 import { HOUR_SEC } from '@halfpast/contract/time'
 
 import { comingRuns } from '../../rides/coming'
@@ -9,7 +10,7 @@ import type { Timetable } from '../../timetable/timetable'
 import { derived } from '../../util/derived'
 import { walksAtStation } from '../ends'
 import type { Journey } from '../journey'
-import { type Planning, usableWalks } from '../planning'
+import { type Planning, sinceAsked, usableWalks } from '../planning'
 import { firstJourneys } from '../sensible'
 import { noteOf, placeOfStop } from './note'
 
@@ -19,15 +20,22 @@ const WALKS_OF = { origin: 'access', destination: 'egress' } as const
 /** A rider with no trip in this time might ask for a lift, to one that is over within it. */
 const SOON_SEC = 3 * HOUR_SEC
 
+/** A longer lift than this must be under half the trip. */
+const SHORT_LIFT_METERS = 5000
+
+/** Railway stations, and bus interchanges. */
 const stationsOf = derived((timetable: Timetable) =>
-  riderStops(timetable).filter(({ mode }) => mode === 'train'),
+  riderStops(timetable).filter(
+    ({ mode, members }) => mode === 'train' || (mode === 'bus' && members.length > 1),
+  ),
 )
 
-/** The nearest from which trains leave around the query's time, which a closed line's do not. */
+/** The nearest that the filter allows and that has departures around the query's time, as a closed line's have not. */
 const stationNear = (planning: Planning, end: End) => {
   const { timetable, atSec, arriveBy } = planning
   const fromSec = arriveBy ? atSec - SOON_SEC : atSec
   return stationsOf(timetable)
+    .filter(({ mode }) => filterAllows(planning.modeFilter, mode))
     .map((stop) => ({
       end,
       station: stop.station,
@@ -45,10 +53,11 @@ const drivenAt = (planning: Planning, ends: End[]): PlanNote | undefined => {
   const { timetable, origin, destination } = planning
   const drives = ends.flatMap((end) => stationNear(planning, end) ?? [])
   const drivenMeters = drives.reduce((sum, { meters }) => sum + meters, 0)
-  if (drives.length < ends.length || drivenMeters >= metersBetween(origin, destination))
-    return undefined
+  const tripMeters = metersBetween(origin, destination)
+  const mostMeters = Math.min(tripMeters, Math.max(SHORT_LIFT_METERS * ends.length, tripMeters / 2))
+  if (drives.length < ends.length || drivenMeters >= mostMeters) return undefined
 
-  const driven = { ...planning }
+  const driven = { ...planning, directMeters: null }
   for (const { end, station } of drives) driven[WALKS_OF[end]] = walksAtStation(timetable, station)
   const [first] = firstJourneys(driven, SOON_SEC)
   return (
@@ -65,13 +74,7 @@ const drivenAt = (planning: Planning, ends: End[]): PlanNote | undefined => {
 
 /** Tries a lift at the ends that have no stop within a walk, and else at one end and then the other. */
 export const nearestStationNote = (planning: Planning, found: Journey[]) => {
-  const { atSec, arriveBy } = planning
-  if (
-    found.some(
-      (journey) => Math.abs((arriveBy ? journey.arriveSec : journey.departSec) - atSec) <= SOON_SEC,
-    )
-  )
-    return undefined
+  if (found.some((journey) => sinceAsked(planning, journey).departSec <= SOON_SEC)) return undefined
   const stopless = (['origin', 'destination'] as const).filter(
     (end) => usableWalks(planning, planning[WALKS_OF[end]]).length === 0,
   )

@@ -18,6 +18,7 @@ export const noteOf = (
     fromName: timetable.stops[stopOfRide(timetable, ride, ride.board)]!.name,
     startAt: isoFromSec(ride.times.departures[ride.board]!),
   },
+  departAt: isoFromSec(journey.departSec),
   arriveAt: isoFromSec(journey.arriveSec),
 })
 

@@ -1,6 +1,8 @@
+import { walkSeconds } from '@halfpast/contract/walk'
+
 import type { Answer } from '../answers'
 import { periodAround } from '../period/period'
-import { usableWalks } from '../planning'
+import { sinceAsked, usableWalks } from '../planning'
 import { cancelledNote } from './cancelled'
 import { lastServiceNote } from './lastService'
 import { nearestStationNote } from './nearestStation'
@@ -17,7 +19,17 @@ export const notesOn = ({ planning: answered, worthwhile }: Answer) => {
     cancelledNote(planning, worthwhile),
     justLateNote(planning, worthwhile) ??
       (isServed ? lastServiceNote(planning, worthwhile) : undefined) ??
-      (planning.modeFilter === 'bus' ? undefined : nearestStationNote(planning, worthwhile)),
+      nearestStationNote(planning, worthwhile) ??
     nextMorningNote(planning, worthwhile),
   ].filter((note) => note !== undefined)
+}
+
+/** The metres of a walk all the way that is too long to offer, when it beats every option on time. */
+export const longWalkOf = ({ planning, worthwhile }: Answer) => {
+  const { longWalkMeters } = planning
+  if (longWalkMeters === null) return null
+  const isSoonest = worthwhile.every(
+    (option) => sinceAsked(planning, option).arriveSec > walkSeconds(longWalkMeters),
+  )
+  return isSoonest ? longWalkMeters : null
 }

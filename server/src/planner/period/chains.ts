@@ -34,6 +34,17 @@ export const departureAt = (run: ChainRun, call: number) =>
 
 export const lastCallOf = (run: ChainRun) => run.boardStops.length - 1
 
+/** The position of a chain's first connection, from one on, that lets riders off at a stop. */
+export const positionOfArrival = ({ runs }: Chain, stop: number, fromPosition: number) => {
+  let start = 0
+  for (const run of runs) {
+    const call = run.alightStops.indexOf(stop, Math.max(0, fromPosition - start) + 1)
+    if (call > 0) return start + call - 1
+    start += lastCallOf(run)
+  }
+  return null
+}
+
 const endSecOf = (run: ChainRun) => arrivalAt(run, lastCallOf(run))
 
 const chainOf = (mode: number, runs: ChainRun[]): Chain => ({

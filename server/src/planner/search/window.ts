@@ -1,7 +1,7 @@
 import { withBounds } from './bounds'
 import type { Path } from './labels'
 import { paretoSet } from './pareto'
-import { reachFrom } from './reach'
+import { type Reach, reachFrom } from './reach'
 import { MAX_HEAD_START_SEC, MAX_JOURNEY_SEC, NEVER, type Span } from './rules'
 import type { Search } from './schedule'
 import { fastestAmong, startsFrom } from './starts'
@@ -28,6 +28,17 @@ type WindowResult = {
 /** A window is not stretched across a gap in the service that is longer than this. */
 const GAP_SEC = 3600
 
+/** The times of the first journey to arrive, unless it is too long. */
+const firstOf = (search: Search, reach: Reach, { fromSec, lengthSec }: Window) => {
+  const { arriveSec } = reach
+  const departSec = Math.max(fromSec, arriveSec - MAX_JOURNEY_SEC)
+  // Where its departure would move neither end of the window, a scan is saved.
+  if (lengthSec === 0 && arriveSec - fromSec <= MAX_HEAD_START_SEC) return { departSec, arriveSec }
+  return withBounds(search, reach, { departSec, arriveSec }, (bounds) =>
+    fastestAmong(startsFrom(bounds, departSec)).at(0),
+  )
+}
+
 /** The last arrival of interest for anyone who leaves in the window. */
 const deadlineOf = (search: Search, first: Span, { lengthSec, lastArrival }: Window) => {
   if (lengthSec === 0) return lastArrival(first)
@@ -43,18 +54,12 @@ export const searchWindow = (search: Search, window: Window): WindowResult | nul
   if (search.access.length === 0 || search.egress.length === 0) return null
   const reach = reachFrom(search, window.fromSec, {
     untilSec: window.untilSec,
-    beyondSec: window.lengthSec,
+    beyondSec: window.lengthSec >> 1,
   })
   if (reach.arriveSec === NEVER || reach.arriveSec > window.untilSec) return null
 
-  const lastChanceSec = Math.max(window.fromSec, reach.arriveSec - MAX_JOURNEY_SEC)
-  const [first] = withBounds(
-    search,
-    reach,
-    { departSec: lastChanceSec, arriveSec: reach.arriveSec },
-    (bounds) => fastestAmong(startsFrom(bounds, lastChanceSec)),
-  )
-  if (!first) return { paths: [], fastest: [], coveredSec: lastChanceSec }
+  const first = firstOf(search, reach, window)
+  if (!first) return { paths: [], fastest: [], coveredSec: reach.arriveSec - MAX_JOURNEY_SEC }
 
   const fromSec = Math.max(window.fromSec, first.departSec - MAX_HEAD_START_SEC)
   const deadlineSec = deadlineOf(search, first, window)
