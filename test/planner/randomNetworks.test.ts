@@ -49,7 +49,7 @@ test('the search agrees with the reference on random networks with random delays
       const offered = [...sensibleJourneys(planning)].flat()
       const found = [
         ...offered.filter(({ stages }) => stages.length === 0),
-        ...searchedWithin(planning),
+        ...searchedWithin(planning, 6 * 3600),
       ]
       expect(textsOf(found), where).toEqual(textsOf(expected))
       expect(textsOf(expected), where).toEqual(expect.arrayContaining(textsOf(offered)))

@@ -34,7 +34,7 @@ export const usableWalks = ({ timetable, modeFilter }: Planning, walks: EndWalk[
   return walks.filter(({ stop }) => stopModes[stop]! & modes)
 }
 
-export const searchOf = (planning: Planning): Search => {
+export const searchOf = derived((planning: Planning): Search => {
   const { period, arriveBy, access, egress } = planning
   return {
     schedule: arriveBy ? period.mirrored : period.forward,
@@ -42,7 +42,7 @@ export const searchOf = (planning: Planning): Search => {
     egress: usableWalks(planning, arriveBy ? access : egress),
     modes: modesOf(planning.modeFilter),
   }
-}
+})
 
 /** The query's time as its search counts it. `| 0` keeps floats out of the search. */
 export const startSecOf = ({ period, arriveBy, atSec }: Planning) => {

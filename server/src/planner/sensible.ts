@@ -7,19 +7,11 @@ import type { Path } from './search/labels'
 import { latestSensibleArrival, NEVER } from './search/rules'
 import { searchWindow, type Window } from './search/window'
 
-/** Less walking and Fewer transfers compare options that leave within this of the earliest to arrive. */
-export const COMPARISON_WINDOW_SEC = 30 * 60
+/** The slack of the first window, which holds the options that priorities compare. */
+const WIDE_SEC = 60 * 60
 
-type WindowKind = Pick<Window, 'lengthSec' | 'lastArrival'>
-
-/** Every sensible journey that could be compared with the first to arrive. */
-export const WIDE: WindowKind = {
-  lengthSec: COMPARISON_WINDOW_SEC,
-  lastArrival: latestSensibleArrival,
-}
-
-/** The first journey to arrive, and easier ones soon after it. It takes a fifth of the time to search. */
-const NARROW: WindowKind = { lengthSec: 0, lastArrival: ({ arriveSec }) => arriveSec + 10 * 60 }
+/** The slack of later ones, which need only find the next departure and easier ones soon after it. */
+const NARROW_SEC = 10 * 60
 
 /** Each window moves past at least one departure, so this many find five on the thinnest service. */
 const MAX_WINDOWS = 12
@@ -38,7 +30,7 @@ const walkLeavingAt = ({ directMeters }: Planning, departSec: number): Path | nu
         stretches: [],
       }
 
-/** The sensible journeys of one window, in the times of the search. Null when there is no way. */
+/** The sensible journeys of one window. Null when there is no way. */
 export const sensibleIn = (planning: Planning, window: Window) => {
   const found = searchWindow(searchOf(planning), window)
   if (!found) return null
@@ -51,16 +43,29 @@ export const sensibleIn = (planning: Planning, window: Window) => {
     const fastest = walk && walk.arriveSec < ride.arriveSec ? walk : ride
     return path.arriveSec <= latestSensibleArrival(fastest)
   }
+  const { fastest } = found
+  const done = fastest.findLast(
+    ({ arriveSec }) =>
+      arriveSec <= fastest[0]!.arriveSec + Math.max(0, window.slackSec - NARROW_SEC),
+  )
   return {
     journeys: found.paths.filter(isSensible).map((path) => journeyOf(planning, path)),
-    coveredSec: found.coveredSec,
+    /** Where the next window starts. */
+    nextSec: (done?.departSec ?? found.fromSec) + 1,
   }
 }
+
+const windowOf = (fromSec: number, untilSec: number, slackSec: number): Window => ({
+  fromSec,
+  untilSec,
+  slackSec,
+  lastArrival: latestSensibleArrival,
+})
 
 /** The first journey to arrive and easier ones soon after it, if it ends within some time of the query's. */
 export const firstJourneys = (planning: Planning, withinSec: number) => {
   const fromSec = startSecOf(planning)
-  const found = sensibleIn(planning, { ...NARROW, fromSec, untilSec: fromSec + withinSec })
+  const found = sensibleIn(planning, windowOf(fromSec, fromSec + withinSec, NARROW_SEC))
   return byArrival(planning, found?.journeys ?? [])
 }
 
@@ -71,7 +76,7 @@ const byArrival = (planning: Planning, journeys: Journey[]) =>
   })
 
 /**
- * Gives first the walk all the way and every sensible journey of the comparison window, and then,
+ * Gives first the walk all the way and every sensible journey within an hour of the first, and then,
  * each time that more are wanted, the next ones to arrive. A journey may be given twice.
  */
 export function* sensibleJourneys(planning: Planning): Generator<Journey[]> {
@@ -79,16 +84,16 @@ export function* sensibleJourneys(planning: Planning): Generator<Journey[]> {
   const walk = walkLeavingAt(planning, fromSec)
   const untilSec = walk ? walk.arriveSec + WALKER_PATIENCE_SEC : NEVER
   let batch = walk ? [journeyOf(planning, walk)] : []
-  let kind = WIDE
+  let slackSec = WIDE_SEC
 
   for (let count = 0; count < MAX_WINDOWS; count++) {
-    const found = sensibleIn(planning, { ...kind, fromSec, untilSec })
+    const found = sensibleIn(planning, windowOf(fromSec, untilSec, slackSec))
     if (!found) break
-    fromSec = found.coveredSec + 1
+    fromSec = found.nextSec
     if (found.journeys.length === 0) continue
     yield [...batch, ...found.journeys]
     batch = []
-    kind = NARROW
+    slackSec = NARROW_SEC
   }
   if (batch.length > 0) yield batch
 }

@@ -5,7 +5,7 @@ import { changeAfter } from '../changes'
 import { type Journey, type Stage, stageOf } from '../journey'
 import { publicStopsOf } from '../period/chains'
 import type { Planning } from '../planning'
-import { NO_STOP } from '../search/schedule'
+import { NO_STOP } from '../search/rules'
 import { stagesLike } from '../ways'
 import { callsOf, doublesBack } from './doublesBack'
 

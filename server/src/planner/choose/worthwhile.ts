@@ -4,8 +4,10 @@ import { walkSeconds } from '@halfpast/contract/walk'
 import type { Planning } from '../planning'
 import { criteriaOf, dominates } from '../search/criteria'
 import type { Span } from '../search/rules'
-import { COMPARISON_WINDOW_SEC } from '../sensible'
 import type { Option, Rejection } from './option'
+
+/** Less walking and Fewer transfers compare options that leave within this of the earliest to arrive. */
+const COMPARISON_WINDOW_SEC = 30 * 60
 
 /** Doubling back must arrive this much sooner than any straight option that leaves about as late. */
 const DOUBLING_BACK_GAIN_SEC = 5 * 60

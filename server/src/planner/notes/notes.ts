@@ -20,7 +20,7 @@ export const notesOn = ({ planning: answered, worthwhile }: Answer) => {
     justLateNote(planning, worthwhile) ??
       (isServed ? lastServiceNote(planning, worthwhile) : undefined) ??
       nearestStationNote(planning, worthwhile) ??
-    nextMorningNote(planning, worthwhile),
+      nextMorningNote(planning, worthwhile),
   ].filter((note) => note !== undefined)
 }
 

@@ -7,8 +7,7 @@ import { runsThrough } from '../../timetable/through'
 import type { Timetable } from '../../timetable/timetable'
 import { nextTripInBlock, patternOfTrip, routeOfTrip } from '../../timetable/trips'
 import { derived } from '../../util/derived'
-import type { Span } from '../search/rules'
-import { NO_STOP } from '../search/schedule'
+import { NO_STOP, type Span } from '../search/rules'
 
 /** A run as the search needs it. It reaches a call at `shiftSec + arrivals[firstTime + call]`. */
 export type ChainRun = Run & {

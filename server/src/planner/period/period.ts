@@ -20,6 +20,7 @@ const LEAD_SEC = 3600
 const REMEMBERED_PERIODS = 3
 /** A busy hour takes about half a megabyte on Adelaide's timetable. */
 const REMEMBERED_HOURS = 64
+const HOURS_AT_HAND = 4
 
 /** Two service days, and the night that runs into the first, ready to search in both directions. */
 export type Period = {
@@ -95,8 +96,12 @@ const livePeriodOf = (transit: TransitData, { runs }: LiveSnapshot, firstDate: s
       const span = spanOfHour(hour, mirrored)
       return changed.some((chain) => overlap(chain, span)) ? packHour(chains, hour, mirrored) : null
     }, REMEMBERED_HOURS)
-    return (hour) =>
-      liveHour(hour) ?? scheduledHoursOf(transit.timetable)([firstDate, hour, mirrored].join())
+    // A scan asks for the same hour many times over.
+    return memoize(
+      (hour: number) =>
+        liveHour(hour) ?? scheduledHoursOf(transit.timetable)([firstDate, hour, mirrored].join()),
+      HOURS_AT_HAND,
+    )
   })
   return { firstDate, zeroSec, chains, ...schedules }
 }

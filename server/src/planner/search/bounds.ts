@@ -19,13 +19,15 @@ import {
   WAITING,
 } from './links'
 import type { Reach } from './reach'
-import { addRecent, RECENT_BOUND, RECENT_PER_STOP, recentFrom } from './recent'
-import { NEVER, type Span } from './rules'
-import { egressByStop, NO_STOP, type Range, rangesBetween, type Search } from './schedule'
+import { addRecent, fillRecent, RECENT_BOUND, RECENT_PER_STOP, recentFrom } from './recent'
+import { MAX_JOURNEY_SEC, NEVER, NO_STOP } from './rules'
+import { egressByStop, type Range, rangeAt, type Search } from './schedule'
 
 /** The links of one search, each with the best that can be hoped for from it. */
 export type Bounds = {
   search: Search
+  /** No link leaves before this. */
+  fromSec: number
   deadlineSec: number
   links: Int32Array
   lastLink: number
@@ -119,43 +121,69 @@ const scanBackward = (bounds: Bounds, reach: Reach, { connections, first, end }:
 /** These take longer to allocate than to fill, so each search hands them on to the next. */
 const spareTables: Pick<Bounds, 'links' | 'recent'>[] = []
 
+/** What is new in a table is `NEVER`. */
 const withRoom = (table: Int32Array | undefined, length: number) => {
   if (table && table.length >= length) return table
-  const larger = new Int32Array(length)
+  const larger = new Int32Array(Math.max(length, 2 * (table?.length ?? 0))).fill(NEVER)
   larger.set(table ?? [])
   return larger
 }
 
+/** The latest departure found so far that makes the earliest arrival, or `-NEVER`. */
+const departureOfFirst = ({ search, links, firstAtStop }: Bounds, { arriveSec }: Reach) => {
+  let departSec = -NEVER
+  for (const { stop, seconds } of search.access) {
+    let link = firstAtStop[stop]!
+    for (; boundAt(links, link + WAITING).arriveSec <= arriveSec; link = links[link + LATER]!)
+      departSec = Math.max(departSec, links[link + DEPART_SEC]! - seconds)
+  }
+  return departSec
+}
+
 /**
- * Scans backward through a span of time, over the connections that are within reach, and lends
- * the bounds to `read`. They are not valid after it returns.
+ * Scans backward over the connections that are within reach, from `slackSec` after the first
+ * journey arrives to as long before it leaves, and lends the bounds to `read`. They are not valid
+ * after it returns.
  */
 export const withBounds = <Result>(
   search: Search,
   reach: Reach,
-  { departSec: fromSec, arriveSec: deadlineSec }: Span,
+  { fromSec, slackSec }: { fromSec: number; slackSec: number },
   read: (bounds: Bounds) => Result,
 ) => {
-  const { stopCount, chainMode } = search.schedule
+  const { schedule } = search
+  const { stopCount } = schedule
   const spare = spareTables.pop()
+  const deadlineSec = reach.arriveSec + slackSec
   const bounds: Bounds = {
     search,
+    fromSec: Math.max(fromSec, reach.arriveSec - MAX_JOURNEY_SEC),
     deadlineSec,
-    links: withRoom(spare?.links, ROW_LENGTH).fill(NEVER, NO_LINK, ROW_LENGTH),
+    links: withRoom(spare?.links, ROW_LENGTH),
     lastLink: NO_LINK,
-    recent: withRoom(spare?.recent, stopCount * RECENT_PER_STOP).fill(NEVER),
+    recent: withRoom(spare?.recent, stopCount * RECENT_PER_STOP),
     firstAtStop: new Int32Array(stopCount),
-    firstOfChain: new Int32Array(chainMode.length),
+    firstOfChain: new Int32Array(schedule.chainMode.length),
     lastAlightSec: new Int32Array(stopCount).fill(-NEVER),
   }
   for (const { stop, seconds } of search.egress) bounds.lastAlightSec[stop] = deadlineSec - seconds
 
-  for (const range of [...rangesBetween(search.schedule, fromSec, deadlineSec)].toReversed()) {
+  for (
+    let sec = Math.min(deadlineSec, schedule.lastSec);
+    sec >= Math.max(bounds.fromSec, schedule.firstSec);
+  ) {
+    const range = rangeAt(schedule, sec, bounds.fromSec, sec)
     const rows = 1 + range.end - range.first
     bounds.links = withRoom(bounds.links, bounds.lastLink + rows * ROW_LENGTH)
     scanBackward(bounds, reach, range)
+    bounds.fromSec = Math.max(bounds.fromSec, departureOfFirst(bounds, reach) - slackSec)
+    sec = range.fromSec - 1
   }
   const result = read(bounds)
-  spareTables.push({ links: bounds.links, recent: bounds.recent })
+
+  const { links, recent, firstAtStop } = bounds
+  for (let stop = 0; stop < stopCount; stop++)
+    if (firstAtStop[stop] !== NO_LINK) fillRecent(recent, stop, NEVER)
+  spareTables.push({ links, recent })
   return result
 }

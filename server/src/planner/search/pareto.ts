@@ -18,8 +18,8 @@ import {
   TO_STOP,
   WAITING,
 } from './links'
-import { MAX_CHANGE_WAIT_SEC, MAX_TRANSFERS } from './rules'
-import { egressByStop, NO_STOP } from './schedule'
+import { MAX_CHANGE_WAIT_SEC, MAX_TRANSFERS, NO_STOP } from './rules'
+import { egressByStop } from './schedule'
 import type { Start } from './starts'
 
 /**

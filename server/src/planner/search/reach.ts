@@ -1,18 +1,12 @@
-import { NEVER } from './rules'
-import {
-  egressByStop,
-  type EndWalk,
-  NO_STOP,
-  type Range,
-  rangesBetween,
-  type Search,
-} from './schedule'
+import { least } from './links'
+import { NEVER, NO_STOP } from './rules'
+import { egressByStop, type EndWalk, type Range, rangesBetween, type Search } from './schedule'
 
 /** How early a rider can be anywhere, with any number of changes. What is out of reach has `NEVER`. */
 export type Reach = {
   /** At the destination. */
   arriveSec: number
-  /** Nothing that leaves after this was looked at. */
+  /** Everything that leaves by this time was looked at. */
   untilSec: number
   /** For each chain, a time before which the rider cannot be on it. */
   boardedSec: Int32Array
@@ -32,7 +26,7 @@ const scan = (
   const { boardedSec, alightedSec, readySec } = reach
   const { departSec, arriveSec, fromStop, toStop, chain: chains } = connections
   const { first: firstChange, toStop: changeStop, seconds: changeSec } = changes
-  for (let index = first; index < end && departSec[index]! <= reach.untilSec; index++) {
+  for (let index = first; index < end; index++) {
     const chain = chains[index]!
     if (boardedSec[chain] === NEVER) {
       const from = fromStop[index]!
@@ -53,7 +47,7 @@ const scan = (
     }
     for (let change = firstChange[stop]!, last = firstChange[stop + 1]!; change < last; change++) {
       const next = changeStop[change]!
-      if (sec + changeSec[change]! < readySec[next]!) readySec[next] = sec + changeSec[change]!
+      readySec[next] = least(readySec[next]!, sec + changeSec[change]!)
     }
   }
 }
@@ -81,7 +75,7 @@ export const reachFrom = (
   const egress = egressByStop(search)
   for (const range of rangesBetween(search.schedule, startSec, untilSec)) {
     scan(search, egress, range, reach, beyondSec)
-    if (range.connections.departSec.at(-1)! > reach.untilSec) break
+    if (range.toSec >= reach.untilSec) break
   }
   // What leaves later may be within reach, for all that the scan knows.
   const { boardedSec } = reach

@@ -9,6 +9,11 @@ export const RECENT_PER_STOP = 16
 /** An entry starts with its departure, and this is where its bound lies. */
 export const RECENT_BOUND = 1
 
+export const fillRecent = (recent: Int32Array, stop: number, value: number) => {
+  for (let field = 0; field < RECENT_PER_STOP; field++)
+    recent[stop * RECENT_PER_STOP + field] = value
+}
+
 /** Puts the entry at `links[source]` first at a stop, unless its bound is that of the first already. */
 export const addRecent = (recent: Int32Array, stop: number, links: Int32Array, source: number) => {
   const first = stop * RECENT_PER_STOP

@@ -12,11 +12,11 @@ export const MAX_JOURNEY_SEC = 6 * 3600
 
 const MIN_SLACK_SEC = 30 * 60
 
-/** Nobody leaves more than this before another journey that arrives no later. */
-export const MAX_HEAD_START_SEC = 2 * 3600
-
 /** Later, longer or further than anything real, yet small enough to stay a 32-bit integer in sums. */
 export const NEVER = 2 ** 28
+
+/** Stands for a stop at which nobody may get on, or off. */
+export const NO_STOP = -1
 
 export type Span = { departSec: number; arriveSec: number }
 

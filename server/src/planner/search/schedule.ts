@@ -2,9 +2,6 @@ import { HOUR_SEC } from '@halfpast/contract/time'
 
 import { derived } from '../../util/derived'
 
-/** Stands for a stop at which nobody may get on, or off. */
-export const NO_STOP = -1
-
 /**
  * The connections that leave in one hour, earliest first. A connection is a vehicle's move from
  * one stop to the next.
@@ -59,21 +56,41 @@ export type Search = {
   modes: number
 }
 
-/** The connections `first` up to `end` of one hour. */
-export type Range = { connections: Connections; first: number; end: number }
+/** The connections `first` up to `end` of one hour, which leave from `fromSec` to `toSec`. */
+export type Range = {
+  connections: Connections
+  first: number
+  end: number
+  fromSec: number
+  toSec: number
+}
 
-/** The connections that leave between two times, both included. Each hour is packed when it is reached. */
-export function* rangesBetween(
+/** A scan decides whether to go on only between ranges, so they are short. */
+const RANGE_SEC = 300
+
+/** The range that holds a time, cut to lie between two others. Its hour is packed if it has not been. */
+export const rangeAt = (
   schedule: Schedule,
-  fromSec: number,
-  toSec: number,
-): Generator<Range> {
-  const firstHour = Math.floor(Math.max(fromSec, schedule.firstSec) / HOUR_SEC)
-  for (let hour = firstHour; hour * HOUR_SEC <= Math.min(toSec, schedule.lastSec); hour++) {
-    const connections = schedule.connectionsIn(hour)
-    const firstFrom = (sec: number) =>
-      connections.firstAt[Math.max(0, Math.min(HOUR_SEC, sec - hour * HOUR_SEC))]!
-    yield { connections, first: firstFrom(fromSec), end: firstFrom(toSec + 1) }
+  sec: number,
+  lowSec: number,
+  highSec: number,
+): Range => {
+  const hour = Math.floor(sec / HOUR_SEC)
+  const connections = schedule.connectionsIn(hour)
+  const startSec = Math.floor(sec / RANGE_SEC) * RANGE_SEC
+  const fromSec = Math.max(lowSec, startSec) | 0
+  const toSec = Math.min(highSec, startSec + RANGE_SEC - 1) | 0
+  const first = connections.firstAt[fromSec - hour * HOUR_SEC]!
+  const end = connections.firstAt[toSec + 1 - hour * HOUR_SEC]!
+  return { connections, first, end, fromSec, toSec }
+}
+
+/** The connections that leave between two times, both included. */
+export function* rangesBetween(schedule: Schedule, fromSec: number, toSec: number) {
+  for (let sec = Math.max(fromSec, schedule.firstSec); sec <= Math.min(toSec, schedule.lastSec);) {
+    const range = rangeAt(schedule, sec, sec, toSec)
+    yield range
+    sec = range.toSec + 1
   }
 }
 

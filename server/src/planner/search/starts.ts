@@ -5,8 +5,8 @@ import { NEVER, type Span } from './rules'
 /** A way to begin: leave at `departSec`, walk `meters`, and step onto a link, to arrive at `arriveSec` at best. */
 export type Start = Span & { meters: number; link: number }
 
-/** Every way to begin from `fromSec` on, latest first. */
-export const startsFrom = ({ search, links, firstAtStop }: Bounds, fromSec: number) => {
+/** Every way to begin within the bounds, latest first. */
+export const startsIn = ({ search, links, firstAtStop, fromSec }: Bounds) => {
   const starts: Start[] = []
   for (const { stop, meters, seconds } of search.access) {
     let link = linkFrom(links, firstAtStop[stop]!, fromSec + seconds)
