@@ -1,11 +1,10 @@
-import { isTightChange } from '@halfpast/contract/change'
+import { isTightChange, MAX_CHANGE_WAIT_SEC } from '@halfpast/contract/change'
 import { walkSeconds } from '@halfpast/contract/walk'
 
 import { likelyRange } from '../live/read'
 import type { Ride } from '../rides/ride'
 import type { Journey, Stage } from './journey'
 import type { Planning } from './planning'
-import { MAX_CHANGE_WAIT_SEC } from './search/rules'
 import type { Changes } from './search/schedule'
 import { stagesLike } from './ways'
 

@@ -22,7 +22,7 @@ export type Ends = {
 /** A place that names a stop further from it than this was saved before the stop moved. */
 const AT_STOP_METERS = 300
 
-const LONG_WALK_METERS = 2500
+const LONG_WALK_METERS = 3500
 
 const endWalkOf = (stop: number, meters: number): EndWalk => ({
   stop,

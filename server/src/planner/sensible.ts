@@ -8,7 +8,7 @@ import { latestSensibleArrival, NEVER } from './search/rules'
 import { searchWindow, type Window } from './search/window'
 
 /** The slack of the first window, which holds the options that priorities compare. */
-const WIDE_SEC = 60 * 60
+const WIDE_SEC = 45 * 60
 
 /** The slack of later ones, which need only find the next departure and easier ones soon after it. */
 const NARROW_SEC = 10 * 60
@@ -76,7 +76,7 @@ const byArrival = (planning: Planning, journeys: Journey[]) =>
   })
 
 /**
- * Gives first the walk all the way and every sensible journey within an hour of the first, and then,
+ * Gives first the walk all the way and every sensible journey within 45 minutes of the first, and then,
  * each time that more are wanted, the next ones to arrive. A journey may be given twice.
  */
 export function* sensibleJourneys(planning: Planning): Generator<Journey[]> {

@@ -1,3 +1,4 @@
+import { CHANGE_MARGIN_SEC } from '@halfpast/contract/change'
 import { walkSeconds } from '@halfpast/contract/walk'
 
 import type { StreetGraph } from '../streets/graph'
@@ -6,7 +7,7 @@ import { changeSeconds } from '../timetable/changes'
 import { isServed } from '../timetable/stops'
 import type { Timetable } from '../timetable/timetable'
 import { sharedCopy } from '../workers/shared'
-import { CHANGE_MARGIN_SEC, MAX_CHANGE_METERS, NEVER } from './search/rules'
+import { MAX_CHANGE_METERS, NEVER } from './search/rules'
 import type { Changes } from './search/schedule'
 
 /** A timetable, and the walks that the planner derives once from it and the streets. */

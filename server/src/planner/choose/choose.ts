@@ -32,11 +32,16 @@ const keyOf = ({ departSec, arriveSec, transfers, meters }: Journey) =>
 
 /** Searches further and further ahead until the lists are full. */
 export const choose = (planning: Planning): Choice => {
+  const seen = new Set<string>()
+  // Two journeys may settle into one option.
   const options = new Map<string, Option>()
   let choice = choiceAmong(planning, [])
   for (const journeys of sensibleJourneys(planning)) {
-    for (const journey of journeys)
-      if (!options.has(keyOf(journey))) options.set(keyOf(journey), optionOf(planning, journey))
+    for (const journey of journeys.filter((each) => !seen.has(keyOf(each)))) {
+      seen.add(keyOf(journey))
+      const option = optionOf(planning, journey)
+      options.set(option.id, option)
+    }
     choice = choiceAmong(planning, [...options.values()])
     if (isComplete(choice)) break
   }

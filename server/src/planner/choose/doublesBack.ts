@@ -9,10 +9,10 @@ import { type Journey, type Stage, stopOfRide } from '../journey'
 import type { Planning } from '../planning'
 
 /** A journey has left a place when it is this far away. */
-const LEAVES_METERS = 800
+const LEAVES_METERS = 1000
 
 /** How near it must come again to be back, given how far away it has been. */
-const backWithin = (furthestMeters: number) => Math.min(1000, 0.3 * furthestMeters)
+const backWithin = (furthestMeters: number) => Math.min(800, 0.2 * furthestMeters)
 
 /** Every call of a stage, both ends included, with the index of its ride. */
 export const callsOf = ({ timetable }: Planning, { rides }: Stage) => {

@@ -5,9 +5,10 @@ import type { Planning } from '../planning'
 import { isSameStage, isSameWay } from '../ways'
 import type { Option, Rejection } from './option'
 import {
+  canStandIn,
   firstToArrive,
-  savesBoardings,
-  savesWalkingOrTime,
+  gainsTooLittle,
+  savesTime,
   weightOf,
   type Worthwhile,
 } from './worthwhile'
@@ -22,14 +23,24 @@ const paysTooMuch = (option: Option, other: Option) =>
   weightOf(option) + Math.max(0, option.faced.departSec - other.faced.departSec) > weightOf(other)
 
 /** What a rider with another priority would give to be spared one boarding. */
-const FAIR_FOR_A_BOARDING_SEC = 15 * 60
+const FAIR_FOR_A_BOARDING_SEC = 20 * 60
+
+/** What such a rider would walk to be spared one. */
+const FAIR_FOR_A_BOARDING_METERS = 400
 
 const onlySavesATransfer = (option: Option, other: Option) =>
   option.stages.length > 0 &&
   option.stages.length < other.stages.length &&
   option.cost > other.cost &&
-  !savesBoardings(option, other, FAIR_FOR_A_BOARDING_SEC) &&
-  !savesWalkingOrTime(option, other)
+  gainsTooLittle(option, other, FAIR_FOR_A_BOARDING_SEC)
+
+const changesToSaveAShortWalk = (option: Option, other: Option) =>
+  option.stages.length > other.stages.length &&
+  option.meters >
+    other.meters - (option.stages.length - other.stages.length) * FAIR_FOR_A_BOARDING_METERS &&
+  option.cost > other.cost &&
+  canStandIn(option, other) &&
+  !savesTime(option, other)
 
 /** Why a priority does not list a worthwhile option, whatever room there is. */
 const objectionTo = (
@@ -53,11 +64,14 @@ const objectionTo = (
         'too_early',
         arriveBy ? worthwhile.slice(0, 1) : [],
         (a, b) => a.arriveSec < b.arriveSec - TOO_EARLY_SEC,
-      ) ?? lost('only_saves_a_transfer', worthwhile, onlySavesATransfer)
+      ) ??
+      lost('only_saves_a_transfer', worthwhile, onlySavesATransfer) ??
+      lost('saves_too_little_walking', worthwhile, changesToSaveAShortWalk)
     )
   }
   if (!compared.includes(option)) return { option, rule: 'outside_window' }
-  if (priority === 'fewer_transfers') return undefined
+  if (priority === 'fewer_transfers')
+    return lost('saves_too_little_walking', compared, changesToSaveAShortWalk)
   return (
     lost('saves_too_little_walking', compared, paysTooMuch) ??
     lost('only_saves_a_transfer', compared, onlySavesATransfer)
@@ -68,9 +82,11 @@ const shareAVehicle = ({ main: a }: Option, { main: b }: Option) =>
   a === b || a?.runs.some((run) => b?.runs.includes(run)) === true
 
 /** Each main vehicle once, in the form that suits the priority, with the best first. */
-const formsOf = (priority: Priority, options: Option[]): Option[] => {
+const formsOf = (priority: Priority, options: Option[], first?: Option): Option[] => {
   const best =
-    priority === 'fastest' ? firstToArrive(options) : options.toSorted(ORDER[priority])[0]
+    priority === 'fastest'
+      ? (first ?? firstToArrive(options))
+      : options.toSorted(ORDER[priority])[0]
   if (!best) return []
   return [
     best,
@@ -106,7 +122,11 @@ export const listOf = (planning: Planning, priority: Priority, among: Worthwhile
     objectionTo(planning, priority, among, option),
   )
   const eligible = among.worthwhile.filter((_, index) => !objections[index])
-  const forms = formsOf(priority, eligible)
+  const forms = formsOf(
+    priority,
+    eligible,
+    eligible.find((option) => option === among.first),
+  )
 
   // The priority's own best and the recommended option always have places.
   const list = [...new Set([...forms.slice(0, 1), ...eligible.slice(0, 1)])]

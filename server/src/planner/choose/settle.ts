@@ -12,6 +12,9 @@ import { callsOf, doublesBack } from './doublesBack'
 /** A rider walks this much further to change where two vehicles meet, rather than ride on and back. */
 const STRAIGHTER_METERS = 300
 
+/** Riding on and back for less than this, as into an interchange, is just part of changing. */
+const SHORT_SPUR_SEC = 5 * 60
+
 const canChange = ({ changes }: Planning, before: Stage, after: Stage) => {
   const { readySec, lastSec } = changeAfter(changes, before, after.from)
   return readySec <= after.departSec && after.departSec <= lastSec
@@ -56,7 +59,7 @@ const otherChanges = (planning: Planning, before: Stage, after: Stage) => {
   })
 }
 
-/** The same vehicles, with a change moved so that the rider does not double back. Null if none can be. */
+/** The same vehicles, with a change moved so that the rider does not double back. If any can be. */
 const straightened = (planning: Planning, journey: Journey) => {
   const { stages } = journey
   const metersOf = (before: Stage, after: Stage) =>
@@ -74,8 +77,12 @@ const straightened = (planning: Planning, journey: Journey) => {
     .find((other) => !doublesBack(planning, other))
 }
 
+const aboardSec = ({ stages }: Journey) =>
+  stages.reduce((sec, stage) => sec + stage.arriveSec - stage.departSec, 0)
+
 export const settle = (planning: Planning, found: Journey) => {
   const journey = onFirstVehicles(planning, found)
   const straight = doublesBack(planning, journey) ? straightened(planning, journey) : journey
-  return { ...(straight ?? journey), doublesBack: !straight }
+  const isShorter = straight && aboardSec(straight) <= aboardSec(journey) - SHORT_SPUR_SEC
+  return { ...(isShorter ? straight : journey), doublesBack: !straight }
 }

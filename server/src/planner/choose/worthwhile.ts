@@ -59,29 +59,43 @@ const doublesBackInVain = (option: Option, other: Option) =>
   spanBeside(option, other).arriveSec < option.faced.arriveSec + DOUBLING_BACK_GAIN_SEC &&
   spanBeside(option, other).departSec >= option.faced.departSec - ABOUT_AS_LATE_SEC
 
+/** A rider who is ready for one option may have missed another that leaves more than this before it. */
+const READY_EARLY_SEC = 5 * 60
+
+export const canStandIn = (option: Option, other: Option) =>
+  spanBeside(option, other).departSec >= option.faced.departSec - READY_EARLY_SEC
+
 /** What a rider who hates changing would give to be spared one boarding. */
 const MOST_FOR_A_BOARDING_SEC = 45 * 60
 
 /** Whether an option has fewer boardings than another, for at most so much more effort each. */
-export const savesBoardings = (option: Option, other: Option, mostSec: number) => {
+const savesBoardings = (option: Option, other: Option, mostSec: number) => {
   const saved = other.stages.length - option.stages.length
   return saved > 0 && option.effort - other.effort <= saved * mostSec
 }
 
-/** Whether some rider would take an option over another to walk less, or to save time. */
-export const savesWalkingOrTime = (option: Option, other: Option) => {
-  const extraMeters = option.meters - other.meters
-  if (extraMeters <= -NOTABLE_WALK_METERS && weightOf(option) <= weightOf(other)) return true
+/** Whether a rider who hates walking would take an option over another. */
+const savesWalking = (option: Option, other: Option) =>
+  option.meters <= other.meters - NOTABLE_WALK_METERS && weightOf(option) <= weightOf(other)
 
+/** Whether a rider in a hurry would take an option over another, to leave later or arrive sooner. */
+export const savesTime = (option: Option, other: Option) => {
   const { departSec, arriveSec } = spanBeside(option, other)
   const worth = (sec: number) => (sec > 0 ? sec : sec * HURRIED_LOSS)
   return (
     worth(option.faced.departSec - departSec) + worth(arriveSec - option.faced.arriveSec) >=
     SAME_TIME_SEC +
       (option.stages.length - other.stages.length) * HURRIED_BOARDING_SEC +
-      Math.max(0, extraMeters) * HURRIED_METER_SEC
+      Math.max(0, option.meters - other.meters) * HURRIED_METER_SEC
   )
 }
+
+/** No rider would take it over the other, who gives at most `boardingSec` to be spared a boarding. */
+export const gainsTooLittle = (option: Option, other: Option, boardingSec: number) =>
+  canStandIn(option, other) &&
+  !savesBoardings(option, other, boardingSec) &&
+  !savesWalking(option, other) &&
+  !savesTime(option, other)
 
 /** A walk that is too long to offer still shows up a ride that takes longer and weighs more. */
 const isEasierToWalk = ({ longWalkMeters: meters }: Planning, option: Option) => {
@@ -133,8 +147,7 @@ export const worthwhileAmong = (
     const rivals = compared.includes(option)
       ? kept.filter((other) => compared.includes(other))
       : kept
-    const losesTo = (other: Option) =>
-      !savesBoardings(option, other, MOST_FOR_A_BOARDING_SEC) && !savesWalkingOrTime(option, other)
+    const losesTo = (other: Option) => gainsTooLittle(option, other, MOST_FOR_A_BOARDING_SEC)
     if (option === first || survives(option, 'gains_too_little', rivals, losesTo)) kept.push(option)
   }
 

@@ -1,3 +1,4 @@
+import { MAX_CHANGE_WAIT_SEC } from '@halfpast/contract/change'
 import { walkSeconds } from '@halfpast/contract/walk'
 import FlatQueue from 'flatqueue'
 
@@ -18,7 +19,7 @@ import {
   TO_STOP,
   WAITING,
 } from './links'
-import { MAX_CHANGE_WAIT_SEC, MAX_TRANSFERS, NO_STOP } from './rules'
+import { MAX_TRANSFERS, NO_STOP } from './rules'
 import { egressByStop } from './schedule'
 import type { Start } from './starts'
 

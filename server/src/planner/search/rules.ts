@@ -1,11 +1,7 @@
 /** Staying aboard while a vehicle becomes another route is no transfer. */
 export const MAX_TRANSFERS = 4
 
-/** Every change takes this on top of its walk, even at one stop. */
-export const CHANGE_MARGIN_SEC = 120
 export const MAX_CHANGE_METERS = 700
-/** From reaching the stop. */
-export const MAX_CHANGE_WAIT_SEC = 3600
 
 /** Longer than crossing the region takes. The quickest way is this long only when it waits out the night. */
 export const MAX_JOURNEY_SEC = 6 * 3600
