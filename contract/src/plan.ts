@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { latLonSchema } from './geo'
-import { type CallTime, callTimeSchema, disruptionSchema, liveStampSchema } from './live'
+import { callTimeSchema, disruptionSchema, liveStampSchema } from './live'
 import { modeSchema, placeSchema, routeBadgeSchema } from './network'
 import { dateSchema, instantSchema } from './time'
 import { walkSchema } from './walk'
@@ -62,9 +62,6 @@ const walkLegSchema = z.object({
   ...walkSchema.shape,
 })
 export type WalkLeg = z.infer<typeof walkLegSchema>
-
-/** When a ride is at one of its ends, in the terms of a `Departure`. */
-export type RideTime = CallTime
 
 /** A service alert that may keep the rider from getting on or off at a stop. */
 const stopWarningSchema = z.object({
