@@ -35,7 +35,7 @@ test('an example gives a trip, and its chips correct it', async () => {
 
   await app.tap('Priority: Fastest')
   await app.tap('Fewer transfers')
-  await app.see(/The fewest transfers are by bus/)
+  await app.see(/^The fewest transfers are by bus/)
 
   await app.tap('To Norwood')
   await app.page.getByLabel('Search places').fill('ttp')

@@ -3,7 +3,7 @@ import type { AskedTime } from '@halfpast/contract/assistant'
 import { anyOf, cue, gap, says } from './cues'
 import { EVENT, FLIGHT } from './events'
 
-export type TimeRole = Pick<AskedTime, 'arriveBy' | 'marginMin'>
+type TimeRole = Pick<AskedTime, 'arriveBy' | 'marginMin'>
 
 export const LEAVE: TimeRole = { arriveBy: false, marginMin: 0 }
 export const ARRIVE: TimeRole = { arriveBy: true, marginMin: 0 }

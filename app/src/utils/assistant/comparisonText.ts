@@ -1,5 +1,5 @@
 import type { Itinerary, ModeFilter, PlanReply } from '@halfpast/contract/plan'
-import { adelaideDate } from '@halfpast/contract/time'
+import { adelaideDate, clockTime } from '@halfpast/contract/time'
 import { getFixedT } from 'i18next'
 
 import { isArriveBy, type Journey } from '@/utils/plan/journey'
@@ -41,20 +41,39 @@ const bestOfEachWay = (reply: PlanReply, journey: Journey, nowMs: number) => {
   return [...best.values()].slice(0, MOST_WAYS)
 }
 
+const wordingOfBest = (best: Itinerary, journey: Journey, isAdvised: boolean) => {
+  if (isAdvised && ridesOf(best).length === 0) return 'walkIt'
+  // The best of one mode need not be the best of all, so it is not called that.
+  if (journey.modeFilter !== 'both')
+    return isAdvised || journey.priority !== 'fastest' ? 'oneMode' : 'atBest'
+  return `best.${journey.priority === 'fastest' && isArriveBy(journey) ? 'latest' : journey.priority}` as const
+}
+
 /** A sentence each for Plan's recommended option, the best by the priority if that is another, and the other ways to go. */
 export const comparisonText = (
   reply: PlanReply,
   journey: Journey,
   { distanceText, nowMs }: { distanceText: (meters: number) => string; nowMs: number },
 ) => {
+  const [best, ...rest] = bestOfEachWay(reply, journey, nowMs)
+  if (!best) return ''
+  const advised =
+    comparedOptions(reply, journey, nowMs).find(({ recommended }) => recommended)?.option ?? best
+  // A rider who asked for less walking or fewer transfers hears that first.
+  const lead = journey.priority === 'fastest' ? advised : best
+  const [verb, timeOf] = isArriveBy(journey)
+    ? (['leave', departMs] as const)
+    : (['arrive', arriveMs] as const)
+
   const factsOf = (option: Itinerary) => {
-    const [verb, atMs] = isArriveBy(journey)
-      ? (['leave', departMs(option)] as const)
-      : (['arrive', arriveMs(option)] as const)
+    const atMs = timeOf(option)
+    const isDaySaid = option.id !== lead.id && adelaideDate(atMs) === adelaideDate(timeOf(lead))
     const count = option.transfers
     const facts = {
       distance: distanceText(option.walkMeters),
-      timing: t(`compare.${verb}`, { time: timeAndDay(atMs, adelaideDate(nowMs)) }),
+      timing: t(`compare.${verb}`, {
+        time: isDaySaid ? clockTime(atMs) : timeAndDay(atMs, adelaideDate(nowMs)),
+      }),
       transfers: count === 0 ? t('plan:card.direct') : t('plan:card.transfers', { count }),
     }
     return {
@@ -64,28 +83,15 @@ export const comparisonText = (
     }
   }
 
-  const [best, ...rest] = bestOfEachWay(reply, journey, nowMs)
-  if (!best) return ''
-  const advised = comparedOptions(reply, journey, nowMs).find(
-    ({ recommended }) => recommended,
-  )?.option
-  const contest =
-    journey.priority === 'fastest' && isArriveBy(journey) ? 'latest' : journey.priority
-  // The best of one mode need not be the best of all, so it is not called that.
-  const wording = journey.modeFilter === 'both' ? (`best.${contest}` as const) : 'oneMode'
+  const isAdvised = advised.id === best.id
+  const sentences = [
+    t(`compare.${wordingOfBest(best, journey, isAdvised)}`, factsOf(best)),
+    !isAdvised && t('compare.recommended', factsOf(advised)),
+  ]
+  if (lead.id !== best.id) sentences.reverse()
   const others = rest
-    .filter(({ id }) => id !== advised?.id)
+    .filter(({ id }) => id !== advised.id)
     .map((option) => t('compare.other', factsOf(option)))
     .join(t('compare.also'))
-  const isAdvised = !advised || advised.id === best.id
-  const lead = isAdvised
-    ? t(`compare.${ridesOf(best).length === 0 ? 'walkIt' : wording}`, factsOf(best))
-    : t('compare.recommended', factsOf(advised))
-  return [
-    lead,
-    !isAdvised && t(`compare.${wording === 'oneMode' ? 'atBest' : wording}`, factsOf(best)),
-    others && t('compare.others', { others }),
-  ]
-    .filter(Boolean)
-    .join(' ')
+  return [...sentences, others && t('compare.others', { others })].filter(Boolean).join(' ')
 }
