@@ -58,7 +58,14 @@ export type Stop = z.infer<typeof stopSchema>
 export const stopDetailSchema = stopSchema.extend({ routes: z.array(routeBadgeSchema) })
 export type StopDetail = z.infer<typeof stopDetailSchema>
 
-const nearbyStopSchema = stopDetailSchema.extend({ distanceMeters: z.int() })
+/** A railway station this near is the first of a rider's nearby stops. */
+export const STATION_FIRST_METERS = 400
+
+const nearbyStopSchema = stopDetailSchema.extend({
+  distanceMeters: z.int(),
+  /** Only school or industrial buses call here. */
+  reserved: z.boolean().default(false),
+})
 export type NearbyStop = z.infer<typeof nearbyStopSchema>
 
 /** `POST /stops/nearby` takes a `LatLon`. Nearest first, and each station once. */

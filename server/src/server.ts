@@ -8,10 +8,12 @@ import { healthRoutes } from './http/health'
 import { openExperience } from './live/learn/store'
 import { accuracyRoutes } from './live/routes'
 import { createLive } from './live/service'
+import { mapRoutes } from './map/routes'
 import { createPlaces } from './places/places'
 import { openGazetteer } from './places/read/openGazetteer'
 import { placeRoutes } from './places/routes'
 import { plannerRoutes } from './planner/routes'
+import { routeMapRoutes } from './routeMap/routes'
 import { scheduleRoutes } from './schedule/routes'
 import { openStreets } from './streets/openStreets'
 import { streetRoutes } from './streets/routes'
@@ -22,6 +24,8 @@ import { trainRoutes } from './trains/routes'
 const ROUTES = [
   timetableRoutes,
   boardRoutes,
+  mapRoutes,
+  routeMapRoutes,
   trainRoutes,
   plannerRoutes,
   streetRoutes,

@@ -17,7 +17,7 @@ import { connectionsOf } from './connections'
 import { departureOf } from './departure'
 import { substituteAt } from './substitute'
 
-const BOARD_SEC = 2 * HOUR_SEC
+export const BOARD_SEC = 2 * HOUR_SEC
 const REMEMBERED_STOPS = 2000
 
 const placesOf = derived((timetable: Timetable) =>

@@ -1,5 +1,6 @@
 import { roundPoint } from '@halfpast/contract/geo'
 import type { VehiclePosition, VehiclesReply } from '@halfpast/contract/live'
+import type { Marker } from '@halfpast/contract/map'
 import { statusOf } from '@halfpast/contract/status'
 import { isoFromSec } from '@halfpast/contract/time'
 
@@ -13,6 +14,31 @@ import {
 } from '../live/read'
 import type { Timetable } from '../timetable/timetable'
 import { headsignAt, routeOfTrip } from '../timetable/trips'
+
+const bearingOf = ({ bearing }: Vehicle) =>
+  bearing === null ? null : ((Math.round(bearing) % 360) + 360) % 360
+
+/** As much of a vehicle as a map draws. */
+export const markerOf = (
+  timetable: Timetable,
+  times: RunTimes,
+  vehicle: Vehicle,
+  asOfSec: number,
+): Marker => {
+  const { name, mode } = routeOfTrip(timetable, times.trip)
+  const { lat, lon } = roundPoint(vehicle)
+  return [
+    timetable.trips.ids[times.trip]!,
+    times.serviceDate,
+    name,
+    mode,
+    lat,
+    lon,
+    bearingOf(vehicle),
+    asOfSec - vehicle.atSec,
+    currentDelay(times, asOfSec),
+  ]
+}
 
 export const vehiclePositionOf = (
   timetable: Timetable,
@@ -30,7 +56,7 @@ export const vehiclePositionOf = (
     route: route.badge,
     headsign: headsignAt(timetable, times.trip, call),
     ...roundPoint(vehicle),
-    bearing: vehicle.bearing === null ? null : ((Math.round(vehicle.bearing) % 360) + 360) % 360,
+    bearing: bearingOf(vehicle),
     updatedAt: isoFromSec(vehicle.atSec),
     status: statusOf(delaySec),
     delaySec: delaySec ?? 0,

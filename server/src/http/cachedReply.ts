@@ -3,6 +3,9 @@ import type { FastifyReply } from 'fastify'
 
 import type { Context } from '../context'
 
+/** Requests can name far more map areas than are worth remembering. */
+const MOST_BODIES = 20_000
+
 /** `stamp` lists what a reply depends on besides its request. When any of it changes, every reply is forgotten. */
 const replyCache = (maxAgeSec: number, stamp: () => [source: object, second?: number]) => {
   let known = { source: new WeakRef({}), second: 0, bodies: new Map<string, Buffer>() }
@@ -24,6 +27,7 @@ const replyCache = (maxAgeSec: number, stamp: () => [source: object, second?: nu
       const text = reply.serialize(build())
       if (typeof text !== 'string') throw new TypeError('A cached reply must be JSON')
       body = Buffer.from(text)
+      if (known.bodies.size === MOST_BODIES) known.bodies.clear()
       known.bodies.set(key, body)
     }
     return body
@@ -47,6 +51,10 @@ const replyCache = (maxAgeSec: number, stamp: () => [source: object, second?: nu
  */
 export const liveReplies = ({ live, clock }: Pick<Context, 'live' | 'clock'>) =>
   replyCache(5, () => [live.current().snapshot, secFromMs(clock.now())])
+
+/** The same, for replies that change only with the live state. */
+export const snapshotReplies = ({ live }: Pick<Context, 'live'>) =>
+  replyCache(5, () => [live.current().snapshot])
 
 /** The same, for replies that change only with the timetable. */
 export const timetableReplies = ({ timetable }: Pick<Context, 'timetable'>) =>
