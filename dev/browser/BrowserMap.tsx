@@ -8,20 +8,13 @@ import {
 } from 'maplibre-gl'
 import { use, useEffect, useEffectEvent, useRef, useState } from 'react'
 
-import badge from '@/assets/badge.png'
-import {
-  BADGE_IMAGE,
-  CAMERA_MOVE_MS,
-  cameraPadding,
-  type MapSource,
-  type MapViewProps,
-} from '@/platform/map'
+import { CAMERA_MOVE_MS, cameraPadding, type MapSource, type MapViewProps } from '@/platform/map'
 import { lonLat } from '@/utils/map/features'
+import { MAP_IMAGES } from '@/utils/map/images'
+import { pressMap } from '@/utils/map/press'
 
 import { basemapStyle } from './basemapStyle'
 import { previewSettings } from './settings'
-
-const TOUCH_RADIUS = 14
 
 const aim = (map: MapLibre, view: Pick<MapViewProps, 'camera' | 'covered'>, duration: number) => {
   const { camera } = view
@@ -65,22 +58,19 @@ const ThemedMap = ({ camera, covered, dark, onSettle, sources }: MapViewProps) =
   )
   const settle = useEffectEvent((target: MapLibre) => {
     const { lat, lng } = target.getCenter()
-    onSettle?.({ lat, lon: lng })
+    const [[west, south], [east, north]] = target.getBounds().toArray()
+    onSettle?.({ lat, lon: lng }, Math.max(east - west, north - south))
   })
-  const press = useEffectEvent(({ point, target }: MapMouseEvent) => {
-    const layers = sources.flatMap((source) =>
-      source.onPress ? source.layers.map(({ id }) => id) : [],
-    )
-    const within = (radius: number) =>
+  const press = useEffectEvent(({ lngLat, point: { x, y }, target }: MapMouseEvent) => {
+    void pressMap(sources, { lat: lngLat.lat, lon: lngLat.lng }, (layers, reach) =>
       target.queryRenderedFeatures(
         [
-          [point.x - radius, point.y - radius],
-          [point.x + radius, point.y + radius],
+          [x - reach, y - reach],
+          [x + reach, y + reach],
         ],
         { layers },
-      )[0]
-    const feature = within(1) ?? within(TOUCH_RADIUS)
-    if (feature) sources.find(({ id }) => id === feature.source)?.onPress?.(feature.properties)
+      ),
+    )
   })
 
   useEffect(() => {
@@ -98,13 +88,16 @@ const ThemedMap = ({ camera, covered, dark, onSettle, sources }: MapViewProps) =
     created.on('moveend', () => settle(created))
     created.on('style.load', () => setMap(created))
 
-    const image = new Image()
-    const addBadge = () => created.addImage(BADGE_IMAGE, image, { sdf: true })
-    image.addEventListener('load', addBadge)
-    image.src = Asset.fromModule(badge).uri
+    const removal = new AbortController()
+    for (const [name, { image: asset, sdf }] of Object.entries(MAP_IMAGES)) {
+      const image = new Image()
+      const add = () => created.addImage(name, image, { sdf })
+      image.addEventListener('load', add, { signal: removal.signal })
+      image.src = Asset.fromModule(asset).uri
+    }
 
     return () => {
-      image.removeEventListener('load', addBadge)
+      removal.abort()
       created.remove()
     }
   }, [basemapUrl, dark])

@@ -17,7 +17,11 @@ const NETWORK = `
     t1 07:55  08:00  08:10  headsign=Paradise
     t2 08:15  08:20  08:30  headsign=Paradise
     t3 08:25  08:30  08:40  headsign=Paradise
-    t4 08:35  08:40  08:50  headsign=Paradise`
+    t4 08:35  08:40  08:50  headsign=Paradise
+  stop M "Murray Bridge Information Centre" at=-35.119,139.274
+  route 1210 regional
+       M      A
+       08:45  10:00  headsign=Adelaide`
 
 const open = async (options) => {
   const stack = await startStack({
@@ -30,7 +34,7 @@ const open = async (options) => {
         },
       ],
       at: '08:00',
-      positions: [{ tripId: 't1', ...pointOnTrip(timetableOf(NETWORK), 't1', 0.7) }],
+      positions: [{ bearing: 90, tripId: 't1', ...pointOnTrip(timetableOf(NETWORK), 't1', 0.7) }],
       updates: [
         { stops: 'B 08:01:30', tripId: 't1' },
         { cancelled: true, tripId: 't2' },
@@ -50,7 +54,7 @@ test.for(['light', 'dark'])('Map leads to Stop and on to Trip (%s)', async (colo
   await app.checkAccess()
 
   await map.tapFirst('stops')
-  await app.see('Stop code 13297 · Norwood')
+  await app.see('Stop code 13297')
   const rows = await app.page
     .getByRole('button', { name: /H20 to/ })
     .evaluateAll((all) => all.map((row) => row.ariaLabel))
@@ -72,7 +76,7 @@ test.for(['light', 'dark'])('Map leads to Stop and on to Trip (%s)', async (colo
 test('a vehicle leads to its Trip, and the hidden map stops polling', async () => {
   const { app, map } = await open()
   await app.see('on time')
-  await map.tapFirst('vehicle-dots')
+  await map.tapFirst('vehicle-pointers')
   await app.page.waitForURL(/trip\/t1/)
   await app.see('Stop 12 Magill Rd')
 
@@ -129,6 +133,62 @@ test.for([
     })
   },
 )
+
+test('at Murray Bridge the map shows the rider and the stops there', async () => {
+  const { app, map } = await open({ location: { lat: -35.12, lon: 139.273 } })
+  const there = { lat: expect.closeTo(-35.12, 3), lng: expect.closeTo(139.273, 3) }
+  await app.see('Murray Bridge Information Centre')
+  await expect.poll(() => map.features('rider')).toHaveLength(1)
+
+  await app.page
+    .locator('.maplibregl-map')
+    .evaluate((drawn) => void drawn.map.jumpTo({ center: [138.631, -34.92] }))
+  await app.see('Stop 7 The Parade')
+  await expect
+    .poll(() => map.features('vehicles'))
+    .toMatchObject([{ properties: { bearing: 90, mode: 'bus' } }])
+
+  await app.tap('Show where I am')
+  await expect.poll(map.camera).toMatchObject(there)
+  await expect.poll(() => map.features('vehicles')).toEqual([])
+  await app.gone('You are outside Greater Adelaide')
+})
+
+test('a refresh asks for the vehicles and the one card in view', async () => {
+  const { app } = await open()
+  await app.see('on time')
+  expect(app.requests.filter((each) => each.endsWith('departures'))).toHaveLength(1)
+
+  await app.page
+    .getByText('Stop 5 The Parade')
+    .evaluate((card) => card.scrollIntoView({ inline: 'center' }))
+  await app.page.getByRole('button', { name: /leaves 08:35/ }).waitFor()
+  await app.page.waitForLoadState('networkidle')
+  const asked = []
+  app.page.on('request', (request) => asked.push(request.url().replace(/^.*?:\d+/, '')))
+  await app.advance(16_000)
+  await expect
+    .poll(() => asked.toSorted((a, b) => a.localeCompare(b)))
+    .toEqual(['/map/departures?stopId=A', '/map/vehicles?level=0&x=5545&y=-1397'])
+})
+
+test('an approximate location is called that, and starts no journey', async () => {
+  const { app, map } = await open()
+  await app.page
+    .context()
+    .setGeolocation({ accuracy: 3000, latitude: NORWOOD.lat, longitude: NORWOOD.lon })
+  await app.restart()
+  await app.see('these stops may not be near you')
+  await app.see('Stop 7 The Parade')
+  await app.see('Open system settings')
+  expect(await map.features('rider')).toEqual([])
+
+  await app.tap('Trains')
+  await app.see('Turn on precise location for Halfpast')
+  await app.tap('Plan')
+  await app.see('could start kilometres away')
+  await app.see('Open system settings')
+})
 
 test('the layers are valid for Mapbox', async () => {
   const { map } = await open()

@@ -1,25 +1,38 @@
 import type { LatLon } from '@halfpast/contract/geo'
-import { vehiclesReplySchema } from '@halfpast/contract/live'
-import { mapStopsReplySchema, nearbyStopsReplySchema } from '@halfpast/contract/network'
+import {
+  areaStopsReplySchema,
+  cardReplySchema,
+  markersReplySchema,
+  type Area,
+} from '@halfpast/contract/map'
+import { nearbyStopsReplySchema } from '@halfpast/contract/network'
 import { DAY_MS, HOUR_MS } from '@halfpast/contract/time'
 import { queryOptions } from '@tanstack/react-query'
 
 import { request } from '@/api/client'
 import { keptRecent } from '@/api/offline/cache'
 
-export const vehiclesQuery = queryOptions({
-  queryFn: ({ signal }) => request(vehiclesReplySchema, '/vehicles', { signal }),
-  queryKey: ['vehicles'],
-})
+export const areaVehiclesQuery = (area: Area) =>
+  queryOptions({
+    queryFn: ({ signal }) =>
+      request(markersReplySchema, '/map/vehicles', { searchParams: area, signal }),
+    queryKey: ['areaVehicles', area],
+    // Nearly every vehicle has moved, so there is nothing to share with the last reply.
+    structuralSharing: false,
+  })
 
-export const allStopsQuery = queryOptions({
-  queryFn: async ({ signal }) => {
-    const { stops } = await request(mapStopsReplySchema, '/stops', { signal })
-    return stops.map(([id, , lat, lon]) => ({ id, lat, lon }))
-  },
-  queryKey: ['allStops'],
-  staleTime: DAY_MS,
-})
+export const areaStopsQuery = (area: Area) =>
+  queryOptions({
+    queryFn: async ({ signal }) => {
+      const { stops } = await request(areaStopsReplySchema, '/map/stops', {
+        searchParams: area,
+        signal,
+      })
+      return stops.map(([id, lat, lon]) => ({ id, lat, lon }))
+    },
+    queryKey: ['areaStops', area],
+    staleTime: DAY_MS,
+  })
 
 /** About 100 m. The server learns no more than it needs, and a wandering fix asks nothing new. */
 const coarse = (degrees: number) => Number(degrees.toFixed(3))
@@ -34,3 +47,11 @@ export const stopsAroundQuery = (center: LatLon) => {
     staleTime: HOUR_MS,
   })
 }
+
+export const cardQuery = (stopId: string) =>
+  queryOptions({
+    ...keptRecent(cardReplySchema),
+    queryFn: ({ signal }) =>
+      request(cardReplySchema, '/map/departures', { searchParams: { stopId }, signal }),
+    queryKey: ['card', stopId],
+  })

@@ -2,6 +2,7 @@ import { Sheet } from '@lodev09/react-native-true-sheet/navigation/expo-router'
 import { ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 
+import { HeadStart } from '@/components/map/HeadStart'
 import { useSignOutDelivery } from '@/hooks/account/useSignOutDelivery'
 import { useReminderSync } from '@/hooks/reminders/useReminderSync'
 import { useAppFonts } from '@/hooks/shell/useAppFonts'
@@ -21,7 +22,7 @@ const AppLayout = () => {
   useSignOutDelivery()
   useReminderSync(fontsReady)
 
-  if (!fontsReady) return null
+  if (!fontsReady) return <HeadStart />
   return (
     <ThemeProvider value={theme}>
       <StatusBar />

@@ -4,9 +4,18 @@ import { useSyncExternalStore } from 'react'
 import { SECOND_MS } from '@/constants/time'
 import { trueNow } from '@/stores/clock'
 
+const listeners = new Set<() => void>()
+let timer: ReturnType<typeof setInterval> | undefined
+
+/** One timer serves every row, so that they wake the phone once and are drawn together. */
 const everySecond = (onTick: () => void) => {
-  const timer = setInterval(onTick, SECOND_MS)
-  return () => clearInterval(timer)
+  if (listeners.size === 0)
+    timer = setInterval(() => listeners.forEach((each) => each()), SECOND_MS)
+  listeners.add(onTick)
+  return () => {
+    listeners.delete(onTick)
+    if (listeners.size === 0) clearInterval(timer)
+  }
 }
 const never = () => () => {}
 

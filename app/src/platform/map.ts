@@ -30,12 +30,10 @@ export interface MapViewProps {
   /** The height covered by cards at each end. The camera and the attribution keep clear of it. */
   covered?: { top: number; bottom: number }
   buildings?: boolean
-  /** The camera came to rest. */
-  onSettle?: (center: LatLon) => void
+  /** The camera came to rest, on a view whose longer side spans some degrees. */
+  onSettle?: (center: LatLon, spanDegrees: number) => void
 }
 
-/** The name under which a renderer offers `assets/badge.png`, a distance field, to symbol layers. */
-export const BADGE_IMAGE = 'badge'
 export const CAMERA_MOVE_MS = 600
 
 const FIT_MARGIN = 36

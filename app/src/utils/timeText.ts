@@ -1,3 +1,4 @@
+import { memoize } from '@halfpast/contract/memoize'
 import { clockTime, MINUTE_MS, TIME_ZONE } from '@halfpast/contract/time'
 import { t } from 'i18next'
 
@@ -13,11 +14,15 @@ export const durationText = (totalMinutes: number) => {
   return parts.minutes === 0 ? t('time.hours', parts) : t('time.hoursMinutes', parts)
 }
 
+/** Every row on screen asks once a second. */
+const minutesLeftText = memoize(
+  (minutes: number) => (minutes < 1 ? t('time.now') : durationText(minutes)),
+  200,
+)
+
 /** Rounds down, so that nobody is told they have more time than they do. */
-export const countdownText = (atMs: number, nowMs: number) => {
-  const minutes = Math.floor((atMs - nowMs) / MINUTE_MS)
-  return minutes < 1 ? t('time.now') : durationText(minutes)
-}
+export const countdownText = (atMs: number, nowMs: number) =>
+  minutesLeftText(Math.floor((atMs - nowMs) / MINUTE_MS))
 
 export const elapsedText = (atMs: number, nowMs: number) => {
   const ageMs = Math.max(0, nowMs - atMs)

@@ -1,4 +1,3 @@
-import type { LatLon } from '@halfpast/contract/geo'
 import { router } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,23 +9,33 @@ import type { RiderLocation } from '@/hooks/location/useRiderLocation'
 import { useSystemSettings } from '@/hooks/useSystemSettings'
 
 interface Props {
-  rider: RiderLocation
-  onLocate: (position: LatLon) => void
+  status: RiderLocation['status']
+  /** Absent while the map has nowhere to show the rider. */
+  onLocate?: () => void
 }
 
-export const MapControls = ({ onLocate, rider }: Props) => {
+export const MapControls = ({ onLocate, status }: Props) => {
   const { t } = useTranslation('map')
-  const [explaining, setExplaining] = useState(false)
+  const [toggledFor, setToggledFor] = useState<Props['status'] | null>(null)
   const toSettings = useSystemSettings()
+  const problem = status === 'found' || (status === 'outside' && onLocate) ? null : status
+  // A rough position looks like a right one, so it is explained unasked, until the button is pressed.
+  const isRough = status === 'approximate'
+  const explaining = (toggledFor === status) !== isRough
+
+  const locate = () => {
+    onLocate?.()
+    setToggledFor(toggledFor === status ? null : status)
+  }
 
   return (
     <>
-      {explaining && rider.status !== 'found' && (
+      {explaining && problem && (
         <View className="mx-3">
           <Banner
-            action={rider.status === 'denied' ? toSettings : undefined}
+            action={status === 'denied' || isRough ? toSettings : undefined}
             icon="locate-off"
-            text={t(`location.${rider.status}`)}
+            text={isRough ? t('location.approximateOnMap') : t(`location.${problem}`)}
             tone="accent"
           />
         </View>
@@ -36,7 +45,7 @@ export const MapControls = ({ onLocate, rider }: Props) => {
           floating
           icon="locate-fixed"
           label={t('locate')}
-          onPress={() => (rider.position ? onLocate(rider.position) : setExplaining(!explaining))}
+          onPress={locate}
         />
         <IconButton
           floating

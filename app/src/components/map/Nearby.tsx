@@ -1,42 +1,44 @@
 import type { LatLon } from '@halfpast/contract/geo'
-import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { CITY_CENTRE } from '@halfpast/contract/region'
 
-import { failureTitle } from '@/api/failures'
-import { Banner } from '@/components/kit/Banner'
-import { Skeleton } from '@/components/kit/Skeleton'
-import { NearbyRow } from '@/components/map/NearbyRow'
+import { Carousel, type CarouselCard } from '@/components/map/Carousel'
+import { NearbyBoard } from '@/components/map/NearbyBoard'
+import { NoStops } from '@/components/map/NoStops'
 import { useStopsAround } from '@/hooks/map/useStopsAround'
 
-export const Nearby = ({ center, rider }: { center: LatLon; rider: LatLon | null }) => {
-  const { t } = useTranslation(['map', 'common'])
-  const { data: stops, error, refetch } = useStopsAround(center)
-  const retry = { label: t('common:retry'), onPress: () => void refetch() }
+interface Props {
+  /** Null until the map has opened. */
+  center: LatLon | null
+  rider: LatLon | null
+}
 
-  if (stops?.[0])
-    return (
-      <NearbyRow
-        key={stops[0].id}
-        rider={rider}
-        stops={stops}
-      />
-    )
-  return (
-    <View className="border-line bg-raised mx-3 mb-3 rounded-2xl border p-2 shadow-md">
-      {stops && (
-        <Banner
-          icon="map-pin-off"
-          text={t('noStops')}
-        />
-      )}
-      {!stops && error && (
-        <Banner
-          action={retry}
-          icon="wifi-off"
-          text={failureTitle(error)}
-        />
-      )}
-      {!stops && !error && <Skeleton rows={3} />}
-    </View>
-  )
+export const Nearby = ({ center, rider }: Props) => {
+  const { data, error, refetch } = useStopsAround(center ?? CITY_CENTRE, center !== null)
+  const stops = center ? data : undefined
+
+  const stopCards: CarouselCard[] = stops?.[0]
+    ? stops.map((stop) => ({
+        key: stop.id,
+        render: (inView) => (
+          <NearbyBoard
+            inView={inView}
+            rider={rider}
+            stop={stop}
+          />
+        ),
+      }))
+    : [
+        {
+          key: 'noStops',
+          render: () => (
+            <NoStops
+              error={error}
+              isEmpty={stops !== undefined}
+              onRetry={refetch}
+            />
+          ),
+        },
+      ]
+
+  return <Carousel cards={stopCards} />
 }

@@ -1,38 +1,35 @@
 import type { LatLon } from '@halfpast/contract/geo'
-import type { Stop } from '@halfpast/contract/network'
-import { View } from 'react-native'
+import type { StopDetail } from '@halfpast/contract/network'
+import { useWindowDimensions, View } from 'react-native'
 
 import { NearbyDepartures } from '@/components/map/NearbyDepartures'
 import { NearbyHead } from '@/components/map/NearbyHead'
 import { LiveScope } from '@/components/transit/LiveScope'
-import { useBoard } from '@/hooks/stop/useBoard'
+import { useCard } from '@/hooks/map/useCard'
+
+const ROOM_FOR_THREE_ROWS = 720
 
 interface Props {
-  stop: Stop
+  stop: StopDetail
   rider: LatLon | null
-  /** Only the card in view and its neighbours poll. */
-  polling: boolean
-  rows: number
-  width: number
+  inView: boolean
 }
 
-export const NearbyBoard = ({ polling, rider, rows, stop, width }: Props) => {
-  const board = useBoard(stop.id, polling)
+export const NearbyBoard = ({ inView, rider, stop }: Props) => {
+  const board = useCard(stop.id, inView)
+  const { fontScale, height } = useWindowDimensions()
 
   return (
     <LiveScope query={board}>
-      <View
-        className="border-line bg-raised rounded-2xl border px-3.5 pb-1 shadow-md"
-        style={{ width }}
-      >
+      <View className="border-line bg-raised rounded-2xl border px-3.5 pb-1 shadow-md">
         <NearbyHead
-          alerts={board.data?.alerts}
+          board={board.data}
           rider={rider}
           stop={stop}
         />
         <NearbyDepartures
           board={board}
-          rows={rows}
+          rows={height / fontScale >= ROOM_FOR_THREE_ROWS ? 3 : 2}
         />
       </View>
     </LiveScope>

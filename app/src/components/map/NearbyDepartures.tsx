@@ -1,4 +1,4 @@
-import type { DeparturesReply } from '@halfpast/contract/live'
+import type { CardReply } from '@halfpast/contract/map'
 import { useTranslation } from 'react-i18next'
 
 import { failureTitle } from '@/api/failures'
@@ -7,16 +7,17 @@ import { Text } from '@/components/kit/Text'
 import { DepartureList } from '@/components/stop/DepartureList'
 import { useIsListed } from '@/hooks/useCall'
 import type { LiveQuery } from '@/hooks/useLiveQuery'
+import { trainsOrBuses } from '@/utils/stop/board'
 
 interface Props {
-  board: LiveQuery<DeparturesReply>
+  board: LiveQuery<CardReply>
   rows: number
 }
 
 export const NearbyDepartures = ({ board: { data, error, outdated }, rows }: Props) => {
-  const { t } = useTranslation('stop')
+  const { t } = useTranslation(['stop', 'map'])
   const isListed = useIsListed()
-  const departures = data?.departures.filter(isListed) ?? []
+  const departures = data ? trainsOrBuses(data).filter(isListed) : []
 
   if (departures.length > 0)
     return (
@@ -39,7 +40,7 @@ export const NearbyDepartures = ({ board: { data, error, outdated }, rows }: Pro
       className="py-4"
       tone="faint"
     >
-      {error ? failureTitle(error) : t('empty')}
+      {error ? failureTitle(error) : t(data?.onlyReserved ? 'map:onlyReserved' : 'empty')}
     </Text>
   )
 }

@@ -1,6 +1,6 @@
 import { metersBetween, type LatLon } from '@halfpast/contract/geo'
-import type { ServiceAlert } from '@halfpast/contract/live'
-import type { Stop } from '@halfpast/contract/network'
+import type { CardReply } from '@halfpast/contract/map'
+import type { StopDetail } from '@halfpast/contract/network'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -10,20 +10,24 @@ import { Touchable } from '@/components/kit/Touchable'
 import { Freshness } from '@/components/transit/Freshness'
 import { useDistanceText } from '@/hooks/useDistanceText'
 import { useFreshness, useOutdated } from '@/hooks/useFreshness'
+import { useClock } from '@/hooks/useNow'
 import { openStop } from '@/navigation/transit'
+import { boardClosureText } from '@/utils/trains/closureText'
 
 interface Props {
-  stop: Stop
+  stop: StopDetail
   rider: LatLon | null
-  alerts: ServiceAlert[] | undefined
+  board: CardReply | undefined
 }
 
-export const NearbyHead = ({ alerts, rider, stop }: Props) => {
+export const NearbyHead = ({ board, rider, stop }: Props) => {
   const { t } = useTranslation()
   const distance = useDistanceText()
   const outdated = useOutdated()
   const liveNotice = useFreshness()?.notice
-  const notice = alerts?.find(({ active }) => active)?.header ?? (liveNotice ? t(liveNotice) : null)
+  const substitute = board?.substitute ?? null
+  const closure = useClock((now) => boardClosureText({ stop, substitute }, now))
+  const notices = [closure ?? board?.alert, liveNotice && t(liveNotice)].filter(Boolean)
 
   return (
     <Touchable
@@ -32,15 +36,16 @@ export const NearbyHead = ({ alerts, rider, stop }: Props) => {
     >
       <View className="flex-1">
         <Text weight="semibold">{stop.name}</Text>
-        {notice !== null && (
+        {notices.map((notice) => (
           <Text
+            key={notice}
             numberOfLines={2}
             size="caption"
             tone="warn"
           >
             {notice}
           </Text>
-        )}
+        ))}
       </View>
       {outdated && <Freshness />}
       {!outdated && rider && (

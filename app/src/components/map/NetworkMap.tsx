@@ -1,40 +1,31 @@
 import type { LatLon } from '@halfpast/contract/geo'
+import type { Area } from '@halfpast/contract/map'
 
 import { MapCanvas } from '@/components/map/MapCanvas'
-import { LIVE_POLL_MS } from '@/constants/time'
-import { useAllStops } from '@/hooks/map/useAllStops'
-import { useVehicles } from '@/hooks/map/useVehicles'
-import { useNow } from '@/hooks/useNow'
-import { useIsDark } from '@/hooks/useThemeColor'
-import { openStop, openTrip } from '@/navigation/transit'
-import type { MapSource, MapViewProps } from '@/platform/map'
-import { riderSource, ringSource } from '@/utils/map/sources'
-import { vehicleSource } from '@/utils/map/vehicleSource'
+import { useArea } from '@/hooks/map/useArea'
+import { useStopSource } from '@/hooks/map/useStopSource'
+import { useVehicleSource } from '@/hooks/map/useVehicleSource'
+import type { MapViewProps } from '@/platform/map'
+import { riderSource } from '@/utils/map/sources'
 
-const STOPS_FROM_ZOOM = 13.5
+const STATIONS_FROM_ZOOM = 10
 
-type Props = Pick<MapViewProps, 'camera' | 'covered' | 'onSettle'> & { rider: LatLon | null }
+interface Props extends Pick<MapViewProps, 'camera' | 'covered' | 'onSettle'> {
+  area: Area
+  rider: LatLon | null
+}
 
-export const NetworkMap = ({ rider, ...view }: Props) => {
-  const dark = useIsDark()
-  const allStops = useAllStops()
-  const running = useVehicles()
-  const now = useNow(LIVE_POLL_MS)
-
-  const stops: MapSource = {
-    ...ringSource('stops', allStops ?? [], dark, STOPS_FROM_ZOOM),
-    onPress: ({ id }) => openStop(String(id)),
-  }
-  const vehicles: MapSource = {
-    ...vehicleSource(running ?? [], now),
-    onPress: ({ serviceDate, tripId }) =>
-      openTrip({ serviceDate: String(serviceDate), tripId: String(tripId) }),
-  }
+export const NetworkMap = ({ area, camera, covered, onSettle, rider }: Props) => {
+  const { stops, vehicles } = useArea(area)
+  const stopRings = useStopSource(stops, STATIONS_FROM_ZOOM)
+  const markers = useVehicleSource(vehicles)
 
   return (
     <MapCanvas
-      sources={[stops, riderSource(rider), vehicles]}
-      {...view}
+      camera={camera}
+      covered={covered}
+      onSettle={onSettle}
+      sources={[stopRings, riderSource(rider), markers]}
     />
   )
 }

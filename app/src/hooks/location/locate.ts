@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@halfpast/contract/time'
-import type { QueryFunctionContext } from '@tanstack/react-query'
+import { queryOptions, type QueryFunctionContext } from '@tanstack/react-query'
 import {
   Accuracy,
   getCurrentPositionAsync,
@@ -25,8 +25,10 @@ const newFix = async () => {
 }
 
 /** A new fix can take seconds, so the first answer is one that the phone already has. */
-export const locate = async ({ client, queryKey }: QueryFunctionContext) => {
+const locate = async ({ client, queryKey }: QueryFunctionContext) => {
   const isFirst = client.getQueryData(queryKey) === undefined
   const fix = (isFirst && (await recentFix())) || (await newFix())
   return { isExact: isExact(fix), point: { lat: fix.coords.latitude, lon: fix.coords.longitude } }
 }
+
+export const positionQuery = queryOptions({ queryFn: locate, queryKey: ['location', 'position'] })

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query'
+import { queryOptions, useQuery } from '@tanstack/react-query'
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location'
 
 let hasAsked = false
@@ -11,9 +11,11 @@ const checkAccess = async () => {
   return (await requestForegroundPermissionsAsync()).granted
 }
 
+export const accessQuery = queryOptions({ queryFn: checkAccess, queryKey: ['location', 'access'] })
+
 /** Asks once a launch, and looks again on each return to the app, perhaps from system settings. */
 export const useLocationAccess = () => {
-  const { data, isPending } = useQuery({ queryFn: checkAccess, queryKey: ['location', 'access'] })
+  const { data, isPending } = useQuery(accessQuery)
   if (isPending) return 'asking'
   return data ? 'granted' : 'denied'
 }

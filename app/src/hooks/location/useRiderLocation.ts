@@ -2,7 +2,7 @@ import type { LatLon } from '@halfpast/contract/geo'
 import { inRegion } from '@halfpast/contract/region'
 import { MINUTE_MS } from '@halfpast/contract/time'
 
-import { locate } from '@/hooks/location/locate'
+import { positionQuery } from '@/hooks/location/locate'
 import { useLocationAccess } from '@/hooks/location/useLocationAccess'
 import { useLiveQuery } from '@/hooks/useLiveQuery'
 import { useClock } from '@/hooks/useNow'
@@ -25,9 +25,8 @@ const NOWHERE = { exact: null, position: null, rough: null }
 export const useRiderLocation = (): RiderLocation => {
   const access = useLocationAccess()
   const { data, dataUpdatedAt, error } = useLiveQuery({
+    ...positionQuery,
     enabled: access === 'granted',
-    queryFn: locate,
-    queryKey: ['location', 'position'],
   })
 
   const expired = useClock(() => sincePhoneTime(dataUpdatedAt) > POSITION_LASTS_MS)

@@ -1,12 +1,13 @@
-import { metersBetween, type LatLon } from '@halfpast/contract/geo'
+import type { LatLon } from '@halfpast/contract/geo'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 
 import { stopsAroundQuery } from '@/api/map'
+import { orderNearby } from '@/utils/map/nearbyOrder'
 
-export const useStopsAround = (center: LatLon) =>
+export const useStopsAround = (center: LatLon, enabled: boolean) =>
   useQuery({
     ...stopsAroundQuery(center),
+    enabled,
     placeholderData: keepPreviousData,
-    select: ({ stops }) =>
-      [...stops].sort((a, b) => metersBetween(center, a) - metersBetween(center, b)),
+    select: ({ stops }) => orderNearby(stops, center),
   })

@@ -1,4 +1,4 @@
-import {
+import Mapbox, {
   Camera,
   CircleLayer,
   FillExtrusionLayer,
@@ -8,20 +8,21 @@ import {
   ShapeSource,
   SymbolLayer,
   type CameraStop,
+  type MapState,
 } from '@rnmapbox/maps'
 import { useEffect, useEffectEvent, useRef, useState, type JSXElementConstructor } from 'react'
 import { StyleSheet } from 'react-native'
 
-import badge from '@/assets/badge.png'
 import {
-  BADGE_IMAGE,
   CAMERA_MOVE_MS,
   cameraPadding,
   type MapLayer,
   type MapSource,
   type MapViewProps,
 } from '@/platform/map'
-import { lonLat, nearestFeature } from '@/utils/map/features'
+import { lonLat } from '@/utils/map/features'
+import { MAP_IMAGES } from '@/utils/map/images'
+import { pressMap } from '@/utils/map/press'
 
 type LayerProps = { id: string; minZoomLevel?: number; style: object }
 
@@ -30,7 +31,14 @@ const LAYERS: Record<MapLayer['type'], JSXElementConstructor<LayerProps>> = {
   line: LineLayer,
   symbol: SymbolLayer,
 }
-const IMAGES = { [BADGE_IMAGE]: { image: badge, sdf: true } }
+
+let isTelemetryOff = false
+
+/** On Android each call opens a hidden map that is never closed, so it waits for a map that is shown. */
+const switchOffTelemetry = () => {
+  if (!isTelemetryOff) Mapbox.setTelemetryEnabled(false)
+  isTelemetryOff = true
+}
 
 /** @rnmapbox/maps takes layout and paint as one object, in camel case. */
 const styleOf = ({ layout, paint }: MapLayer) =>
@@ -57,16 +65,9 @@ const stopOf = (view: Pick<MapViewProps, 'camera' | 'covered'>): CameraStop => {
     : { bounds: { ne: lonLat(camera.northEast), sw: lonLat(camera.southWest) }, padding }
 }
 
-const Source = ({ source: { data, id, layers, onPress } }: { source: MapSource }) => (
+const Source = ({ source: { data, id, layers } }: { source: MapSource }) => (
   <ShapeSource
     id={id}
-    onPress={
-      onPress &&
-      (({ coordinates: { latitude, longitude }, features }) => {
-        const feature = nearestFeature(features, { lat: latitude, lon: longitude })
-        if (feature?.properties) onPress(feature.properties)
-      })
-    }
     shape={data}
   >
     {layers.map((layer) => {
@@ -107,6 +108,7 @@ export const MapboxView = ({
   onSettle,
   sources,
 }: MapViewProps) => {
+  const map = useRef<MapView>(null)
   const lens = useRef<Camera>(null)
   const [opening] = useState(() => stopOf({ camera, covered }))
   const creditsBottom = (covered?.bottom ?? 0) + 8
@@ -122,15 +124,35 @@ export const MapboxView = ({
     move(camera)
   }, [camera])
 
+  useEffect(switchOffTelemetry, [])
+
+  // A source's own `onPress` takes its box in pixels on Android, and always favours the top source.
+  const press: MapView['props']['onPress'] = ({ geometry, properties }) => {
+    const [lon = 0, lat = 0] = geometry.coordinates
+    const { screenPointX: x, screenPointY: y } = properties
+    void pressMap(sources, { lat, lon }, async (layerIds, reach) => {
+      const drawn = await map.current?.queryRenderedFeaturesInRect(
+        [y - reach, x - reach, y + reach, x + reach],
+        [],
+        layerIds,
+      )
+      return drawn?.features ?? []
+    })
+  }
+
+  const settle = ({ properties: { bounds, center } }: MapState) => {
+    const [lon = 0, lat = 0] = center
+    const spans = bounds.ne.map((edge, axis) => Math.abs(edge - (bounds.sw[axis] ?? edge)))
+    onSettle?.({ lat, lon }, Math.max(...spans))
+  }
+
   return (
     <MapView
+      ref={map}
       attributionPosition={{ bottom: creditsBottom, right: 8 }}
       logoPosition={{ bottom: creditsBottom, right: 48 }}
-      onMapIdle={({
-        properties: {
-          center: [lon = 0, lat = 0],
-        },
-      }) => onSettle?.({ lat, lon })}
+      onMapIdle={settle}
+      onPress={press}
       scaleBarEnabled={false}
       style={StyleSheet.absoluteFill}
       styleURL={`mapbox://styles/mapbox/${dark ? 'dark-v11' : 'light-v11'}`}
@@ -141,7 +163,7 @@ export const MapboxView = ({
         ref={lens}
         defaultSettings={opening}
       />
-      <Images images={IMAGES} />
+      <Images images={MAP_IMAGES} />
       {buildings && <Buildings dark={dark} />}
       {sources.map((source) => (
         <Source

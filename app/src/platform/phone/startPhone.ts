@@ -13,19 +13,13 @@ import { PhoneTimePicker } from '@/platform/phone/PhoneTimePicker'
 import { phoneSecureStorage } from '@/platform/phone/secureStorage'
 import type { Platform } from '@/platform/platform'
 
-const startMapbox = async () => {
-  // On Android the telemetry switch opens a map, which needs the token.
-  await Mapbox.setAccessToken(process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? '')
-  Mapbox.setTelemetryEnabled(false)
-}
-
 /** Starts the phone's services. `app.config.ts` has already refused a build without the settings. */
 export const startPhone = (extras?: Pick<Platform, 'AdSlot' | 'pushGateway'>): Platform => {
   const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN
   if (dsn) init({ ...crashReportOptions, dsn })
 
   connectApi(process.env.EXPO_PUBLIC_API_URL ?? '')
-  void startMapbox()
+  void Mapbox.setAccessToken(process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? '')
 
   const platform = {
     groupEvents: socketEvents(apiUrl('')),

@@ -1,4 +1,4 @@
-import { metersBetween, type LatLon } from '@halfpast/contract/geo'
+import type { LatLon } from '@halfpast/contract/geo'
 import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson'
 
 import type { MapCamera } from '@/platform/map'
@@ -21,16 +21,6 @@ export const collectionOf = (features: Feature[]): FeatureCollection => ({
   features,
   type: 'FeatureCollection',
 })
-
-/** A thumb covers the stops on both sides of a road, and a map lists them in no useful order. */
-export const nearestFeature = (features: Feature[], tap: LatLon) => {
-  const metersTo = ({ geometry }: Feature) => {
-    const [lon = 0, lat = 0] = geometry.type === 'Point' ? geometry.coordinates : []
-    return metersBetween(tap, { lat, lon })
-  }
-
-  return [...features].sort((a, b) => metersTo(a) - metersTo(b))[0]
-}
 
 /** A camera that shows all of the points, of which there must be one or more. */
 export const cameraAround = (points: LatLon[]): MapCamera => {

@@ -7,7 +7,8 @@ import { Nearby } from '@/components/map/Nearby'
 import { NetworkMap } from '@/components/map/NetworkMap'
 import { WhereTo } from '@/components/map/WhereTo'
 import { useRiderLocation } from '@/hooks/location/useRiderLocation'
-import { useHomeCamera } from '@/hooks/map/useHomeCamera'
+import { useHomeView } from '@/hooks/map/useHomeView'
+import { useRiderSpot } from '@/hooks/map/useRiderSpot'
 
 const SEARCH_BAR_HEIGHT = 68
 const USUAL_CARDS_HEIGHT = 240
@@ -15,31 +16,35 @@ const USUAL_CARDS_HEIGHT = 240
 const MapTab = () => {
   const { top } = useSafeAreaInsets()
   const rider = useRiderLocation()
-  const { camera, center, goTo, setCenter } = useHomeCamera(rider.position)
+  const spot = useRiderSpot(rider)
+  const { goTo, settle, view } = useHomeView(spot)
   const [cardsHeight, setCardsHeight] = useState(USUAL_CARDS_HEIGHT)
 
   return (
     <View
-      className="flex-1 gap-2"
+      className="bg-surface flex-1 gap-2"
       style={{ paddingTop: top + 16 }}
     >
-      <NetworkMap
-        camera={camera}
-        covered={{ bottom: cardsHeight, top: top + SEARCH_BAR_HEIGHT }}
-        onSettle={setCenter}
-        rider={rider.position}
-      />
+      {view && (
+        <NetworkMap
+          area={view.area}
+          camera={view.camera}
+          covered={{ bottom: cardsHeight, top: top + SEARCH_BAR_HEIGHT }}
+          onSettle={settle}
+          rider={rider.exact}
+        />
+      )}
       <View className="mb-auto">
         <WhereTo />
       </View>
       <MapControls
-        onLocate={goTo}
-        rider={rider}
+        onLocate={spot ? () => goTo(spot) : undefined}
+        status={rider.status}
       />
       <View onLayout={({ nativeEvent }) => setCardsHeight(nativeEvent.layout.height)}>
         <Nearby
-          center={center}
-          rider={rider.position}
+          center={view?.center ?? null}
+          rider={rider.exact}
         />
       </View>
     </View>

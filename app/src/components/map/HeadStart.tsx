@@ -1,0 +1,28 @@
+import { usePathname } from 'expo-router'
+import { useEffect } from 'react'
+
+import { cardQuery, stopsAroundQuery } from '@/api/map'
+import { lastReply } from '@/api/offline/cache'
+import { queryClient } from '@/api/queryClient'
+import { positionQuery } from '@/hooks/location/locate'
+import { accessQuery } from '@/hooks/location/useLocationAccess'
+import { orderNearby } from '@/utils/map/nearbyOrder'
+
+const fetchFirstCard = async () => {
+  if (!(await queryClient.fetchQuery(accessQuery))) return
+  const { point } = await queryClient.fetchQuery(positionQuery)
+  const around = stopsAroundQuery(point)
+  const { stops } = (await lastReply(around))?.reply ?? (await queryClient.fetchQuery(around))
+  const [first] = orderNearby(stops, point)
+  if (first) await queryClient.fetchQuery(cardQuery(first.id))
+}
+
+/** Draws nothing. While the app starts on the map, it asks for the departures that will be shown first. */
+export const HeadStart = () => {
+  const isHome = usePathname() === '/'
+  useEffect(() => {
+    // The map shows a failure itself, since it reads the same queries.
+    if (isHome) fetchFirstCard().catch(() => {})
+  }, [isHome])
+  return null
+}

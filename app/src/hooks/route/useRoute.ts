@@ -1,0 +1,5 @@
+import { useQuery } from '@tanstack/react-query'
+
+import { routeQuery } from '@/api/route'
+
+export const useRoute = (routeId: string) => useQuery(routeQuery(routeId))
