@@ -33,7 +33,7 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ]
 
-export const launchChromium = () =>
+export const launchChromium = (moreArgs: string[] = []) =>
   chromium.launch({
     executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
     args: [
@@ -41,6 +41,7 @@ export const launchChromium = () =>
       '--disable-quic',
       `--disable-features=${DISABLED_FEATURES.join()}`,
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      ...moreArgs,
     ],
   })
 
