@@ -130,7 +130,7 @@ test.each([
         agrees,
       ),
       // The clock only goes forwards, so a failure cannot be shrunk.
-      { seed, numRuns: 100, endOnFailure: true },
+      { seed, numRuns: 140, endOnFailure: true },
     )
     expect([...met]).toEqual(
       expect.arrayContaining([
