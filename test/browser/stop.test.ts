@@ -20,7 +20,7 @@ test('a board is narrowed to a line, lengthened and moved to another day', async
 
   await app.tap('Now')
   await app.tap('Next day')
-  await app.page.getByLabel('Time', { exact: true }).fill('02:00')
+  await app.page.getByRole('textbox', { name: 'Time' }).fill('02:00')
   await app.tap('Show departures')
   await app.see('No services within 2 hours of that time.')
   await app.see('The next leaves at 06:00 tomorrow.')

@@ -1,7 +1,7 @@
 import { HOUR_SEC, isoFromSec } from '@halfpast/contract/time'
 import { isExpress, type PairRide } from '@halfpast/contract/trains'
 
-import { stopsAt, type Moment } from '../live/read'
+import { arrivalDelay, stopsAt, type Moment } from '../live/read'
 import { departureTimeOf } from '../rides/callTime'
 import type { Coming } from '../rides/coming'
 import { boardingOf, disruptionOf } from '../rides/ride'
@@ -25,7 +25,8 @@ export const describeRide = (moment: Moment, run: Coming<Hop>): PairRide => {
     boardingOf(run),
   )
   const disruption = disruptionOf(run)
-  const keepsTimetable = !stopsAt(times, board) || lastSeenLateSec !== undefined
+  const keepsTimetable =
+    !stopsAt(times, board) || (expectedAt === null && arrivalDelay(times, alight) === null)
   const headsign = headsignOf(timetable, times.trip)
 
   return {
