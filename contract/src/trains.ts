@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { replacementSchema, sectionSchema, substituteStopSchema } from './closures'
+import { replacementSchema, substituteStopSchema } from './closures'
 import { callTimeSchema, liveStampSchema, serviceAlertSchema } from './live'
 import { feedIdSchema, routeBadgeSchema } from './network'
 import { statusSchema } from './status'
@@ -16,7 +16,7 @@ export const isExpress = (headsign: string) => /\bexpress\b/i.test(headsign)
 
 const lineModeSchema = z.enum(['train', 'tram'])
 
-const lineBadgeSchema = z.object({
+export const lineBadgeSchema = z.object({
   id: z.string(),
   name: z.string(),
   mode: lineModeSchema,
@@ -47,75 +47,6 @@ export const stationsReplySchema = z.object({
 })
 export type StationsReply = z.infer<typeof stationsReplySchema>
 
-const lineStateSchema = z.enum([
-  'on_time',
-  'minor_delays',
-  'major_delays',
-  'part_closed',
-  'closed',
-  'not_running',
-  'no_data',
-])
-export type LineState = z.infer<typeof lineStateSchema>
-
-const lineReasonSchema = z.discriminatedUnion('kind', [
-  replacementSchema.extend({ kind: z.literal('replaced') }),
-  z.object({ kind: z.literal('cut_short'), section: sectionSchema }),
-  z.object({ kind: z.literal('all_cancelled') }),
-  /** An alert says that the line has no service, and no train on it is reporting. */
-  z.object({ kind: z.literal('no_service') }),
-  z.object({ kind: z.literal('cancelled'), count: z.int() }),
-  z.object({
-    kind: z.literal('late'),
-    count: z.int(),
-    leastSec: z.int(),
-    mostSec: z.int(),
-    /** Set when all the late trains end at one station. */
-    towards: z.string().nullable(),
-  }),
-  /**
-   * Nothing is running. `at` is the next departure, or null when the timetable has none. The state
-   * is then `no_data` if that is because the timetable has run out.
-   */
-  z.object({ kind: z.literal('next_train'), at: instantSchema.nullable() }),
-  z.object({ kind: z.literal('untracked') }),
-  z.object({ kind: z.literal('none_late') }),
-])
-export type LineReason = z.infer<typeof lineReasonSchema>
-
-const lineStatusSchema = lineBadgeSchema.extend({
-  routeIds: z.array(z.string()),
-  state: lineStateSchema,
-  reason: lineReasonSchema,
-  /** The title of an alert that explains the state. */
-  cause: z.string().nullable(),
-  /** The titles of alerts in force that every rider of the line must see, such as "No services today". */
-  warnings: z.array(z.string()).default([]),
-  /** How many trains the diagram shows. */
-  running: z.int(),
-  /** How many of those running have live times. */
-  tracked: z.int(),
-  /** The cancelled trains that should be running, or starting within the hour. */
-  cancellations: z.array(z.object({ departAt: instantSchema, origin: z.string() })).default([]),
-  /** Set when several trains have stood for much longer than a stop takes. `near` is in track order. */
-  standing: z
-    .object({ count: z.int(), near: z.array(z.string()) })
-    .nullable()
-    .default(null),
-  /** Closures in the timetable that do not decide the state now. */
-  comingReplacements: z.array(replacementSchema),
-  /** The titles of alerts about closures that do not decide the state now. */
-  announcedWorks: z.array(z.string()),
-})
-export type LineStatus = z.infer<typeof lineStatusSchema>
-
-/** `GET /trains/lines` */
-export const linesReplySchema = liveStampSchema.extend({ lines: z.array(lineStatusSchema) })
-
-/** A place on a diagram. Rows count stations from the top; lane 0 is the main line. Both can be fractions. */
-const diagramPointSchema = z.object({ row: z.number(), lane: z.number() })
-export type DiagramPoint = z.infer<typeof diagramPointSchema>
-
 /** Where a train is, in terms of one station. */
 const whereaboutsSchema = z.object({
   kind: z.enum([
@@ -132,7 +63,7 @@ const whereaboutsSchema = z.object({
 })
 export type Whereabouts = z.infer<typeof whereaboutsSchema>
 
-const runStatusSchema = z.object({
+export const runStatusSchema = z.object({
   tripId: z.string(),
   serviceDate: dateSchema,
   status: statusSchema,
@@ -142,32 +73,7 @@ const runStatusSchema = z.object({
   whereabouts: whereaboutsSchema.nullable(),
 })
 
-const diagramTrainSchema = runStatusSchema.extend({
-  destination: z.string(),
-  heading: z.enum(['down', 'up']),
-  at: diagramPointSchema,
-  /** Where it should be `GLIDE_SEC` from now. */
-  soon: diagramPointSchema,
-})
-export type DiagramTrain = z.infer<typeof diagramTrainSchema>
-
 export const GLIDE_SEC = 15
-
-export const lineParamsSchema = z.object({ id: feedIdSchema })
-
-/** `GET /trains/lines/:id` */
-export const diagramReplySchema = liveStampSchema.extend({
-  line: lineStatusSchema,
-  /** One for each row. The city end is at the bottom. */
-  stations: z.array(z.object({ id: z.string(), name: z.string(), lane: z.int() })),
-  /** The track, as pairs of rows with the upper first. */
-  links: z.array(z.tuple([z.int(), z.int()])),
-  /** Indexes into `links` of the track that has no trains. */
-  closedLinks: z.array(z.int()),
-  trains: z.array(diagramTrainSchema),
-  alerts: z.array(serviceAlertSchema),
-})
-export type DiagramReply = z.infer<typeof diagramReplySchema>
 
 /** One run from one stop to another. Its status is that of the departure. */
 const pairRideSchema = runStatusSchema.extend({

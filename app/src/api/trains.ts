@@ -1,10 +1,6 @@
+import { diagramReplySchema, linesReplySchema } from '@halfpast/contract/lineStatus'
 import { HOUR_MS } from '@halfpast/contract/time'
-import {
-  betweenReplySchema,
-  diagramReplySchema,
-  linesReplySchema,
-  stationsReplySchema,
-} from '@halfpast/contract/trains'
+import { betweenReplySchema, stationsReplySchema } from '@halfpast/contract/trains'
 import { queryOptions } from '@tanstack/react-query'
 
 import { request } from '@/api/client'

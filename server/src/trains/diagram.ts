@@ -1,5 +1,5 @@
 import { Refusal } from '@halfpast/contract/errors'
-import type { DiagramPoint, DiagramTrain } from '@halfpast/contract/trains'
+import type { DiagramPoint, DiagramTrain } from '@halfpast/contract/lineStatus'
 
 import type { Moment } from '../live/read'
 import { arrivalTimeOf } from '../rides/callTime'

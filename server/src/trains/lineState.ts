@@ -1,5 +1,5 @@
+import type { LineReason, LineState } from '@halfpast/contract/lineStatus'
 import { adelaideDate, HOUR_SEC, isoFromSec } from '@halfpast/contract/time'
-import type { LineReason, LineState } from '@halfpast/contract/trains'
 
 import type { Moment } from '../live/read'
 import { lastServiceDate } from '../timetable/serviceDays'

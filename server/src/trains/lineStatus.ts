@@ -1,6 +1,6 @@
+import type { LineState, LineStatus } from '@halfpast/contract/lineStatus'
 import type { ServiceAlert } from '@halfpast/contract/live'
 import { HOUR_SEC, isoFromSec } from '@halfpast/contract/time'
-import type { LineState, LineStatus } from '@halfpast/contract/trains'
 
 import { alertsAbout, noServiceAlert, warningsAbout, type Moment } from '../live/read'
 import { closuresOf, describeClosure } from './closures'

@@ -1,10 +1,12 @@
+import {
+  diagramReplySchema,
+  lineParamsSchema,
+  linesReplySchema,
+} from '@halfpast/contract/lineStatus'
 import { secFromMs } from '@halfpast/contract/time'
 import {
   betweenQuerySchema,
   betweenReplySchema,
-  diagramReplySchema,
-  lineParamsSchema,
-  linesReplySchema,
   stationsReplySchema,
 } from '@halfpast/contract/trains'
 import type { FastifyReply } from 'fastify'

@@ -1,4 +1,4 @@
-import type { DiagramReply } from '@halfpast/contract/trains'
+import type { DiagramReply } from '@halfpast/contract/lineStatus'
 import { useTranslation } from 'react-i18next'
 
 import { Banner } from '@/components/kit/Banner'

@@ -1,5 +1,5 @@
+import type { LineStatus } from '@halfpast/contract/lineStatus'
 import { MINUTE_MS } from '@halfpast/contract/time'
-import type { LineStatus } from '@halfpast/contract/trains'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 

@@ -1,5 +1,5 @@
+import type { DiagramReply } from '@halfpast/contract/lineStatus'
 import { MINUTE_MS } from '@halfpast/contract/time'
-import type { DiagramReply } from '@halfpast/contract/trains'
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native'

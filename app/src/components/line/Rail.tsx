@@ -1,4 +1,4 @@
-import type { DiagramReply } from '@halfpast/contract/trains'
+import type { DiagramReply } from '@halfpast/contract/lineStatus'
 import { View } from 'react-native'
 import Svg, { Circle, Path } from 'react-native-svg'
 

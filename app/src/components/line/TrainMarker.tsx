@@ -1,5 +1,6 @@
+import type { DiagramPoint, DiagramTrain } from '@halfpast/contract/lineStatus'
 import { delayMinutes } from '@halfpast/contract/status'
-import type { DiagramPoint, DiagramTrain, LineBadge } from '@halfpast/contract/trains'
+import type { LineBadge } from '@halfpast/contract/trains'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Animated from 'react-native-reanimated'

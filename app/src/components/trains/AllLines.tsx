@@ -1,4 +1,4 @@
-import type { LineStatus } from '@halfpast/contract/trains'
+import type { LineStatus } from '@halfpast/contract/lineStatus'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 

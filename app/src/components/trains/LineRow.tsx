@@ -1,5 +1,5 @@
+import type { LineStatus } from '@halfpast/contract/lineStatus'
 import { MINUTE_MS } from '@halfpast/contract/time'
-import type { LineStatus } from '@halfpast/contract/trains'
 import { View } from 'react-native'
 
 import { Icon } from '@/components/kit/Icon'

@@ -1,8 +1,9 @@
 import type { Replacement, SubstituteStop } from '@halfpast/contract/closures'
+import { type LineStatus } from '@halfpast/contract/lineStatus'
 import type { DeparturesReply } from '@halfpast/contract/live'
 import type { Mode } from '@halfpast/contract/network'
 import { adelaideDate, clockTime } from '@halfpast/contract/time'
-import { shortStationName, type LineStatus } from '@halfpast/contract/trains'
+import { shortStationName } from '@halfpast/contract/trains'
 import { t } from 'i18next'
 
 import type { DistanceText } from '@/utils/distanceText'

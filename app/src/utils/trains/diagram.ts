@@ -1,4 +1,4 @@
-import type { DiagramPoint, DiagramReply, DiagramTrain } from '@halfpast/contract/trains'
+import type { DiagramPoint, DiagramReply, DiagramTrain } from '@halfpast/contract/lineStatus'
 
 /** At normal size the names just fit between the rails on this, so text grows only as far as the screen allows. */
 const SNUG_SCREEN_WIDTH = 340

@@ -1,6 +1,7 @@
+import type { LineReason, LineState, LineStatus } from '@halfpast/contract/lineStatus'
 import { delayMinutes } from '@halfpast/contract/status'
 import { adelaideDate, HOUR_MS } from '@halfpast/contract/time'
-import type { LineBadge, LineReason, LineState, LineStatus } from '@halfpast/contract/trains'
+import type { LineBadge } from '@halfpast/contract/trains'
 import { t } from 'i18next'
 
 import { clockOf } from '@/utils/timeText'
