@@ -38,10 +38,6 @@ export const ORDER: Record<Priority, Order> = {
 export const filterAllows = (modeFilter: ModeFilter, kind: Leg['kind']) =>
   modeFilter === 'both' || kind === 'walk' || kind === modeFilter
 
-/** The option that an arrive-by list marks as leaving latest. */
-export const latestToLeave = <T extends Itinerary>(options: readonly T[]): T | undefined =>
-  [...options].sort((a, b) => secFromIso(b.departAt) - secFromIso(a.departAt))[0]
-
 /**
  * The list that a rider sees. Given a reply's `itineraries` and `alternatives` together, it gives
  * for any priority and filter what the server would have answered.

@@ -30,6 +30,6 @@ test('4. With the mode set to train, no result has a bus leg', async () => {
   await chooseEnd(app.page, 'to', 'Wombat Works')
   await expect.poll(routesRidden).toEqual(new Set(['Gawler', '100', '200']))
 
-  await app.tap(/^Train arrive/)
+  await app.tap(/^Train only/)
   await expect.poll(routesRidden).toEqual(new Set(['Gawler']))
 })

@@ -5,7 +5,7 @@ import { gtfsZipOf } from '../support/network'
 import { feedsOf } from '../support/realtime'
 import { startStack } from '../support/stack'
 
-/** From home to work: a slow bus door to door, or a train and then a tram or a long walk. */
+/** From home to work: a slow bus door to door, or a train and then a tram. */
 const NETWORK = `
   service two from=2027-03-01 to=2027-03-03 days=daily
   stop HOME "Stop 9 Quandong Rd - East side" at=-34.8,138.6 code=12009
@@ -13,7 +13,7 @@ const NETWORK = `
   stop MID "Echidna Railway Station" at=-34.86,138.58
   stop CITY "Adelaide Railway Station" at=-34.921,138.597 code=16490
   stop TRAM "Possum Tram Stop" near=CITY north=-59.9
-  stop WORK "Wombat Works" near=CITY north=-659.9
+  stop WORK "Wombat Works" near=CITY north=-1159.9
   stop HILL "Bilby Hill" at=-34.95,138.66
   stop FAR "Faraway Depot" at=-33,137.6
   route GAWC train color=C23B33 headsign=City service=two

@@ -24,3 +24,25 @@ export const chooseEnd = async (page: Page, end: 'from' | 'to', text: string) =>
   await page.getByLabel('Search places').fill(text)
   await page.getByRole('button', { name: text }).first().click()
 }
+
+/** Gives the page the status bar and home bar of a 390 × 844 phone. */
+export const showPhoneBars = async (page: Page) => {
+  const session = await page.context().newCDPSession(page)
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } })
+}
+
+/** How many options' cards end above the tab bar. */
+export const wholeOptionsInView = async (page: Page) => {
+  const { y } = await page.getByRole('tablist').boundingBox()
+  const ends = await optionCards(page).evaluateAll((cards) =>
+    cards.map((card) => card.getBoundingClientRect().bottom),
+  )
+  return ends.filter((end) => end <= y).length
+}
+
+/** How far the steps that Itinerary shows would have to scroll. */
+export const stepsOverflow = (page: Page) =>
+  page.getByTestId('steps').evaluateAll((lists) => {
+    const shown = lists.find((list) => Math.abs(list.getBoundingClientRect().left) < 1)
+    return shown.scrollHeight - shown.clientHeight
+  })

@@ -3,7 +3,7 @@ import { queryOptions, skipToken } from '@tanstack/react-query'
 
 import { request } from '@/api/client'
 import { keptRecent } from '@/api/offline/cache'
-import { runKey, type Run } from '@/utils/runs'
+import type { Run } from '@/utils/runs'
 
 const fetchTrip = (tripId: string, date: string | undefined, signal: AbortSignal) =>
   request(tripReplySchema, `/trips/${encodeURIComponent(tripId)}`, {
@@ -16,13 +16,6 @@ export const tripQuery = (tripId: string | undefined, date: string | undefined) 
     ...keptRecent(tripReplySchema),
     queryFn: tripId === undefined ? skipToken : ({ signal }) => fetchTrip(tripId, date, signal),
     queryKey: ['trip', tripId, date],
-  })
-
-export const tripsQuery = (runs: Run[]) =>
-  queryOptions({
-    queryFn: ({ signal }) =>
-      Promise.all(runs.map(({ serviceDate, tripId }) => fetchTrip(tripId, serviceDate, signal))),
-    queryKey: ['trips', ...runs.map(runKey)],
   })
 
 export const onwardQuery = ({ serviceDate: date, tripId }: Run, call: number) =>

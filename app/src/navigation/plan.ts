@@ -42,9 +42,14 @@ export const WHERE_TO: PlaceQuestion = {
 
 export const askWhereTo = () => askForPlace(WHERE_TO)
 
-export const openItinerary = (journey: Journey, options: Itinerary[], chosenId: string) => {
+export const openItinerary = (
+  journey: Journey,
+  options: Itinerary[],
+  chosenId: string,
+  move: 'push' | 'replace' = 'push',
+) => {
   useOpenedOptions.setState({ opened: { chosenId, journey, options } })
-  router.push('/itinerary')
+  router[move]('/itinerary')
 }
 
 export interface WhenQuestion {

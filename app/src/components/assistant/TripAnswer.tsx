@@ -6,6 +6,7 @@ import { Button } from '@/components/kit/Button'
 import { Failure } from '@/components/kit/Failure'
 import { Skeleton } from '@/components/kit/Skeleton'
 import { OptionCards } from '@/components/plan/OptionCards'
+import { PlanNotes } from '@/components/plan/PlanNotes'
 import { PlanNotices } from '@/components/plan/PlanNotices'
 import { LiveScope } from '@/components/transit/LiveScope'
 import { usePlan } from '@/hooks/plan/usePlan'
@@ -18,7 +19,8 @@ import { shownOptions } from '@/utils/plan/options'
 
 export const TripAnswer = ({ journey, onAnyMode }: { journey: Journey; onAnyMode: () => void }) => {
   const { t } = useTranslation(['assistant', 'plan'])
-  const { options, query } = usePlan(journey)
+  const plan = usePlan(journey)
+  const { options, query } = plan
   const distanceText = useDistanceText()
   const nowMs = useNow()
   const { data: reply, error } = query
@@ -36,21 +38,28 @@ export const TripAnswer = ({ journey, onAnyMode }: { journey: Journey; onAnyMode
         <Says>{comparisonText(reply, journey, { distanceText, nowMs })}</Says>
         <PlanNotices
           journey={journey}
-          options={options}
-          query={query}
+          plan={plan}
         />
         <OptionCards
           journey={journey}
-          options={options}
+          plan={plan}
         />
         {openInPlan}
       </LiveScope>
     )
   }
+
+  const notes = reply && (
+    <PlanNotes
+      journey={journey}
+      reply={reply}
+    />
+  )
   if (reply && shownOptions(reply, { ...journey, modeFilter: 'both' }, nowMs).length > 0) {
     return (
       <>
         <Says>{`${t(`plan:problems.${journey.modeFilter === 'train' ? 'noTrain' : 'noBus'}`)}.`}</Says>
+        {notes}
         <Button
           label={t('plan:problems.allModes')}
           onPress={onAnyMode}
@@ -68,6 +77,7 @@ export const TripAnswer = ({ journey, onAnyMode }: { journey: Journey; onAnyMode
     return (
       <>
         <Says>{refusal}</Says>
+        {notes}
         {openInPlan}
       </>
     )

@@ -1,33 +1,19 @@
 import type { RideLeg, WalkLeg } from '@halfpast/contract/plan'
+import { clockMinutesBetween, secFromIso } from '@halfpast/contract/time'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { StepRow } from '@/components/itinerary/StepRow'
-import { Icon, type IconName } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
 import { Caution } from '@/components/plan/Caution'
 import { useDistanceText } from '@/hooks/useDistanceText'
-import { minutesBetween, spanText, tightChangeText, walkDistanceText } from '@/utils/plan/wording'
+import { minutesOf } from '@/utils/plan/options'
+import { missedArrivalText, walkDistanceText } from '@/utils/plan/wording'
 import { durationText } from '@/utils/timeText'
 
-const Note = ({ icon, text }: { icon: IconName; text: string }) => (
-  <View className="flex-row items-center gap-2">
-    <Icon
-      name={icon}
-      size={16}
-      tone="faint"
-    />
-    <Text
-      className="flex-1"
-      size="detail"
-    >
-      {text}
-    </Text>
-  </View>
-)
-
 interface Props {
+  /** With its metres as they are to be shown. */
   walk?: WalkLeg
+  isFirst: boolean
   /** The ride that follows, and when the rider is at its stop. */
   next?: RideLeg
   readyAt: string
@@ -36,37 +22,38 @@ interface Props {
 }
 
 /** What a rider does before, between or after rides: walk, wait or stay aboard. */
-export const FootStep = ({ arriveAt, next, readyAt, walk }: Props) => {
+export const FootStep = ({ arriveAt, isFirst, next, readyAt, walk }: Props) => {
   const { t } = useTranslation('plan')
   const distanceText = useDistanceText()
-  const waitMin = next && !next.stayAboard ? minutesBetween(readyAt, next.startAt) : 0
+  const spareMin = next ? clockMinutesBetween(secFromIso(readyAt), secFromIso(next.startAt)) : 0
+  const time = next?.tightChange && missedArrivalText(next.tightChange, arriveAt)
+
+  const parts = () => {
+    if (next?.stayAboard) return [t('itinerary.stayAboard', { route: next.route.name })]
+    const spare =
+      spareMin > 0
+        ? t(walk ? 'itinerary.spare' : 'itinerary.wait', { duration: durationText(spareMin) })
+        : t('itinerary.noSpare')
+    if (!walk) return [t('itinerary.sameStop'), spare]
+    const distance = walkDistanceText(walk.meters, walk.approximate, distanceText)
+    return [
+      walk.meters > 0 ? t('itinerary.walk', { distance }) : t('itinerary.shortWalk'),
+      next && !isFirst ? spare : durationText(minutesOf(walk)),
+      walk.hasStairs && t('itinerary.hasSteps'),
+    ]
+  }
 
   return (
     <StepRow below="dotted">
-      <View className="gap-1.5 py-1.5">
-        {walk && (
-          <Note
-            icon="footprints"
-            text={t(walk.hasStairs ? 'itinerary.walkWithStairs' : 'itinerary.walk', {
-              distance: walkDistanceText(walk.meters, walk.approximate, distanceText),
-              duration: spanText(walk.startAt, walk.endAt),
-            })}
-          />
-        )}
-        {waitMin > 0 && (
-          <Note
-            icon="clock"
-            text={t('itinerary.wait', { duration: durationText(waitMin) })}
-          />
-        )}
-        {next?.stayAboard && (
-          <Note
-            icon="armchair"
-            text={t('itinerary.stayAboard', { route: next.route.name })}
-          />
-        )}
-        {next?.tightChange && <Caution text={tightChangeText(next.tightChange, arriveAt)} />}
-      </View>
+      <Text
+        size="detail"
+        tone="faint"
+      >
+        {parts().filter(Boolean).join(' · ')}
+      </Text>
+      {next?.tightChange && spareMin >= 0 && (
+        <Caution text={time ? t('itinerary.tight', { time }) : t('itinerary.tightAndLast')} />
+      )}
     </StepRow>
   )
 }

@@ -1,7 +1,6 @@
 import { decodePolyline } from '@halfpast/contract/geo'
 import type { Itinerary } from '@halfpast/contract/plan'
 import { useState } from 'react'
-import { View } from 'react-native'
 
 import { MapCanvas } from '@/components/map/MapCanvas'
 import { useRiderLocation } from '@/hooks/location/useRiderLocation'
@@ -9,28 +8,30 @@ import { useLegSources } from '@/hooks/plan/useLegSources'
 import { cameraAround } from '@/utils/map/features'
 import { riderSource } from '@/utils/map/sources'
 
-const framing = ({ id, legs }: Itinerary) => ({
+interface Props {
+  option: Itinerary
+  covered: { top: number; bottom: number }
+}
+
+const framing = ({ covered, option: { id, legs } }: Props) => ({
   camera: cameraAround(
     legs.flatMap(({ from, polyline, to }) => [from, ...decodePolyline(polyline), to]),
   ),
+  covered,
   id,
+  legs,
 })
 
-export const ItineraryMap = ({ enlarged, option }: { enlarged: boolean; option: Itinerary }) => {
-  const sources = [riderSource(useRiderLocation().position), ...useLegSources(option.legs)]
-  // Framed anew for another option or size, but never by a refresh, which would undo the rider's panning.
-  const [frame, setFrame] = useState(() => framing(option))
-  if (frame.id !== option.id) setFrame(framing(option))
+export const ItineraryMap = (props: Props) => {
+  // Drawn anew for another option or size, but never by a refresh, which would undo the rider's panning.
+  const [{ camera, covered, id, legs }, setFrame] = useState(() => framing(props))
+  if (id !== props.option.id || covered.bottom !== props.covered.bottom) setFrame(framing(props))
 
   return (
-    <View
-      onLayout={() => setFrame(framing(option))}
-      style={{ height: enlarged ? '80%' : '32%' }}
-    >
-      <MapCanvas
-        camera={frame.camera}
-        sources={sources}
-      />
-    </View>
+    <MapCanvas
+      camera={camera}
+      covered={covered}
+      sources={[riderSource(useRiderLocation().position), ...useLegSources(legs)]}
+    />
   )
 }

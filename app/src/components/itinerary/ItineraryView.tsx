@@ -1,106 +1,102 @@
 import type { PlanReply } from '@halfpast/contract/plan'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
+import { ItineraryHead } from '@/components/itinerary/ItineraryHead'
 import { ItineraryMap } from '@/components/itinerary/ItineraryMap'
-import { OptionPage } from '@/components/itinerary/OptionPage'
+import { MapLabel } from '@/components/itinerary/MapLabel'
 import { Pager } from '@/components/itinerary/Pager'
 import { SaveAndAlert } from '@/components/itinerary/SaveAndAlert'
+import { Setback } from '@/components/itinerary/Setback'
 import { StartGuidance } from '@/components/itinerary/StartGuidance'
-import { Header } from '@/components/kit/Header'
-import { IconButton } from '@/components/kit/IconButton'
-import { Screen } from '@/components/kit/Screen'
-import { Freshness } from '@/components/transit/Freshness'
+import { Steps } from '@/components/itinerary/Steps'
+import { PanelScreen } from '@/components/kit/PanelScreen'
+import { LiveBanner } from '@/components/transit/LiveBanner'
 import { LiveScope } from '@/components/transit/LiveScope'
-import { useFollowedOptions } from '@/hooks/itinerary/useFollowedOptions'
-import type { LiveQuery } from '@/hooks/useLiveQuery'
-import { useTextScale } from '@/hooks/useTextScale'
-import { replan } from '@/navigation/plan'
+import { useLiveTimes } from '@/hooks/plan/useLiveTimes'
 import type { OpenedOptions } from '@/stores/itinerary'
+import { ridesOf } from '@/utils/plan/options'
+
+/** The share of a phone's screen that holds two rides and their walks. */
+const TWO_RIDES_SHARE = 0.69
 
 interface Props extends OpenedOptions {
-  plan: Pick<LiveQuery<PlanReply>, 'data' | 'outdated'>
+  /** The search that the options came from. */
+  plan: { data: PlanReply | undefined; outdated: boolean }
   saved?: { label: string }
 }
 
-/** On a shorter screen three fixed buttons would crowd out the steps, so two scroll with them. */
-const ROOMY_HEIGHT = 700
-
-export const ItineraryView = ({ chosenId, journey, options, plan, saved }: Props) => {
-  const { t } = useTranslation('plan')
-  const [shownAt, setShownAt] = useState(options.findIndex(({ id }) => id === chosenId))
-  const [enlarged, setEnlarged] = useState(false)
-  const followed = useFollowedOptions(options, shownAt, plan)
-  const shown = followed[shownAt]?.option
-  const ends = { destination: journey.destination.name, origin: journey.origin.name }
-  const from = journey.origin.isHere ? 'itinerary.fromHere' : 'itinerary.from'
-  // Decided once, or a keyboard that shrinks the window would lose the label being typed.
-  const [hasRoom] = useState(useWindowDimensions().height / useTextScale() >= ROOMY_HEIGHT)
+export const ItineraryView = ({ chosenId, journey, options: opened, plan, saved }: Props) => {
+  const { options, query: times } = useLiveTimes(opened)
+  const [turnedTo, setTurnedTo] = useState<string>()
+  const shown =
+    options.find(({ id }) => id === turnedTo) ?? options.find(({ id }) => id === chosenId)
   if (!shown) return null
 
-  const saveAndAlert = (
-    <SaveAndAlert
-      journey={journey}
-      option={shown}
-      plan={plan.data}
-    />
-  )
+  const shownAt = options.indexOf(shown)
+  const turnTo = (index: number) => setTurnedTo(options[index]?.id)
+  const untilTimes = { data: plan.data, outdated: plan.outdated || times.error !== null }
 
   return (
-    <Screen
-      footer={
-        <>
-          {hasRoom && saveAndAlert}
-          <StartGuidance
-            option={shown}
-            to={journey.destination}
-          />
-        </>
-      }
-      header={
-        <Header
-          subtitle={t(saved ? 'itinerary.between' : from, ends)}
-          title={saved?.label ?? ends.destination}
-          trailing={
-            <IconButton
-              className="-mr-2.5"
-              icon={enlarged ? 'list' : 'map'}
-              label={t(enlarged ? 'itinerary.smallerMap' : 'itinerary.biggerMap')}
-              onPress={() => setEnlarged(!enlarged)}
+    <LiveScope query={times.data ? times : untilTimes}>
+      <PanelScreen
+        backdrop={(covered) => (
+          <>
+            <ItineraryMap
+              covered={covered}
+              option={shown}
             />
-          }
-        />
-      }
-      scroll={false}
-    >
-      <ItineraryMap
-        enlarged={enlarged}
-        option={shown}
-      />
-      <Pager
-        onShow={setShownAt}
-        pages={followed.map(({ option, outdated, problem }) => (
-          <LiveScope
-            key={option.id}
-            query={{ data: plan.data, outdated }}
-          >
-            <OptionPage
-              onReplan={() => replan(journey)}
-              option={option}
-              problem={problem}
-            >
-              {!hasRoom && option === shown && saveAndAlert}
-            </OptionPage>
-          </LiveScope>
-        ))}
-        shownAt={shownAt}
-        status={
-          <LiveScope query={plan}>
-            <Freshness />
-          </LiveScope>
+            <MapLabel
+              option={shown}
+              title={saved?.label}
+            />
+          </>
+        )}
+        footer={
+          <View className="flex-row gap-2">
+            <SaveAndAlert
+              journey={journey}
+              option={shown}
+              plan={plan.data}
+            />
+            <StartGuidance
+              option={shown}
+              to={journey.destination}
+            />
+          </View>
         }
-      />
-    </Screen>
+        header={
+          <ItineraryHead
+            count={options.length}
+            onTurn={turnTo}
+            option={shown}
+            shownAt={shownAt}
+          />
+        }
+        middle={options.some((option) => ridesOf(option).length > 1) ? TWO_RIDES_SHARE : undefined}
+      >
+        <Pager
+          onTurn={turnTo}
+          pages={options.map((option) => (
+            <ScrollView
+              key={option.id}
+              contentContainerClassName="gap-2 px-4 pt-2"
+              tabIndex={0}
+              testID="steps"
+            >
+              {option === shown && (
+                <Setback
+                  journey={journey}
+                  option={option}
+                />
+              )}
+              <Steps option={option} />
+              <LiveBanner />
+            </ScrollView>
+          ))}
+          shownAt={shownAt}
+        />
+      </PanelScreen>
+    </LiveScope>
   )
 }

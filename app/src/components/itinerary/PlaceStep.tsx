@@ -1,5 +1,6 @@
 import type { LegEnd } from '@halfpast/contract/plan'
-import { useTranslation } from 'react-i18next'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
 
 import { StepRow, type Track } from '@/components/itinerary/StepRow'
 import { Text } from '@/components/kit/Text'
@@ -16,14 +17,16 @@ interface Props {
   ring: string
   above?: Track
   below?: Track
+  /** Stands beside the name. */
+  children?: ReactNode
 }
 
-export const PlaceStep = ({ at, cautions = [], place, ...line }: Props) => {
-  const { t } = useTranslation('plan')
+export const PlaceStep = ({ at, cautions = [], children, place, ...line }: Props) => {
   const time =
     typeof at === 'string' ? (
       <Text
         className="tabular-nums"
+        size="detail"
         weight="semibold"
       >
         {clockOf(at)}
@@ -33,10 +36,12 @@ export const PlaceStep = ({ at, cautions = [], place, ...line }: Props) => {
         <CallClock
           call={at}
           className="tabular-nums"
+          size="detail"
         />
         <StruckTime
           call={at}
-          className="tabular-nums"
+          className="-mb-4 tabular-nums"
+          size="caption"
         />
       </>
     )
@@ -45,15 +50,16 @@ export const PlaceStep = ({ at, cautions = [], place, ...line }: Props) => {
       time={time}
       {...line}
     >
-      <Text weight="semibold">{place.name}</Text>
-      {place.code ? (
+      <View className="flex-row flex-wrap items-start justify-between gap-x-2">
+        {' '}
         <Text
-          size="detail"
-          tone="faint"
+          className="shrink text-base/tight"
+          weight="medium"
         >
-          {t('itinerary.stopCode', { code: place.code })}
+          {place.name}
         </Text>
-      ) : null}
+        {children}
+      </View>
       {cautions.map((caution) => (
         <Caution
           key={caution}

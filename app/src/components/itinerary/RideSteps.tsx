@@ -1,30 +1,21 @@
 import type { RideLeg } from '@halfpast/contract/plan'
-import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import type { ReactNode } from 'react'
 
 import { PlaceStep } from '@/components/itinerary/PlaceStep'
-import { StepRow, type Track } from '@/components/itinerary/StepRow'
-import { StopsBetween } from '@/components/itinerary/StopsBetween'
-import { Icon } from '@/components/kit/Icon'
-import { Text } from '@/components/kit/Text'
-import { Touchable } from '@/components/kit/Touchable'
-import { LineColors } from '@/components/transit/LineColors'
-import { RoutePill } from '@/components/transit/RoutePill'
-import { StatusLabel } from '@/components/transit/StatusLabel'
+import { RideDetails } from '@/components/itinerary/RideDetails'
+import type { Track } from '@/components/itinerary/StepRow'
 import { useRouteTones } from '@/hooks/useRouteTones'
-import { openTrip } from '@/navigation/transit'
-import { statusText } from '@/utils/calls/present'
 
 interface Props {
   ride: RideLeg
   above?: Track
   below?: Track
+  /** Stands beside the first stop. */
+  children?: ReactNode
 }
 
-export const RideSteps = ({ above, below, ride }: Props) => {
-  const { t } = useTranslation('plan')
-  const { departure, headsign, route } = ride
-  const { stroke } = useRouteTones(route.color)
+export const RideSteps = ({ above, below, children, ride }: Props) => {
+  const { stroke } = useRouteTones(ride.route.color)
   const track = { color: stroke }
   const warningsAt = (stop: string) =>
     ride.warnings.filter(({ stopId }) => stopId === stop).map(({ header }) => header)
@@ -33,44 +24,15 @@ export const RideSteps = ({ above, below, ride }: Props) => {
     <>
       <PlaceStep
         above={above}
-        at={departure}
+        at={ride.departure}
         below={track}
         cautions={warningsAt(ride.fromStopId)}
         place={ride.from}
         ring={stroke}
-      />
-      <StepRow below={track}>
-        <LineColors color={route.color}>
-          <Touchable
-            aria-label={t('itinerary.openTrip', {
-              headsign,
-              route: route.name,
-              status: statusText(departure),
-            })}
-            className="bg-surface flex-row items-center gap-1 rounded-xl p-2.5"
-            onPress={() => openTrip(ride, { from: ride.fromStopId, to: ride.toStopId })}
-          >
-            <View className="flex-1 gap-1.5">
-              <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-                <RoutePill route={route} />
-                <Text
-                  className="shrink"
-                  weight="medium"
-                >
-                  {t('itinerary.to', { headsign })}
-                </Text>
-              </View>
-              <StatusLabel call={departure} />
-            </View>
-            <Icon
-              name="chevron-right"
-              size={18}
-              tone="faint"
-            />
-          </Touchable>
-        </LineColors>
-      </StepRow>
-      <StopsBetween
+      >
+        {children}
+      </PlaceStep>
+      <RideDetails
         ride={ride}
         track={track}
       />

@@ -1,7 +1,6 @@
 import type { Itinerary, PlanReply } from '@halfpast/contract/plan'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { Button } from '@/components/kit/Button'
 import { SaveRouteButton } from '@/components/saved/SaveRouteButton'
@@ -26,7 +25,7 @@ export const SaveAndAlert = ({ journey, option, plan }: Props) => {
   const [ride] = ridesOf(option)
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <>
       <SaveRouteButton
         itinerary={option}
         journey={lasting}
@@ -34,7 +33,6 @@ export const SaveAndAlert = ({ journey, option, plan }: Props) => {
       />
       {ride && (
         <Button
-          className="grow"
           icon="bell"
           label={t('itinerary.setAlert')}
           onPress={() =>
@@ -48,9 +46,10 @@ export const SaveAndAlert = ({ journey, option, plan }: Props) => {
               pathname: '/alert',
             })
           }
+          stacked
           variant="soft"
         />
       )}
-    </View>
+    </>
   )
 }

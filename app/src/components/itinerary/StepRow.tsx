@@ -20,8 +20,9 @@ interface Props {
 
 /** Drawn unseen in every row, it makes the time column as wide as a time at any text size. */
 const WIDEST_TIME = '00:00'
-const HALF_LINE = 11
-const PADDING = 6
+const HALF_LINE = 10
+/** Above a row with a ring, which starts a new step. */
+const GAP = 8
 
 const Stretch = ({ track }: { track: Track }) => {
   const faint = useThemeColor('faint')
@@ -54,13 +55,18 @@ const Stretch = ({ track }: { track: Track }) => {
 /** A row of the step list: its time, its piece of the line, and what it says. */
 export const StepRow = ({ above, below, children, ring, time }: Props) => {
   const fontScale = useTextScale()
-  const ringY = PADDING + HALF_LINE * fontScale
+  const ringY = GAP + HALF_LINE * fontScale
+  const gap = { paddingTop: ring ? GAP : 0 }
   return (
-    <View className="flex-row gap-2.5">
-      <View className="items-end py-1.5">
+    <View className="flex-row gap-2">
+      <View
+        className="items-end"
+        style={gap}
+      >
         <Text
           aria-hidden
           className="h-0 overflow-hidden tabular-nums opacity-0"
+          size="detail"
           weight="semibold"
         >
           {WIDEST_TIME}
@@ -80,7 +86,12 @@ export const StepRow = ({ above, below, children, ring, time }: Props) => {
           />
         ) : null}
       </View>
-      <View className="flex-1 py-1.5">{children}</View>
+      <View
+        className="flex-1"
+        style={gap}
+      >
+        {children}
+      </View>
     </View>
   )
 }

@@ -4,6 +4,7 @@ import { tv, type VariantProps } from 'tailwind-variants'
 import { Icon, type IconName } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
+import { LARGEST_TEXT_SCALE } from '@/hooks/useTextScale'
 import { useThemeColor } from '@/hooks/useThemeColor'
 
 const button = tv({
@@ -68,6 +69,7 @@ export const Button = ({
       )}
       <Text
         className={words()}
+        maxFontSizeMultiplier={stacked ? 1.3 : LARGEST_TEXT_SCALE}
         tone={tone}
         weight="semibold"
       >

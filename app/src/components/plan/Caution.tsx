@@ -3,18 +3,23 @@ import { View } from 'react-native'
 import { Icon } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
 
-export const Caution = ({ text }: { text: string }) => (
-  <View className="flex-row gap-1.5">
-    <View className="pt-[3px]">
-      <Icon
-        name="triangle-alert"
-        size={14}
-        tone="warn"
-      />
-    </View>
+export const Caution = ({
+  size = 'detail',
+  text,
+}: {
+  text: string
+  size?: 'caption' | 'detail'
+}) => (
+  <View className="shrink flex-row items-center gap-1">
+    <Icon
+      name="triangle-alert"
+      size={13}
+      tone="warn"
+    />
+
     <Text
-      className="flex-1"
-      size="detail"
+      className="shrink"
+      size={size}
       tone="warn"
       weight="medium"
     >

@@ -2,10 +2,12 @@ import { ScrollView, View } from 'react-native'
 
 import { Skeleton } from '@/components/kit/Skeleton'
 import { EarlierLater } from '@/components/plan/EarlierLater'
+import { LeaveBy } from '@/components/plan/LeaveBy'
 import { ModeChoice } from '@/components/plan/ModeChoice'
 import { NoOptions } from '@/components/plan/NoOptions'
 import { OptionList } from '@/components/plan/OptionList'
 import { PlanHead } from '@/components/plan/PlanHead'
+import { PlanNotes } from '@/components/plan/PlanNotes'
 import { PlanNotices } from '@/components/plan/PlanNotices'
 import { PlanRefusal } from '@/components/plan/PlanRefusal'
 import { PriorityChoice } from '@/components/plan/PriorityChoice'
@@ -23,41 +25,67 @@ const STICKY = [1]
 
 /** The Plan tab once both ends are known. */
 export const Comparison = ({ journey }: { journey: Journey }) => {
-  const { keepHolding, steady, touchHandlers } = useSteadyUnderFinger(
-    usePlan(journey),
-    usePlanForm(),
-  )
-  const { options, query } = steady
+  const {
+    keepHolding,
+    steady: plan,
+    touchHandlers,
+  } = useSteadyUnderFinger(usePlan(journey), usePlanForm())
+  const { hasRunOut, options, query } = plan
   const { axis, onLayout } = useAxis(options)
   const { onHeadLayout, scrollerRef, trackScroll } = useTopOnChange()
-  const refusal = options.length === 0 ? query.error : null
+  const reply = hasRunOut ? undefined : query.data
+  const isRefused = !query.data && query.error !== null
 
-  const instead = () => {
-    if (refusal)
+  const answer = () => {
+    if (options.length > 0)
       return (
-        <PlanRefusal
-          error={refusal}
-          journey={journey}
-          onRetry={query.refetch}
-        />
+        <>
+          <PlanNotices
+            journey={journey}
+            plan={plan}
+          />
+          <LeaveBy
+            journey={journey}
+            plan={plan}
+          />
+          <OptionList
+            axis={axis}
+            journey={journey}
+            onLayout={onLayout}
+            plan={plan}
+            {...touchHandlers}
+          />
+          <EarlierLater options={options} />
+        </>
       )
-    return query.data ? (
-      <NoOptions
+    if (reply)
+      return (
+        <>
+          <PlanNotes
+            journey={journey}
+            reply={reply}
+          />
+          <NoOptions
+            journey={journey}
+            reply={reply}
+          />
+        </>
+      )
+    return query.error ? (
+      <PlanRefusal
+        error={query.error}
         journey={journey}
-        reply={query.data}
+        onRetry={query.refetch}
       />
     ) : (
-      <Skeleton
-        height={124}
-        rows={3}
-      />
+      <Skeleton height={108} />
     )
   }
 
   return (
     <ScrollView
       ref={scrollerRef}
-      contentContainerClassName="px-4 pb-6"
+      contentContainerClassName="pb-6"
       onScroll={({ nativeEvent }) => {
         trackScroll(nativeEvent)
         keepHolding()
@@ -65,46 +93,30 @@ export const Comparison = ({ journey }: { journey: Journey }) => {
       scrollEventThrottle={16}
       stickyHeaderIndices={STICKY}
     >
-      <PlanHead
-        canLocate
+      <View
+        className="px-4"
         onLayout={onHeadLayout}
       >
-        {!refusal && (
-          <ModeChoice
-            journey={journey}
-            reply={query.data}
-          />
-        )}
-      </PlanHead>
+        <PlanHead canLocate>
+          {!isRefused && (
+            <ModeChoice
+              journey={journey}
+              reply={query.data}
+            />
+          )}
+        </PlanHead>
+      </View>
       <View>
-        {!refusal && (
-          <View className="bg-canvas gap-2 pt-2 pb-1.5">
+        {!isRefused && (
+          <View className="bg-canvas gap-1 px-4 pb-0.5">
             <PriorityChoice />
             <TimeAxis axis={axis} />
           </View>
         )}
       </View>
-      {options.length > 0 ? (
-        <LiveScope query={query}>
-          <View className="gap-2">
-            <PlanNotices
-              journey={journey}
-              options={options}
-              query={query}
-            />
-            <OptionList
-              axis={axis}
-              journey={journey}
-              onLayout={onLayout}
-              options={options}
-              {...touchHandlers}
-            />
-            <EarlierLater options={options} />
-          </View>
-        </LiveScope>
-      ) : (
-        instead()
-      )}
+      <LiveScope query={query}>
+        <View className="gap-1 px-4">{answer()}</View>
+      </LiveScope>
     </ScrollView>
   )
 }

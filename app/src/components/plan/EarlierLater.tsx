@@ -11,7 +11,7 @@ export const EarlierLater = ({ options }: { options: Itinerary[] }) => {
   const times = neighbouringTimes(options)
   if (!times) return null
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row gap-2 pt-2">
       <Button
         className="flex-1"
         icon="chevron-up"

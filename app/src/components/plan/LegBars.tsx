@@ -1,3 +1,4 @@
+import type { RouteBadge } from '@halfpast/contract/network'
 import type { Itinerary } from '@halfpast/contract/plan'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
@@ -8,17 +9,16 @@ import { MODE_ICONS } from '@/constants/modes'
 import { useRouteTones } from '@/hooks/useRouteTones'
 import { useThemeColor } from '@/hooks/useThemeColor'
 import { CUT_WIDTH, type Axis } from '@/utils/plan/axis'
-import { barsOf, type RideBar } from '@/utils/plan/bars'
+import { barsOf, type Bar } from '@/utils/plan/bars'
 
-const HEIGHT = 32
-const CAPTION_HEIGHT = 13
+const HEIGHT = 26
 const DOT = 3
 
-const Ride = ({ left, route, showsIcon, showsName, width }: RideBar) => {
+const Ride = ({ bar: { left, showsIcon, width }, route }: { bar: Bar; route: RouteBadge }) => {
   const { fill, onFill } = useRouteTones(route.color)
   return (
     <View
-      className="absolute top-1 h-6 flex-row items-center justify-center gap-1 overflow-hidden rounded-md"
+      className="absolute inset-y-0.5 flex-row items-center justify-center gap-1 overflow-hidden rounded-lg"
       style={{ backgroundColor: fill, left, width }}
     >
       {showsIcon && (
@@ -28,40 +28,34 @@ const Ride = ({ left, route, showsIcon, showsName, width }: RideBar) => {
           size={13}
         />
       )}
-      {showsName && (
-        <Text
-          allowFontScaling={false}
-          size="caption"
-          style={{ color: onFill }}
-          weight="semibold"
-        >
-          {route.name}
-        </Text>
-      )}
+      <Text
+        allowFontScaling={false}
+        size="caption"
+        style={{ color: onFill }}
+        weight="semibold"
+      >
+        {route.name}
+      </Text>
     </View>
   )
 }
 
 /** An option's legs on the shared axis: rides solid, walks dotted, and waits left blank. */
 export const LegBars = ({ axis, option }: { axis: Axis; option: Itinerary }) => {
-  const { captions, rides, walks } = barsOf(option, axis)
-  const rules = axis.ticks.map(({ x }) => `M${x} 0v${HEIGHT}`)
-  const cuts = axis.spans.slice(1).map(({ x }) => `M${x - CUT_WIDTH / 2} 10l-4 12m8 -12l-4 12`)
-  const dots = walks
-    .filter(({ width }) => width > 2 * DOT)
+  const bars = barsOf(option, axis)
+  const cuts = axis.spans.slice(1).map(({ x }) => `M${x - CUT_WIDTH / 2} 7l-4 12m8 -12l-4 12`)
+  const dots = bars
+    .filter(({ route, width }) => !route && width > 2 * DOT)
     .map(({ left, width }) => `M${left + DOT} ${HEIGHT / 2}h${width - 2 * DOT}`)
 
   return (
-    <View
-      aria-hidden
-      style={{ height: HEIGHT + (captions.length > 0 ? CAPTION_HEIGHT : 0) }}
-    >
+    <View aria-hidden>
       <Svg
         height={HEIGHT}
         width={axis.width}
       >
         <Path
-          d={[...rules, ...cuts].join('')}
+          d={cuts.join('')}
           stroke={useThemeColor('line')}
         />
         <Path
@@ -72,24 +66,16 @@ export const LegBars = ({ axis, option }: { axis: Axis; option: Itinerary }) => 
           strokeWidth={DOT}
         />
       </Svg>
-      {rides.map((ride, index) => (
-        <Ride
-          key={index}
-          {...ride}
-        />
-      ))}
-      {captions.map(({ name, ...extent }, index) => (
-        <Text
-          key={index}
-          allowFontScaling={false}
-          className="absolute bottom-0 text-center"
-          size="caption"
-          style={extent}
-          weight="semibold"
-        >
-          {name}
-        </Text>
-      ))}
+      {bars.map(
+        (bar, index) =>
+          bar.route && (
+            <Ride
+              key={index}
+              bar={bar}
+              route={bar.route}
+            />
+          ),
+      )}
     </View>
   )
 }

@@ -1,27 +1,29 @@
 import { modeFilterSchema, type ModeFilter, type PlanReply } from '@halfpast/contract/plan'
-import { adelaideDate } from '@halfpast/contract/time'
+import { clockTime } from '@halfpast/contract/time'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
-import { Segmented } from '@/components/kit/Segmented'
+import { HeadChip } from '@/components/plan/HeadChip'
+import { useIsCramped } from '@/hooks/plan/useIsCramped'
 import { useNow } from '@/hooks/useNow'
 import { changePlan } from '@/stores/plan'
 import { askedTimeMs, isArriveBy, type Journey } from '@/utils/plan/journey'
 import { bestTimeMs, shownOptions } from '@/utils/plan/options'
-import { timeAndDay } from '@/utils/plan/wording'
+import { otherWeekday } from '@/utils/plan/wording'
 
 /** Holds the second line's place, so that nothing moves when the reply comes. */
 const PENDING = '…'
 
-/** Each mode shows its best time before it is tapped. */
-export const ModeChoice = ({
-  journey,
-  reply,
-}: {
+interface Props {
   journey: Journey
   reply: PlanReply | undefined
-}) => {
+}
+
+/** Each mode shows its best time before it is tapped. */
+export const ModeChoice = ({ journey, reply }: Props) => {
   const { t } = useTranslation('plan')
   const nowMs = useNow()
+  const isCramped = useIsCramped()
 
   const bestUnder = (modeFilter: ModeFilter) => {
     if (!reply) return PENDING
@@ -30,23 +32,30 @@ export const ModeChoice = ({
       journey,
     )
     if (atMs === null) return t('modes.none')
-    const askedDate = adelaideDate(askedTimeMs(journey, nowMs))
-    const time = timeAndDay(atMs, askedDate)
-    // A segment has room for the verb or for the day.
-    if (adelaideDate(atMs) !== askedDate) return time
-    return t(isArriveBy(journey) ? 'modes.leave' : 'modes.arrive', { time })
+    const time = clockTime(atMs)
+    // A chip has room for the verb or for the day.
+    const weekday = otherWeekday(atMs, askedTimeMs(journey, nowMs))
+    if (weekday) return `${weekday} ${time}`
+    return isCramped ? time : t(isArriveBy(journey) ? 'modes.leave' : 'modes.arrive', { time })
   }
 
   return (
-    <Segmented
-      label={t('modes.label')}
-      onChange={(modeFilter) => changePlan({ modeFilter })}
-      options={modeFilterSchema.options.map((value) => ({
-        detail: bestUnder(value),
-        label: t(`modes.${value}`),
-        value,
-      }))}
-      value={journey.modeFilter}
-    />
+    <View
+      aria-label={t('modes.label')}
+      className="max-w-full grow flex-row gap-1.5"
+      role="radiogroup"
+    >
+      {modeFilterSchema.options.map((modeFilter) => (
+        <HeadChip
+          key={modeFilter}
+          aria-checked={modeFilter === journey.modeFilter}
+          className="shrink grow px-0.5"
+          detail={bestUnder(modeFilter)}
+          label={t(`modes.${modeFilter}`)}
+          onPress={() => changePlan({ modeFilter })}
+          role="radio"
+        />
+      ))}
+    </View>
   )
 }

@@ -1,5 +1,7 @@
 import type { Itinerary } from '@halfpast/contract/plan'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { cn } from 'tailwind-variants'
 
 import { Tag } from '@/components/kit/Tag'
 import { Text } from '@/components/kit/Text'
@@ -7,6 +9,7 @@ import { Touchable } from '@/components/kit/Touchable'
 import { Caution } from '@/components/plan/Caution'
 import { LegBars } from '@/components/plan/LegBars'
 import { OptionStatus } from '@/components/plan/OptionStatus'
+import { useIsCramped } from '@/hooks/plan/useIsCramped'
 import type { Axis } from '@/utils/plan/axis'
 import type { CardText } from '@/utils/plan/card'
 
@@ -17,64 +20,96 @@ interface Props {
   onPress: () => void
 }
 
-export const OptionCard = ({ axis, onPress, option, text }: Props) => (
-  <Touchable
-    aria-label={text.spoken}
-    className="bg-surface gap-1 rounded-2xl px-4 py-3"
-    onPress={onPress}
-  >
-    <View className="flex-row items-start gap-2">
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
-        <Text
-          className="mr-0.5"
-          size="heading"
-          weight="semibold"
-        >
+const SMALL = 'text-sm/tight'
+
+export const OptionCard = ({ axis, onPress, option, text }: Props) => {
+  const { t } = useTranslation('plan')
+  const isCramped = useIsCramped()
+  const { recommended } = text
+  const badge = text.badge ? (
+    <Tag
+      label={text.badge}
+      solid={recommended}
+    />
+  ) : null
+
+  return (
+    <Touchable
+      aria-label={text.spoken}
+      className={cn('-mx-2.5 rounded-2xl px-2.5 py-1.5', recommended && 'bg-accent-soft/70')}
+      onPress={onPress}
+    >
+      {isCramped && <View className="items-start">{badge}</View>}
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
+        <Text weight="semibold">
+          {text.weekday ? (
+            <Text
+              tone="warn"
+              weight="semibold"
+            >{`${text.weekday} `}</Text>
+          ) : null}
           {text.times}
         </Text>
-        {text.day ? (
-          <Tag
-            label={text.day}
-            tone="warn"
-          />
-        ) : null}
-        {text.badge ? <Tag label={text.badge} /> : null}
-      </View>
-      <Text
-        size="heading"
-        weight="semibold"
-      >
-        {text.duration}
-      </Text>
-    </View>
-    <LegBars
-      axis={axis}
-      option={option}
-    />
-    <View className="gap-0.5">
-      <View className="flex-row flex-wrap justify-between gap-x-3">
+        {!isCramped && badge}
         <Text
+          className="ml-auto"
+          weight="semibold"
+        >
+          {text.duration}
+        </Text>
+      </View>
+      <LegBars
+        axis={axis}
+        option={option}
+      />
+      <View className="-mb-px flex-row flex-wrap justify-between gap-x-2">
+        <Text
+          className="shrink"
           size="detail"
+        >
+          {text.boarding && (
+            <Text
+              size="detail"
+              weight="semibold"
+            >{`${text.boarding.time} `}</Text>
+          )}
+          {text.boarding?.from ?? t('card.walkAllTheWay')}
+        </Text>
+        <OptionStatus option={option} />
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        <Text
+          className={SMALL}
           tone="faint"
         >
           {text.facts}
         </Text>
-        <OptionStatus option={option} />
-      </View>
-      {text.remark ? (
         <Text
-          size="detail"
-          weight="medium"
+          className={SMALL}
+          tone="faint"
         >
-          {text.remark}
+          {text.again}
         </Text>
-      ) : null}
-      {text.cautions.map((caution) => (
-        <Caution
-          key={caution}
-          text={caution}
-        />
-      ))}
-    </View>
-  </Touchable>
-)
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-2 pt-px">
+        {text.remark ? (
+          <Text
+            className={cn('shrink', recommended && SMALL)}
+            size="caption"
+            tone={recommended ? 'accent' : 'faint'}
+            weight={recommended ? 'semibold' : 'medium'}
+          >
+            {text.remark}
+          </Text>
+        ) : null}
+        {text.cautions.map((caution) => (
+          <Caution
+            key={caution}
+            size="caption"
+            text={caution}
+          />
+        ))}
+      </View>
+    </Touchable>
+  )
+}

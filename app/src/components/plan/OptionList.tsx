@@ -1,36 +1,47 @@
-import type { Itinerary } from '@halfpast/contract/plan'
+import { Fragment } from 'react'
 import { View, type ViewProps } from 'react-native'
+import { cn } from 'tailwind-variants'
 
 import { OptionCard } from '@/components/plan/OptionCard'
+import type { Plan } from '@/hooks/plan/usePlan'
 import { useDistanceText } from '@/hooks/useDistanceText'
 import { useNow } from '@/hooks/useNow'
 import { openItinerary } from '@/navigation/plan'
 import type { Axis } from '@/utils/plan/axis'
-import { cardOf } from '@/utils/plan/card'
+import { cardOf, sharedWarnings } from '@/utils/plan/card'
 import type { Journey } from '@/utils/plan/journey'
 
 interface Props extends ViewProps {
   journey: Journey
-  options: Itinerary[]
+  plan: Plan
   axis: Axis
 }
 
-export const OptionList = ({ axis, journey, options, ...view }: Props) => {
-  const list = { distanceText: useDistanceText(), journey, nowMs: useNow(), options }
+export const OptionList = ({ axis, journey, plan: { list, options }, ...view }: Props) => {
+  const context = {
+    distanceText: useDistanceText(),
+    journey,
+    nowMs: useNow(),
+    saidAbove: sharedWarnings(options),
+  }
   return (
-    <View
-      className="gap-2"
-      {...view}
-    >
-      {options.map((option, rank) => (
+    <View {...view}>
+      {list.map((compared, rank) => (
         // Keyed by rank: redrawing five cards in place is quicker than mounting new ones.
-        <OptionCard
-          key={rank}
-          axis={axis}
-          onPress={() => openItinerary(journey, options, option.id)}
-          option={option}
-          text={cardOf(option, list)}
-        />
+        <Fragment key={rank}>
+          <OptionCard
+            axis={axis}
+            onPress={() => openItinerary(journey, options, compared.option.id)}
+            option={compared.option}
+            text={cardOf(compared, context)}
+          />
+          <View
+            className={cn(
+              'h-px',
+              !compared.recommended && !list[rank + 1]?.recommended && 'bg-line',
+            )}
+          />
+        </Fragment>
       ))}
     </View>
   )

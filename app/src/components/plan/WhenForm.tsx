@@ -17,6 +17,7 @@ import { Segmented } from '@/components/kit/Segmented'
 import { Text } from '@/components/kit/Text'
 import { useNow } from '@/hooks/useNow'
 import { usePlatform } from '@/platform/platform'
+import { comingDate } from '@/utils/plan/comingDate'
 import { askedTimeMs, NOW, type When } from '@/utils/plan/journey'
 import { dayName } from '@/utils/plan/wording'
 
@@ -35,12 +36,15 @@ export const WhenForm = ({ forBoard, initial, onDone }: Props) => {
   const nowMs = useNow(STEP_MS)
   const today = adelaideDate(nowMs)
   const startMs = askedTimeMs({ when: initial }, nowMs + STEP_MS)
+  const startDate = adelaideDate(startMs)
   const [draft, setDraft] = useState({
-    date: adelaideDate(startMs),
+    // Until the rider picks a day, it follows from the time.
+    date: startDate === comingDate(clockTime(startMs), nowMs) ? null : startDate,
     kind: initial.kind,
     time: clockTime(startMs),
   })
-  const { date, kind, time } = draft
+  const { kind, time } = draft
+  const date = draft.date ?? comingDate(time, nowMs)
 
   // Touching the day or the time can only mean that the rider is not leaving now.
   const move = (to: Partial<typeof draft>) =>

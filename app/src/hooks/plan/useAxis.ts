@@ -6,16 +6,14 @@ import { useTextScale } from '@/hooks/useTextScale'
 import { axisOf } from '@/utils/plan/axis'
 
 const GUTTERS = 32
-const CARD_PADDING = 32
-export const TICK_LABEL_WIDTH = 46
+export const TICK_LABEL_WIDTH = 52
 
 /** Give `onLayout` to the view that holds the cards. Until then it is taken to fill the page. */
 export const useAxis = (options: Itinerary[]) => {
-  const { width } = useWindowDimensions()
   const fontScale = useTextScale()
-  const [cardWidth, setCardWidth] = useState(width - GUTTERS)
+  const [width, setWidth] = useState(useWindowDimensions().width - GUTTERS)
   const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    if (layout.width > 0) setCardWidth(layout.width)
+    if (layout.width > 0) setWidth(layout.width)
   }
-  return { axis: axisOf(options, cardWidth - CARD_PADDING, TICK_LABEL_WIDTH * fontScale), onLayout }
+  return { axis: axisOf(options, width, TICK_LABEL_WIDTH * fontScale), onLayout }
 }

@@ -1,80 +1,66 @@
 import type { RouteBadge } from '@halfpast/contract/network'
-import type { Itinerary, Leg } from '@halfpast/contract/plan'
+import { isRide, type Itinerary } from '@halfpast/contract/plan'
 
 import { xOf, type Axis } from '@/utils/plan/axis'
-import { ridesOf } from '@/utils/plan/options'
 
 interface Extent {
   left: number
-  width: number
+  right: number
+  /** The width below which it may not be squeezed. */
+  least: number
 }
 
-/** A ride on the shared axis, and what there is room to write on it. */
-export interface RideBar extends Extent {
-  route: RouteBadge
-  showsIcon: boolean
-  showsName: boolean
-}
-
-const ICON_ROOM = 17
-const CAPITAL_WIDTH = 8
+const ICON_ROOM = 23
+const CAPITAL_WIDTH = 8.4
 const SMALL_LETTER_WIDTH = 6.8
-const NAME_PADDING = 6
-const NARROWEST_RIDE = 6
+const NAME_PADDING = 9
+const SHORTEST_WALK = 12
 /** Parts two rides that follow at once, as when the rider stays aboard. */
-const SEAM = 1
+const SEAM = 2
 
 const nameRoom = ({ name }: RouteBadge) => {
   const capitals = name.replace(/[a-z ]/g, '').length
   return capitals * CAPITAL_WIDTH + (name.length - capitals) * SMALL_LETTER_WIDTH + NAME_PADDING
 }
 
-/** The names that do not fit their bars, set under them and nudged apart. A tram's icon is name enough. */
-const captionsOf = (rides: RideBar[], axisWidth: number) => {
-  const captions = rides
-    .filter(
-      ({ route, showsIcon, showsName }) => !showsName && !(route.mode === 'tram' && showsIcon),
-    )
-    .map(({ left, route, width }) => ({
-      left: left + (width - nameRoom(route)) / 2,
-      name: route.name,
-      width: nameRoom(route),
-    }))
-
-  let edge = -NAME_PADDING
-  for (const caption of captions) {
-    caption.left = Math.max(caption.left, edge)
-    edge = caption.left + caption.width
+const pushRight = (extents: Extent[]) => {
+  let edge = 0
+  for (const extent of extents) {
+    extent.left = Math.max(extent.left, edge)
+    edge = extent.right = Math.max(extent.right, extent.left + extent.least)
   }
-  edge = axisWidth + NAME_PADDING
-  for (const caption of [...captions].reverse()) {
-    caption.left = Math.min(caption.left, edge - caption.width)
-    edge = caption.left
-  }
-  return captions
 }
 
-export const barsOf = (option: Itinerary, axis: Axis) => {
-  const extentOf = ({ endAt, startAt }: Leg): Extent => {
-    const left = xOf(axis, Date.parse(startAt))
-    return { left, width: xOf(axis, Date.parse(endAt)) - left }
+const pushLeft = (extents: Extent[], end: number) => {
+  let edge = end
+  for (const extent of [...extents].reverse()) {
+    extent.right = Math.min(extent.right, edge)
+    edge = extent.left = Math.min(extent.left, extent.right - extent.least)
   }
-  const rides = ridesOf(option).map((ride): RideBar => {
-    const { left, width } = extentOf(ride)
-    const seam = ride.stayAboard ? SEAM : 0
-    const showsName = width >= nameRoom(ride.route)
-    const showsIcon = width >= ICON_ROOM + (showsName ? nameRoom(ride.route) + NAME_PADDING : 0)
-    return {
-      left: left + seam,
-      route: ride.route,
-      showsIcon,
-      showsName,
-      width: Math.max(NARROWEST_RIDE, width - seam),
-    }
+}
+
+/**
+ * An option's legs on the shared axis. A ride too short for its name takes room from the waits and
+ * longer legs beside it, so that the option still ends where it arrives.
+ */
+export const barsOf = ({ arriveAt, legs }: Itinerary, axis: Axis) => {
+  const xAt = (instant: string) => xOf(axis, Date.parse(instant))
+  const extents = legs.map((leg) => {
+    const [left, right] = [xAt(leg.startAt), xAt(leg.endAt)]
+    const route = isRide(leg) ? leg.route : null
+    const least = route ? nameRoom(route) + SEAM : Math.min(right - left, SHORTEST_WALK)
+    return { least, left, right, route }
   })
-  return {
-    captions: captionsOf(rides, axis.width),
-    rides,
-    walks: option.legs.filter(({ kind }) => kind === 'walk').map(extentOf),
-  }
+  pushRight(extents)
+  pushLeft(extents, xAt(arriveAt))
+  pushRight(extents)
+
+  return extents.map(({ least, left, right, route }) => ({
+    left,
+    route,
+    showsIcon: route !== null && route.mode !== 'bus' && right - left >= least + ICON_ROOM,
+    width: right - left - (route ? SEAM : 0),
+  }))
 }
+
+export type Bar = ReturnType<typeof barsOf>[number]

@@ -1,54 +1,98 @@
+import type { Compared } from '@halfpast/contract/comparison'
 import type { Itinerary } from '@halfpast/contract/plan'
-import { adelaideDate, HOUR_MS, MINUTE_MS } from '@halfpast/contract/time'
+import { adelaideDate } from '@halfpast/contract/time'
+import { shortStationName } from '@halfpast/contract/trains'
 import { getFixedT } from 'i18next'
 
 import { statusText } from '@/utils/calls/present'
-import { badgesOf } from '@/utils/plan/badges'
-import { askedTimeMs, type Journey } from '@/utils/plan/journey'
-import { departMs, hasLeft, ridesOf } from '@/utils/plan/options'
-import { cautionsOf, dayName, factsText, spanText, tradeOffText } from '@/utils/plan/wording'
-import { clockOf, countdownText } from '@/utils/timeText'
+import type { DistanceText } from '@/utils/distanceText'
+import { askedTimeMs, isArriveBy, type Journey } from '@/utils/plan/journey'
+import { leaveText, otherDayName, standingOf } from '@/utils/plan/leaving'
+import { departMs, hasLeft, ridesOf, type Option } from '@/utils/plan/options'
+import { tradeOffText } from '@/utils/plan/tradeOff'
+import {
+  briefStopName,
+  factsText,
+  missedArrivalText,
+  otherWeekday,
+  timeAndDay,
+  timesText,
+} from '@/utils/plan/wording'
+import { clockOf, durationText } from '@/utils/timeText'
 
 const t = getFixedT(null, 'plan')
 
-export const timesText = ({ arriveAt, departAt }: Itinerary) =>
-  `${clockOf(departAt)} – ${clockOf(arriveAt)}`
-
-/** "Leave in 4 min", for an option that leaves within the hour. */
-export const leaveText = (option: Itinerary, nowMs: number) => {
-  if (hasLeft(option, nowMs)) return t('card.left')
-  const waitMs = departMs(option) - nowMs
-  if (waitMs > HOUR_MS || ridesOf(option).length === 0) return null
-  return waitMs < MINUTE_MS
-    ? t('card.leaveNow')
-    : t('card.leaveIn', { wait: countdownText(departMs(option), nowMs) })
+interface List {
+  journey: Pick<Journey, 'when'>
+  nowMs: number
+  distanceText: DistanceText
+  /** Warnings that stand above the list, and so not on each card. */
+  saidAbove: string[]
 }
 
-interface List {
-  journey: Pick<Journey, 'priority' | 'when'>
-  options: Itinerary[]
-  nowMs: number
-  distanceText: (meters: number) => string
+const warningsOf = (option: Itinerary) => [
+  ...new Set(ridesOf(option).flatMap(({ warnings }) => warnings.map(({ header }) => header))),
+]
+
+/** What is wrong with every option of several, and so is no reason to choose between them. */
+export const sharedWarnings = ([first, ...rest]: Itinerary[]) =>
+  first && rest.length > 0
+    ? warningsOf(first).filter((header) => rest.every((each) => warningsOf(each).includes(header)))
+    : []
+
+const tightChangesOf = (option: Itinerary) =>
+  ridesOf(option).flatMap(({ from, tightChange }) => {
+    if (!tightChange) return []
+    const place = briefStopName(shortStationName(from.name)).replace(
+      /^(?:(?:Stop|Zone) \w+ (?:\/ )?)+/,
+      '',
+    )
+    const time = missedArrivalText(tightChange, option.arriveAt)
+    return time ? t('card.tight', { place, time }) : t('card.tightAndLast', { place })
+  })
+
+const againText = (option: Option, { journey, nowMs }: List) => {
+  const times = option.again
+    .filter(({ departAt }) => Date.parse(departAt) > nowMs || hasLeft(option, nowMs))
+    .map(({ boardAt }) => clockOf(boardAt))
+  if (isArriveBy(journey)) times.reverse()
+  if (times.length > 0) return t('card.again', { times: times.join(', ') })
+  // A trip with a change may go again sooner, but with a much worse connection.
+  return ridesOf(option).length === 1 && !isArriveBy(journey) ? t('card.notAgain') : null
+}
+
+export const leaveByText = (option: Itinerary, nowMs: number) =>
+  t('leaving.by', { time: timeAndDay(departMs(option), adelaideDate(nowMs)) })
+
+const remarkOf = ({ option, recommended, tradeOff }: Compared<Option>, list: List) => {
+  const { distanceText, journey, nowMs } = list
+  const standing = standingOf(option, nowMs)
+  if (standing === 'in_time' && !recommended) return tradeOffText(tradeOff, distanceText)
+  if (standing === 'in_time' && isArriveBy(journey)) return leaveByText(option, nowMs)
+  return leaveText(option, standing, nowMs)
 }
 
 /** Everything that an option's card says, to the eye and to a screen reader. */
-export const cardOf = (option: Itinerary, { distanceText, journey, nowMs, options }: List) => {
-  const [first = option] = options
+export const cardOf = (compared: Compared<Option>, list: List) => {
+  const { option } = compared
+  const recommended = compared.recommended && !hasLeft(option, list.nowMs)
+  const askedMs = askedTimeMs(list.journey, list.nowMs)
   const rides = ridesOf(option)
-  const date = adelaideDate(departMs(option))
-  const day =
-    date === adelaideDate(askedTimeMs(journey, nowMs)) ? null : dayName(date, adelaideDate(nowMs))
-  const badges = badgesOf(option, options, journey).map((badge) => t(`badges.${badge}`))
-  const duration = spanText(option.departAt, option.arriveAt)
-  const facts = factsText(option, distanceText)
-  const remark =
-    option === first || hasLeft(option, nowMs)
-      ? leaveText(option, nowMs)
-      : tradeOffText(option, first, distanceText)
-  const cautions = [...new Set(rides.flatMap((ride) => cautionsOf(ride, option)))]
+  const badges = [
+    ...(recommended ? [t('badges.recommended')] : []),
+    ...compared.badges.map((badge) => t(`badges.${badge}`)),
+  ]
+  const duration = durationText(option.durationMin)
+  const facts = factsText(option, list.distanceText)
+  const again = againText(option, list)
+  const remark = remarkOf(compared, list)
+  const cautions = [
+    ...tightChangesOf(option),
+    ...warningsOf(option).filter((header) => !list.saidAbove.includes(header)),
+  ]
 
   const spoken = [
-    day,
+    otherDayName(option, askedMs, list.nowMs),
     t('card.spokenTimes', {
       arrive: clockOf(option.arriveAt),
       depart: clockOf(option.departAt),
@@ -63,19 +107,28 @@ export const cardOf = (option: Itinerary, { distanceText, journey, nowMs, option
         time: clockOf(startAt),
       }),
     ),
+    rides.length === 0 && t('card.walkAllTheWay'),
     facts,
     remark,
     ...cautions,
+    again,
   ]
   return {
+    again,
     badge: badges[0] ?? null,
+    boarding: rides[0] && {
+      from: t('card.from', { stop: briefStopName(rides[0].from.name) }),
+      time: clockOf(rides[0].startAt),
+    },
     cautions,
-    day,
     duration,
     facts,
-    remark,
+    recommended,
+    // There is room for one badge beside the times, and "Recommended" takes it.
+    remark: [remark, recommended && badges[1]].filter(Boolean).join(' · '),
     spoken: spoken.filter(Boolean).join('. '),
     times: timesText(option),
+    weekday: otherWeekday(departMs(option), askedMs),
   }
 }
 

@@ -18,6 +18,9 @@ export const timesEveryMs = (options: readonly Itinerary[], nowMs: number) =>
 
 export const searchEveryMs = (reply: PlanReply, nowMs: number) => {
   const legs = allOptions(reply).flatMap((option) => option.legs)
-  const noted = reply.notes.map(({ arriveAt, ride }) => ({ endAt: arriveAt, ...ride }))
+  const noted = reply.notes.map(({ arriveAt, departAt }) => ({
+    endAt: arriveAt,
+    startAt: departAt,
+  }))
   return anyInReach([...legs, ...noted], nowMs) ? MINUTE_MS : 15 * MINUTE_MS
 }

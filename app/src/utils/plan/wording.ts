@@ -1,47 +1,52 @@
-import type { Itinerary, RideLeg, TightChange } from '@halfpast/contract/plan'
-import {
-  addDays,
-  adelaideDate,
-  adelaideInstant,
-  clockTime,
-  MINUTE_MS,
-} from '@halfpast/contract/time'
+import { NOTABLE_WALK_METERS } from '@halfpast/contract/comparison'
+import type { Itinerary, TightChange } from '@halfpast/contract/plan'
+import { addDays, adelaideDate, adelaideInstant, clockTime, HOUR_MS } from '@halfpast/contract/time'
+import { shownMeters } from '@halfpast/contract/walk'
 import { getFixedT } from 'i18next'
 
 import type { DistanceText } from '@/utils/distanceText'
-import { NOTABLE_WALK_METERS } from '@/utils/plan/badges'
 import type { When } from '@/utils/plan/journey'
 import { ridesOf } from '@/utils/plan/options'
-import { dayText, durationText } from '@/utils/timeText'
+import { clockOf, dayText } from '@/utils/timeText'
 
 const t = getFixedT(null, 'plan')
 
-/** As a rider would count them between two times on screen. */
-export const minutesBetween = (from: string, to: string) =>
-  Math.floor(Date.parse(to) / MINUTE_MS) - Math.floor(Date.parse(from) / MINUTE_MS)
+/** Before this, a time belongs to the night before. */
+const NIGHT_ENDS = '04:00'
+const SAME_OUTING_MS = 3 * HOUR_MS
 
-export const spanText = (from: string, to: string) =>
-  durationText(Math.max(1, minutesBetween(from, to)))
+export const timesText = ({ arriveAt, departAt }: Itinerary) =>
+  `${clockOf(departAt)} – ${clockOf(arriveAt)}`
 
 export const dayName = (date: string, today: string) => {
   if (date === today) return t('days.today')
   return date === addDays(today, 1) ? t('days.tomorrow') : dayText(adelaideInstant(date, '12:00'))
 }
 
-/** "08:30", and on any day but today "08:30 tomorrow" or "08:30 Fri 5 Mar". */
+/** "08:30", and on any day but today "00:15 tonight", "08:30 tomorrow" or "08:30 Fri 5 Mar". */
 export const timeAndDay = (atMs: number, today: string) => {
   const time = clockTime(atMs)
   const date = adelaideDate(atMs)
   if (date === today) return time
   return date === addDays(today, 1)
-    ? t('days.tomorrowAt', { time })
+    ? t(time < NIGHT_ENDS ? 'days.tonightAt' : 'days.tomorrowAt', { time })
     : t('days.at', { day: dayText(atMs), time })
 }
+
+/** "Thu", for a time that a rider would otherwise take for one on the day that they asked about. */
+export const otherWeekday = (atMs: number, askedMs: number) =>
+  adelaideDate(atMs) === adelaideDate(askedMs) || Math.abs(atMs - askedMs) < SAME_OUTING_MS
+    ? null
+    : dayText(atMs).replace(/ .*/, '')
 
 export const whenText = (when: When, today: string) =>
   when.kind === 'now'
     ? t('when.now')
     : t(`when.${when.kind}`, { time: timeAndDay(when.atMs, today) })
+
+/** A stop's name for choosing between options. Finding the stop also takes its side of the road. */
+export const briefStopName = (name: string) =>
+  name.replace(/ - [a-z ]+ side$| Tram Stop$/i, '').replace(' Railway Station', ' station')
 
 export const walkDistanceText = (
   meters: number,
@@ -49,64 +54,26 @@ export const walkDistanceText = (
   distanceText: DistanceText,
 ) => (approximate ? t('card.about', { distance: distanceText(meters) }) : distanceText(meters))
 
-/** "540 m walk · 1 transfer" */
+/** "540 m walk, steps · 1 transfer" */
 export const factsText = (option: Itinerary, distanceText: DistanceText) => {
-  const approximate = option.legs.some(
-    (leg) => leg.kind === 'walk' && leg.approximate && leg.meters >= NOTABLE_WALK_METERS,
+  const walks = option.legs.filter((leg) => leg.kind === 'walk')
+  const isRough = walks.some(
+    ({ approximate, meters }) => approximate && meters >= NOTABLE_WALK_METERS,
   )
-  const distance = walkDistanceText(option.walkMeters, approximate, distanceText)
-  if (ridesOf(option).length === 0) return `${t('card.walkAllTheWay')} · ${distance}`
-  const transfers =
-    option.transfers === 0 ? t('card.direct') : t('card.transfers', { count: option.transfers })
-  const walk = t(approximate ? 'card.walkAbout' : 'card.walk', {
-    distance: distanceText(option.walkMeters),
-  })
-  return `${option.walkMeters === 0 ? t('card.noWalk') : walk} · ${transfers}`
+  const meters = shownMeters(option.walkMeters)
+  const walk =
+    meters === 0
+      ? t('card.noWalk')
+      : t(isRough ? 'card.walkAbout' : 'card.walk', { distance: distanceText(meters) })
+  const walking = walks.some(({ hasStairs }) => hasStairs) ? t('card.withSteps', { walk }) : walk
+  const [rides, count] = [ridesOf(option).length, option.transfers]
+  if (rides === 0) return walking
+  return `${walking} · ${rides > 1 && count === 0 ? t('card.stayAboard') : t('card.transfers', { count })}`
 }
 
-const wayOf = (option: Itinerary) =>
-  ridesOf(option)
-    .map(({ from, route, to }) => `${route.name} ${from.name} ${to.name}`)
-    .join()
-
-/** How an option differs from the first of its list, in one line: "2 min later, 810 m less walking". */
-export const tradeOffText = (option: Itinerary, first: Itinerary, distanceText: DistanceText) => {
-  const minutes = minutesBetween(first.arriveAt, option.arriveAt)
-  const meters = option.walkMeters - first.walkMeters
-  const transfers = option.transfers - first.transfers
-
-  const difference = t(minutes > 0 ? 'tradeOff.later' : 'tradeOff.earlier', {
-    duration: durationText(Math.abs(minutes)),
-  })
-  if (minutes !== 0 && wayOf(option) === wayOf(first)) return t('tradeOff.sameWay', { difference })
-
-  const parts: string[] = [minutes === 0 ? t('tradeOff.sameArrival') : difference]
-  if (Math.abs(meters) >= NOTABLE_WALK_METERS) {
-    parts.push(
-      t(meters > 0 ? 'tradeOff.moreWalking' : 'tradeOff.lessWalking', {
-        distance: distanceText(Math.abs(meters)),
-      }),
-    )
-  } else if (transfers !== 0) {
-    parts.push(
-      t(transfers > 0 ? 'tradeOff.moreTransfers' : 'tradeOff.fewerTransfers', {
-        count: Math.abs(transfers),
-      }),
-    )
-  }
-  return parts.join(', ')
+/** When a rider who misses a tight change arrives. `arriveAt` is when one who makes it does. */
+export const missedArrivalText = ({ arriveAtIfMissed }: TightChange, arriveAt: string) => {
+  if (!arriveAtIfMissed) return null
+  const weekday = otherWeekday(Date.parse(arriveAtIfMissed), Date.parse(arriveAt))
+  return [weekday, clockOf(arriveAtIfMissed)].filter(Boolean).join(' ')
 }
-
-/** `arriveAt` is when the rider arrives if the change is made. */
-export const tightChangeText = ({ arriveAtIfMissed }: TightChange, arriveAt: string) =>
-  arriveAtIfMissed
-    ? t('card.tight', {
-        time: timeAndDay(Date.parse(arriveAtIfMissed), adelaideDate(Date.parse(arriveAt))),
-      })
-    : t('card.tightAndLast')
-
-/** What could go wrong with a ride of an option: a tight change on to it, or a closed or moved stop. */
-export const cautionsOf = ({ tightChange, warnings }: RideLeg, { arriveAt }: Itinerary) => [
-  ...(tightChange ? [tightChangeText(tightChange, arriveAt)] : []),
-  ...new Set(warnings.map(({ header }) => header)),
-]

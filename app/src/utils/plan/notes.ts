@@ -1,0 +1,70 @@
+import type { PlanNote, PlanReply } from '@halfpast/contract/plan'
+import { adelaideDate } from '@halfpast/contract/time'
+import { walkSeconds } from '@halfpast/contract/walk'
+import { getFixedT } from 'i18next'
+
+import type { DistanceText } from '@/utils/distanceText'
+import { askedTimeMs, type Journey } from '@/utils/plan/journey'
+import { briefStopName, timeAndDay } from '@/utils/plan/wording'
+import { clockOf, durationText } from '@/utils/timeText'
+
+const t = getFixedT(null, 'plan')
+
+export type NearMiss = Exclude<PlanNote, { kind: 'cancelled' }>
+
+/** The notes for a journey's mode, less those whose ride has gone since the rider asked. */
+export const shownNotes = ({ notes }: PlanReply, journey: Journey, nowMs: number) =>
+  notes.filter(
+    ({ modeFilter, ride }) =>
+      modeFilter === journey.modeFilter &&
+      (Date.parse(ride.startAt) >= nowMs || askedTimeMs(journey, nowMs) < nowMs),
+  )
+
+export const noteText = (note: PlanNote, distanceText: DistanceText, nowMs: number) => {
+  const trip = {
+    arrive: clockOf(note.arriveAt),
+    route: note.ride.route.name,
+    stop: briefStopName(note.ride.fromName),
+    time: clockOf(note.ride.startAt),
+  }
+  switch (note.kind) {
+    case 'cancelled':
+      return t(`notes.${note.disruption}`, trip)
+    case 'just_late':
+      return t('notes.just_late', { ...trip, time: clockOf(note.departAt) })
+    case 'last_service':
+      return t('notes.last_service', {
+        arrive: trip.arrive,
+        distance: distanceText(note.metersLeft),
+        place: briefStopName(note.replan.destination.name),
+      })
+    case 'next_morning':
+      return t('notes.next_morning', {
+        time: timeAndDay(Date.parse(note.replan.departAt), adelaideDate(nowMs)),
+      })
+    case 'nearest_station': {
+      const ends = (['origin', 'destination'] as const).flatMap((end) => {
+        const [station, meters = 0] = [note.replan[end], note.meters[end]]
+        if (!station) return []
+        const place = briefStopName(station.name)
+        return t(`notes.station.${end}`, { distance: distanceText(meters), place })
+      })
+      return t('notes.nearest_station', { ends: ends.join(', ') })
+    }
+  }
+}
+
+export const longWalkText = (meters: number, distanceText: DistanceText) =>
+  t('notes.longWalk', {
+    distance: distanceText(meters),
+    duration: durationText(Math.ceil(walkSeconds(meters) / 60)),
+  })
+
+/** The journey that a tap on a note plans. */
+export const journeyAfter = (note: NearMiss, journey: Journey): Journey => {
+  if (note.kind === 'just_late')
+    return { ...journey, when: { atMs: Date.parse(note.replan.arriveBy), kind: 'arrive' } }
+  if (note.kind === 'next_morning')
+    return { ...journey, when: { atMs: Date.parse(note.replan.departAt), kind: 'depart' } }
+  return { ...journey, ...note.replan }
+}
