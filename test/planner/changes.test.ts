@@ -100,6 +100,24 @@ describe.each(['at 07:55', 'by 12:00'])('planning %s', (when) => {
     ])
   })
 
+  test.each([
+    ['2,B,B,600', ['A 08:00 1 B 08:10 > B 08:20 2 C 08:30']],
+    ['3,B,B,', []],
+  ])('the row "%s" of transfers.txt is kept to', async (row, expected) => {
+    const network = `${ONCE}
+      route 1 service=once
+        A     B
+        08:00 08:10
+      route 2 service=once
+        B     C
+        08:15 08:25
+        08:20 08:30`
+    const files = {
+      'transfers.txt': `transfer_type,from_stop_id,to_stop_id,min_transfer_time\n${row}`,
+    }
+    expect(await planOn(network, `A to C ${when}`, { files })).toEqual(expected)
+  })
+
   test('four transfers are allowed, and five are not', async () => {
     const hops = [0, 1, 2, 3, 4, 5].map(
       (hop) => `route R${hop} service=once \n S${hop} S${hop + 1} \n 08:${hop}0 08:${hop}5`,

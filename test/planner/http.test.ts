@@ -79,3 +79,16 @@ test('every thread plans on the newest live data', async () => {
   await stack.setFeeds(feedsOf({ at: '08:00:01', updates: [{ tripId: 't1', cancelled: true }] }))
   expect(await several()).toEqual(Array.from({ length: 4 }, () => ['A 08:15 222 B 08:50']))
 })
+
+test('the rides of a plan are followed in one request, and an unknown one harms nothing', async () => {
+  const ride = { tripId: 'b1', serviceDate: '2027-03-02', fromCall: 0, toCall: 1 }
+  const follow = (rides) =>
+    stack.app.inject({ method: 'POST', url: '/plan/times', body: { rides } })
+  const unknown = [{ tripId: 'gone' }, { toCall: 9 }, { toCall: 0 }, { serviceDate: '2027-03-03' }]
+  const reply = await follow([ride, ...unknown.map((change) => ({ ...ride, ...change }))])
+  expect(Object.values(reply.json().rides)).toMatchObject([
+    { startAt: '2027-03-02T08:15:00+10:30', disruption: null, hasLeft: false },
+    ...unknown.map(() => null),
+  ])
+  expect((await follow(Array(201).fill(ride))).statusCode).toBe(400)
+})

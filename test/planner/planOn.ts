@@ -8,7 +8,7 @@ import {
   planRequestSchema,
 } from '@halfpast/contract/plan'
 import { isoFromSec } from '@halfpast/contract/time'
-import { emptySnapshot } from '@halfpast/server/live/snapshot'
+import { emptySnapshot, type LiveSnapshot } from '@halfpast/server/live/snapshot'
 import { plan } from '@halfpast/server/planner/plan'
 import { queryOf } from '@halfpast/server/planner/query'
 import { transitDataOf } from '@halfpast/server/planner/transitData'
@@ -42,16 +42,22 @@ export const requestOf = (timetable: Timetable, question: string) => {
   }
 }
 
-type Choices = Pick<PlanRequest, 'modeFilter' | 'priority'> & { live?: LiveDescription }
+type Choices = Pick<PlanRequest, 'modeFilter' | 'priority'> & {
+  live?: LiveDescription | ((timetable: Timetable) => Promise<LiveSnapshot>)
+  /** More files for the network's GTFS. */
+  files?: Record<string, string>
+}
 
 /** Plans on a network in the tests' notation, and fails on any reply that could not be travelled. */
 export const replyOn = async (
   network: string,
   question: string,
-  { live, ...choices }: Choices = {},
+  { live, files, ...choices }: Choices = {},
 ) => {
-  const timetable = timetableOf(network)
-  const snapshot = live ? await snapshotOf(timetable, live) : emptySnapshot(secOf('00:00'))
+  const timetable = timetableOf(network, files)
+  const snapshot = live
+    ? await (typeof live === 'function' ? live(timetable) : snapshotOf(timetable, live))
+    : emptySnapshot(secOf('00:00'))
   const query = queryOf(
     timetable,
     planRequestSchema.parse({ ...requestOf(timetable, question), ...choices }),

@@ -12,8 +12,8 @@ export type Outcome = { departSec: number; arriveSec: number; transfers: number;
 type Listed = Outcome & { longestWaitSec: number }
 type SoFar = Omit<Listed, 'arriveSec'>
 
-const metersOf = (from: LatLon, to: LatLon) => walkBetween(null, from, to).meters
-const secondsOf = (meters: number) => Math.ceil(meters / 1.3)
+export const metersOf = (from: LatLon, to: LatLon) => walkBetween(null, from, to).meters
+export const secondsOf = (meters: number) => Math.ceil(meters / 1.3)
 
 const runsOf = (
   { timetable, snapshot }: LiveView,
@@ -42,7 +42,12 @@ const runsOf = (
   })
 
 /** Every journey on one service day, however long its waits. */
-export const everyJourney = (view: LiveView, serviceDate: string, query: PlanQuery) => {
+export const everyJourney = (
+  view: LiveView,
+  serviceDate: string,
+  query: PlanQuery,
+  mostAccessMeters = 1500,
+) => {
   const { stops } = view.timetable
   const runs = runsOf(view, serviceDate, query)
   const between = stops.map((from) => stops.map((to) => metersOf(from, to)))
@@ -83,7 +88,7 @@ export const everyJourney = (view: LiveView, serviceDate: string, query: PlanQue
 
   for (const { run, position, call } of boardings) {
     const meters = metersOf(query.origin, stops[call.stop]!)
-    if (meters <= 1500)
+    if (meters <= mostAccessMeters)
       ride(run, position, {
         departSec: call.departSec - secondsOf(meters),
         transfers: 0,

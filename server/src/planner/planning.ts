@@ -11,7 +11,7 @@ import type { Period } from './period/period'
 import type { PlanQuery } from './query'
 import { mirrorSec, mirrorSpan } from './search/mirror'
 import type { Span } from './search/rules'
-import type { EndWalk, Search } from './search/schedule'
+import { createSearch, type EndWalk } from './search/schedule'
 import type { TransitData } from './transitData'
 
 /** A query, with all that it is planned on. */
@@ -34,15 +34,15 @@ export const usableWalks = ({ timetable, modeFilter }: Planning, walks: EndWalk[
   return walks.filter(({ stop }) => stopModes[stop]! & modes)
 }
 
-export const searchOf = derived((planning: Planning): Search => {
-  const { period, arriveBy, access, egress } = planning
-  return {
-    schedule: arriveBy ? period.mirrored : period.forward,
-    access: usableWalks(planning, arriveBy ? egress : access),
-    egress: usableWalks(planning, arriveBy ? access : egress),
-    modes: modesOf(planning.modeFilter),
-  }
-})
+export const searchOf = (planning: Planning) => {
+  const { forward, mirrored } = planning.period
+  const access = usableWalks(planning, planning.access)
+  const egress = usableWalks(planning, planning.egress)
+  const modes = modesOf(planning.modeFilter)
+  return planning.arriveBy
+    ? createSearch(mirrored, egress, access, modes)
+    : createSearch(forward, access, egress, modes)
+}
 
 /** The query's time as its search counts it. `| 0` keeps floats out of the search. */
 export const startSecOf = ({ period, arriveBy, atSec }: Planning) => {

@@ -4,11 +4,12 @@ import { walkSeconds } from '@halfpast/contract/walk'
 import type { StreetGraph } from '../streets/graph'
 import { type Footpaths, linkStops, stopFootpaths, type WalkNetwork } from '../streets/stopWalks'
 import { changeSeconds } from '../timetable/changes'
+import { isReserved } from '../timetable/patterns'
 import { isServed } from '../timetable/stops'
 import type { Timetable } from '../timetable/timetable'
 import { sharedCopy } from '../workers/shared'
 import { MAX_CHANGE_METERS, NEVER } from './search/rules'
-import type { Changes } from './search/schedule'
+import { type Changes, type Indexes, indexesBelow } from './search/schedule'
 
 /** A timetable, and the walks that the planner derives once from it and the streets. */
 export type TransitData = { timetable: Timetable; walkNetwork: WalkNetwork; changes: Changes }
@@ -17,6 +18,11 @@ export type TransitData = { timetable: Timetable; walkNetwork: WalkNetwork; chan
 const FORBIDDEN_SEC = NEVER / 2
 
 const changesOf = (timetable: Timetable, footpaths: Footpaths): Changes => {
+  const isPublic = timetable.stops.map(
+    ({ routes }, stop) =>
+      isServed(timetable, stop) &&
+      routes.some((route) => !isReserved(timetable.routes[route]!.kind)),
+  )
   const first = [0]
   const toStop: number[] = []
   const meters: number[] = []
@@ -31,15 +37,14 @@ const changesOf = (timetable: Timetable, footpaths: Footpaths): Changes => {
     add(stop, stop, 0)
     for (let path = footpaths.first[stop]!; path < footpaths.first[stop + 1]!; path++) {
       const to = footpaths.toStop[path]!
-      if (isServed(timetable, stop) && isServed(timetable, to))
-        add(stop, to, footpaths.meters[path]!)
+      if (isPublic[stop] && isPublic[to]) add(stop, to, footpaths.meters[path]!)
     }
     first.push(toStop.length)
   }
   return {
     first: sharedCopy(Int32Array, first),
-    toStop: sharedCopy(Int32Array, toStop),
-    meters: sharedCopy(Int32Array, meters),
+    toStop: sharedCopy<Indexes>(indexesBelow(timetable.stops.length), toStop),
+    meters: sharedCopy(Int16Array, meters),
     seconds: sharedCopy(Int32Array, seconds),
   }
 }

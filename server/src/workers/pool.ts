@@ -1,4 +1,5 @@
 import { extname } from 'node:path'
+import type { ResourceLimits } from 'node:worker_threads'
 
 import { Piscina } from 'piscina'
 
@@ -12,6 +13,7 @@ type PoolOptions = {
   threads?: number
   /** Given to each thread once. The task file reads it as `workerData` from 'piscina'. */
   workerData?: unknown
+  resourceLimits?: ResourceLimits
 }
 
 /** ".ts" when the server runs from source, and ".js" in the bundle. */
@@ -28,14 +30,14 @@ const execArgv =
  */
 export const createPool = <Input, Output>(
   task: URL,
-  { threads = 1, workerData }: PoolOptions = {},
+  { threads = 1, ...options }: PoolOptions = {},
 ): Pool<Input, Output> => {
   const piscina = new Piscina<Input, Output>({
     filename: task.href.replace(/\.ts$/, EXTENSION),
     minThreads: threads,
     maxThreads: threads,
     execArgv,
-    workerData,
+    ...options,
   })
   // A thread that dies between tasks is replaced, and no caller is left to tell.
   piscina.on('error', () => {})

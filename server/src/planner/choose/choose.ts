@@ -1,5 +1,6 @@
 import { prioritySchema } from '@halfpast/contract/plan'
 import { MAX_ITINERARIES } from '@halfpast/contract/ranking'
+import { HOUR_SEC } from '@halfpast/contract/time'
 
 import type { Journey } from '../journey'
 import type { Planning } from '../planning'
@@ -21,10 +22,19 @@ export const choiceAmong = (planning: Planning, options: Option[]) => {
 /** Every sensible option under one filter, those that are worthwhile, and each priority's list. */
 export type Choice = ReturnType<typeof choiceAmong>
 
+/** After a gap in the service this long, such as the night, the first departure is enough. */
+const LONG_GAP_SEC = 4 * HOUR_SEC
+
 /** Only Fastest looks beyond the comparison window. */
 const isComplete = ({ lists }: Choice) => {
   const { list, rejections } = lists.find(({ priority }) => priority === 'fastest')!
-  return list.length === MAX_ITINERARIES || rejections.some(({ rule }) => rule === 'too_early')
+  const followsGap = ({ departSec }: Option, index: number) =>
+    departSec > (list[index - 1]?.departSec ?? Infinity) + LONG_GAP_SEC
+  return (
+    list.length === MAX_ITINERARIES ||
+    list.some(followsGap) ||
+    rejections.some(({ rule }) => rule === 'too_early')
+  )
 }
 
 const keyOf = ({ departSec, arriveSec, transfers, meters }: Journey) =>

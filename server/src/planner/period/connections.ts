@@ -2,7 +2,7 @@ import { HOUR_SEC } from '@halfpast/contract/time'
 
 import { mirrorSec, mirrorSpan } from '../search/mirror'
 import type { Span } from '../search/rules'
-import type { Connections } from '../search/schedule'
+import { type Connections, indexesBelow } from '../search/schedule'
 import { arrivalAt, type Chain, departureAt, lastCallOf } from './chains'
 
 /** The real times that an hour of a schedule covers. */
@@ -30,7 +30,12 @@ const forEachConnection = (chains: Chain[], hour: number, mirrored: boolean, vis
     if (!overlap(chain, span)) return
     let position = 0
     for (const run of chain.runs) {
-      for (let call = 0, last = lastCallOf(run); call < last; call++, position++) {
+      const last = lastCallOf(run)
+      if (arrivalAt(run, last) < span.departSec) {
+        position += last
+        continue
+      }
+      for (let call = 0; call < last; call++, position++) {
         const leaveSec = departureAt(run, call)
         const reachSec = arrivalAt(run, call + 1)
         const sec = mirrored ? reachSec : leaveSec
@@ -46,20 +51,26 @@ const forEachConnection = (chains: Chain[], hour: number, mirrored: boolean, vis
 }
 
 /** A counting sort. Connections of one chain that leave in the same second stay in the order ridden. */
-export const packHour = (chains: Chain[], hour: number, mirrored: boolean): Connections => {
+export const packHour = (
+  chains: Chain[],
+  stopCount: number,
+  hour: number,
+  mirrored: boolean,
+): Connections => {
   const startSec = hour * HOUR_SEC
   const firstAt = new Int32Array(HOUR_SEC + 1)
   forEachConnection(chains, hour, mirrored, (departSec) => firstAt[departSec - startSec + 1]!++)
   for (let second = 0; second < HOUR_SEC; second++) firstAt[second + 1]! += firstAt[second]!
 
   const count = firstAt[HOUR_SEC]!
+  const IndexArray = indexesBelow(Math.max(stopCount, chains.length))
   const packed: Connections = {
     firstAt,
     departSec: new Int32Array(count),
     arriveSec: new Int32Array(count),
-    fromStop: new Int32Array(count),
-    toStop: new Int32Array(count),
-    chain: new Int32Array(count),
+    fromStop: new IndexArray(count),
+    toStop: new IndexArray(count),
+    chain: new IndexArray(count),
     position: new Uint16Array(count),
   }
   // In the mirror, each second's places are filled from its last.

@@ -18,7 +18,7 @@ const PERIOD_DAYS = 2
 const LEAD_SEC = 3600
 
 const REMEMBERED_PERIODS = 3
-/** A busy hour takes about half a megabyte on Adelaide's timetable. */
+/** A busy hour takes about 0.4 MB on Adelaide's timetable. */
 const REMEMBERED_HOURS = 64
 const HOURS_AT_HAND = 4
 
@@ -74,7 +74,7 @@ const scheduledHoursOf = derived((timetable: Timetable) =>
   memoize((key: string) => {
     const [firstDate = '', hour, mirrored] = key.split(',')
     const { chains } = scheduledChainsOf(timetable)(firstDate)
-    return packHour(chains, Number(hour), mirrored === 'true')
+    return packHour(chains, timetable.stops.length, Number(hour), mirrored === 'true')
   }, REMEMBERED_HOURS),
 )
 
@@ -94,7 +94,9 @@ const livePeriodOf = (transit: TransitData, { runs }: LiveSnapshot, firstDate: s
   const schedules = schedulesOf(transit, chains, (mirrored) => {
     const liveHour = memoize((hour: number) => {
       const span = spanOfHour(hour, mirrored)
-      return changed.some((chain) => overlap(chain, span)) ? packHour(chains, hour, mirrored) : null
+      return changed.some((chain) => overlap(chain, span))
+        ? packHour(chains, transit.timetable.stops.length, hour, mirrored)
+        : null
     }, REMEMBERED_HOURS)
     // A scan asks for the same hour many times over.
     return memoize(

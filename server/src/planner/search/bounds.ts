@@ -21,7 +21,7 @@ import {
 import type { Reach } from './reach'
 import { addRecent, fillRecent, RECENT_BOUND, RECENT_PER_STOP, recentFrom } from './recent'
 import { MAX_JOURNEY_SEC, NEVER, NO_STOP } from './rules'
-import { egressByStop, type Range, rangeAt, type Search } from './schedule'
+import { egressAt, type Range, rangeAt, type Search } from './schedule'
 
 /** The links of one search, each with the best that can be hoped for from it. */
 export type Bounds = {
@@ -80,7 +80,6 @@ const scanBackward = (bounds: Bounds, reach: Reach, { connections, first, end }:
   const { search, deadlineSec, links, firstAtStop, firstOfChain, lastAlightSec } = bounds
   const { chain: chains, departSec, arriveSec, fromStop, toStop, position } = connections
   const { boardedSec } = reach
-  const egress = egressByStop(search)
   for (let index = end - 1; index >= first; index--) {
     const chain = chains[index]!
     if (departSec[index]! < boardedSec[chain]!) continue
@@ -98,7 +97,7 @@ const scanBackward = (bounds: Bounds, reach: Reach, { connections, first, end }:
     links[link + POSITION] = position[index]!
 
     // The rider may walk to the end, stay aboard, or change.
-    const walk = mayAlight ? egress[to] : null
+    const walk = mayAlight ? egressAt(search, to) : null
     const endSec = walk ? arriveSec[index]! + walk.seconds : NEVER
     if (endSec > deadlineSec) setBound(links, link + ABOARD, NEVER, NEVER, NEVER)
     else setBound(links, link + ABOARD, endSec, 0, egressWeight(endSec, walk!.meters))

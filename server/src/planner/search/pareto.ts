@@ -20,7 +20,7 @@ import {
   WAITING,
 } from './links'
 import { MAX_TRANSFERS, NO_STOP } from './rules'
-import { egressByStop } from './schedule'
+import { egressAt } from './schedule'
 import type { Start } from './starts'
 
 /**
@@ -34,7 +34,6 @@ export const paretoSet = (
   deadlineOf: (start: Start) => number,
 ) => {
   const { changes } = search.schedule
-  const egress = egressByStop(search)
   const queue = new FlatQueue<Label>()
   const onChain = new Map<number, Label[]>()
   const atStop = new Map<number, Label[]>()
@@ -61,8 +60,9 @@ export const paretoSet = (
       const stop = links[link + TO_STOP]!
       if (stop === NO_STOP) continue
       if (!couldEndWell(aboard, link + ABOARD)) return
-      if (egress[stop]) {
-        const label = walkingToTheEnd(links, aboard, link, egress[stop])
+      const walk = egressAt(search, stop)
+      if (walk) {
+        const label = walkingToTheEnd(links, aboard, link, walk)
         if (label.sec <= label.deadlineSec) addToBag(ended, label)
       }
       offer(gettingOff(links, aboard, link))

@@ -1,6 +1,6 @@
 import { least } from './links'
 import { NEVER, NO_STOP } from './rules'
-import { egressByStop, type EndWalk, type Range, rangesBetween, type Search } from './schedule'
+import { egressAt, type Range, rangesBetween, type Search } from './schedule'
 
 /** How early a rider can be anywhere, with any number of changes. What is out of reach has `NEVER`. */
 export type Reach = {
@@ -17,12 +17,12 @@ export type Reach = {
 }
 
 const scan = (
-  { schedule: { chainMode, changes }, modes }: Search,
-  egress: (EndWalk | null)[],
+  search: Search,
   { connections, first, end }: Range,
   reach: Reach,
   beyondSec: number,
 ) => {
+  const { chainMode, changes } = search.schedule
   const { boardedSec, alightedSec, readySec } = reach
   const { departSec, arriveSec, fromStop, toStop, chain: chains } = connections
   const { first: firstChange, toStop: changeStop, seconds: changeSec } = changes
@@ -31,7 +31,7 @@ const scan = (
     if (boardedSec[chain] === NEVER) {
       const from = fromStop[index]!
       if (from === NO_STOP || readySec[from]! > departSec[index]!) continue
-      if (!(chainMode[chain]! & modes)) continue
+      if (!(chainMode[chain]! & search.modes)) continue
       boardedSec[chain] = departSec[index]!
     }
 
@@ -40,7 +40,7 @@ const scan = (
     if (stop === NO_STOP || sec >= alightedSec[stop]!) continue
     alightedSec[stop] = sec
 
-    const walk = egress[stop]
+    const walk = egressAt(search, stop)
     if (walk && sec + walk.seconds < reach.arriveSec) {
       reach.arriveSec = sec + walk.seconds
       reach.untilSec = Math.min(reach.untilSec, reach.arriveSec + beyondSec)
@@ -72,9 +72,8 @@ export const reachFrom = (
   }
   for (const { stop, seconds } of search.access) reach.readySec[stop] = startSec + seconds
 
-  const egress = egressByStop(search)
   for (const range of rangesBetween(search.schedule, startSec, untilSec)) {
-    scan(search, egress, range, reach, beyondSec)
+    scan(search, range, reach, beyondSec)
     if (range.toSec >= reach.untilSec) break
   }
   // What leaves later may be within reach, for all that the scan knows.

@@ -1,6 +1,11 @@
 import { HOUR_SEC } from '@halfpast/contract/time'
 
-import { derived } from '../../util/derived'
+import { NO_STOP } from './rules'
+
+/** Stop or chain numbers, in two bytes each where they fit. */
+export type Indexes = Int16Array | Int32Array
+
+export const indexesBelow = (limit: number) => (limit <= 2 ** 15 ? Int16Array : Int32Array)
 
 /**
  * The connections that leave in one hour, earliest first. A connection is a vehicle's move from
@@ -11,10 +16,10 @@ export type Connections = {
   firstAt: Int32Array
   departSec: Int32Array
   arriveSec: Int32Array
-  fromStop: Int32Array
-  toStop: Int32Array
+  fromStop: Indexes
+  toStop: Indexes
   /** A rider may stay aboard for all the connections of one chain. */
-  chain: Int32Array
+  chain: Indexes
   /** How many connections of its chain come before it, outside any mirror. */
   position: Uint16Array
 }
@@ -25,8 +30,8 @@ export type Connections = {
  */
 export type Changes = {
   first: Int32Array
-  toStop: Int32Array
-  meters: Int32Array
+  toStop: Indexes
+  meters: Int16Array
   /** The walk and the margin, or more where the feed asks for more. */
   seconds: Int32Array
 }
@@ -52,6 +57,8 @@ export type Search = {
   schedule: Schedule
   access: EndWalk[]
   egress: EndWalk[]
+  /** For each stop, its place in `egress`, or `NO_STOP`. */
+  egressIndex: Int16Array
   /** A sum of the chain modes that may be ridden. */
   modes: number
 }
@@ -94,8 +101,16 @@ export function* rangesBetween(schedule: Schedule, fromSec: number, toSec: numbe
   }
 }
 
-export const egressByStop = derived(({ schedule, egress }: Search) => {
-  const byStop = Array<EndWalk | null>(schedule.stopCount).fill(null)
-  for (const walk of egress) byStop[walk.stop] = walk
-  return byStop
-})
+export const createSearch = (
+  schedule: Schedule,
+  access: EndWalk[],
+  egress: EndWalk[],
+  modes: number,
+): Search => {
+  const egressIndex = new Int16Array(schedule.stopCount).fill(NO_STOP)
+  egress.forEach(({ stop }, index) => (egressIndex[stop] = index))
+  return { schedule, access, egress, egressIndex, modes }
+}
+
+export const egressAt = ({ egress, egressIndex }: Search, stop: number) =>
+  egressIndex[stop] === NO_STOP ? null : egress[egressIndex[stop]!]!

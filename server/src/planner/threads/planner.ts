@@ -25,6 +25,9 @@ export const THREADS = Math.max(1, availableParallelism() - 1)
 /** A second or two of work. A longer queue would only answer riders who have given up. */
 export const MAX_PLANS_IN_HAND = 64 * THREADS
 
+/** V8 sizes a heap by its limit, and by default each thread would grow as if it had the machine to itself. */
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 24 }
+
 /** The threads that plan on one timetable, and the plans that they owe. */
 type Threads = {
   timetable: Timetable
@@ -68,7 +71,11 @@ export const createPlanner = (streets: StreetGraph | null, task = PLAN_TASK) => 
       streets,
     })
     const workerData: TransitData = { timetable, ...walks }
-    return createPool<PlanTask, string>(task, { threads: THREADS, workerData })
+    return createPool<PlanTask, string>(task, {
+      threads: THREADS,
+      workerData,
+      resourceLimits: HEAP_LIMITS,
+    })
   }
 
   const threadsFor = (timetable: Timetable) => {

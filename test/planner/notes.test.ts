@@ -1,0 +1,146 @@
+import { describe, expect, test } from 'vitest'
+
+import { lineOf, replyOn } from './planOn'
+
+const at = (time: string, date = '2027-03-02') => `${date}T${time}:00+10:30`
+
+const notesOn = async (...[network, question, choices]: Parameters<typeof replyOn>) =>
+  (await replyOn(network, question, choices)).notes.filter(
+    ({ modeFilter }) => modeFilter === (choices?.modeFilter ?? 'both'),
+  )
+
+describe('a trip that just misses the deadline', () => {
+  const network = `
+    route 750
+      A     B
+      05:27 07:02
+      07:27 09:02
+      07:42 09:17
+      22:14 23:50`
+
+  test('is offered in place of the night before, and its tap finds it', async () => {
+    const { itineraries, notes } = await replyOn(network, 'A to B by 07:00')
+    expect(itineraries).toEqual([])
+    expect(notes[0]).toMatchObject({
+      kind: 'just_late',
+      departAt: at('05:27'),
+      arriveAt: at('07:02'),
+      replan: { arriveBy: at('07:02') },
+    })
+  })
+
+  test.each([
+    ['08:52', ['just_late']],
+    ['08:51', []],
+    ['09:15', []],
+  ])('by %s makes the notes %j', async (time, kinds) => {
+    expect((await notesOn(network, `A to B by ${time}`)).map(({ kind }) => kind)).toEqual(kinds)
+  })
+})
+
+describe('a rider whom the last bus has left', () => {
+  const network = `
+    stop City
+    stop Salisbury near=City north=18000
+    stop Home near=Salisbury north=2000
+    route GAW train
+      City  Salisbury
+      06:00 06:30
+      22:50 23:18
+      23:50 24:18
+    route 401
+      Salisbury Home
+      06:40     06:50
+      23:25     23:35`
+
+  test('is told how near tonight gets', async () => {
+    expect(await notesOn(network, 'City to Home at 23:30')).toMatchObject([
+      {
+        kind: 'last_service',
+        arriveAt: at('00:18', '2027-03-03'),
+        metersLeft: 2600,
+        replan: { destination: { stopId: 'Salisbury' } },
+      },
+    ])
+    expect(await notesOn(network, 'City to Home at 22:30')).toEqual([])
+  })
+})
+
+test('Train only, far from a station, offers the nearest at which trains run that day', async () => {
+  const network = `
+    stop Open
+    stop Shut near=Open north=1000
+    stop City near=Open east=20000
+    route GAW train
+      Open  City
+      08:10 08:40
+    route BEL train days=sun
+      Shut  City
+      08:10 08:40`
+  expect(
+    await notesOn(network, 'Open 3900n to City at 08:00', { modeFilter: 'train' }),
+  ).toMatchObject([
+    {
+      kind: 'nearest_station',
+      meters: { origin: 3000 },
+      ride: { startAt: at('08:10') },
+      replan: { origin: { stopId: 'Open' } },
+    },
+  ])
+})
+
+test.each([
+  ['wed', [{ kind: 'next_morning', replan: { departAt: at('07:00', '2027-03-03') } }]],
+  ['thu', []],
+])('with a bus only on %s, tomorrow morning is offered as %j', async (day, expected) => {
+  expect(
+    await notesOn(`route 900 days=${day} \n A B \n 08:00 08:30`, 'A to B by 09:00'),
+  ).toMatchObject(expected)
+})
+
+describe('a cancelled service', () => {
+  const network = `
+    route BEL train days=tue
+         A     B     C
+      t1 08:00 08:10 08:20
+      t2 08:30 08:40 08:50
+      t3 09:00 09:10 09:20`
+  const notesWith = (update, when = 'at 07:55') =>
+    notesOn(network, `A to B ${when}`, { live: { at: '07:55', updates: [update] } })
+
+  test('is named when it would have been best', async () => {
+    expect(await notesWith({ tripId: 't1', cancelled: true })).toMatchObject([
+      {
+        kind: 'cancelled',
+        disruption: 'cancelled',
+        ride: { route: { name: 'Belair' }, startAt: at('08:00') },
+      },
+    ])
+    expect(await notesWith({ tripId: 't2', cancelled: true }, 'by 08:45')).toMatchObject([
+      { ride: { startAt: at('08:30') } },
+    ])
+    expect(await notesWith({ tripId: 't1', stops: 'A 08:00, B skip, C 08:20' })).toMatchObject([
+      { disruption: 'skips_destination' },
+    ])
+  })
+
+  test('is not named otherwise', async () => {
+    expect(await notesWith({ tripId: 't2', cancelled: true })).toEqual([])
+  })
+})
+
+test('a walk that is too long to offer is mentioned, and shows up a ride that walks further', async () => {
+  const network = `
+    stop A
+    stop B near=A north=1500
+    stop Side near=A east=1000
+    stop Side2 near=B east=1000
+    route 1 days=tue
+      Side  Side2
+      08:20 08:22
+      A     B
+      09:00 09:05`
+  const { itineraries, longWalkMeters } = await replyOn(network, 'A to B at 08:00')
+  expect([itineraries.map(lineOf), longWalkMeters]).toEqual([['A 09:00 1 B 09:05'], 1950])
+  expect(await replyOn(network, 'A to B at 08:55')).toMatchObject({ longWalkMeters: null })
+})
