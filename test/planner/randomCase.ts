@@ -1,4 +1,3 @@
-import { HORIZONS_SEC } from '@halfpast/server/live/estimate/likelyRange'
 import { scheduledTimes } from '@halfpast/server/live/runTimes'
 import { emptySnapshot, runKey, type RunTimes } from '@halfpast/server/live/snapshot'
 import type { PlanQuery } from '@halfpast/server/planner/query'
@@ -60,8 +59,8 @@ const disturbed = (timetable: Timetable, trip: number, roll: Dice): RunTimes => 
     ...times,
     arrivals: times.arrivals.map((sec, call) => sec + delays[call]!),
     departures: times.departures.map((sec, call) => sec + delays[call]!),
-    estimate: { source: 'position', updatedSec: 0, fromCall: 0 },
-    spread: HORIZONS_SEC.map(() => [20, 40 * (trip % 8)]),
+    estimate: { source: 'position', updatedSec: secOf('07:00'), fromCall: 0 },
+    spread: delays.flatMap(() => [20, 40 * (trip % 8)]),
     cancelled: roll(8) === 0,
     skippedCalls: roll(5) === 0 ? [roll(delays.length)] : [],
   }

@@ -108,7 +108,7 @@ const joined = (mode: number, runs: (ChainRun | null)[]) => {
     if (before && endSecOf(before) <= departureAt(run, 0)) parts.at(-1)!.push(run)
     else parts.push([run])
   })
-  return parts.map((part) => chainOf(mode, part))
+  return parts.map((part) => chainOf(mode, [...part]))
 }
 
 const liveRunOf = (run: ChainRun, live: RunTimes, zeroSec: number): ChainRun | null => {
