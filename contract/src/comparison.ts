@@ -44,12 +44,12 @@ const contestsOf = (arriveBy: boolean): Record<Priority, Contest> => ({
   fewer_transfers: { badge: 'fewest_transfers', measure: ({ transfers }) => transfers, margin: 1 },
 })
 
-/** The first listed option that is the best of all, if that sets it apart from half the list. */
+/** The first listed option that is the best of all, unless most of the list ties with it or none is much worse. */
 const winnerOf = ({ measure, margin }: Contest, listed: Outcome[], all: Outcome[]) => {
   const best = Math.min(...all.map(measure))
   const values = listed.map(measure)
-  const beaten = values.filter((value) => value >= best + margin)
-  return 2 * beaten.length >= values.length ? values.indexOf(best) : -1
+  const isRare = 2 * values.filter((value) => value === best).length <= values.length
+  return isRare && Math.max(...values) >= best + margin ? values.indexOf(best) : -1
 }
 
 const tradeOffOf = (option: Outcome, recommended: Outcome, arriveBy: boolean) => {

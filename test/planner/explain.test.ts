@@ -35,7 +35,7 @@ test('the worked example of docs/planning.md is explained option by option', () 
   const [answer] = answersTo(transitDataOf(timetable, null), emptySnapshot(0), query)
   expect(explainPlan(answer, 'fastest').filter((line) => line.startsWith('#'))).toEqual([
     '#1 08:00-08:28 KEPT as card 1',
-    '#2 08:00-08:35 dropped: same main vehicle as #1',
+    '#2 08:00-08:35 dropped: gains too little on #3',
     '#3 08:02-08:36 KEPT as card 2, recommended',
   ])
 })

@@ -19,7 +19,7 @@ test.each([1, 3])(
       () => inTurn('flood', stays(), work).catch(() => refused++),
       1000 / 49,
     )
-    const tookMs = []
+    const tookMs: Promise<number>[] = []
     for (let rider = 0; rider < 24; rider++) {
       await vi.advanceTimersByTimeAsync(413)
       const startMs = Date.now()
