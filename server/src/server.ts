@@ -2,6 +2,7 @@ import { assistantRoutes } from './assistant/routes'
 import { boardRoutes } from './boards/routes'
 import type { Context } from './context'
 import { createDatabaseService } from './database/service'
+import { openGeography } from './geography/geography'
 import { communityRoutes } from './groups/routes'
 import { createApp, type AppOptions } from './http/app'
 import { healthRoutes } from './http/health'
@@ -10,12 +11,10 @@ import { accuracyRoutes } from './live/routes'
 import { createLive } from './live/service'
 import { mapRoutes } from './map/routes'
 import { createPlaces } from './places/places'
-import { openGazetteer } from './places/read/openGazetteer'
 import { placeRoutes } from './places/routes'
 import { plannerRoutes } from './planner/routes'
 import { routeMapRoutes } from './routeMap/routes'
 import { scheduleRoutes } from './schedule/routes'
-import { openStreets } from './streets/openStreets'
 import { streetRoutes } from './streets/routes'
 import { timetableRoutes } from './timetable/routes'
 import { createTimetableService } from './timetable/timetableService'
@@ -43,11 +42,9 @@ export type ServerOptions = AppOptions & Pick<Context, 'mailer'>
  */
 export const buildServer = async (options: ServerOptions) => {
   const { settings, clock, mailer } = options
-  // One at a time, since each needs far more memory to load than to keep.
-  const streets = await openStreets(settings.streetsFile)
-  const gazetteer = await openGazetteer(settings, streets)
   const app = await createApp(options)
   const { log } = app
+  const { streets, gazetteer } = await openGeography(settings, log)
   const timetable = createTimetableService({ settings, clock, log })
   const store = await openExperience({ cacheDir: settings.cacheDir, clock, log })
   const { experience } = store

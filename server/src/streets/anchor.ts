@@ -31,15 +31,15 @@ export type Anchor = {
 export type LocatedAnchor = Anchor & { segment: number; at: LatLon }
 
 /** Opens a Flatbush index that lies on a shared buffer, once per thread. */
-const openIndex = derived((buffer: ArrayBufferLike) => Flatbush.from(buffer))
+const openIndex = derived(({ buffer }: Uint8Array) => Flatbush.from(buffer))
 
 /** The items of an index in graph units whose boxes come within `meters` of a point, and a few more. */
-export const itemsAround = (buffer: ArrayBufferLike, point: LatLon, meters: number): number[] => {
+export const itemsAround = (index: Uint8Array, point: LatLon, meters: number): number[] => {
   const x = point.lon * UNITS_PER_DEGREE
   const y = point.lat * UNITS_PER_DEGREE
   const halfWidth = (meters * 10) / DM_PER_LON_UNIT
   const halfHeight = (meters * 10) / DM_PER_LAT_UNIT
-  return openIndex(buffer).search(x - halfWidth, y - halfHeight, x + halfWidth, y + halfHeight)
+  return openIndex(index).search(x - halfWidth, y - halfHeight, x + halfWidth, y + halfHeight)
 }
 
 export const nearestSpot = (

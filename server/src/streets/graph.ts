@@ -17,7 +17,7 @@ export type EdgeShapes = {
   pointLat: Int32Array
   pointLon: Int32Array
   /** A Flatbush index of the edges' bounding boxes. */
-  edgeIndex: ArrayBufferLike
+  edgeIndex: Uint8Array
 }
 
 /**

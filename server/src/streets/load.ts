@@ -54,7 +54,7 @@ const readWays = async (file: string): Promise<WaySet> => {
   return set
 }
 
-/** Takes seconds and a few hundred megabytes, so run it on a worker thread that then ends. */
+/** Takes seconds and a few hundred megabytes, so the server runs it in a process that then ends. */
 export const loadStreetGraph = async (file: string): Promise<StreetGraph> => {
   try {
     return graphOfWays(await readWays(file))

@@ -18,7 +18,7 @@ export type WalkNetwork = {
   stopLat: Float64Array
   stopLon: Float64Array
   /** A Flatbush index of the stops. */
-  stopIndex: ArrayBufferLike
+  stopIndex: Uint8Array
   /** Each stop's anchor, as edge, alongDm and offsetDm. The edge is `NO_EDGE` where no street covers it. */
   stopAnchors: Int32Array
 }
@@ -42,7 +42,7 @@ export const linkStops = (streets: StreetGraph | null, stops: StopPoints): WalkN
     streets,
     stopLat: sharedCopy(Float64Array, stops.lat),
     stopLon: sharedCopy(Float64Array, stops.lon),
-    stopIndex: index.data,
+    stopIndex: new Uint8Array(index.data),
     stopAnchors: sharedCopy(Int32Array, anchors),
   }
 }

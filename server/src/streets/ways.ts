@@ -50,5 +50,5 @@ export const shapesOf = ({ lat, lon }: WaySet, parts: WayPart[]): EdgeShapes => 
     index.add(Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats))
   })
   index.finish()
-  return { edgeFirstPoint, pointLat, pointLon, edgeIndex: index.data }
+  return { edgeFirstPoint, pointLat, pointLon, edgeIndex: new Uint8Array(index.data) }
 }

@@ -19,7 +19,7 @@ export type Loaded = { timetable: Timetable; cacheError?: unknown } | Pick<Timet
 
 const ZIP_LIMITS = { timeoutMs: 2 * MINUTE_MS, maxBytes: 512 * 2 ** 20 }
 
-/** The zip never leaves this thread, so its memory goes when the thread ends. */
+/** The zip never leaves this process, so its memory goes when the process ends. */
 export default async ({ from, origin, cacheDir, neededDate }: LoadTask): Promise<Loaded> => {
   const { feedUrl, version } = origin
   if (from === 'cache')

@@ -5,7 +5,7 @@ import type { FastifyBaseLogger } from 'fastify'
 import type { Context, TimetableSource } from '../context'
 import { download } from '../feed/download'
 import { createPoller } from '../feed/poll'
-import { runOnce } from '../workers/pool'
+import { runApart } from '../workers/apart'
 import { readCachedOrigin, type Origin } from './diskCache'
 import type { Loaded, LoadTask } from './loadTimetable.task'
 import { coversDate, hasEnded, lastServiceDate } from './serviceDays'
@@ -55,7 +55,7 @@ export const createTimetableService = ({
   const load = async (from: LoadTask['from'], origin: Origin, signal?: AbortSignal) => {
     const { version } = origin
     const task = { from, origin, cacheDir, neededDate: neededDate() }
-    const result = await runOnce<LoadTask, Loaded>(LOAD_TASK, task, signal)
+    const result = await runApart<LoadTask, Loaded>(LOAD_TASK, task, signal)
     if ('span' in result) {
       waiting = { ...result, origin }
       log.warn(

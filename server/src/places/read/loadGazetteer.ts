@@ -18,7 +18,7 @@ export type GazetteerFiles = {
 /** One address in so many shows where each suburb lies. */
 const ADDRESS_STEP = 10
 
-/** Reads the places of either file, or of both. It takes seconds, so run it on a worker thread that then ends. */
+/** Reads the places of either file, or of both. It takes seconds, so the server runs it in a process that then ends. */
 export const loadGazetteer = async ({
   placesFile,
   streetsFile,

@@ -1,1 +1,0 @@
-export { loadGazetteer as default } from './loadGazetteer'

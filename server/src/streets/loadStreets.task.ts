@@ -1,1 +1,0 @@
-export { loadStreetGraph as default } from './load'
