@@ -6,7 +6,6 @@ import { Refusal } from '@halfpast/contract/errors'
 import { DAY_SEC } from '@halfpast/contract/time'
 import Fastify, { type FastifyReply } from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
-import type { ZodType } from 'zod'
 
 import manifest from '../../package.json' with { type: 'json' }
 import type { Context } from '../context'
@@ -17,7 +16,7 @@ import { MAX_BODY_BYTES, MAX_CONNECTIONS, REQUEST_TIMEOUT_MS } from './limits'
 import { loggerOptions, type LogStream } from './logging'
 import { shedOverload } from './overload'
 import { limitRates } from './rateLimits'
-import { validatorFor } from './validation'
+import { serializerFor, validatorFor } from './validation'
 
 export type AppOptions = Pick<Context, 'settings' | 'clock'> & {
   /** Standard output, unless given. */
@@ -42,12 +41,7 @@ export const createApp = async ({ settings, clock, logStream, maxLagMs }: AppOpt
   })
   app.server.maxConnections = MAX_CONNECTIONS
   app.setValidatorCompiler(validatorFor)
-  // The provider's serializer encodes, which takes three times as long, and no reply has a codec.
-  app.setSerializerCompiler<ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  )
+  app.setSerializerCompiler(serializerFor)
   app.addHook('onSend', (_request, reply, _payload, done) => {
     dated(reply)
     done()

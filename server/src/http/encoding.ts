@@ -6,8 +6,11 @@ import type { FastifyEtagOptions } from '@fastify/etag'
 
 import { derived } from '../util/derived'
 
+/** JSON shrinks to under a quarter, and by default each result would hold on to 16 KiB. */
+const gzip = (body: Buffer) => gzipSync(body, { chunkSize: Math.max(1024, body.length >> 2) })
+
 // Riders who share a reply are sent the same buffer, so it is compressed and hashed once for them all.
-const gzipOnce = derived((body: Buffer) => gzipSync(body))
+const gzipOnce = derived(gzip)
 const tagOf = (body: string | Buffer) => hash('sha1', body, 'base64url')
 const tagOnce = derived<Buffer, string>(tagOf)
 

@@ -1,6 +1,8 @@
 import { Refusal } from '@halfpast/contract/errors'
-import type { FastifySchemaCompiler } from 'fastify'
-import type { z } from 'zod'
+import type { FastifySchemaCompiler, FastifySerializerCompiler } from 'fastify'
+import { z } from 'zod'
+
+import { derived } from '../util/derived'
 
 const KINDS: Record<string, string> = {
   string: 'text',
@@ -56,3 +58,11 @@ export const validatorFor: FastifySchemaCompiler<z.ZodType> =
     if (result.success) return { value: result.data }
     return { error: new Refusal('invalid', 'invalid_request', result.error.issues[0]!.message) }
   }
+
+const compiled = derived((schema: z.ZodType) => z.compile(schema))
+
+/** Checks a reply. The type provider's serializer encodes, which is far slower, and no reply has a codec. */
+export const serializerFor: FastifySerializerCompiler<z.ZodType> =
+  ({ schema }) =>
+  (data) =>
+    JSON.stringify(compiled(schema).parse(data))

@@ -30,12 +30,13 @@ export const boardingsAt = (timetable: Timetable, stopOrStation: number): Boardi
     .filter(({ pattern, position }) => canBoard(timetable, pattern, position))
     .map(({ pattern, position }) => ({ pattern, board: position }))
 
-/** Every hop from a stop or station, with the station at which it ends. */
-export const hopsFrom = (timetable: Timetable, stopOrStation: number) =>
+/** Every hop from a stop or station, or only those to one station, with the station at which it ends. */
+export const hopsFrom = (timetable: Timetable, stopOrStation: number, onlyTo?: number) =>
   boardingsAt(timetable, stopOrStation).flatMap(({ pattern, board }) => {
     const hops = new Map<number, Hop & { to: number }>()
     stopsOfPattern(timetable, pattern).forEach((stop, alight) => {
       const to = timetable.stops[stop]!.station
+      if (onlyTo !== undefined && to !== onlyTo) return
       // On a loop, nobody stays aboard for a second visit.
       if (alight > board && !hops.has(to) && canAlight(timetable, pattern, alight))
         hops.set(to, { pattern, board, alight, to })
@@ -45,7 +46,7 @@ export const hopsFrom = (timetable: Timetable, stopOrStation: number) =>
 
 /** The hops of any route from a stop or station to the station that holds `to`. */
 export const hopsBetween = (timetable: Timetable, from: number, to: number): Hop[] =>
-  hopsFrom(timetable, from).filter((hop) => hop.to === timetable.stops[to]!.station)
+  hopsFrom(timetable, from, timetable.stops[to]!.station)
 
 /** The runs that the timetable has leaving some boardings between two instants, both included, in no order. */
 export const runsDue = <At extends Boarding>(

@@ -1,5 +1,6 @@
 import { Refusal } from '@halfpast/contract/errors'
 import { metersBetween } from '@halfpast/contract/geo'
+import { memoize } from '@halfpast/contract/memoize'
 import { adelaideDate, HOUR_SEC } from '@halfpast/contract/time'
 
 import { alertsAbout, noServiceAlert, warningsAbout, type Moment } from '../live/read'
@@ -9,6 +10,7 @@ import { hopsFrom, type Hop } from '../timetable/calls'
 import { routeOfPattern } from '../timetable/patterns'
 import { requireStop } from '../timetable/stops'
 import type { Timetable } from '../timetable/timetable'
+import { derived } from '../util/derived'
 import { approachOf } from './approach'
 import { lineOfPattern, railLines, stationName } from './railLines'
 import { describeRide, WINDOW_SEC } from './rides'
@@ -17,20 +19,21 @@ import { describeStation } from './stations'
 import { substituteFor, type Pair } from './substitutes'
 
 const MOST_TRAINS = 10
+const REMEMBERED_CHANGES = 5000
 /** Trains until this long after midnight belong to the night before. */
 const NIGHT_END_SEC = 3 * HOUR_SEC
 
 /** Every ride that one train or tram offers from a station. */
-const railHopsFrom = (timetable: Timetable, from: number) =>
-  hopsFrom(timetable, from).flatMap((hop) => {
+const railHopsFrom = (timetable: Timetable, from: number, onlyTo?: number) =>
+  hopsFrom(timetable, from, onlyTo).flatMap((hop) => {
     const line = lineOfPattern(timetable, hop.pattern)
-    return line ? { ...hop, line } : []
+    return line ? { line, ...hop } : []
   })
 
 const pairOf = (timetable: Timetable, from: number, to: number): Pair => ({
   from,
   to,
-  hops: railHopsFrom(timetable, from).filter((hop) => hop.to === to),
+  hops: railHopsFrom(timetable, from, to),
 })
 
 /** The station with a train from one end and to the other that is least out of the way. */
@@ -42,6 +45,13 @@ const changeStation = (timetable: Timetable, from: number, to: number) => {
     .toSorted((a, b) => metersVia(a) - metersVia(b))
     .find((station) => pairOf(timetable, station, to).hops.length > 0)
 }
+
+const changeStations = derived((timetable: Timetable) =>
+  memoize((pair: string) => {
+    const [from, to] = pair.split(' ').map(Number)
+    return { via: changeStation(timetable, from!, to!) }
+  }, REMEMBERED_CHANGES),
+)
 
 const nightOf = ({ departSec }: Coming<Hop>) => adelaideDate((departSec - NIGHT_END_SEC) * 1000)
 
@@ -94,7 +104,7 @@ export const trainsBetween = (moment: Moment, fromId: string, toId: string) => {
   if (from === to) throw new Refusal('invalid', 'same_station', 'Choose two different stations.')
 
   const pair = pairOf(timetable, from, to)
-  const via = pair.hops.length === 0 ? changeStation(timetable, from, to) : undefined
+  const via = pair.hops.length === 0 ? changeStations(timetable)(`${from} ${to}`).via : undefined
   const legs =
     via === undefined ? [pair] : [pairOf(timetable, from, via), pairOf(timetable, via, to)]
   const { runs, after, nextSec, nightsLast } = comingTrains(moment, pair)
