@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import { latLonSchema } from './geo'
 import { callTimeSchema, disruptionSchema, liveStampSchema } from './live'
 import { feedIdSchema, routeBadgeSchema } from './network'
 import { dateSchema } from './time'
@@ -18,20 +19,44 @@ export const watchedRideSchema = z.object({
 })
 export type WatchedRide = z.infer<typeof watchedRideSchema>
 
-export const scheduleQuerySchema = z.object({
+export const ridesQuerySchema = z.object({
   stopId: feedIdSchema,
-  routeId: feedIdSchema,
+  routeId: feedIdSchema.optional(),
   toStopId: feedIdSchema.optional(),
 })
-export type ScheduleQuery = z.infer<typeof scheduleQuerySchema>
-
-export const ridesQuerySchema = scheduleQuerySchema.partial({ routeId: true })
 export type RidesQuery = z.infer<typeof ridesQuerySchema>
 
 export const ridesReplySchema = z.object({ rides: z.array(watchedRideSchema) })
 
+/** With no `routeId`, it asks for every route between the two stops that is open to everyone. */
+export const scheduleQuerySchema = ridesQuerySchema
+  .extend({
+    /** The `edition` that the caller holds. While it lasts, `calls` and `variants` come empty. */
+    have: z.string().max(100).optional(),
+  })
+  .refine(({ routeId, toStopId }) => routeId ?? toStopId, {
+    message: 'Give routeId, toStopId or both.',
+  })
+export type ScheduleQuery = z.infer<typeof scheduleQuerySchema>
+
+/** What the trips of one route and stopping pattern share between two stops, as in a ride leg. */
+const variantSchema = z.object({
+  route: routeBadgeSchema,
+  fromCall: z.int(),
+  toCall: z.int(),
+  /** At an interchange it may be another zone than the one asked for. */
+  toStopId: z.string(),
+  to: latLonSchema.extend({ name: z.string(), code: z.string().nullable() }),
+  polyline: z.string(),
+  /** Each is reached after this percentage of the ride's time. */
+  stopsBetween: z.array(z.object({ name: z.string(), percent: z.int() })),
+})
+export type RideVariant = z.infer<typeof variantSchema>
+
 /** A week of one ride's timetable, compact enough to keep on a phone, and what is known live. */
 export const scheduleSchema = liveStampSchema.extend({
+  /** Changes whenever `dates` or `calls` do. */
+  edition: z.string().optional(),
   /** The service dates covered, in order, from yesterday. */
   dates: z.array(dateSchema),
   calls: z.array(
@@ -42,8 +67,14 @@ export const scheduleSchema = liveStampSchema.extend({
       departureSec: z.int(),
       /** Indexes into `dates`. */
       days: z.array(z.int()),
+      /** With a `toStopId`: an index into `variants`, and the time from stop to stop. */
+      variant: z.int().optional(),
+      rideSec: z.int().optional(),
+      /** The trip that the vehicle becomes at the ride's end, if riders may stay aboard. */
+      continuesAs: z.string().optional(),
     }),
   ),
+  variants: z.array(variantSchema).default([]),
   /** The runs that have a prediction, were last seen late, or will not serve the ride. */
   changes: z.array(
     z.object({

@@ -1,8 +1,11 @@
+import { DAY_MS } from '@halfpast/contract/time'
 import { afterAll, expect, test } from 'vitest'
 
 import { servicesOf } from '@/utils/alerts/services'
 
+import { gtfsZipOf } from '../support/network'
 import { startStack } from '../support/stack'
+import { COMMUTE } from './commute'
 
 const GOODWOOD = '6697'
 
@@ -29,6 +32,25 @@ test('a destination settles the direction', async () => {
 test('a stop that has left the timetable has no services, so its reminders stop', async () => {
   expect((await stack.get('/schedule?stopId=gone&routeId=G10')).calls).toEqual([])
   expect((await stack.get('/schedule/rides?stopId=gone')).error.code).toBe('not_found')
+})
+
+test('with no route, a schedule holds every public one, and is sent whole only when it has changed', async ({
+  onTestFinished,
+}) => {
+  const server = await startStack({ zip: await gtfsZipOf(COMMUTE) })
+  onTestFinished(server.close)
+  const { calls, edition, variants } = await server.get('/schedule?stopId=A&toStopId=B')
+  const again = () => server.get(`/schedule?stopId=A&toStopId=B&have=${edition}`)
+
+  expect(
+    new Set(calls.map(({ rideSec, variant }) => `${variants[variant].route.name} ${rideSec / 60}`)),
+  ).toEqual(new Set(['H20 20', 'H22 18']))
+  expect((await server.get('/schedule?stopId=A&toStopId=B&routeId=S1')).calls).toHaveLength(1)
+  expect((await server.get('/schedule?stopId=A')).error.message).toContain('routeId, toStopId')
+
+  expect(await again()).toMatchObject({ calls: [], edition, variants: [] })
+  await server.advance(DAY_MS)
+  expect((await again()).calls).toHaveLength(calls.length)
 })
 
 const expectAgreement = async (server, stationId) => {
