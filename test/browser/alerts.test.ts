@@ -75,11 +75,15 @@ test('with notifications denied, the editor of a saved route offers the system s
     size,
     colorScheme: 'dark',
   })
+  await app.tap('Alerts')
+  await app.see('No reminders until notifications are allowed')
+  await app.tap('Routes')
   await app.tap('Edit Beach')
   await app.tap('Set alert')
 
   await app.see('from Currie St, the first ride of Beach')
   await app.see('Notifications are off')
+  await app.gone(/Next reminder|a day/)
   await app.checkAccess()
   await app.screenshot('alert-denied-small-dark')
   expect(await pendingTimes(app)).toEqual([])

@@ -16,7 +16,7 @@ const start = async () => {
   vi.resetModules()
   return {
     ...(await import('@/api/offline/cache')),
-    ...(await import('@/api/plan')),
+    ...(await import('@/api/savedPlan')),
     ...(await import('@/api/queryClient')),
     ...(await import('@/api/schedule')),
     ...(await import('@/api/stops')),

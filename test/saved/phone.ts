@@ -31,7 +31,7 @@ const loadApp = async () => {
  * The app's reminder code on a simulated phone, asking the server's own schedule code. The phone
  * keeps only the notifications scheduled last, as iOS may. Moments are as in support/realtime.
  */
-export const startPhone = async (network: string, at: string) => {
+export const startPhone = async (network: string, at: string, stored = {}) => {
   vi.useFakeTimers({ toFake: ['Date'], now: secOf(at) * 1000 })
   onTestFinished(() => void vi.useRealTimers())
 
@@ -59,7 +59,7 @@ export const startPhone = async (network: string, at: string) => {
     },
   }
 
-  const disk = installStorage()
+  const disk = installStorage(stored)
   vi.stubGlobal('fetch', async ({ url }) => {
     if (phone.isOffline) throw new TypeError('Network request failed')
     const nowMs = Date.now() - phone.clockAheadMs
@@ -104,7 +104,6 @@ export const startPhone = async (network: string, at: string) => {
         ...phone.app.NEW_ALERT,
         ...ride,
         id: randomUUID(),
-        savedRouteId: null,
         ...fields,
       }
       phone.app.putAlert(alert)

@@ -28,8 +28,8 @@ export const SAVED = Object.fromEntries(
 )
 
 /** A server at 08:00 on Monday 1 March 2027, for the length of one test. */
-export const startMonday = async () => {
-  const stack = await startStack({ at: '2027-03-01T08:00:00+10:30', zip: await gtfsZipOf(NETWORK) })
+export const startMonday = async (network = NETWORK) => {
+  const stack = await startStack({ at: '2027-03-01T08:00:00+10:30', zip: await gtfsZipOf(network) })
   onTestFinished(stack.close)
   return stack
 }
@@ -49,3 +49,9 @@ export const routeLabels = ({ page }: App) =>
   page
     .getByRole('button', { name: /^Edit / })
     .evaluateAll((buttons) => buttons.map((button) => button.getAttribute('aria-label')?.slice(5)))
+
+/** What the phone keeps for saved routes and alerts. */
+export const keptKeys = async ({ page }: App) =>
+  (await page.evaluate<string[]>('Object.keys(localStorage)')).map((key) =>
+    key.replace('halfpast.kept.', ''),
+  )

@@ -8,14 +8,11 @@ import { rideKey, rideTimesReplySchema, rideTimesRequestOf } from '@halfpast/con
 import { hashKey, queryOptions, skipToken } from '@tanstack/react-query'
 
 import { request } from '@/api/client'
-import { keptPinned } from '@/api/offline/cache'
-import { patchRoute } from '@/stores/savedRoutes'
 import { NOW, type Journey } from '@/utils/plan/journey'
 import { barePlace } from '@/utils/plan/places'
-import { firstRideOf, type SavedRoute } from '@/utils/saved/savedRoute'
 import { isoOf } from '@/utils/timeText'
 
-const fetchPlan = (
+export const fetchPlan = (
   { destination, modeFilter, origin, priority, when }: Journey,
   signal: AbortSignal,
 ) => {
@@ -53,21 +50,3 @@ export const rideTimesQuery = (options: readonly Itinerary[], searchedAt: string
     queryKey: ['rideTimes', searchedAt, json.rides.map(rideKey).join()],
   })
 }
-
-const renewPlan = async (route: SavedRoute, signal: AbortSignal) => {
-  const plan = await fetchPlan(route, signal)
-  const [best] = plan.itineraries
-  const firstRide = best ? firstRideOf(best) : route.firstRide
-  if (JSON.stringify(firstRide) !== JSON.stringify(route.firstRide))
-    patchRoute(route.id, { firstRide })
-  return plan
-}
-
-export const savedPlanQuery = (route: SavedRoute | undefined) =>
-  queryOptions({
-    ...keptPinned(planReplySchema, (plan) =>
-      plan.itineraries.length > 0 ? { ...plan, alternatives: [] } : null,
-    ),
-    queryFn: route ? ({ signal }) => renewPlan(route, signal) : skipToken,
-    queryKey: ['plan', route?.id],
-  })

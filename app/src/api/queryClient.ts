@@ -18,3 +18,10 @@ export const queryClient = new QueryClient({
     },
   },
 })
+
+/** Reports each reply to the queries whose key starts with `name`, whoever asked. Returns its undoing. */
+export const onReply = (name: string, listener: (isFetched: boolean) => void) =>
+  queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.query.queryKey[0] !== name) return
+    if (event.action.type === 'success') listener(!event.action.manual)
+  })

@@ -1,43 +1,46 @@
 import {
   type RidesQuery,
   ridesReplySchema,
+  type Schedule,
   scheduleSchema,
-  type WatchedRide,
 } from '@halfpast/contract/schedule'
-import { queryOptions, skipToken } from '@tanstack/react-query'
+import { queryOptions } from '@tanstack/react-query'
 
 import { request } from '@/api/client'
-import { keptPinned } from '@/api/offline/cache'
-import { queryClient } from '@/api/queryClient'
+import { keptPinned, lastReply } from '@/api/offline/cache'
+import { onReply } from '@/api/queryClient'
+import { type Ride, scheduleKey } from '@/utils/alerts/ride'
 
 const SCHEDULE_KEY = 'schedule'
 
-export const rideKey = ({ stopId, routeId, toStopId }: WatchedRide) =>
-  JSON.stringify([stopId, routeId, toStopId])
-
-export const fetchSchedule = ({ stopId, routeId, toStopId }: WatchedRide) =>
-  request(scheduleSchema, '/schedule', {
-    searchParams: { stopId, routeId, toStopId: toStopId ?? undefined },
+/** While the kept timetable holds, only its live changes are sent. */
+export const fetchSchedule = async (ride: Ride): Promise<Schedule> => {
+  const { anyRoute, routeId, stopId, toStopId } = ride
+  const kept = (await lastReply(scheduleQuery(ride)))?.reply
+  const reply = await request(scheduleSchema, '/schedule', {
+    searchParams: {
+      stopId,
+      routeId: anyRoute ? undefined : routeId,
+      toStopId: toStopId ?? undefined,
+      have: kept?.edition,
+    },
   })
+  return kept?.edition && kept.edition === reply.edition
+    ? { ...reply, calls: kept.calls, variants: kept.variants }
+    : reply
+}
 
-export const scheduleQuery = (ride: WatchedRide) =>
+export const scheduleQuery = (ride: Ride) =>
   queryOptions({
     ...keptPinned(scheduleSchema),
     queryFn: () => fetchSchedule(ride),
-    queryKey: [SCHEDULE_KEY, rideKey(ride)],
+    queryKey: [SCHEDULE_KEY, scheduleKey(ride)],
   })
 
-/** Reports each schedule that comes, whoever asked for it. Returns its undoing. */
-export const onSchedule = (listener: () => void) =>
-  queryClient.getQueryCache().subscribe((event) => {
-    const isReply = event.type === 'updated' && event.action.type === 'success'
-    if (isReply && event.query.queryKey[0] === SCHEDULE_KEY) listener()
-  })
+export const onSchedule = (listener: () => void) => onReply(SCHEDULE_KEY, listener)
 
-export const ridesQuery = (searchParams: RidesQuery | undefined) =>
+export const ridesQuery = (searchParams: RidesQuery) =>
   queryOptions({
-    queryFn: searchParams
-      ? ({ signal }) => request(ridesReplySchema, '/schedule/rides', { searchParams, signal })
-      : skipToken,
+    queryFn: ({ signal }) => request(ridesReplySchema, '/schedule/rides', { searchParams, signal }),
     queryKey: ['rides', searchParams],
   })

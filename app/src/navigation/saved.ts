@@ -1,5 +1,9 @@
+import { router } from 'expo-router'
+
 import { defineSheet } from '@/navigation/defineSheet'
-import type { SavedRoute } from '@/utils/saved/savedRoute'
+import { useAlertSubject } from '@/stores/alertSubject'
+import type { AlertSubject } from '@/utils/alerts/subject'
+import type { DirectedRoute } from '@/utils/saved/savedRoute'
 
 export interface LabelQuestion {
   initial: string
@@ -10,8 +14,27 @@ export interface LabelQuestion {
 export const saveRouteSheet = defineSheet<LabelQuestion>('/save-route')
 
 export interface RouteEdit extends LabelQuestion {
-  route: SavedRoute
+  route: DirectedRoute
   onDelete: () => void
 }
 
 export const editRouteSheet = defineSheet<RouteEdit>('/edit-route')
+
+/** In a link to a saved route's itinerary or alert. */
+export type SavedRouteParams = { savedRouteId?: string; way?: 'back' }
+
+const paramsOf = ({ id, isReturn }: DirectedRoute): SavedRouteParams => ({
+  savedRouteId: id,
+  ...(isReturn && { way: 'back' }),
+})
+
+export const openSavedRoute = (route: DirectedRoute) =>
+  router.push({ params: paramsOf(route), pathname: '/itinerary' })
+
+export const setAlertOnRoute = (route: DirectedRoute) =>
+  router.push({ params: paramsOf(route), pathname: '/alert' })
+
+export const setAlertOn = (subject: AlertSubject | null) => {
+  useAlertSubject.setState({ subject })
+  router.push('/alert')
+}

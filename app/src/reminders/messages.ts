@@ -4,7 +4,7 @@ import { t } from 'i18next'
 import type { PendingMessage } from '@/platform/notifier'
 import type { Reminder, ReminderPlan } from '@/reminders/planReminders'
 import { whenText } from '@/utils/alerts/alertText'
-import { serviceCall } from '@/utils/alerts/services'
+import { routeOf, serviceCall } from '@/utils/alerts/services'
 import { statusText } from '@/utils/calls/present'
 
 const ns = 'saved'
@@ -16,8 +16,9 @@ export const isReminderId = (id: string) => id === TOP_UP_ID || /^[\da-f-]{36}\/
 
 const textOf = ({ alert, service, replacement }: Reminder) => {
   const { disruption, headsign, leavesAt } = service
-  const words = { ns, route: alert.route.name, headsign, time: clockTime(leavesAt) } as const
-  const stop = alert.stopName
+  const { stopName: stop, towards } = alert
+  const route = routeOf(service, alert).name
+  const words = { ns, route, headsign, towards, time: clockTime(leavesAt) } as const
 
   if (disruption) {
     return {

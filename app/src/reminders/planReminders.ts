@@ -1,10 +1,11 @@
 import type { Schedule } from '@halfpast/contract/schedule'
 import { DAY_MS, MINUTE_MS } from '@halfpast/contract/time'
 
-import { isInWindow, openingAfter } from '@/utils/alerts/alertWindow'
-import type { AlertTiming, DepartureAlert } from '@/utils/alerts/departureAlert'
+import { isInWindow, windowAfter } from '@/utils/alerts/alertWindow'
+import type { DepartureAlert } from '@/utils/alerts/departureAlert'
 import { type Issued, issuedByRun } from '@/utils/alerts/issued'
 import { firstServiceFrom, type Service, servicesOf } from '@/utils/alerts/services'
+import { watchedServices } from '@/utils/alerts/watched'
 import { runKey } from '@/utils/runs'
 
 /** Longer than any service can be late. */
@@ -17,6 +18,8 @@ export interface Reminder {
   /** What to take in place of a service that is cancelled or not stopping. */
   replacement: Service | undefined
   fireAt: number
+  /** Other alerts that ask for this very notification. It counts as theirs too. */
+  twins: Pick<Issued, 'alertId' | 'id'>[]
 }
 
 interface Outlook {
@@ -29,20 +32,19 @@ interface Outlook {
 
 /** An alert's coming reminders, soonest first. */
 export const comingReminders = (
-  timing: AlertTiming,
+  alert: DepartureAlert,
   schedule: Schedule,
   { now, until = Infinity, limit, issued }: Outlook,
 ) => {
-  const services = servicesOf(schedule)
-  const earlier = issuedByRun(issued, services)
+  const earlier = issuedByRun(issued, servicesOf(schedule))
   const byRun = new Map<string, { service: Service; fireAt: number; id: string | undefined }>()
 
-  for (const service of services) {
+  for (const service of watchedServices(alert, schedule)) {
     if (service.leavesAt <= now) continue
-    const dueAt = service.leavesAt - timing.leadMin * MINUTE_MS
+    const dueAt = service.leavesAt - alert.leadMin * MINUTE_MS
     const fireAt = Math.max(dueAt, now)
     if (byRun.size === limit || fireAt > until) break
-    if (!isInWindow(timing, fireAt)) continue
+    if (!isInWindow(alert, fireAt)) continue
 
     const run = runKey(service)
     const known = earlier.get(run)
@@ -90,15 +92,22 @@ export const planReminders = (situation: Situation): ReminderPlan => {
 
     const lastDate = schedule?.dates.at(-1)
     if (!alert.enabled || !schedule || !lastDate) continue
-    runsOutAt.push(openingAfter(alert, lastDate))
+    runsOutAt.push(windowAfter(alert, lastDate).opensAt)
 
     const until = wanted[capacity - 1]?.fireAt
     const coming = comingReminders(alert, schedule, { now, until, limit: capacity, issued })
     for (const { service, fireAt, id = newId(alert, service) } of coming) {
+      const twin = wanted.find(
+        (other) =>
+          other.fireAt === fireAt &&
+          other.alert.stopId === alert.stopId &&
+          runKey(other.service) === runKey(service),
+      )
       const replacement = service.disruption
         ? firstServiceFrom(schedule, service.leavesAt)
         : undefined
-      wanted.push({ id, alert, service, replacement, fireAt })
+      if (twin) twin.twins.push({ alertId: alert.id, id })
+      else wanted.push({ id, alert, service, replacement, fireAt, twins: [] })
     }
     wanted.sort((a, b) => a.fireAt - b.fireAt).splice(capacity)
   }
@@ -115,12 +124,9 @@ export const planReminders = (situation: Situation): ReminderPlan => {
 /** What to remember of a plan for the next one. */
 export const issuedOf = ({ reminders, untouched }: ReminderPlan): Issued[] => [
   ...untouched,
-  ...reminders.map(({ id, alert, service: { tripId, serviceDate, scheduledAt }, fireAt }) => ({
-    id,
-    alertId: alert.id,
-    tripId,
-    serviceDate,
-    scheduledAt,
-    fireAt,
-  })),
+  ...reminders.flatMap(({ id, alert, service, fireAt, twins }) => {
+    const { tripId, serviceDate, scheduledAt } = service
+    const owners = [{ id, alertId: alert.id }, ...twins]
+    return owners.map((owner) => ({ ...owner, tripId, serviceDate, scheduledAt, fireAt }))
+  }),
 ]

@@ -3,11 +3,12 @@ import { onSchedule, scheduleQuery } from '@/api/schedule'
 import { type Delivery, matchPhone } from '@/reminders/matchPhone'
 import { messagesOf } from '@/reminders/messages'
 import { issuedOf, planReminders } from '@/reminders/planReminders'
-import { renewSchedules } from '@/reminders/schedules'
+import { renewAlertSchedules } from '@/reminders/schedules'
 import { patchAlert, useAlerts } from '@/stores/alerts'
 import { trueNow } from '@/stores/clock'
 import { rememberIssued, useIssuedReminders } from '@/stores/issuedReminders'
 import { settleStores, wasRead } from '@/stores/persisted'
+import { oneAtATime } from '@/utils/oneAtATime'
 
 /** Of the phone's pending notifications, these are left for other kinds. */
 const SPARE_SLOTS = 4
@@ -51,23 +52,8 @@ const syncOnce = async (delivery: Delivery) => {
   await settleStores()
 }
 
-let latest: Promise<void> = Promise.resolve()
-let isWaiting = false
-
-/**
- * Makes the phone's notifications match the alerts and the kept schedules. Runs never overlap, and
- * calls made during one share the next.
- */
-export const syncReminders = (delivery: Delivery) => {
-  if (isWaiting) return latest
-  isWaiting = true
-  const run = () => {
-    isWaiting = false
-    return syncOnce(delivery)
-  }
-  latest = latest.then(run, run)
-  return latest
-}
+/** Makes the phone's notifications match the alerts and the kept schedules. */
+export const syncReminders = oneAtATime(syncOnce)
 
 /** Syncs from what is kept, so that a slow network delays nothing, and again with fresh data. */
 export const checkReminders = async (delivery: Delivery) => {
@@ -76,7 +62,7 @@ export const checkReminders = async (delivery: Delivery) => {
   const stopListening = onSchedule(() => {
     hasNews = true
   })
-  const isRenewed = await renewSchedules().finally(stopListening)
+  const isRenewed = await renewAlertSchedules().finally(stopListening)
   if (hasNews) await syncReminders(delivery)
   return isRenewed
 }

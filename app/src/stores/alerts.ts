@@ -1,18 +1,26 @@
 import { z } from 'zod'
 
 import { createPersistedStore } from '@/stores/persisted'
-import { type DepartureAlert, departureAlertSchema } from '@/utils/alerts/departureAlert'
+import {
+  type DepartureAlert,
+  departureAlertSchema,
+  settingsKey,
+} from '@/utils/alerts/departureAlert'
 
 export const useAlerts = createPersistedStore({
   name: 'alerts',
   schema: z.object({ alerts: z.array(departureAlertSchema).default([]) }),
 })
 
-/** Adds an alert, or replaces the one with its id. */
-export const putAlert = (alert: DepartureAlert) =>
+/** Adds an alert, unless it replaces the one with its id or with the very same settings. */
+export const putAlert = (given: DepartureAlert) =>
   useAlerts.change(({ alerts }) => {
-    const index = alerts.findIndex(({ id }) => id === alert.id)
-    alerts[index === -1 ? alerts.length : index] = departureAlertSchema.parse(alert)
+    const alert = departureAlertSchema.parse(given)
+    const known =
+      alerts.find(({ id }) => id === alert.id) ??
+      alerts.find((other) => settingsKey(other) === settingsKey(alert))
+    if (known) Object.assign(known, alert, { id: known.id })
+    else alerts.push(alert)
   })
 
 export const patchAlert = (

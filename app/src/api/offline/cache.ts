@@ -9,11 +9,9 @@ import { sincePhoneTime } from '@/stores/clock'
 
 const RECENT_FOR_MS = 7 * DAY_MS
 
-interface Keeping<Reply = unknown> {
+interface Keeping {
   shelf: Shelf
-  schema: z.ZodType<Reply>
-  /** The part of a reply that is worth keeping. Null leaves the last one in place. */
-  trim?(reply: Reply): Reply | null
+  schema: z.ZodType
 }
 
 declare module '@tanstack/react-query' {
@@ -29,10 +27,10 @@ export const keptRecent = (schema: z.ZodType) => ({
 })
 
 /** The same for what a saved route or an alert needs offline, which only `dropPinnedExcept` removes. */
-export const keptPinned = <Reply>(schema: z.ZodType<Reply>, trim?: Keeping<Reply>['trim']) => {
-  const keeping: Keeping = { schema, shelf: 'pinned', trim }
-  return { gcTime: Infinity, meta: { keeping } }
-}
+export const keptPinned = (schema: z.ZodType) => ({
+  gcTime: Infinity,
+  meta: { keeping: { schema, shelf: 'pinned' } satisfies Keeping },
+})
 
 type KeptQuery<Reply> = { queryKey: DataTag<QueryKey, Reply, Error> }
 
@@ -51,9 +49,7 @@ const restore = async (query: Query, { schema, shelf }: Keeping) => {
 
 const save = async ({ meta, queryKey, state }: Query) => {
   if (!meta?.keeping) return
-  const reply = meta.keeping.trim ? meta.keeping.trim(state.data) : state.data
-  if (reply !== null)
-    await writeKept(meta.keeping.shelf, queryKey, { reply, keptAt: state.dataUpdatedAt })
+  await writeKept(meta.keeping.shelf, queryKey, { reply: state.data, keptAt: state.dataUpdatedAt })
 }
 
 // A kept query starts from the phone's copy while the server is asked, and each answer replaces that.

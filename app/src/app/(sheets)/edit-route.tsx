@@ -1,4 +1,3 @@
-import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -7,7 +6,7 @@ import { Chip } from '@/components/kit/Chip'
 import { Divider } from '@/components/kit/Divider'
 import { sheetRoute, type SheetProps } from '@/components/kit/sheetRoute'
 import { LabelSheet } from '@/components/saved/LabelSheet'
-import { editRouteSheet, type RouteEdit } from '@/navigation/saved'
+import { editRouteSheet, type RouteEdit, setAlertOnRoute } from '@/navigation/saved'
 import { useAlerts } from '@/stores/alerts'
 import { moveRoute, useSavedRoutes } from '@/stores/savedRoutes'
 
@@ -17,8 +16,6 @@ const EditRouteSheet = ({ close, onDelete, route, ...naming }: SheetProps<RouteE
   const { t } = useTranslation('saved')
   const isLast = useSavedRoutes(({ routes }) => routes.at(-1)?.id === id)
   const count = useAlerts(({ alerts }) => alerts.filter((each) => each.savedRouteId === id).length)
-
-  const setAlert = () => router.push({ params: { savedRouteId: id }, pathname: '/alert' })
 
   return (
     <LabelSheet
@@ -33,7 +30,7 @@ const EditRouteSheet = ({ close, onDelete, route, ...naming }: SheetProps<RouteE
           disabled={!firstRide}
           icon="bell"
           label={t('routes.setAlert')}
-          onPress={() => close(setAlert)}
+          onPress={() => close(() => setAlertOnRoute(route))}
         />
         <Chip
           className="grow"

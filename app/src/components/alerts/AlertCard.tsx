@@ -8,13 +8,15 @@ import { Card } from '@/components/kit/Card'
 import { Switch } from '@/components/kit/Switch'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
+import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission'
 import { patchAlert } from '@/stores/alerts'
 import { rideText, timingText } from '@/utils/alerts/alertText'
 import type { DepartureAlert } from '@/utils/alerts/departureAlert'
 
 export const AlertCard = ({ alert }: { alert: DepartureAlert }) => {
   const { t } = useTranslation('saved')
-  const { id } = alert
+  const { permission } = useNotificationPermission()
+  const { enabled, id } = alert
 
   return (
     <Card className="mx-4 mb-3 py-1">
@@ -22,29 +24,26 @@ export const AlertCard = ({ alert }: { alert: DepartureAlert }) => {
         className="gap-1 pt-2.5"
         onPress={() => router.push({ params: { id }, pathname: '/alert' })}
       >
-        <RideSummary
-          ride={alert}
-          savedRouteId={alert.savedRouteId}
-        />
+        <RideSummary ride={alert} />
         <Text size="detail">{timingText(alert)}</Text>
       </Touchable>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          {alert.enabled ? (
+          {enabled && permission === 'granted' ? (
             <NextReminder alert={alert} />
           ) : (
             <Text
               size="detail"
               tone="faint"
             >
-              {t('alerts.off')}
+              {enabled ? permission && t('alerts.blocked') : t('alerts.off')}
             </Text>
           )}
         </View>
         <Switch
           label={t('alerts.toggle', { ride: rideText(alert) })}
-          onChange={(enabled) => patchAlert(id, { enabled })}
-          value={alert.enabled}
+          onChange={(isOn) => patchAlert(id, { enabled: isOn })}
+          value={enabled}
         />
       </View>
     </Card>

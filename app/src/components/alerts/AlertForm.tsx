@@ -1,52 +1,49 @@
-import type { WatchedRide } from '@halfpast/contract/schedule'
-import { randomUUID } from 'expo-crypto'
-import { useState } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { DaysField } from '@/components/alerts/DaysField'
 import { DeleteAlertButton } from '@/components/alerts/DeleteAlertButton'
 import { PermissionBanner } from '@/components/alerts/PermissionBanner'
 import { ReminderPreview } from '@/components/alerts/ReminderPreview'
-import { RideSummary } from '@/components/alerts/RideSummary'
+import { RemindersPerDay } from '@/components/alerts/RemindersPerDay'
+import { RideField } from '@/components/alerts/RideField'
+import { ServiceField } from '@/components/alerts/ServiceField'
 import { WindowField } from '@/components/alerts/WindowField'
 import { Button } from '@/components/kit/Button'
-import { Card } from '@/components/kit/Card'
 import { Header } from '@/components/kit/Header'
 import { Input } from '@/components/kit/Input'
 import { Screen } from '@/components/kit/Screen'
 import { StorageBanner } from '@/components/saved/StorageBanner'
+import { useAlertDraft } from '@/hooks/reminders/useAlertDraft'
 import { useDiscardGuard } from '@/hooks/reminders/useDiscardGuard'
 import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission'
+import { improviseSchedule } from '@/reminders/schedules'
 import { deleteAlert, putAlert } from '@/stores/alerts'
 import { settleStores } from '@/stores/persisted'
-import {
-  type DepartureAlert,
-  departureAlertSchema,
-  MAX_LEAD_MIN,
-  MIN_LEAD_MIN,
-  NEW_ALERT,
-} from '@/utils/alerts/departureAlert'
+import { type DepartureAlert, MAX_LEAD_MIN, MIN_LEAD_MIN } from '@/utils/alerts/departureAlert'
+import { scheduleKey } from '@/utils/alerts/ride'
+import type { SeenService } from '@/utils/alerts/seen'
 
 interface Props {
-  /** The alert to edit, or the ride that a new one watches. Only its first value counts. */
-  subject: DepartureAlert | (WatchedRide & Pick<DepartureAlert, 'savedRouteId'>)
+  /** Only its first value counts. */
+  alert: DepartureAlert
+  isNew?: boolean
+  /** What the screen before this one showed of the ride. */
+  seen?: SeenService[]
   onChangeRide?: () => void
+  children?: ReactNode
 }
 
-export const AlertForm = ({ onChangeRide, subject }: Props) => {
+export const AlertForm = ({ alert: opened, children, isNew, onChangeRide, seen = [] }: Props) => {
   const { t } = useTranslation('saved')
   const { ask, permission } = useNotificationPermission()
-  const [initial] = useState<DepartureAlert>(() => ({ ...NEW_ALERT, id: randomUUID(), ...subject }))
-  const [draft, setDraft] = useState(initial)
-  const [lead, setLead] = useState(String(initial.leadMin))
-  const change = (patch: Partial<DepartureAlert>) => setDraft({ ...draft, ...patch })
+  const draft = useAlertDraft(opened)
+  const { alert, change, isSearching, wrongFields } = draft
+  const isSound = wrongFields.length === 0
+  const leave = useDiscardGuard(draft.isChanged)
 
-  const alert = { ...draft, leadMin: Number(lead) }
-  const checked = departureAlertSchema.safeParse(alert)
-  const isWrong = (field: keyof DepartureAlert) =>
-    checked.error?.issues.some(({ path }) => path[0] === field) ?? false
-  const leave = useDiscardGuard(JSON.stringify(alert) !== JSON.stringify(initial))
-  const isNew = !('id' in subject)
+  const [first] = useState({ ride: alert, seen })
+  useEffect(() => void improviseSchedule(first.ride, first.seen), [first])
 
   const save = async () => {
     putAlert(alert)
@@ -64,8 +61,10 @@ export const AlertForm = ({ onChangeRide, subject }: Props) => {
       footer={
         <>
           <StorageBanner />
+          {isSound && !isSearching && <RemindersPerDay alert={alert} />}
           <Button
-            disabled={!checked.success}
+            busy={isSearching}
+            disabled={!isSound}
             label={t('editor.save')}
             onPress={() => void save()}
           />
@@ -74,41 +73,47 @@ export const AlertForm = ({ onChangeRide, subject }: Props) => {
       header={<Header title={t(isNew ? 'editor.new' : 'editor.edit')} />}
     >
       <PermissionBanner />
-      <Card className="flex-row flex-wrap items-center gap-x-2 py-3">
-        <RideSummary
-          ride={alert}
-          savedRouteId={alert.savedRouteId}
+      {children}
+      <RideField
+        draft={draft}
+        onChangeRide={onChangeRide}
+      />
+      {opened.serviceTime && scheduleKey(alert) === scheduleKey(first.ride) ? (
+        <ServiceField
+          onChange={(serviceTime) => change({ serviceTime })}
+          time={opened.serviceTime}
+          value={alert.serviceTime}
         />
-        {onChangeRide && (
-          <Button
-            label={t('editor.change')}
-            onPress={onChangeRide}
-            variant="plain"
-          />
-        )}
-      </Card>
+      ) : null}
       <Input
         error={
-          isWrong('leadMin')
+          wrongFields.includes('leadMin')
             ? t('editor.leadError', { min: MIN_LEAD_MIN, max: MAX_LEAD_MIN })
             : null
         }
         inputMode="numeric"
         label={t('editor.lead')}
-        onChangeText={setLead}
+        onChangeText={draft.setLead}
         selectTextOnFocus
-        value={lead}
+        value={draft.lead}
       />
       <DaysField
         days={alert.days}
-        isWrong={isWrong('days')}
+        isWrong={wrongFields.includes('days')}
         onChange={(days) => change({ days })}
       />
-      <WindowField
-        onChange={change}
-        value={{ windowStart: alert.windowStart, windowEnd: alert.windowEnd }}
-      />
-      {checked.success && <ReminderPreview alert={alert} />}
+      {!alert.serviceTime && (
+        <WindowField
+          onChange={change}
+          value={{ windowStart: alert.windowStart, windowEnd: alert.windowEnd }}
+        />
+      )}
+      {isSound && !isSearching && (
+        <ReminderPreview
+          alert={alert}
+          onEnable={() => change({ enabled: true })}
+        />
+      )}
       {!isNew && <DeleteAlertButton onDelete={remove} />}
     </Screen>
   )

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { Field } from '@/components/alerts/Field'
 import { Chip } from '@/components/kit/Chip'
 import { Segmented } from '@/components/kit/Segmented'
 import { Text } from '@/components/kit/Text'
@@ -18,13 +19,7 @@ export const DaysField = ({ days, isWrong, onChange }: Props) => {
     onChange(WEEK.filter((day) => days.includes(day) !== (day === tapped)))
 
   return (
-    <View className="gap-2">
-      <Text
-        size="detail"
-        weight="medium"
-      >
-        {t('editor.days')}
-      </Text>
+    <Field label={t('editor.days')}>
       <Segmented
         label={t('editor.days')}
         onChange={(chosen) =>
@@ -54,6 +49,6 @@ export const DaysField = ({ days, isWrong, onChange }: Props) => {
           {t('editor.daysError')}
         </Text>
       )}
-    </View>
+    </Field>
   )
 }

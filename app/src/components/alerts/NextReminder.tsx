@@ -1,18 +1,21 @@
-import { MINUTE_MS } from '@halfpast/contract/time'
+import { HOUR_MS, MINUTE_MS } from '@halfpast/contract/time'
+import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
+import { scheduleQuery } from '@/api/schedule'
 import { Text } from '@/components/kit/Text'
 import { useComingReminders } from '@/hooks/reminders/useComingReminders'
 import { useNow } from '@/hooks/useNow'
 import { whenText } from '@/utils/alerts/alertText'
 import type { DepartureAlert } from '@/utils/alerts/departureAlert'
+import { coversWeek } from '@/utils/alerts/services'
 
 export const NextReminder = ({ alert }: { alert: DepartureAlert }) => {
   const { t } = useTranslation(['saved', 'common'])
-  const { data, error } = useComingReminders(alert, 1)
+  const { data, error } = useQuery({ ...scheduleQuery(alert), staleTime: HOUR_MS })
+  const [next] = useComingReminders(alert, data, 1)
   const now = useNow(MINUTE_MS)
-  const next = data?.[0]
-  const absence = data ? 'alerts.none' : 'common:loading'
+  const waiting = error || data ? 'alerts.waiting' : 'common:loading'
 
   return (
     <Text
@@ -22,7 +25,7 @@ export const NextReminder = ({ alert }: { alert: DepartureAlert }) => {
     >
       {next
         ? t('alerts.next', { time: whenText(next.fireAt, now) })
-        : t(error ? 'alerts.waiting' : absence)}
+        : t(data && coversWeek(data) ? 'alerts.none' : waiting)}
     </Text>
   )
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { Banner } from '@/components/kit/Banner'
+import { ListRow } from '@/components/kit/ListRow'
 import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission'
 import { usePlatform } from '@/platform/platform'
 import { noteAlarmSettingsSeen, usePreferences } from '@/stores/preferences'
@@ -30,8 +31,8 @@ export const PermissionBanner = () => {
       />
     )
   }
-  // Whether exact alarms are allowed cannot be read, so this shows until it has been followed.
-  if (openAlarmSettings && !hasSeenAlarmSettings) {
+  if (!openAlarmSettings) return null
+  if (!hasSeenAlarmSettings) {
     return (
       <Banner
         action={{
@@ -44,5 +45,13 @@ export const PermissionBanner = () => {
       />
     )
   }
-  return null
+  // Whether the rider allowed exact alarms cannot be read, so a quieter reminder stays.
+  return (
+    <ListRow
+      detail={t('alerts.exactHint')}
+      icon="alarm-clock"
+      onPress={() => void openAlarmSettings()}
+      title={t('alerts.exact')}
+    />
+  )
 }

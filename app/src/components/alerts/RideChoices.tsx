@@ -1,36 +1,24 @@
-import type { WatchedRide } from '@halfpast/contract/schedule'
-import { useTranslation } from 'react-i18next'
-
-import { rideKey } from '@/api/schedule'
 import { RideSummary } from '@/components/alerts/RideSummary'
-import { EmptyState } from '@/components/kit/EmptyState'
 import { Heading } from '@/components/kit/Heading'
 import { Icon } from '@/components/kit/Icon'
 import { Touchable } from '@/components/kit/Touchable'
 import { rideText } from '@/utils/alerts/alertText'
+import { type Ride, scheduleKey } from '@/utils/alerts/ride'
 
-interface Props {
-  rides: WatchedRide[]
-  onChoose: (ride: WatchedRide) => void
+interface Props<Choice> {
+  title: string
+  rides: Choice[]
+  onChoose: (ride: Choice) => void
 }
 
-export const RideChoices = ({ onChoose, rides }: Props) => {
-  const { t } = useTranslation('saved')
-
-  if (rides.length === 0)
-    return (
-      <EmptyState
-        body={t('editor.noRidesHint')}
-        icon="calendar-x"
-        title={t('editor.noRides')}
-      />
-    )
+export const RideChoices = <Choice extends Ride>({ onChoose, rides, title }: Props<Choice>) => {
+  if (rides.length === 0) return null
   return (
     <>
-      <Heading>{t('editor.chooseService')}</Heading>
+      <Heading>{title}</Heading>
       {rides.map((ride) => (
         <Touchable
-          key={rideKey(ride)}
+          key={scheduleKey(ride)}
           aria-label={rideText(ride)}
           className="bg-surface flex-row items-center gap-2 rounded-2xl px-4 py-3"
           onPress={() => onChoose(ride)}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { shallow } from 'zustand/shallow'
 
+import { Field } from '@/components/alerts/Field'
 import { Segmented } from '@/components/kit/Segmented'
 import { Text } from '@/components/kit/Text'
 import { usePlatform } from '@/platform/platform'
@@ -31,13 +32,7 @@ export const WindowField = ({ onChange, value }: Props) => {
   })
 
   return (
-    <View className="gap-2">
-      <Text
-        size="detail"
-        weight="medium"
-      >
-        {t('editor.window')}
-      </Text>
+    <Field label={t('editor.window')}>
       <Segmented
         label={t('editor.window')}
         onChange={(chosen) => {
@@ -78,6 +73,6 @@ export const WindowField = ({ onChange, value }: Props) => {
           {t('editor.overnight')}
         </Text>
       )}
-    </View>
+    </Field>
   )
 }

@@ -1,13 +1,15 @@
 import type { Itinerary, PlanReply } from '@halfpast/contract/plan'
-import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/kit/Button'
 import { SaveRouteButton } from '@/components/saved/SaveRouteButton'
 import { useLastingPlace } from '@/hooks/place/useLastingPlace'
-import { useSavedJourney } from '@/hooks/saved/useSavedJourney'
+import { setAlertOn } from '@/navigation/saved'
+import { useSavedRoutes } from '@/stores/savedRoutes'
+import { subjectOfLeg } from '@/utils/alerts/subject'
 import type { Journey } from '@/utils/plan/journey'
 import { ridesOf } from '@/utils/plan/options'
+import { directedRouteFor } from '@/utils/saved/savedRoute'
 
 interface Props {
   journey: Journey
@@ -21,7 +23,8 @@ export const SaveAndAlert = ({ journey, option, plan }: Props) => {
   const origin = useLastingPlace(journey.origin)
   const destination = useLastingPlace(journey.destination)
   const lasting = { destination, modeFilter, origin, priority }
-  const savedRouteId = useSavedJourney(lasting)?.id
+  const routes = useSavedRoutes((state) => state.routes)
+  const route = directedRouteFor(routes, lasting)
   const [ride] = ridesOf(option)
 
   return (
@@ -35,17 +38,7 @@ export const SaveAndAlert = ({ journey, option, plan }: Props) => {
         <Button
           icon="bell"
           label={t('itinerary.setAlert')}
-          onPress={() =>
-            router.push({
-              params: {
-                routeId: ride.routeId,
-                savedRouteId,
-                stopId: ride.fromStopId,
-                toStopId: ride.toStopId,
-              },
-              pathname: '/alert',
-            })
-          }
+          onPress={() => setAlertOn({ ...subjectOfLeg(ride), route })}
           stacked
           variant="soft"
         />

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useLocalSearchParams } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { ItineraryView } from '@/components/itinerary/ItineraryView'
@@ -7,34 +7,29 @@ import { EmptyState } from '@/components/kit/EmptyState'
 import { Header } from '@/components/kit/Header'
 import { Loaded } from '@/components/kit/Loaded'
 import { Screen } from '@/components/kit/Screen'
-import { useSavedRoutePlan } from '@/hooks/saved/useSavedRoutePlan'
-import { useNow } from '@/hooks/useNow'
+import { useOpenedRoute } from '@/hooks/saved/useOpenedRoute'
+import { useSavedRoute } from '@/hooks/saved/useSavedRoute'
 import { replan } from '@/navigation/plan'
-import { hasLeft } from '@/utils/plan/options'
+import type { SavedRouteParams } from '@/navigation/saved'
+import { routeTitle } from '@/utils/saved/routeText'
+import { directed, type DirectedRoute } from '@/utils/saved/savedRoute'
 
-/** A saved route: its last results at once, and fresh ones in their place when they come. */
-export const SavedItinerary = ({ id }: { id: string }) => {
+const ComingItinerary = ({ route }: { route: DirectedRoute }) => {
   const { t } = useTranslation('plan')
-  const { query, route } = useSavedRoutePlan(id)
-  const nowMs = useNow()
-  const [wasFresh, setWasFresh] = useState(false)
-  if (query.data && !query.outdated && !wasFresh) setWasFresh(true)
-  if (!route) return <NoItinerary />
+  const { options, search, stamp } = useOpenedRoute(route)
+  const isEmpty = !search.error && search.data?.itineraries.length === 0
 
-  const options = query.data?.itineraries ?? []
-  const best = options.find((option) => !hasLeft(option, nowMs)) ?? options[0]
-  return best ? (
+  return options[0] ? (
     <ItineraryView
-      key={String(wasFresh)}
-      chosenId={best.id}
+      chosenId={options[0].id}
       journey={route}
       options={options}
-      plan={query}
-      saved={route}
+      plan={stamp}
+      saved={{ label: routeTitle(route) }}
     />
   ) : (
-    <Screen header={<Header title={route.label} />}>
-      <Loaded query={query}>
+    <Screen header={<Header title={routeTitle(route)} />}>
+      <Loaded query={{ ...search, data: isEmpty ? search.data : undefined }}>
         {() => (
           <EmptyState
             action={{ label: t('itinerary.otherOptions'), onPress: () => replan(route) }}
@@ -46,4 +41,11 @@ export const SavedItinerary = ({ id }: { id: string }) => {
       </Loaded>
     </Screen>
   )
+}
+
+/** A saved route opens on the trip that its card shows, and moves on as trips leave. */
+export const SavedItinerary = ({ id }: { id: string }) => {
+  const route = useSavedRoute(id)
+  const { way } = useLocalSearchParams<SavedRouteParams>()
+  return route ? <ComingItinerary route={directed(route, way === 'back')} /> : <NoItinerary />
 }

@@ -4,6 +4,7 @@ import { CITY_CENTRE } from '@halfpast/contract/region'
 import { Carousel, type CarouselCard } from '@/components/map/Carousel'
 import { NearbyBoard } from '@/components/map/NearbyBoard'
 import { NoStops } from '@/components/map/NoStops'
+import { useCommuteCards } from '@/components/saved/useCommuteCards'
 import { useStopsAround } from '@/hooks/map/useStopsAround'
 
 interface Props {
@@ -15,6 +16,7 @@ interface Props {
 export const Nearby = ({ center, rider }: Props) => {
   const { data, error, refetch } = useStopsAround(center ?? CITY_CENTRE, center !== null)
   const stops = center ? data : undefined
+  const commuteCards = useCommuteCards()
 
   const stopCards: CarouselCard[] = stops?.[0]
     ? stops.map((stop) => ({
@@ -40,5 +42,5 @@ export const Nearby = ({ center, rider }: Props) => {
         },
       ]
 
-  return <Carousel cards={stopCards} />
+  return <Carousel cards={[...commuteCards, ...stopCards]} />
 }

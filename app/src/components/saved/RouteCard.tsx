@@ -1,5 +1,3 @@
-import { MINUTE_MS } from '@halfpast/contract/time'
-import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { cn } from 'tailwind-variants'
@@ -9,30 +7,34 @@ import { Icon } from '@/components/kit/Icon'
 import { IconButton } from '@/components/kit/IconButton'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
-import { NextDeparture } from '@/components/saved/NextDeparture'
 import { SwipeToDelete } from '@/components/saved/SwipeToDelete'
+import { TripSummary } from '@/components/saved/TripSummary'
+import { useComingTrips } from '@/hooks/saved/useComingTrips'
+import { useKeptJourneys } from '@/hooks/saved/useKeptJourneys'
 import { useLabelQuestion } from '@/hooks/saved/useLabelQuestion'
-import { useSavedRoutePlan } from '@/hooks/saved/useSavedRoutePlan'
-import { editRouteSheet } from '@/navigation/saved'
+import type { SavedTimes } from '@/hooks/saved/useSavedTimes'
+import { editRouteSheet, openSavedRoute } from '@/navigation/saved'
 import { moveRoute, patchRoute } from '@/stores/savedRoutes'
-import type { SavedRoute } from '@/utils/saved/savedRoute'
+import { routeTitle } from '@/utils/saved/routeText'
+import type { DirectedRoute } from '@/utils/saved/savedRoute'
 
 interface Props {
-  route: SavedRoute
+  route: DirectedRoute
+  times: SavedTimes
   isDragged: boolean
   onDrag: () => void
   onDelete: () => void
 }
 
-export const RouteCard = ({ isDragged, onDelete, onDrag, route }: Props) => {
+export const RouteCard = ({ isDragged, onDelete, onDrag, route, times }: Props) => {
   const { t } = useTranslation('saved')
-  const { destination, firstRide, id, label, origin, sortIndex } = route
-  // The best first ride changes through the day, and planning is what finds it.
-  useSavedRoutePlan(id, MINUTE_MS)
+  const { destination, id, isReturn, label, origin, sortIndex } = route
+  const [kept] = useKeptJourneys([route])
+  const coming = useComingTrips(route, times, kept)
 
   const naming = useLabelQuestion(label, (typed) => patchRoute(id, { label: typed }))
   const edit = () => editRouteSheet.open({ ...naming, onDelete, route })
-  const open = () => router.push({ params: { savedRouteId: id }, pathname: '/itinerary' })
+  const open = () => openSavedRoute(route)
   const actions = [
     { name: 'rename', run: edit },
     { name: 'moveUp', run: () => moveRoute(id, sortIndex - 1) },
@@ -44,38 +46,45 @@ export const RouteCard = ({ isDragged, onDelete, onDrag, route }: Props) => {
     <View className="pb-3">
       <SwipeToDelete onDelete={onDelete}>
         {(isSwiping) => (
-          <Card className={cn('flex-row p-0', isDragged && 'bg-accent-soft')}>
+          <Card className={cn('p-0', isDragged && 'bg-accent-soft')}>
             <Touchable
               accessibilityActions={actions.map(({ name }) => ({
                 name,
                 label: t(`routes.${name}`),
               }))}
-              className="flex-1 gap-0.5 py-3 pl-4"
+              className="gap-2 px-4 py-3"
               onAccessibilityAction={({ nativeEvent }) =>
                 actions.find(({ name }) => name === nativeEvent.actionName)?.run()
               }
               onLongPress={isSwiping ? undefined : onDrag}
               onPress={isSwiping ? undefined : open}
             >
-              <Text
-                size="heading"
-                weight="semibold"
-              >
-                {label}
-              </Text>
-              <Text
-                size="detail"
-                tone="faint"
-              >
-                {t('routes.journey', { origin: origin.name, destination: destination.name })}
-              </Text>
-              {firstRide ? (
-                <NextDeparture ride={firstRide} />
-              ) : (
-                <Text size="detail">{t('routes.onFoot')}</Text>
-              )}
+              <View>
+                <Text
+                  className="pr-28"
+                  size="heading"
+                  weight="semibold"
+                >
+                  {routeTitle(route)}
+                </Text>
+                <Text
+                  size="detail"
+                  tone="faint"
+                >
+                  {t('routes.journey', { origin: origin.name, destination: destination.name })}
+                </Text>
+              </View>
+              <TripSummary
+                coming={coming}
+                route={route}
+              />
             </Touchable>
-            <View className="justify-between p-1">
+            <View className="absolute top-0.5 right-1 flex-row">
+              <IconButton
+                icon="arrow-up-down"
+                label={t('routes.turn', { label })}
+                onPress={() => patchRoute(id, { isTurned: !isReturn })}
+              />
               <IconButton
                 icon="ellipsis"
                 label={t('routes.options', { label })}

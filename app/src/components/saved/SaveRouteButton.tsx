@@ -2,8 +2,7 @@ import type { Itinerary, PlanReply } from '@halfpast/contract/plan'
 import { randomUUID } from 'expo-crypto'
 import { useTranslation } from 'react-i18next'
 
-import { keepReply } from '@/api/offline/cache'
-import { savedPlanQuery } from '@/api/plan'
+import { keepNewRoute } from '@/api/savedPlan'
 import { Button } from '@/components/kit/Button'
 import { useLabelQuestion } from '@/hooks/saved/useLabelQuestion'
 import { useSavedJourney } from '@/hooks/saved/useSavedJourney'
@@ -31,9 +30,7 @@ export const SaveRouteButton = ({ itinerary, journey, plan }: Props) => {
       label,
       firstRide: firstRideOf(itinerary),
     })
-    if (!plan) return
-    const chosen = { ...plan, itineraries: [itinerary], alternatives: [] }
-    void keepReply(savedPlanQuery(route), chosen, { provisional: true })
+    if (plan) void keepNewRoute(route, itinerary, plan)
   })
 
   return (

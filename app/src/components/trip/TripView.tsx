@@ -1,5 +1,4 @@
 import type { TripReply } from '@halfpast/contract/live'
-import { router } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -19,8 +18,10 @@ import { Trust } from '@/components/trip/Trust'
 import { VehicleFacts } from '@/components/trip/VehicleFacts'
 import { useRideEnds } from '@/hooks/trip/useRideEnds'
 import { useOutdated } from '@/hooks/useFreshness'
+import { setAlertOn } from '@/navigation/saved'
+import { subjectOfTrip } from '@/utils/alerts/subject'
 import { arrivalAt } from '@/utils/trip/arrival'
-import { alertParams, type RideParams } from '@/utils/trip/ride'
+import type { RideParams } from '@/utils/trip/ride'
 import { stopName, tripSubtitle, tripTitle } from '@/utils/trip/tripText'
 
 interface Props {
@@ -76,7 +77,7 @@ export const TripView = ({ ride, trip }: Props) => {
         <Button
           icon="bell"
           label={t('setAlert')}
-          onPress={() => router.push({ params: alertParams(trip, ends), pathname: '/alert' })}
+          onPress={() => setAlertOn(subjectOfTrip(trip, ends))}
         />
       }
       header={header}

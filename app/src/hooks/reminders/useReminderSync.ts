@@ -2,14 +2,14 @@ import { focusManager, onlineManager } from '@tanstack/react-query'
 import { type Href, router } from 'expo-router'
 import { useEffect } from 'react'
 
+import { onSearch } from '@/api/savedPlan'
 import { onSchedule } from '@/api/schedule'
 import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission'
 import { type Platform, usePlatform } from '@/platform/platform'
-import { dropUnusedReplies, SCHEDULE_POLL_MS } from '@/reminders/schedules'
+import { dropUnusedReplies, renewRouteSchedules, SCHEDULE_POLL_MS } from '@/reminders/schedules'
 import { checkReminders, syncReminders } from '@/reminders/syncReminders'
 import { useAlerts } from '@/stores/alerts'
 import { useClockOffset } from '@/stores/clock'
-import { useSavedRoutes } from '@/stores/savedRoutes'
 
 const openPath = (path: string) => router.navigate(path as Href)
 
@@ -18,18 +18,21 @@ const watchReminders = (platform: Platform) => {
     if (focusManager.isFocused()) checkReminders(platform).catch(platform.reportCrash)
   }
   const sync = () => void syncReminders(platform).catch(platform.reportCrash)
-  const timer = setInterval(check, SCHEDULE_POLL_MS)
+  // Not at the start, where reading every kept timetable would hold up the first screen.
+  const keepRoutes = () => {
+    if (focusManager.isFocused()) renewRouteSchedules().catch(platform.reportCrash)
+  }
+  const timers = [check, keepRoutes].map((task) => setInterval(task, SCHEDULE_POLL_MS))
   const subscriptions = [
-    ...[useAlerts, useSavedRoutes, focusManager, onlineManager].map((each) =>
-      each.subscribe(check),
-    ),
+    ...[useAlerts, focusManager, onlineManager].map((each) => each.subscribe(check)),
+    onSearch(keepRoutes),
     onSchedule(sync),
     useClockOffset.subscribe(sync),
   ]
   check()
 
   return () => {
-    clearInterval(timer)
+    for (const timer of timers) clearInterval(timer)
     for (const unsubscribe of subscriptions) unsubscribe()
   }
 }

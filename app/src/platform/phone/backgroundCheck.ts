@@ -2,6 +2,7 @@ import * as BackgroundTask from 'expo-background-task'
 import * as TaskManager from 'expo-task-manager'
 
 import type { Platform } from '@/platform/platform'
+import { renewRouteSchedules } from '@/reminders/schedules'
 import { checkReminders } from '@/reminders/syncReminders'
 
 const TASK_NAME = 'check-reminders'
@@ -12,7 +13,9 @@ export const startBackgroundCheck = (platform: Platform) => {
   TaskManager.defineTask(TASK_NAME, async () => {
     const { Failed, Success } = BackgroundTask.BackgroundTaskResult
     try {
-      return (await checkReminders(platform)) ? Success : Failed
+      if (!(await checkReminders(platform))) return Failed
+      await renewRouteSchedules()
+      return Success
     } catch (error) {
       platform.reportCrash(error)
       return Failed

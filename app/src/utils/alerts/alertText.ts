@@ -12,7 +12,7 @@ export const whenText = (ms: number, from: number) =>
   adelaideDate(ms) === adelaideDate(from) ? clockTime(ms) : `${dayText(ms)} ${clockTime(ms)}`
 
 export const rideText = ({ route, stopName, towards }: WatchedRide) =>
-  t('alerts.ride', { ns, route: route.name, stop: stopName, towards })
+  t(towards ? 'alerts.ride' : 'alerts.rideFrom', { ns, route: route.name, stop: stopName, towards })
 
 const daysText = (days: number[]) => {
   const preset = dayPresetOf(days)
@@ -21,5 +21,16 @@ const daysText = (days: number[]) => {
   return days.map((day) => names[day]).join(', ')
 }
 
-export const timingText = ({ days, leadMin, windowEnd, windowStart }: AlertTiming) =>
-  t('alerts.summary', { ns, days: daysText(days), leadMin, windowEnd, windowStart })
+export const timingText = ({ days, leadMin, serviceTime, windowEnd, windowStart }: AlertTiming) => {
+  const when = serviceTime
+    ? t('alerts.service', { ns, time: serviceTime })
+    : `${windowStart}–${windowEnd}`
+  return t('alerts.summary', { ns, days: daysText(days), leadMin, when })
+}
+
+export const perDayText = ({ fewest, most }: Record<'fewest' | 'most', number>) => {
+  if (fewest === most) return t('editor.perDay', { ns, count: most })
+  return fewest === 0
+    ? t('editor.perDayAtMost', { ns, count: most })
+    : t('editor.perDayRange', { ns, fewest, most })
+}

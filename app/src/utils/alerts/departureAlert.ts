@@ -1,6 +1,7 @@
-import { watchedRideSchema } from '@halfpast/contract/schedule'
 import { clockTimeSchema } from '@halfpast/contract/time'
 import { z } from 'zod'
+
+import { rideSchema, scheduleKey } from '@/utils/alerts/ride'
 
 export const MIN_LEAD_MIN = 1
 export const MAX_LEAD_MIN = 60
@@ -30,6 +31,8 @@ const alertTimingSchema = z.object({
   days: z.array(z.int().min(0).max(6)).min(1),
   windowStart: clockTimeSchema,
   windowEnd: clockTimeSchema,
+  /** The timetable's time of the one service to be reminded of. Null for every service. */
+  serviceTime: clockTimeSchema.nullable().default(null),
 })
 export type AlertTiming = z.infer<typeof alertTimingSchema>
 
@@ -37,6 +40,9 @@ export const NEW_ALERT = {
   leadMin: 10,
   days: WEEKDAYS,
   ...WINDOW_PRESETS.morning,
+  serviceTime: null,
+  savedRouteId: null,
+  isReturn: false,
   enabled: true,
   lastFiredTripId: null,
 }
@@ -44,9 +50,15 @@ export const NEW_ALERT = {
 export const departureAlertSchema = z.object({
   id: z.uuid(),
   savedRouteId: z.uuid().nullable(),
-  ...watchedRideSchema.shape,
+  /** It is on the saved route's way back. */
+  isReturn: z.boolean().default(false),
+  ...rideSchema.shape,
   ...alertTimingSchema.shape,
   enabled: z.boolean(),
   lastFiredTripId: z.string().nullable(),
 })
 export type DepartureAlert = z.infer<typeof departureAlertSchema>
+
+/** The same for alerts that differ only in their id and state. */
+export const settingsKey = (alert: DepartureAlert) =>
+  JSON.stringify([scheduleKey(alert), alert.savedRouteId, alertTimingSchema.parse(alert)])

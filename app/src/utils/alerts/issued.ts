@@ -5,7 +5,7 @@ import type { Service } from '@/utils/alerts/services'
 import { runKey } from '@/utils/runs'
 
 /** A new timetable that renames a trip often retimes it a little too. */
-const RETIMED_WITHIN_MS = 3 * MINUTE_MS
+export const RETIMED_WITHIN_MS = 3 * MINUTE_MS
 
 /** A reminder that was handed to the phone. Once `fireAt` has passed, it counts as fired. */
 export const issuedSchema = z.object({

@@ -1,48 +1,52 @@
 import type { Disruption } from '@halfpast/contract/live'
-import type { Schedule } from '@halfpast/contract/schedule'
+import type { RideVariant, Schedule } from '@halfpast/contract/schedule'
 import { statusOf } from '@halfpast/contract/status'
-import { serviceDayStartSec } from '@halfpast/contract/time'
+import { isoFromSec, secFromMs, serviceDayStartSec } from '@halfpast/contract/time'
 
+import { SECOND_MS } from '@/constants/time'
+import { WEEK } from '@/utils/alerts/departureAlert'
+import type { Ride } from '@/utils/alerts/ride'
 import type { Call } from '@/utils/calls/call'
-import { isoOf } from '@/utils/timeText'
+import type { Run } from '@/utils/runs'
 
 /** One run's departure from a watched stop. Times are epoch milliseconds. */
-export interface Service {
-  tripId: string
-  serviceDate: string
+export interface Service extends Run {
   headsign: string
   scheduledAt: number
   /** The expected time, or else the scheduled one. */
   leavesAt: number
   delaySec: number | null
   lastSeenLateSec: number | undefined
-  disruption: Exclude<Disruption, 'skips_destination'> | null
+  disruption: Disruption | null
+  /** Null for a ride with no destination, and in a schedule that version 1.0 kept. */
+  ride: { variant: RideVariant; ms: number; continuesAs: string | undefined } | null
 }
 
-const unpack = ({ dates, calls, changes }: Schedule) => {
+const unpack = ({ calls, changes, dates, variants }: Schedule) => {
   const changeOf = new Map(changes.map((each) => [each.call * dates.length + each.day, each]))
+  const starts = dates.map(serviceDayStartSec)
   const services: Service[] = []
 
-  calls.forEach(({ tripId, headsign, departureSec, days }, call) => {
-    for (const day of days) {
-      const serviceDate = dates[day]
-      const {
-        delaySec = null,
-        disruption = null,
-        lastSeenLateSec,
-      } = changeOf.get(call * dates.length + day) ?? {}
-      if (!serviceDate || disruption === 'skips_destination') continue
-      const scheduledAt = (serviceDayStartSec(serviceDate) + departureSec) * 1000
-      const leavesAt = scheduledAt + (delaySec ?? 0) * 1000
+  calls.forEach((call, index) => {
+    const { continuesAs, departureSec, headsign, rideSec = 0, tripId } = call
+    const variant = variants[call.variant ?? -1]
+    const ride = variant ? { variant, ms: rideSec * SECOND_MS, continuesAs } : null
+
+    for (const day of call.days) {
+      const [serviceDate, startSec] = [dates[day], starts[day]]
+      if (!serviceDate || !startSec) continue
+      const change = changeOf.get(index * dates.length + day)
+      const scheduledAt = (startSec + departureSec) * SECOND_MS
       services.push({
         tripId,
         serviceDate,
         headsign,
         scheduledAt,
-        leavesAt,
-        delaySec,
-        lastSeenLateSec,
-        disruption,
+        leavesAt: scheduledAt + (change?.delaySec ?? 0) * SECOND_MS,
+        delaySec: change?.delaySec ?? null,
+        lastSeenLateSec: change?.lastSeenLateSec,
+        disruption: change?.disruption ?? null,
+        ride,
       })
     }
   })
@@ -62,20 +66,23 @@ export const servicesOf = (schedule: Schedule) => {
 export const firstServiceFrom = (schedule: Schedule, ms: number) =>
   servicesOf(schedule).find(
     ({ leavesAt, lastSeenLateSec = 0, disruption }) =>
-      leavesAt + lastSeenLateSec * 1000 >= ms && !disruption,
+      leavesAt + lastSeenLateSec * SECOND_MS >= ms && !disruption,
   )
 
-export const serviceCall = ({
-  delaySec,
-  disruption,
-  lastSeenLateSec,
-  leavesAt,
-  scheduledAt,
-}: Service): Call => ({
+/** At the watched stop, or `laterMs` further on. Its times are written as the server writes them. */
+export const serviceCall = (
+  { delaySec, disruption, lastSeenLateSec, leavesAt, scheduledAt }: Service,
+  laterMs = 0,
+): Call => ({
   delaySec: delaySec ?? 0,
-  expectedAt: delaySec === null ? null : isoOf(leavesAt),
+  expectedAt: delaySec === null ? null : isoFromSec(secFromMs(leavesAt + laterMs)),
   lastSeenLateSec,
-  notStopping: disruption === 'not_stopping',
-  scheduledAt: isoOf(scheduledAt),
+  notStopping: disruption !== null && disruption !== 'cancelled',
+  scheduledAt: isoFromSec(secFromMs(scheduledAt + laterMs)),
   status: statusOf(delaySec, disruption !== null),
 })
+
+export const routeOf = (service: Service, ride: Ride) => service.ride?.variant.route ?? ride.route
+
+/** False for one that stands in for a timetable with a few services. */
+export const coversWeek = ({ dates }: Schedule) => dates.length > WEEK.length

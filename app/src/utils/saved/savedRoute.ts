@@ -1,10 +1,10 @@
 import { metersBetween } from '@halfpast/contract/geo'
-import { lineKey } from '@halfpast/contract/lines'
 import { placeSchema } from '@halfpast/contract/network'
 import { isRide, type Itinerary, modeFilterSchema, prioritySchema } from '@halfpast/contract/plan'
-import { watchedRideSchema } from '@halfpast/contract/schedule'
 import { instantSchema, secFromIso } from '@halfpast/contract/time'
 import { z } from 'zod'
+
+import { rideOfLeg, rideSchema } from '@/utils/alerts/ride'
 
 export const MAX_LABEL_LENGTH = 40
 
@@ -26,7 +26,7 @@ const savedJourneySchema = z.object({
 })
 export type SavedJourney = z.infer<typeof savedJourneySchema>
 
-const firstRideSchema = watchedRideSchema.extend({
+const firstRideSchema = rideSchema.extend({
   /** From leaving the origin until the ride leaves. */
   reachSec: z.int(),
 })
@@ -38,23 +38,29 @@ export const savedRouteSchema = z.object({
   ...savedJourneySchema.shape,
   sortIndex: z.int(),
   createdAt: instantSchema,
-  /** Of the best itinerary when the route was last planned. Null for a walk all the way. */
+  /** Of the itinerary that the rider saved. Null for a walk all the way. */
   firstRide: firstRideSchema.nullable(),
+  /** The rider has turned it round in the list. */
+  isTurned: z.boolean().default(false),
+  /** Which way its card faces on the map, where it turns by itself. See `faceCommute`. */
+  facing: z
+    .object({ isReturn: z.boolean(), settledAtMs: z.number() })
+    .default({ isReturn: false, settledAtMs: 0 }),
 })
 export type SavedRoute = z.infer<typeof savedRouteSchema>
+
+/** A saved route one way round, with its ends in the order of travel. */
+export type DirectedRoute = SavedRoute & { isReturn: boolean }
+
+export const directed = (route: SavedRoute, isReturn: boolean): DirectedRoute =>
+  isReturn
+    ? { ...route, destination: route.origin, firstRide: null, isReturn, origin: route.destination }
+    : { ...route, isReturn }
 
 export const firstRideOf = ({ departAt, legs }: Itinerary): FirstRide | null => {
   const ride = legs.find(isRide)
   if (!ride) return null
-  return {
-    stopId: ride.fromStopId,
-    routeId: lineKey(ride.routeId),
-    toStopId: ride.toStopId,
-    route: ride.route,
-    stopName: ride.from.name,
-    towards: ride.to.name,
-    reachSec: secFromIso(ride.startAt) - secFromIso(departAt),
-  }
+  return { ...rideOfLeg(ride), reachSec: secFromIso(ride.startAt) - secFromIso(departAt) }
 }
 
 const isSameJourney = (a: SavedJourney, b: SavedJourney) =>
@@ -65,3 +71,9 @@ const isSameJourney = (a: SavedJourney, b: SavedJourney) =>
 
 export const routeFor = (routes: SavedRoute[], journey: SavedJourney) =>
   routes.find((route) => isSameJourney(route, journey))
+
+/** The saved route that makes a journey, or else the one whose way back does. */
+export const directedRouteFor = (routes: SavedRoute[], journey: SavedJourney) =>
+  [false, true]
+    .flatMap((isReturn) => routes.map((route) => directed(route, isReturn)))
+    .find((route) => isSameJourney(route, journey))

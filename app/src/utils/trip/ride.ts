@@ -70,12 +70,3 @@ export const stretchAhead = (stops: TripStop[], { alight, board }: RideEnds) => 
   )
   return stretch.length > 1 ? stretch : stops
 }
-
-/** What the Alert editor starts with. A rider who named no stop gets the next one on the way. */
-export const alertParams = ({ route, stops }: TripReply, { alight, board }: RideEnds) => {
-  const from =
-    board === null
-      ? stops.slice(0, alight).find(({ canBoard, passed }) => canBoard && !passed)
-      : stops[board]
-  return { routeId: route.id, stopId: (from ?? stops[0])?.stopId, toStopId: stops[alight]?.stopId }
-}

@@ -8,6 +8,7 @@ import { Header } from '@/components/kit/Header'
 import { Screen } from '@/components/kit/Screen'
 import { Segmented } from '@/components/kit/Segmented'
 import { Skeleton } from '@/components/kit/Skeleton'
+import { DeletedRoutes } from '@/components/saved/DeletedRoutes'
 import { RouteList } from '@/components/saved/RouteList'
 import { StorageBanner } from '@/components/saved/StorageBanner'
 import { Advert } from '@/components/shell/Advert'
@@ -48,6 +49,7 @@ const SavedScreen = () => {
         )}
       </View>
       {isRead && (showsAlerts ? <AlertList /> : <RouteList />)}
+      <DeletedRoutes />
     </Screen>
   )
 }

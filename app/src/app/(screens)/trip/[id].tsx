@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
+import { RemindedDeparture } from '@/components/alerts/RemindedDeparture'
 import { Failure } from '@/components/kit/Failure'
 import { Header } from '@/components/kit/Header'
 import { Screen } from '@/components/kit/Screen'
@@ -28,6 +29,12 @@ const TripScreen = () => {
     )
   return (
     <Screen header={<Header title={t('untitled')} />}>
+      {date && ride.from ? (
+        <RemindedDeparture
+          from={ride.from}
+          run={{ serviceDate: date, tripId: id }}
+        />
+      ) : null}
       {query.error ? (
         <Failure
           error={query.error}

@@ -1,0 +1,51 @@
+import { MINUTE_MS } from '@halfpast/contract/time'
+import { useQueries } from '@tanstack/react-query'
+import { useIsFocused } from 'expo-router'
+import { useEffect } from 'react'
+
+import { savedPlanQuery, savedTimesQuery } from '@/api/savedPlan'
+import { useLiveQuery } from '@/hooks/useLiveQuery'
+import { useNow } from '@/hooks/useNow'
+import { timesEveryMs } from '@/utils/plan/pace'
+import {
+  hasTimesFor,
+  type KeptJourney,
+  needsSearch,
+  tripsToFollow,
+} from '@/utils/saved/comingTrips'
+import type { DirectedRoute } from '@/utils/saved/savedRoute'
+
+/**
+ * Keeps the routes that are in view current: one request follows all their trips, and a route is
+ * searched only when `needsSearch` says so, at most once a minute. `place` names the list or card.
+ */
+export const useSavedTimes = (place: string, routes: DirectedRoute[], journeys: KeptJourney[]) => {
+  const now = useNow()
+  const [known] = useQueries({ queries: [savedTimesQuery(place)] })
+  const trips = journeys.flatMap((journey) => tripsToFollow(journey, known.data, now))
+  const query = useLiveQuery({
+    ...savedTimesQuery(place, trips),
+    refetchInterval: timesEveryMs(trips, now),
+  })
+  const { data: times, refetch } = query
+  const focused = useIsFocused()
+
+  useQueries({
+    queries: routes.map((route, index) => ({
+      ...savedPlanQuery(route),
+      enabled: needsSearch(journeys[index]?.plan, times, now),
+      refetchInterval: MINUTE_MS,
+      staleTime: MINUTE_MS,
+    })),
+    subscribed: focused,
+  })
+
+  const unknown = trips.flatMap((trip) => (hasTimesFor(trip, times) ? [] : trip.id)).join()
+  useEffect(() => {
+    if (focused && unknown) void refetch({ cancelRefetch: false })
+  }, [focused, refetch, times, unknown])
+
+  return query
+}
+
+export type SavedTimes = ReturnType<typeof useSavedTimes>

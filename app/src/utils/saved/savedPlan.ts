@@ -1,0 +1,46 @@
+import { type Itinerary, type PlanReply, planReplySchema } from '@halfpast/contract/plan'
+import { z } from 'zod'
+
+import { rideOfLeg } from '@/utils/alerts/ride'
+import { distinctBy } from '@/utils/distinctBy'
+import { ridesOf } from '@/utils/plan/options'
+
+/** Each costs a week of timetable for every ride. */
+const MOST_WAYS = 3
+
+/** The last search for one direction of a saved route. */
+export const savedPlanSchema = planReplySchema.extend({
+  /** Epoch milliseconds. 0 for a plan that was not made for leaving at once. */
+  searchedAt: z.number().default(0),
+  /** One itinerary for each way of going whose timetables are kept. Their times mean nothing. */
+  ways: planReplySchema.shape.itineraries.default([]),
+})
+export type SavedPlan = z.infer<typeof savedPlanSchema>
+
+/** A way is where the rider gets on and off, whatever the time and the route numbers. */
+export const wayKey = (option: Itinerary) =>
+  ridesOf(option)
+    .map(({ fromStopId, toStopId }) => `${fromStopId}>${toStopId}`)
+    .join()
+
+/** The recommended one first. */
+export const byPreference = ({ itineraries }: Pick<PlanReply, 'itineraries'>) =>
+  [...itineraries].sort((a, b) => a.preference - b.preference)
+
+const fewWays = (options: Itinerary[]) => distinctBy(options, wayKey).slice(0, MOST_WAYS)
+
+/** A plan that version 1.0 kept has only its itineraries. */
+export const waysOf = (plan: SavedPlan | undefined) =>
+  plan ? fewWays([...plan.ways, ...byPreference(plan)]) : []
+
+/** The first way, which the rider chose, always stays. The rest make room for the recommended one. */
+export const savedPlanOf = (plan: PlanReply, ways: Itinerary[], searchedAt: number): SavedPlan => ({
+  ...plan,
+  alternatives: [],
+  searchedAt,
+  ways: fewWays([...ways.slice(0, 1), ...byPreference(plan).slice(0, 1), ...ways]),
+})
+
+export const ridesOfWay = (way: Itinerary) => ridesOf(way).map(rideOfLeg)
+
+export const firstRidesOf = (ways: Itinerary[]) => ways.flatMap((way) => ridesOfWay(way)[0] ?? [])
