@@ -1,6 +1,6 @@
 import { tripReplySchema } from '@halfpast/contract/live'
 import type { LiveState } from '@halfpast/server/live/advance'
-import { runTimes } from '@halfpast/server/live/runTimes'
+import { nextCall, runTimes } from '@halfpast/server/live/runTimes'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 
@@ -42,7 +42,7 @@ const poll = fc.record({
   loop: report,
 })
 
-test('whatever the feeds say, times never run backwards, no run starts early, and boards agree with Trip', async () => {
+test('whatever the feeds say, times never run backwards, no hop is impossible, no run starts early, and boards agree with Trip', async () => {
   const property = fc.asyncProperty(
     fc.array(poll, { minLength: 4, maxLength: 12 }),
     async (polls) => {
@@ -74,6 +74,13 @@ test('whatever the feeds say, times never run backwards, no run starts early, an
           const sequence = times.arrivals.flatMap((sec, call) => [sec, times.departures[call]!])
           expect(sequence).toEqual(sequence.toSorted((a, b) => a - b))
           expect(times.departures[0]).toBeGreaterThanOrEqual(times.scheduledDepartures[0]!)
+          // No vehicle runs the 2.5 km between two stops in under 70 s, unless it is timetabled to.
+          for (let call = nextCall(times, nowSec) + 1; times.estimate && call < 5; call++) {
+            const dueSec = times.scheduledArrivals[call]! - times.scheduledDepartures[call - 1]!
+            expect(times.arrivals[call]! - times.departures[call - 1]!).toBeGreaterThanOrEqual(
+              Math.min(70, dueSec),
+            )
+          }
 
           for (const [call, stop] of tripReplySchema.parse(tripNow(live, tripId)).stops.entries()) {
             const row = boardNow(live, stop.stopId).departures.find(

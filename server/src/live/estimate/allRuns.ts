@@ -15,7 +15,7 @@ import { runKey, type RunTimes } from '../snapshot'
 import { withoutContradictions } from './contradictions'
 import type { Evidence, Turnaround } from './evidence'
 import { estimateRun } from './oneRun'
-import { progressOf } from './progress'
+import { trustedProgress } from './progress'
 
 /** What the feeds say of one timetable's runs, each by `runKey`. */
 export type Sightings = {
@@ -47,7 +47,9 @@ export const liveRuns = async (
   await turnDay(experience, adelaideDate(nowSec * 1000))
 
   const watchOf = (key: string, scheduled: RunTimes) => {
-    const watch = watches.get(key) ?? startWatch(experience, timetable, scheduled)
+    const known = watches.get(key)
+    const keepsItsTimes = known && known.course.scheduled.departures[0] === scheduled.departures[0]
+    const watch = keepsItsTimes ? known : startWatch(experience, timetable, scheduled)
     watches.set(key, watch)
     dropped.delete(key)
     const track = tracks.get(key)
@@ -70,12 +72,8 @@ export const liveRuns = async (
     const update = predictions.get(key)
     const prediction = update?.calls.length && isUsable(update.atSec, nowSec) ? update : null
     const fix = tracks.get(key)?.fix
-    // A faded position is better than nothing, but not than the agency's word.
-    const isTrusted =
-      fix &&
-      isUsable(fix.atSec, nowSec) &&
-      (positionFreshness(nowSec - fix.atSec) === 'fresh' || fix.atSec > (prediction?.atSec ?? 0))
-    const progress = isTrusted ? progressOf(course, fix) : null
+    const progress =
+      fix && isUsable(fix.atSec, nowSec) ? trustedProgress(course, fix, prediction, nowSec) : null
     const turnaround = heldBy ?? (prediction && turnaroundOf(key, progress?.nextCall === 0))
     const predicted = prediction ? withoutContradictions(course, prediction) : []
     return { course, prediction, predicted, progress, turnaround, previous: previous.get(key) }

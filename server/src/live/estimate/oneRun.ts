@@ -5,7 +5,7 @@ import type { Watch } from '../learn/watch'
 import { weighed, type Opinions } from '../learn/weigh'
 import type { Spread } from '../snapshot'
 import { draftOf } from './draft'
-import type { Evidence } from './evidence'
+import type { Basis, Evidence } from './evidence'
 import { arriveAt } from './fromPosition'
 import { pullEarlier, pushLater, shortestHopSec, type Draft } from './hops'
 import { rangeAround } from './likelyRange'
@@ -15,8 +15,15 @@ import { keepSteady } from './steady'
 const LAST_STOP_SPREAD = [60, 120]
 
 /** Makes the times steady, and such as a vehicle could keep. */
-const settle = (draft: Draft, { course, progress, previous }: Evidence, nextCall: number) => {
-  const hopSec = (call: number) => (call > nextCall ? shortestHopSec(course, call) : 0)
+const settle = (
+  draft: Draft,
+  { course, progress, previous }: Evidence,
+  { nextCall, estimate }: Basis,
+) => {
+  const dueOutSec = course.scheduled.departures[0]!
+  // However the vehicle got to where it is, the hops behind it cannot make it later.
+  const hopsRun = estimate.fromCall > 0 || estimate.updatedSec <= dueOutSec ? 0 : nextCall
+  const hopSec = (call: number) => (call > hopsRun ? shortestHopSec(course, call) : 0)
   if (progress && nextCall > 0) {
     const { atStop, atSec } = progress
     if (previous?.estimate?.source === 'position') keepSteady(draft, previous, nextCall)
@@ -25,7 +32,7 @@ const settle = (draft: Draft, { course, progress, previous }: Evidence, nextCall
     pushLater(draft, nextCall, atSec, hopSec)
   }
   // No run leaves its origin early.
-  pushLater(draft, 0, course.scheduled.departures[0]!, hopSec)
+  pushLater(draft, 0, dueOutSec, hopSec)
 }
 
 const spreadOf = (forecast: readonly Opinions[]): Spread => {
@@ -46,7 +53,7 @@ export const estimateRun = (watch: Watch, evidence: Evidence, nowSec: number) =>
   const forecast = forecastOf(watch, evidence, draft, nextCall, estimate.updatedSec)
   for (const [at, sec] of weighed(forecast).entries())
     arriveAt(course, draft, forecast[at]!.outlook.call, sec)
-  settle(draft, evidence, nextCall)
+  settle(draft, evidence, drafted)
 
   const outcome = { ...draft, estimate, waitingForIncoming, spread: spreadOf(forecast) }
   noteForecast(watch.notebook, forecast, ({ outlook: { call }, agencySec }) => ({

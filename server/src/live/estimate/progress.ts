@@ -1,4 +1,7 @@
+import { positionFreshness } from '@halfpast/contract/status'
+
 import { locateAlong } from '../../timetable/shapes'
+import { firstNamedCall, type Prediction } from '../match/predictions'
 import type { Fix } from '../match/tracks'
 import type { RunProgress } from '../snapshot'
 import type { Course } from './course'
@@ -25,4 +28,19 @@ export const progressOf = ({ scheduled, stops, habits }: Course, fix: Fix): RunP
     atSec: fix.atSec,
     sinceSec: fix.sinceSec,
   }
+}
+
+/** A position that is faded, or may be stuck, is better than nothing but not than the agency's later word. */
+export const trustedProgress = (
+  course: Course,
+  fix: Fix,
+  prediction: Prediction | null,
+  nowSec: number,
+) => {
+  const progress = progressOf(course, fix)
+  if (!prediction) return progress
+  const isFaded = positionFreshness(nowSec - fix.atSec) !== 'fresh' && fix.atSec <= prediction.atSec
+  const isStuck =
+    progress.held && fix.metersPerSec === null && firstNamedCall(prediction) > progress.nextCall
+  return isFaded || isStuck ? null : progress
 }

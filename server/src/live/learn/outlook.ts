@@ -26,7 +26,7 @@ export type Outlook = {
   traits: readonly number[]
 }
 
-const FREEDOM = 0.02
+const FREEDOM = 0.04
 const LEAST_UNREST_SEC = 5
 
 /** Errors add up as a random walk does. */

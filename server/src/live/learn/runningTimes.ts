@@ -37,6 +37,9 @@ const TYPICAL_RETIMING_SEC = 30
 const LONGEST_STOOD_SEC = 120
 export const USUAL_UNREST_SEC = 30
 const MOST_UNREST_SEC = 180
+/** An error on a hop is ordinary up to this, or to this share of a long hop's time. */
+const LEAST_ERROR_SEC = 40
+const ERROR_SHARE = 0.2
 const REMEMBERED_HOPS = 200
 const LATEST_HOPS = 50
 /** The mean loss on a hop at which the network counts as disrupted. */
@@ -137,9 +140,16 @@ export const paceOf = ({ ofMode, ofPattern, partOfWeek }: Lessons) => ({
   networkSec: meanAt(ofMode, MODE.lostLatelySec, 0, 10),
 })
 
+const usualErrorSec = (lessons: Lessons, call: number) =>
+  Math.max(
+    LEAST_ERROR_SEC,
+    unrestSec(lessons, call),
+    ERROR_SHARE * timingOf(lessons, call).usualSec,
+  )
+
 export const learnRestOfHop = (lessons: Lessons, start: Start, endSec: number) => {
   const guess = restOfHop(lessons, start)
-  fit(guess[1], endSec - secOf(guess))
+  fit(guess[1], endSec - secOf(guess), usualErrorSec(lessons, start.call))
 }
 
 /**
@@ -156,7 +166,7 @@ export const learnWholeHop = (lessons: Lessons, call: number, fromSec: number, e
   const lostSec = clamp(errorSec, -MOST_UNREST_SEC, MOST_UNREST_SEC)
   average(lessons.ofMode, MODE.lostLatelySec, lostSec, LATEST_HOPS)
   if (!isExample(lessons)) return
-  fit(guess[1], errorSec)
+  fit(guess[1], errorSec, usualErrorSec(lessons, call))
   average(hop, HOP.unrestSec, Math.abs(lostSec), REMEMBERED_HOPS)
   average(hop, HOP.usualSec, scheduledHopSec(lessons.scheduled, call + 1), Infinity)
 }

@@ -54,26 +54,36 @@ const bestMix = (opinions: Opinions, standing = standingOf(opinions)): number | 
   return mixed(opinions, best, weightAt(records, first + RECORD.agencyBiasSec))
 }
 
-const quickestHopSec = (from: Opinions, to: Opinions) =>
-  Math.min(
-    to.outlook.usualSec - from.outlook.usualSec,
-    to.draftSec - from.draftSec,
-    (to.agencySec ?? Infinity) - (from.agencySec ?? -Infinity),
+/** Neighbours can be mixed differently, which must not show as a spurt that no source expects. */
+const leastHopSec = (from: Opinions, to: Opinions) =>
+  Math.floor(
+    LEAST_HOP_SHARE *
+      Math.min(
+        to.outlook.usualSec - from.outlook.usualSec,
+        to.draftSec - from.draftSec,
+        (to.agencySec ?? Infinity) - (from.agencySec ?? -Infinity),
+      ),
   )
 
 /** An arrival for each of a forecast's calls. Where there is no record to go by, the run goes on at the draft's pace. */
 export const weighed = (forecast: readonly Opinions[]) => {
   let shiftSec = 0
-  return forecast.map((opinions, at) => {
-    const before = forecast[at - 1]
-    // Neighbours can be mixed differently, which must not show as a sudden spurt.
-    const soonestSec = before
-      ? before.draftSec + shiftSec + LEAST_HOP_SHARE * quickestHopSec(before, opinions)
-      : -Infinity
-    const sec = Math.round(Math.max(soonestSec, bestMix(opinions) ?? opinions.draftSec + shiftSec))
+  const arrivals = forecast.map((opinions) => {
+    const sec = Math.round(bestMix(opinions) ?? opinions.draftSec + shiftSec)
     shiftSec = sec - opinions.draftSec
     return sec
   })
+  // A call that the agency left out gives way to the next that it predicted.
+  for (let at = forecast.findLastIndex(({ agencySec }) => agencySec !== null) - 1; at >= 0; at--) {
+    if (forecast[at]!.agencySec !== null) continue
+    const latestSec = arrivals[at + 1]! - leastHopSec(forecast[at]!, forecast[at + 1]!)
+    arrivals[at] = Math.min(arrivals[at]!, latestSec)
+  }
+  for (let at = 1; at < forecast.length; at++) {
+    const soonestSec = arrivals[at - 1]! + leastHopSec(forecast[at - 1]!, forecast[at]!)
+    arrivals[at] = Math.max(arrivals[at]!, soonestSec)
+  }
+  return arrivals
 }
 
 export const learnWeighing = (opinions: Opinions, outcome: Outcome) => {

@@ -28,7 +28,6 @@ const MOST_FITTED = 3000
 const MOST_NUDGED = 30_000
 /** Keeps the first nudges small. */
 const START_NUDGED = 100
-const USUAL_ERROR_SEC = 40
 /** Past so many usual errors, a greater one counts for less: it was an incident. */
 const INCIDENT = 4
 /** Makes up for the errors that are cut short. */
@@ -78,12 +77,12 @@ const doubtAt = (lesson: Lesson, slot: number, freedom: number) =>
   1 / (1 / freedom + evidenceAt(lesson, slot))
 
 /** Shares the error of a sum of seconds among its weights by how unsure each is, as a diagonal Kalman filter does. */
-export const fit = (terms: Terms, errorSec: number) => {
+export const fit = (terms: Terms, errorSec: number, usualErrorSec: number) => {
   let doubt = 1
   forEachTerm(terms, (lesson, slot, freedom, input) => {
     doubt += doubtAt(lesson, slot, freedom) * input ** 2
   })
-  const usualSec = USUAL_ERROR_SEC * Math.sqrt(doubt)
+  const usualSec = usualErrorSec * Math.sqrt(doubt)
   const trust = Math.min(1, (INCIDENT * usualSec) / Math.abs(errorSec))
   const stepSec = (GAIN * trust * clamp(errorSec, -usualSec, usualSec)) / doubt
   forEachTerm(terms, (lesson, slot, freedom, input) => {

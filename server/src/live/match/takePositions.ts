@@ -69,7 +69,12 @@ export const takePositions = async (
     const run = findRun(state.timetable, name, vehicle.atSec)
     if (run) sightings.push({ run, vehicle })
   })
-  if (isFrozen(state, sightings)) return state
+  if (isFrozen(state, sightings)) {
+    // A vehicle that is new may be the first to move.
+    const unknown = sightings.filter(({ run }) => !state.tracks.has(runKey(run)))
+    const started = await followAll({ ...state, tracks: new Map() }, unknown, nowSec)
+    return { ...state, tracks: new Map([...state.tracks, ...started]) }
+  }
   const matchedSecs = sightings.map(({ vehicle }) => vehicle.atSec)
   const positions = receive(state.reception.positions, feed, matchedSecs)
   const tracks = positions.used === feed ? await followAll(state, sightings, nowSec) : state.tracks

@@ -9,8 +9,7 @@ const sum = (values: readonly number[]) => values.reduce((total, value) => total
 const ratio = (total: number, count: number, decimals: number) =>
   count > 0 ? Number((total / count).toFixed(decimals)) : null
 
-/** One mode's figures over some dates. */
-export const modeAccuracy = (tallies: Tallies, mode: Mode, dates: readonly string[]) => {
+const modeAccuracy = (tallies: Tallies, mode: Mode, dates: readonly string[]) => {
   const recordOf = (source: Source, ...over: readonly Horizon[]) => {
     const found = dates
       .flatMap((date) => over.map((horizon) => tallyKey(date, mode, horizon, source)))

@@ -4,7 +4,7 @@ import { horizonOf, HORIZONS } from './benchmark'
 export type Outcome = { arrivedSec: number; dueSec: number; leftSec: number }
 
 /** An estimate outside the benchmark's limits is as bad as being this much further out. */
-const MISS_SEC = 170
+const MISS_SEC = 150
 /** The limits are blurred by this much, so that a near miss teaches something too. */
 const BLUR_SEC = 10
 const SHORTEST_SPAN_MIN = 3
