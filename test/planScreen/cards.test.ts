@@ -23,7 +23,7 @@ const cardsOf = (options, { when, priority = 'fastest', now = '08:00' } = {}) =>
       journey,
       nowMs: at(now),
       distanceText: (meters) => `${meters} m`,
-      saidAbove: sharedWarnings(options),
+      options,
     }),
   )
 }
@@ -67,6 +67,14 @@ describe('a card', () => {
     expect(cardsOf([trip])).toMatchObject([
       { boarding: { time: '08:12', from }, again: 'Also 08:27, 08:42' },
     ])
+  })
+
+  test('leaves a repeat that has a card of its own to that card', () => {
+    const trams = ['08:05 Tram 08:35', '08:15 Tram 08:45', '08:25 Tram 08:55'].map(option)
+    const trips = trams.map((tram) => ({ ...tram, boardAt: tram.departAt }))
+    const listed = [0, 1].map((index) => ({ ...trams[index], again: trips.slice(index + 1) }))
+    expect(cardsOf(listed).map(({ again }) => again)).toEqual([null, 'Also 08:25'])
+    expect(cardsOf([trams[2]])[0].again).toBe('Next in over 1 h')
   })
 
   test('marks a walk with steps', () => {

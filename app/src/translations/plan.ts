@@ -92,7 +92,6 @@ export const plan = {
     planForNow: 'Plan for now',
     same_place: 'You’re already there',
     same_placeHint: 'The start and the destination are the same place.',
-    tryTime: 'Try {{time}}',
     unavailable: 'Your phone could not find its location.',
   },
   stale: '{{why}} These times are as of {{time}}.',

@@ -17,19 +17,14 @@ import { useAxis } from '@/hooks/plan/useAxis'
 import { usePlan } from '@/hooks/plan/usePlan'
 import { useSteadyUnderFinger } from '@/hooks/plan/useSteadyUnderFinger'
 import { useTopOnChange } from '@/hooks/plan/useTopOnChange'
-import { usePlanForm } from '@/stores/plan'
-import type { Journey } from '@/utils/plan/journey'
+import type { Journey, PlanForm } from '@/utils/plan/journey'
 
 /** The priority and the time axis stay in view while the cards scroll under them. */
 const STICKY = [1]
 
 /** The Plan tab once both ends are known. */
-export const Comparison = ({ journey }: { journey: Journey }) => {
-  const {
-    keepHolding,
-    steady: plan,
-    touchHandlers,
-  } = useSteadyUnderFinger(usePlan(journey), usePlanForm())
+export const Comparison = ({ form, journey }: { form: PlanForm; journey: Journey }) => {
+  const { keepHolding, steady: plan, touchHandlers } = useSteadyUnderFinger(usePlan(journey), form)
   const { hasRunOut, options, query } = plan
   const { axis, onLayout } = useAxis(options)
   const { onHeadLayout, scrollerRef, trackScroll } = useTopOnChange()

@@ -6,7 +6,13 @@ import { Text } from '@/components/kit/Text'
 import { RoutePill } from '@/components/transit/RoutePill'
 import { minutesOf } from '@/utils/plan/options'
 
-const SHORTEST_WALK_MIN = 2
+/** A shorter walk is not worth its room. */
+const SHORTEST_MIN = { atAnEnd: 2, inAChange: 5 }
+
+const isShown = (leg: Leg, index: number, { length }: Leg[]) =>
+  isRide(leg) ||
+  length === 1 ||
+  minutesOf(leg) >= SHORTEST_MIN[index === 0 || index === length - 1 ? 'atAnEnd' : 'inAChange']
 
 const Walk = ({ minutes }: { minutes: number }) => (
   <View className="flex-row items-center gap-0.5">
@@ -30,22 +36,20 @@ export const LegStrip = ({ legs }: { legs: Leg[] }) => (
     aria-hidden
     className="shrink flex-row flex-wrap items-center gap-x-0.5 gap-y-1"
   >
-    {legs
-      .filter((leg) => isRide(leg) || legs.length === 1 || minutesOf(leg) >= SHORTEST_WALK_MIN)
-      .map((leg, index) => (
-        <View
-          key={index}
-          className="flex-row items-center gap-0.5"
-        >
-          {index > 0 && (
-            <Icon
-              name="chevron-right"
-              size={14}
-              tone="faint"
-            />
-          )}
-          {isRide(leg) ? <RoutePill route={leg.route} /> : <Walk minutes={minutesOf(leg)} />}
-        </View>
-      ))}
+    {legs.filter(isShown).map((leg, index, { length }) => (
+      <View
+        key={index}
+        className="flex-row items-center gap-0.5"
+      >
+        {isRide(leg) ? <RoutePill route={leg.route} /> : <Walk minutes={minutesOf(leg)} />}
+        {index < length - 1 && (
+          <Icon
+            name="chevron-right"
+            size={14}
+            tone="faint"
+          />
+        )}
+      </View>
+    ))}
   </View>
 )

@@ -1,9 +1,9 @@
 import { modeFilterSchema, type ModeFilter, type PlanReply } from '@halfpast/contract/plan'
-import { clockTime } from '@halfpast/contract/time'
+import { adelaideDate, clockTime } from '@halfpast/contract/time'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { HeadChip } from '@/components/plan/HeadChip'
+import { Chip } from '@/components/kit/Chip'
 import { useIsCramped } from '@/hooks/plan/useIsCramped'
 import { useNow } from '@/hooks/useNow'
 import { changePlan } from '@/stores/plan'
@@ -23,7 +23,9 @@ interface Props {
 export const ModeChoice = ({ journey, reply }: Props) => {
   const { t } = useTranslation('plan')
   const nowMs = useNow()
-  const isCramped = useIsCramped()
+  const askedMs = askedTimeMs(journey, nowMs)
+  // The chip beside these is wider when it names a day.
+  const isCramped = useIsCramped() || adelaideDate(askedMs) !== adelaideDate(nowMs)
 
   const bestUnder = (modeFilter: ModeFilter) => {
     if (!reply) return PENDING
@@ -34,7 +36,7 @@ export const ModeChoice = ({ journey, reply }: Props) => {
     if (atMs === null) return t('modes.none')
     const time = clockTime(atMs)
     // A chip has room for the verb or for the day.
-    const weekday = otherWeekday(atMs, askedTimeMs(journey, nowMs))
+    const weekday = otherWeekday(atMs, askedMs)
     if (weekday) return `${weekday} ${time}`
     return isCramped ? time : t(isArriveBy(journey) ? 'modes.leave' : 'modes.arrive', { time })
   }
@@ -46,9 +48,9 @@ export const ModeChoice = ({ journey, reply }: Props) => {
       role="radiogroup"
     >
       {modeFilterSchema.options.map((modeFilter) => (
-        <HeadChip
+        <Chip
           key={modeFilter}
-          aria-checked={modeFilter === journey.modeFilter}
+          checked={modeFilter === journey.modeFilter}
           className="shrink grow px-0.5"
           detail={bestUnder(modeFilter)}
           label={t(`modes.${modeFilter}`)}

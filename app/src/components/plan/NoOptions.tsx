@@ -9,6 +9,7 @@ import { useNow } from '@/hooks/useNow'
 import { chooseEnd } from '@/navigation/plan'
 import { changePlan } from '@/stores/plan'
 import { isArriveBy, type Journey } from '@/utils/plan/journey'
+import { shownNotes } from '@/utils/plan/notes'
 import { bestTimeMs, shownOptions } from '@/utils/plan/options'
 import { timeAndDay } from '@/utils/plan/wording'
 
@@ -39,6 +40,7 @@ export const NoOptions = ({ journey, reply }: { journey: Journey; reply: PlanRep
     )
   }
 
+  const hasNearMiss = shownNotes(reply, journey, nowMs).some(({ kind }) => kind !== 'cancelled')
   const end = emptyReason === 'no_stop_near_origin' ? 'origin' : 'destination'
   const changeEnd = { label: t(`ends.${end}.change`), onPress: () => chooseEnd(end) }
   return emptyReason === 'no_stop_near_origin' || emptyReason === 'no_stop_near_destination' ? (
@@ -50,7 +52,7 @@ export const NoOptions = ({ journey, reply }: { journey: Journey; reply: PlanRep
     />
   ) : (
     <EmptyState
-      action={changeEnd}
+      action={hasNearMiss ? undefined : changeEnd}
       body={t('problems.no_serviceHint')}
       icon="route-off"
       title={t('problems.no_service')}

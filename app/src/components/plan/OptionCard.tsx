@@ -1,4 +1,4 @@
-import type { Itinerary } from '@halfpast/contract/plan'
+import type { Compared } from '@halfpast/contract/comparison'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { cn } from 'tailwind-variants'
@@ -11,26 +11,38 @@ import { LegBars } from '@/components/plan/LegBars'
 import { OptionStatus } from '@/components/plan/OptionStatus'
 import { useIsCramped } from '@/hooks/plan/useIsCramped'
 import type { Axis } from '@/utils/plan/axis'
-import type { CardText } from '@/utils/plan/card'
+import { cardOf, type List } from '@/utils/plan/card'
+import type { Option } from '@/utils/plan/options'
 
 interface Props {
-  option: Itinerary
-  text: CardText
+  compared: Compared<Option>
+  list: List
   axis: Axis
   onPress: () => void
 }
 
 const SMALL = 'text-sm/tight'
 
-export const OptionCard = ({ axis, onPress, option, text }: Props) => {
+export const OptionCard = ({ axis, compared, list, onPress }: Props) => {
   const { t } = useTranslation('plan')
   const isCramped = useIsCramped()
+  const text = cardOf(compared, list)
   const { recommended } = text
   const badge = text.badge ? (
     <Tag
       label={text.badge}
       solid={recommended}
     />
+  ) : null
+  const remark = text.remark ? (
+    <Text
+      className={cn('shrink', recommended && SMALL)}
+      size="caption"
+      tone={recommended ? 'accent' : 'faint'}
+      weight={recommended ? 'semibold' : 'medium'}
+    >
+      {text.remark}
+    </Text>
   ) : null
 
   return (
@@ -60,7 +72,7 @@ export const OptionCard = ({ axis, onPress, option, text }: Props) => {
       </View>
       <LegBars
         axis={axis}
-        option={option}
+        option={compared.option}
       />
       <View className="-mb-px flex-row flex-wrap justify-between gap-x-2">
         <Text
@@ -75,33 +87,28 @@ export const OptionCard = ({ axis, onPress, option, text }: Props) => {
           )}
           {text.boarding?.from ?? t('card.walkAllTheWay')}
         </Text>
-        <OptionStatus option={option} />
+        <OptionStatus option={compared.option} />
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
         <Text
           className={SMALL}
           tone="faint"
         >
           {text.facts}
         </Text>
-        <Text
-          className={SMALL}
-          tone="faint"
-        >
-          {text.again}
-        </Text>
+        {text.again ? (
+          <Text
+            className={SMALL}
+            tone="faint"
+          >
+            {text.again}
+          </Text>
+        ) : (
+          remark
+        )}
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-2 pt-px">
-        {text.remark ? (
-          <Text
-            className={cn('shrink', recommended && SMALL)}
-            size="caption"
-            tone={recommended ? 'accent' : 'faint'}
-            weight={recommended ? 'semibold' : 'medium'}
-          >
-            {text.remark}
-          </Text>
-        ) : null}
+        {text.again ? remark : null}
         {text.cautions.map((caution) => (
           <Caution
             key={caution}

@@ -8,7 +8,6 @@ import { useDistanceText } from '@/hooks/useDistanceText'
 import { useNow } from '@/hooks/useNow'
 import { openItinerary } from '@/navigation/plan'
 import type { Axis } from '@/utils/plan/axis'
-import { cardOf, sharedWarnings } from '@/utils/plan/card'
 import type { Journey } from '@/utils/plan/journey'
 
 interface Props extends ViewProps {
@@ -22,7 +21,7 @@ export const OptionList = ({ axis, journey, plan: { list, options }, ...view }: 
     distanceText: useDistanceText(),
     journey,
     nowMs: useNow(),
-    saidAbove: sharedWarnings(options),
+    options,
   }
   return (
     <View {...view}>
@@ -31,9 +30,9 @@ export const OptionList = ({ axis, journey, plan: { list, options }, ...view }: 
         <Fragment key={rank}>
           <OptionCard
             axis={axis}
+            compared={compared}
+            list={context}
             onPress={() => openItinerary(journey, options, compared.option.id)}
-            option={compared.option}
-            text={cardOf(compared, context)}
           />
           <View
             className={cn(

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { HeadChip } from '@/components/plan/HeadChip'
+import { Chip } from '@/components/kit/Chip'
 import { useToday } from '@/hooks/plan/useToday'
 import { whenSheet } from '@/navigation/plan'
 import { changePlan, usePlanForm } from '@/stores/plan'
@@ -16,8 +16,8 @@ export const WhenChip = () => {
       : { detail: timeAndDay(when.atMs, today), label: t(`when.kinds.${when.kind}`) }
 
   return (
-    <HeadChip
-      className="px-2.5"
+    <Chip
+      className="px-2"
       onPress={() =>
         whenSheet.open({ initial: when, onChoose: (chosen) => changePlan({ when: chosen }) })
       }

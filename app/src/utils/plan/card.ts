@@ -1,6 +1,6 @@
 import type { Compared } from '@halfpast/contract/comparison'
-import type { Itinerary } from '@halfpast/contract/plan'
-import { adelaideDate } from '@halfpast/contract/time'
+import type { Again, Itinerary } from '@halfpast/contract/plan'
+import { adelaideDate, MINUTE_MS } from '@halfpast/contract/time'
 import { shortStationName } from '@halfpast/contract/trains'
 import { getFixedT } from 'i18next'
 
@@ -8,7 +8,7 @@ import { statusText } from '@/utils/calls/present'
 import type { DistanceText } from '@/utils/distanceText'
 import { askedTimeMs, isArriveBy, type Journey } from '@/utils/plan/journey'
 import { leaveText, otherDayName, standingOf } from '@/utils/plan/leaving'
-import { departMs, hasLeft, ridesOf, type Option } from '@/utils/plan/options'
+import { arriveMs, departMs, hasLeft, ridesOf, type Option } from '@/utils/plan/options'
 import { tradeOffText } from '@/utils/plan/tradeOff'
 import {
   briefStopName,
@@ -22,12 +22,11 @@ import { clockOf, durationText } from '@/utils/timeText'
 
 const t = getFixedT(null, 'plan')
 
-interface List {
+export interface List {
   journey: Pick<Journey, 'when'>
   nowMs: number
   distanceText: DistanceText
-  /** Warnings that stand above the list, and so not on each card. */
-  saidAbove: string[]
+  options: Itinerary[]
 }
 
 const warningsOf = (option: Itinerary) => [
@@ -51,14 +50,28 @@ const tightChangesOf = (option: Itinerary) =>
     return time ? t('card.tight', { place, time }) : t('card.tightAndLast', { place })
   })
 
-const againText = (option: Option, { journey, nowMs }: List) => {
+/** A listed option follows its live times, while a repeat of its way stays as it was planned. */
+const DRIFT_MS = 2 * MINUTE_MS
+
+const isSameTrip = ({ arriveAt, departAt }: Again, option: Itinerary) =>
+  Math.abs(Date.parse(departAt) - departMs(option)) <= DRIFT_MS &&
+  Math.abs(Date.parse(arriveAt) - arriveMs(option)) <= DRIFT_MS
+
+/** When the same way goes again, up to the first time that has a card of its own. */
+const againText = (option: Option, { journey, nowMs, options }: List) => {
+  // A trip with a change may go again sooner, but with a much worse connection.
+  if (option.again.length === 0)
+    return ridesOf(option).length === 1 && !isArriveBy(journey) ? t('card.notAgain') : null
+
+  const listedAt = option.again.findIndex((trip) =>
+    options.some((other) => other.id !== option.id && isSameTrip(trip, other)),
+  )
   const times = option.again
+    .slice(0, listedAt < 0 ? undefined : listedAt)
     .filter(({ departAt }) => Date.parse(departAt) > nowMs || hasLeft(option, nowMs))
     .map(({ boardAt }) => clockOf(boardAt))
   if (isArriveBy(journey)) times.reverse()
-  if (times.length > 0) return t('card.again', { times: times.join(', ') })
-  // A trip with a change may go again sooner, but with a much worse connection.
-  return ridesOf(option).length === 1 && !isArriveBy(journey) ? t('card.notAgain') : null
+  return times.length > 0 ? t('card.again', { times: times.join(', ') }) : null
 }
 
 export const leaveByText = (option: Itinerary, nowMs: number) =>
@@ -86,9 +99,10 @@ export const cardOf = (compared: Compared<Option>, list: List) => {
   const facts = factsText(option, list.distanceText)
   const again = againText(option, list)
   const remark = remarkOf(compared, list)
+  const saidAbove = sharedWarnings(list.options)
   const cautions = [
     ...tightChangesOf(option),
-    ...warningsOf(option).filter((header) => !list.saidAbove.includes(header)),
+    ...warningsOf(option).filter((header) => !saidAbove.includes(header)),
   ]
 
   const spoken = [
@@ -131,5 +145,3 @@ export const cardOf = (compared: Compared<Option>, list: List) => {
     weekday: otherWeekday(departMs(option), askedMs),
   }
 }
-
-export type CardText = ReturnType<typeof cardOf>
