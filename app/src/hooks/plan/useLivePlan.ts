@@ -43,5 +43,3 @@ export const useLivePlan = <Key extends QueryKey>(
     refetch: () => Promise.all([searchAgain(), times.error && times.refetch()]),
   }
 }
-
-export type LivePlan = ReturnType<typeof useLivePlan>

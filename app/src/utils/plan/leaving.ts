@@ -32,7 +32,7 @@ export const standingOf = (option: Option, nowMs: number, position?: LatLon | nu
 }
 
 /** "411 leaves in 3 min" */
-export const boardingText = (option: Itinerary, nowMs: number) => {
+const boardingText = (option: Itinerary, nowMs: number) => {
   const [ride] = ridesOf(option)
   if (!ride) return null
   const atMs = Date.parse(ride.startAt)

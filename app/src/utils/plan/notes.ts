@@ -10,7 +10,7 @@ import { clockOf, durationText } from '@/utils/timeText'
 
 const t = getFixedT(null, 'plan')
 
-export type NearMiss = Exclude<PlanNote, { kind: 'cancelled' }>
+type NearMiss = Exclude<PlanNote, { kind: 'cancelled' }>
 
 /** The notes for a journey's mode, less those whose ride has gone since the rider asked. */
 export const shownNotes = ({ notes }: PlanReply, journey: Journey, nowMs: number) =>
