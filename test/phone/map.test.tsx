@@ -1,5 +1,5 @@
 import Mapbox, { MapView, ShapeSource } from '@rnmapbox/maps'
-import { render, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 
 import { MapboxView } from '@/platform/phone/MapboxView'
 import { startPhone } from '@/platform/phone/startPhone'
@@ -51,6 +51,7 @@ test('a tap reaches 44 points, and a nearer stop wins over a vehicle above it', 
 
   await waitFor(() => expect(onPress.mock.calls).toEqual([[{ id: 'stop' }]]))
   expect(query).toHaveBeenCalledWith([278, 78, 322, 122], [], ['stops'])
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { height: 800, width: 400 } } })
   // A source with a listener of its own would take the tap from the map.
   expect(screen.UNSAFE_getAllByType(ShapeSource).filter(({ props }) => props.onPress)).toEqual([])
 })

@@ -26,6 +26,8 @@ test('the release root renders every route', async () => {
   await see('All lines')
   await go('/line/gawler')
   await see('Salisbury')
+  await go('/route/GAWC')
+  await see(/trains? running/)
   await go('/stations')
   await see('Your stations')
   await go('/saved')

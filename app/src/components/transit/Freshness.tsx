@@ -1,10 +1,11 @@
-import { clockTime, HOUR_MS } from '@halfpast/contract/time'
+import { clockTime, HOUR_MS, MINUTE_MS } from '@halfpast/contract/time'
 import { useTranslation } from 'react-i18next'
 
 import { Tag } from '@/components/kit/Tag'
 import { Text } from '@/components/kit/Text'
+import { SECOND_MS } from '@/constants/time'
 import { useFreshness, useOutdated } from '@/hooks/useFreshness'
-import { useClock } from '@/hooks/useNow'
+import { useNow } from '@/hooks/useNow'
 import { dayText, elapsedText } from '@/utils/timeText'
 
 /** "Live, 12 s old" while data is live, and "as of 08:04" once it cannot be renewed. */
@@ -13,20 +14,17 @@ export const Freshness = () => {
   const freshness = useFreshness()
   const outdated = useOutdated()
 
-  const label = useClock((now) => {
-    if (!freshness) return null
-    const { atMs, hasLiveData } = freshness
-    if (!outdated)
-      return hasLiveData ? t('liveAge', { age: elapsedText(atMs, now) }) : t('fromTimetable')
-    const stamp = t('asOf', { time: clockTime(atMs) })
-    // Yesterday's 08:04 must not pass for today's.
-    return now - atMs > 12 * HOUR_MS ? `${stamp}, ${dayText(atMs)}` : stamp
-  })
-  if (label === null) return null
+  const isAgeing = !outdated && freshness?.hasLiveData
+  const now = useNow(isAgeing ? SECOND_MS : MINUTE_MS)
+  if (!freshness) return null
+
+  const { atMs } = freshness
+  const stamp = t('asOf', { time: clockTime(atMs) })
 
   return outdated ? (
     <Tag
-      label={label}
+      // Yesterday's 08:04 must not pass for today's.
+      label={now - atMs > 12 * HOUR_MS ? `${stamp}, ${dayText(atMs)}` : stamp}
       tone="warn"
     />
   ) : (
@@ -34,7 +32,7 @@ export const Freshness = () => {
       size="caption"
       tone="faint"
     >
-      {label}
+      {isAgeing ? t('liveAge', { age: elapsedText(atMs, now) }) : t('fromTimetable')}
     </Text>
   )
 }
