@@ -51,7 +51,6 @@ export const PlaceStep = ({ at, cautions = [], children, place, ...line }: Props
       {...line}
     >
       <View className="flex-row flex-wrap items-start justify-between gap-x-2">
-        {' '}
         <Text
           className="shrink text-base/tight"
           weight="medium"
