@@ -2,14 +2,14 @@ import type { Priority } from '@halfpast/contract/plan'
 import { durationMinOf, ORDER } from '@halfpast/contract/ranking'
 import { clockTime } from '@halfpast/contract/time'
 import type { Answer } from '@halfpast/server/planner/answers'
-import type { Option, Rejection } from '@halfpast/server/planner/choose/option'
-import { weightOf } from '@halfpast/server/planner/choose/worthwhile'
+import { weightOf } from '@halfpast/server/planner/choose/judgements'
+import type { Option } from '@halfpast/server/planner/choose/option'
+import type { Rejection } from '@halfpast/server/planner/choose/sift'
 import { routeOfTrip } from '@halfpast/server/timetable/trips'
 
 const REASONS: Record<Rejection['rule'], string> = {
   doubles_back: 'doubles back, and is not 5 minutes sooner than',
   easier_to_walk: 'slower and heavier than walking all the way',
-  only_saves_a_transfer: 'pays too much for fewer transfers than',
   saves_too_little_walking: 'saves too little walking on',
   gains_too_little: 'gains too little on',
   outside_window: 'outside the comparison window',

@@ -119,7 +119,7 @@ test('a ride warns of a closure at its own stops, and at no others', async () =>
   expect(await legOf('A to C at 07:55')).toMatchObject({ warnings: [] })
 })
 
-test('a route that an alert says has no service is warned of, and never recommended', async () => {
+test('a route that an alert says has no service is warned of, and hides no way that runs', async () => {
   const nowSec = secOf('07:55')
   const alert = {
     headerText: { translation: [{ text: 'No Belair trains until 08:25' }] },
@@ -131,7 +131,11 @@ test('a route that an alert says has no service is warned of, and never recommen
     const feeds = await withFeed({}, 'alerts', encodeFeed(nowSec, [{ alert }]), nowSec)
     return (await advance(null, timetable, feeds, nowSec)).snapshot
   }
-  const { itineraries } = await replyOn(belair, 'Belair to Adelaide at 07:55', { live })
+  const network = `${belair}
+    route 195 days=tue
+      Belair Adelaide
+      07:58  08:42`
+  const { itineraries } = await replyOn(network, 'Belair to Adelaide at 07:55', { live })
   const cards = compareOptions(itineraries, {
     priority: 'fastest',
     modeFilter: 'both',
@@ -145,6 +149,7 @@ test('a route that an alert says has no service is warned of, and never recommen
     ]),
   ).toEqual([
     ['Belair 08:00 BEL Adelaide 08:38', ['No Belair trains until 08:25'], false],
-    ['Belair 08:30 BEL Adelaide 09:08', [], true],
+    ['Belair 07:58 195 Adelaide 08:42', [], true],
+    ['Belair 08:30 BEL Adelaide 09:08', [], false],
   ])
 })

@@ -15,13 +15,18 @@ const SEEDS = Array.from({ length: Number(process.env.PLANNER_SEEDS ?? 250) }, (
 
 const textsOf = (outcomes) => outcomes.map(textOf).toSorted()
 
-/** The best time that Fastest could show, and the fewest transfers among what leaves with it or soon after. */
+/** The best time that Fastest could show, and the fewest transfers within half an hour of it. */
 const bestAmong = (outcomes, arriveBy) => {
   const lateness = (outcome) => (arriveBy ? -outcome.departSec : outcome.arriveSec)
   const leaving = (outcome) => (arriveBy ? -outcome.arriveSec : outcome.departSec)
   const time = Math.min(...outcomes.map(lateness))
   const opens = Math.min(...outcomes.filter((each) => lateness(each) <= time + 60).map(leaving))
-  const compared = outcomes.filter((outcome) => leaving(outcome) <= opens + 1800)
+  const compared = outcomes.filter(
+    (outcome) =>
+      leaving(outcome) <= opens + 1800 &&
+      leaving(outcome) >= opens - 1800 &&
+      lateness(outcome) <= time + 1800,
+  )
   return { time, transfers: Math.min(...compared.map(({ transfers }) => transfers)) }
 }
 
@@ -43,7 +48,7 @@ test('the search agrees with the reference on random networks with random delays
       // The search never dawdles to get under the limit on waiting, and the reference would.
       if (String(textsOf(expected)) !== String(textsOf(sensibleAmong(all, query)))) continue
 
-      const { planning, options } = answersTo(transit, view.snapshot, query).find(
+      const { planning, options, rejections } = answersTo(transit, view.snapshot, query).find(
         (answer) => answer.planning.modeFilter === query.modeFilter,
       )
       const offered = [...sensibleJourneys(planning)].flat()
@@ -54,7 +59,8 @@ test('the search agrees with the reference on random networks with random delays
       expect(textsOf(found), where).toEqual(textsOf(expected))
       expect(textsOf(expected), where).toEqual(expect.arrayContaining(textsOf(offered)))
 
-      if (expected.length > 0 && !options.some(({ doublesBack }) => doublesBack)) {
+      const isSilly = ({ rule }) => rule === 'doubles_back' || rule === 'easier_to_walk'
+      if (options.length > 0 && !rejections.some(isSilly)) {
         const best = bestAmong(expected, query.arriveBy)
         const shown = (priority) =>
           rankItineraries([...reply.itineraries, ...reply.alternatives], {

@@ -51,7 +51,7 @@ export const stagesLike = (planning: Planning, stage: Stage, fromSec: number, to
     ) {
       const [chain, position] = [connections.chain[at]!, connections.position[at]!]
       const last = positionOfArrival(chains[chain]!, stage.to, position)
-      if (last !== null && chains[chain]!.mode === mode)
+      if (last !== null && forward.chainMode[chain] === mode)
         found.push(stageOn(planning, { chain, first: position, last }))
     }
   }

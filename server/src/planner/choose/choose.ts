@@ -3,20 +3,20 @@ import { MAX_ITINERARIES } from '@halfpast/contract/ranking'
 import { HOUR_SEC } from '@halfpast/contract/time'
 
 import type { Journey } from '../journey'
+import { openPeriodOf } from '../period/openPeriod'
 import type { Planning } from '../planning'
 import { sensibleJourneys } from '../sensible'
 import { listOf } from './lists'
-import { type Option, optionOf, type Rejection } from './option'
-import { worthwhileAmong } from './worthwhile'
+import { type Option, optionOf } from './option'
+import { firstToArrive, worthwhileAmong } from './worthwhile'
 
 export const choiceAmong = (planning: Planning, options: Option[]) => {
-  const rejections: Rejection[] = []
-  const among = worthwhileAmong(planning, options, rejections)
+  const among = worthwhileAmong(planning, options)
   const lists = prioritySchema.options.map((priority) => ({
     priority,
     ...listOf(planning, priority, among),
   }))
-  return { options, worthwhile: among.worthwhile, rejections, lists }
+  return { options, worthwhile: among.worthwhile, rejections: among.rejections, lists }
 }
 
 /** Every sensible option under one filter, those that are worthwhile, and each priority's list. */
@@ -41,11 +41,11 @@ const keyOf = ({ departSec, arriveSec, transfers, meters }: Journey) =>
   [departSec, arriveSec, transfers, meters].join()
 
 /** Searches further and further ahead until the lists are full. */
-export const choose = (planning: Planning): Choice => {
+const searchAndChoose = (planning: Planning, known: Option[]): Choice => {
   const seen = new Set<string>()
   // Two journeys may settle into one option.
-  const options = new Map<string, Option>()
-  let choice = choiceAmong(planning, [])
+  const options = new Map(known.map((option) => [option.id, option]))
+  let choice = choiceAmong(planning, known)
   for (const journeys of sensibleJourneys(planning)) {
     for (const journey of journeys.filter((each) => !seen.has(keyOf(each)))) {
       seen.add(keyOf(journey))
@@ -56,4 +56,12 @@ export const choose = (planning: Planning): Choice => {
     if (isComplete(choice)) break
   }
   return choice
+}
+
+export const choose = (planning: Planning) => {
+  const choice = searchAndChoose(planning, [])
+  const closed = firstToArrive(choice.options.filter((option) => option.closed))
+  if (!closed) return choice
+  // A closed route hides the slower ways that still run. One of its options stays, to carry the warning.
+  return searchAndChoose({ ...planning, period: openPeriodOf(planning, planning.period) }, [closed])
 }

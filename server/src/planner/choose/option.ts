@@ -113,19 +113,3 @@ export const optionOf = (planning: Planning, found: Journey): Option => {
     cost: effort + faced.departSec * IDLE_SEC_COST,
   }
 }
-
-/** Why an option is not listed, and the one that it lost to. */
-export type Rejection = {
-  option: Option
-  rule:
-    | 'doubles_back'
-    | 'easier_to_walk'
-    | 'only_saves_a_transfer'
-    | 'saves_too_little_walking'
-    | 'gains_too_little'
-    | 'outside_window'
-    | 'same_vehicle'
-    | 'too_early'
-    | 'no_room'
-  beside?: Option
-}

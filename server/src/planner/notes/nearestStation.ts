@@ -1,11 +1,11 @@
-import { metersBetween } from '@halfpast/contract/geo'
+import { type LatLon, metersBetween } from '@halfpast/contract/geo'
 import type { PlanNote } from '@halfpast/contract/plan'
 import { filterAllows } from '@halfpast/contract/ranking'
 import { HOUR_SEC } from '@halfpast/contract/time'
 
 import { comingRuns } from '../../rides/coming'
 import { boardingsAt } from '../../timetable/calls'
-import { riderStops } from '../../timetable/stops'
+import { riderStops, stopsWithin } from '../../timetable/stops'
 import type { Timetable } from '../../timetable/timetable'
 import { derived } from '../../util/derived'
 import { walksAtStation } from '../ends'
@@ -30,18 +30,28 @@ const stationsOf = derived((timetable: Timetable) =>
   ),
 )
 
+/** In open country, the station nearest in a straight line may be across water. One near a stop is not. */
+const roadNear = (planning: Planning, end: End): LatLon => {
+  const place = planning[end]
+  if (planning[WALKS_OF[end]].length > 0) return place
+  const [nearest] = stopsWithin(planning.timetable, place, 2 * SHORT_LIFT_METERS)
+  return nearest ? planning.timetable.stops[nearest.stop]! : place
+}
+
 /** The nearest that the filter allows and that has departures around the query's time, as a closed line's have not. */
 const stationNear = (planning: Planning, end: End) => {
   const { timetable, atSec, arriveBy } = planning
   const fromSec = arriveBy ? atSec - SOON_SEC : atSec
+  const road = roadNear(planning, end)
   return stationsOf(timetable)
     .filter(({ mode }) => filterAllows(planning.modeFilter, mode))
     .map((stop) => ({
       end,
       station: stop.station,
       meters: Math.round(metersBetween(stop, planning[end])),
+      roadMeters: metersBetween(stop, road),
     }))
-    .toSorted((a, b) => a.meters - b.meters)
+    .toSorted((a, b) => a.roadMeters - b.roadMeters)
     .find(
       ({ station }) =>
         comingRuns(planning, boardingsAt(timetable, station), fromSec, fromSec + SOON_SEC, 1)
