@@ -1,5 +1,6 @@
 /** The ways in which one option can lose to another. */
 import { NOTABLE_WALK_METERS } from '@halfpast/contract/comparison'
+import type { Outcome } from '@halfpast/contract/ranking'
 
 import { criteriaOf, dominates } from '../search/criteria'
 import type { Span } from '../search/rules'
@@ -25,7 +26,7 @@ const HURRIED_LOSS = 0.2
 /** What a rider who does not mind walking would walk to be spared a boarding. */
 const BOARDING_METERS = 400
 
-export const weightOf = (option: Option) => criteriaOf(option).weight
+export const weightOf = (outcome: Outcome) => criteriaOf(outcome).weight
 
 /** A walk can start at any moment, so it is judged as leaving with the option beside it. */
 const spanBeside = ({ faced }: Option, other: Option): Span => {

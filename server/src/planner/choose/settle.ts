@@ -8,11 +8,12 @@ import type { Planning } from '../planning'
 import { NO_STOP } from '../search/rules'
 import { stagesLike } from '../ways'
 import { callsOf, doublesBack } from './doublesBack'
+import { weightOf } from './judgements'
 
 /** A rider walks this much further to change where two vehicles meet, rather than ride on and back. */
 const STRAIGHTER_METERS = 300
 
-/** Riding on and back for less than this, as into an interchange, is just part of changing. */
+/** Riding on and back, as into an interchange, is fair for this long beyond the walk that it saves. */
 const SHORT_SPUR_SEC = 5 * 60
 
 const canChange = ({ changes }: Planning, before: Stage, after: Stage) => {
@@ -59,7 +60,7 @@ const otherChanges = (planning: Planning, before: Stage, after: Stage) => {
   })
 }
 
-/** The same vehicles, with a change moved so that the rider does not double back. If any can be. */
+/** The same vehicles, with a change moved so that the rider does not double back, if one can be. */
 const straightened = (planning: Planning, journey: Journey) => {
   const { stages } = journey
   const metersOf = (before: Stage, after: Stage) =>
@@ -83,6 +84,9 @@ const aboardSec = ({ stages }: Journey) =>
 export const settle = (planning: Planning, found: Journey) => {
   const journey = onFirstVehicles(planning, found)
   const straight = doublesBack(planning, journey) ? straightened(planning, journey) : journey
-  const isShorter = straight && aboardSec(straight) <= aboardSec(journey) - SHORT_SPUR_SEC
+  const isShorter =
+    straight &&
+    aboardSec(journey) - aboardSec(straight) >=
+      SHORT_SPUR_SEC + weightOf(straight) - weightOf(journey)
   return { ...(isShorter ? straight : journey), doublesBack: !straight }
 }
