@@ -1,70 +1,11 @@
-import { METERS_PER_DEGREE_LAT, metersPerDegreeLon } from '@halfpast/contract/geo'
 import { validate } from '@mapbox/mapbox-gl-style-spec'
-import { expect, onTestFinished, test } from 'vitest'
-
-import { locate } from '@/utils/guidance/path'
+import { expect, test } from 'vitest'
 
 import { fixesAlong } from '../../dev/browser/replay'
-import { emptyFeeds } from '../../dev/simulator/feeds'
-import { openApp } from '../support/browser'
+import { startGuidance } from '../guidance/screen'
 import { drawnMap } from '../support/drawnMap'
-import { chooseEnd, optionCards } from '../support/planScreen'
+import { optionCards } from '../support/planScreen'
 import { feedsOf } from '../support/realtime'
-import { startStack } from '../support/stack'
-
-const moved = ({ lat, lon }, east, north) => ({
-  lat: lat + north / METERS_PER_DEGREE_LAT,
-  lon: lon + east / metersPerDegreeLon(lat),
-})
-
-/** Starts guidance by train from the West End to Elizabeth. */
-const startGuidance = async (options) => {
-  const stack = await startStack({ feeds: emptyFeeds })
-  onTestFinished(stack.close)
-  const app = await openApp(stack, {
-    location: { lat: -34.9262, lon: 138.5932 },
-    path: '/plan',
-    ...options,
-  })
-  await app.page.evaluate(() => {
-    window.spoken = []
-    speechSynthesis.speak = ({ text }) => window.spoken.push(text)
-  })
-  const reply = app.page.waitForResponse(
-    (response) => response.url().endsWith('/plan') && response.request().method() === 'POST',
-  )
-  await chooseEnd(app.page, 'to', 'Elizabeth City Centre')
-  const { legs } = (await (await reply).json()).itineraries[0]
-  await optionCards(app.page).first().click()
-  await app.tap('Start guidance')
-  await app.see(/to go$/)
-
-  const travel = async (leg, fixes = fixesAlong(leg, leg.kind === 'walk' ? 25 : 700)) => {
-    for (const [index, fix] of fixes.entries()) {
-      await app.moveTo(moved(fix, 6 * Math.sin(index * 2.4), 6 * Math.cos(index * 1.7)))
-      await app.page.evaluate(() => new Promise(requestAnimationFrame))
-    }
-  }
-  const goAstray = async () => {
-    const wrong = [
-      [90, 0],
-      [0, -90],
-      [-90, 0],
-      [0, 90],
-    ]
-      .map(([east, north]) => moved(legs[0].from, east, north))
-      .find((point) => locate(legs[0].polyline, point).offMeters > 60)
-    await travel(legs[0], [wrong, wrong, wrong, wrong])
-  }
-  return {
-    app,
-    goAstray,
-    legs,
-    spoken: () => app.page.evaluate(() => window.spoken),
-    stack,
-    travel,
-  }
-}
 
 test('a walk with a wrong turn, a ride and a walk are shown and spoken', async () => {
   const { app, goAstray, legs, spoken, stack, travel } = await startGuidance()

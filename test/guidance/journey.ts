@@ -1,5 +1,9 @@
 import { encodePolyline, METERS_PER_DEGREE_LAT, metersPerDegreeLon } from '@halfpast/contract/geo'
 import { CITY_CENTRE } from '@halfpast/contract/region'
+import { rideKey } from '@halfpast/contract/rideTimes'
+
+import { advance } from '@/utils/guidance/advance'
+import { beginJourney } from '@/utils/guidance/progress'
 
 /** A point so many metres east and north of the city centre. */
 export const at = (east, north) => ({
@@ -50,9 +54,11 @@ export const bus = {
   route: { name: 'H20' },
   startAt: time('08:08'),
   stayAboard: false,
+  stopsBetween: [],
   to: end('Stop C', at(2200, 200)),
   toCall: 2,
   toStopId: 'C',
+  tripId: 'bus',
 }
 
 export const walkToWork = {
@@ -70,16 +76,56 @@ export const walkToWork = {
   to: end('Work', at(2200, 0)),
 }
 
-const call = (stopId, east, clock) => ({
-  ...at(east, 200),
-  ...scheduled(clock),
-  expectedArrivalAt: null,
-  scheduledArrivalAt: time(clock),
-  skipped: false,
-  stopId,
+/** Runs north from C, for a rider who changes there. */
+export const tram = {
+  ...bus,
+  arrival: scheduled('08:30'),
+  departure: scheduled('08:20'),
+  endAt: time('08:30'),
+  from: bus.to,
+  kind: 'tram',
+  polyline: encodePolyline([at(2200, 200), at(2200, 5200)]),
+  startAt: time('08:20'),
+  to: end('Stop D', at(2200, 5200)),
+  tripId: 'tram',
+}
+
+export const toWork = [walkToStop, bus, walkToWork]
+export const withChange = [walkToStop, bus, tram]
+
+export const busTrip = { stops: [at(200, 200), at(1200, 200), at(2200, 200)] }
+
+const iso = (ms) => new Date(ms).toISOString()
+
+/** A reply of `/plan/times`, from pairs of a ride and how it is running. */
+export const timesOf = (...rides) => ({
+  rides: Object.fromEntries(
+    rides.map(([leg, { lateMin = 0, ...rest }]) => {
+      const [departure, arrival] = [leg.departure, leg.arrival].map((call) => ({
+        ...call,
+        expectedAt: iso(Date.parse(call.scheduledAt) + lateMin * 60_000),
+      }))
+      const [startAt, endAt] = [departure.expectedAt, arrival.expectedAt]
+      const times = { arrival, betweenMin: [], departure, disruption: null, endAt, startAt }
+      return [rideKey(leg), { ...times, hasLeft: false, ...rest }]
+    }),
+  ),
 })
 
-export const busTrip = {
-  cancelled: false,
-  stops: [call('A', 200, '08:08'), call('B', 1200, '08:12'), call('C', 2200, '08:16')],
-}
+export const fix = (east, north, clock = '08:01', accuracyMeters = 5) => ({
+  ...at(east, north),
+  accuracyMeters,
+  atMs: Date.parse(time(clock)),
+  heading: null,
+})
+
+/** A fix each second, from a point, at so many metres a second east and north. */
+export const moving = ([east, north], [eastMps, northMps], clock, seconds) =>
+  Array.from({ length: seconds + 1 }, (_, second) => ({
+    ...fix(east + eastMps * second, north + northMps * second),
+    atMs: Date.parse(time(clock)) + second * 1000,
+  }))
+
+export const after = (fixes, legs = toWork) => fixes.reduce(advance, beginJourney(legs))
+export const thrice = (one) => [one, one, one]
+export const boarded = [fix(200, 195, '08:06'), fix(600, 200, '08:10')]

@@ -2,21 +2,11 @@ import { encodePolyline } from '@halfpast/contract/geo'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 
-import { advance, beginJourney, needsReroute, withNewWalk } from '@/utils/guidance/progress'
+import { advance } from '@/utils/guidance/advance'
+import { beginJourney, needsReroute, stageOf, stepOn, withNewWalk } from '@/utils/guidance/progress'
 
 import { fixesAlong } from '../../dev/browser/replay'
-import { at, bus, time, walkToStop, walkToWork } from './journey'
-
-const legs = [walkToStop, bus, walkToWork]
-const fix = (east, north, clock = '08:01', accuracyMeters = 5) => ({
-  ...at(east, north),
-  accuracyMeters,
-  atMs: Date.parse(time(clock)),
-  heading: null,
-})
-const after = (fixes, journey = legs) => fixes.reduce(advance, beginJourney(journey))
-const thrice = (one) => [one, one, one]
-const boarded = [fix(200, 195, '08:06'), fix(600, 200, '08:10')]
+import { after, at, boarded, bus, fix, thrice, toWork, walkToStop, walkToWork } from './journey'
 
 test('more than 40 m off the path reroutes, and 38 m does not', () => {
   expect(needsReroute(after(thrice(fix(100, -43))))).toBe(true)
@@ -71,7 +61,7 @@ test('a new walk replaces only the current leg', () => {
 })
 
 test('noisy positions along the journey arrive without a reroute', () => {
-  const clean = legs.flatMap((leg) => fixesAlong(leg, leg.kind === 'walk' ? 4 : 15))
+  const clean = toWork.flatMap((leg) => fixesAlong(leg, leg.kind === 'walk' ? 4 : 15))
   const wobble = fc.integer({ max: 90, min: -90 }).map((millionths) => millionths / 1e6)
   const noise = fc.array(fc.tuple(wobble, wobble), {
     maxLength: clean.length,
@@ -80,7 +70,7 @@ test('noisy positions along the journey arrive without a reroute', () => {
 
   fc.assert(
     fc.property(noise, (offsets) => {
-      let progress = beginJourney(legs)
+      let progress = beginJourney(toWork)
       for (const [index, [north, east]] of offsets.entries()) {
         progress = advance(progress, {
           ...clean[index],
@@ -93,4 +83,37 @@ test('noisy positions along the journey arrive without a reroute', () => {
     }),
     { numRuns: 30, seed: 6 },
   )
+})
+
+test.each([
+  ['a walk', toWork],
+  ['a walk with no streets', [{ ...walkToStop, approximate: true }, bus]],
+  ['a ride', [bus, walkToWork]],
+])('nobody is sent on a 27 km walk to a journey that starts with %s', (_, legs) => {
+  for (const accuracy of [5, 65]) {
+    const far = after(thrice(fix(0, 27_000, '08:01', accuracy)), legs)
+    expect([stageOf(far), needsReroute(far), far.legs]).toEqual(['far', false, legs])
+    expect(stageOf(advance(far, fix(200, 150)))).not.toBe('far')
+  }
+})
+
+test('a rider who is not at the stop to wait at is led there', () => {
+  const tappedTooSoon = stepOn(beginJourney(toWork))
+  for (const waiting of [beginJourney([bus]), tappedTooSoon]) {
+    const progress = thrice(fix(0, 0)).reduce(advance, waiting)
+    expect(progress.legs[progress.legIndex]).toMatchObject({ kind: 'walk', to: bus.from })
+    expect(progress.legs[progress.legIndex + 1]).toBe(bus)
+    expect(needsReroute(progress)).toBe(true)
+  }
+})
+
+test('a ramp that comes back beside itself is followed forwards, and turning back is seen', () => {
+  const ramp = {
+    ...walkToStop,
+    polyline: encodePolyline([at(0, 0), at(100, 0), at(100, 4), at(0, 4), at(200, 200)]),
+  }
+  const between = [60, 80, 100, 90, 80, 70].map((east, index) => fix(east, index === 4 ? 3 : 1))
+
+  expect(after(between, [ramp]).alongMeters).toBeCloseTo(134, -1)
+  expect(after([fix(100, 0), fix(60, 0)]).alongMeters).toBeCloseTo(60, -1)
 })

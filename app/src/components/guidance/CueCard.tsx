@@ -9,6 +9,7 @@ const SIGNS: Record<Cue['sign'], IconName> = {
   ...MODE_ICONS,
   arrive: 'flag',
   depart: 'navigation',
+  far: 'route-off',
   left: 'corner-up-left',
   right: 'corner-up-right',
   sharp_left: 'arrow-down-left',
@@ -36,6 +37,7 @@ export const CueCard = ({ cue }: { cue: Cue }) => (
       >
         {cue.instruction}
       </Text>
+      {cue.next ? <Text tone="canvas">{cue.next}</Text> : null}
     </View>
   </View>
 )

@@ -1,71 +1,49 @@
 import { useKeepAwake } from 'expo-keep-awake'
-import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { ScrollView } from 'react-native'
 
 import { CueCard } from '@/components/guidance/CueCard'
+import { GuidanceBanners } from '@/components/guidance/GuidanceBanners'
 import { GuidanceMap } from '@/components/guidance/GuidanceMap'
 import { GuidancePanel } from '@/components/guidance/GuidancePanel'
-import { Banner } from '@/components/kit/Banner'
 import { Screen } from '@/components/kit/Screen'
-import { ApproximateLocation } from '@/components/map/ApproximateLocation'
 import { LiveScope } from '@/components/transit/LiveScope'
 import { useGuidance } from '@/hooks/guidance/useGuidance'
 import { openPlan } from '@/navigation/plan'
 import type { GuidedJourney } from '@/stores/guidance'
-import { isSharpEnough } from '@/utils/guidance/progress'
 
 export const Guide = ({ journey }: { journey: GuidedJourney }) => {
-  const { t } = useTranslation('guidance')
-  const { cue, fix, lost, outdated, progress, rerouteFailed, skip, stage, trouble } =
-    useGuidance(journey)
+  const guidance = useGuidance(journey)
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
-  const newPlan = {
-    label: t('newPlan'),
-    onPress: () => openPlan({ destination: journey.destination }),
-  }
+  const newPlan = () => openPlan({ destination: journey.destination })
 
   return (
-    <Screen
-      footer={
-        <LiveScope query={{ outdated }}>
+    <LiveScope query={guidance.live}>
+      <Screen
+        footer={
           <GuidancePanel
-            cue={cue}
-            onSkip={skip}
-            stage={stage}
+            guidance={guidance}
+            onNewPlan={newPlan}
           />
-        </LiveScope>
-      }
-      scroll={false}
-    >
-      <GuidanceMap
-        fix={fix}
-        progress={progress}
-      />
-      <View className="gap-2 px-3 pt-4">
-        <CueCard cue={cue} />
-        {stage !== 'arrived' && !(fix && isSharpEnough(fix, progress)) && (
-          <Banner
-            icon="locate"
-            text={t(fix ? 'vague' : 'finding')}
+        }
+        scroll={false}
+      >
+        <GuidanceMap
+          fix={guidance.fix}
+          progress={guidance.progress}
+        />
+        <ScrollView
+          alwaysBounceVertical={false}
+          className="grow-0"
+          contentContainerClassName="gap-2 px-3 pt-4 pb-2"
+          tabIndex={0}
+        >
+          <CueCard cue={guidance.cue} />
+          <GuidanceBanners
+            guidance={guidance}
+            onNewPlan={newPlan}
           />
-        )}
-        <ApproximateLocation />
-        {lost && (
-          <Banner
-            icon="route-off"
-            text={t(rerouteFailed ? 'rerouteFailed' : 'rerouting')}
-            tone="warn"
-          />
-        )}
-        {trouble ? (
-          <Banner
-            action={newPlan}
-            icon="triangle-alert"
-            text={trouble}
-            tone="bad"
-          />
-        ) : null}
-      </View>
-    </Screen>
+        </ScrollView>
+      </Screen>
+    </LiveScope>
   )
 }

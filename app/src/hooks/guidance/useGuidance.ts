@@ -1,54 +1,52 @@
-import { useTranslation } from 'react-i18next'
+import { isRide } from '@halfpast/contract/plan'
+import { MINUTE_MS } from '@halfpast/contract/time'
 
-import { useLiveRide } from '@/hooks/guidance/useLiveRide'
+import { tripQuery } from '@/api/trip'
 import { useProgress } from '@/hooks/guidance/useProgress'
+import { useStopNotices } from '@/hooks/guidance/useStopNotices'
 import { useVoice } from '@/hooks/guidance/useVoice'
-import { useNow } from '@/hooks/useNow'
+import { useLiveTimes } from '@/hooks/plan/useLiveTimes'
+import { useLiveQuery } from '@/hooks/useLiveQuery'
 import type { GuidedJourney } from '@/stores/guidance'
 import { usePreferences } from '@/stores/preferences'
-import type { Cue } from '@/utils/guidance/cue'
-import { ridesInPlay, troubleAhead } from '@/utils/guidance/liveRide'
-import { rideCue, rideName } from '@/utils/guidance/rideCue'
-import { walkCue } from '@/utils/guidance/walkCue'
+import { journeyCue, warningOf } from '@/utils/guidance/journeyCue'
+import { outlookOf } from '@/utils/guidance/outlook'
+import { stageOf } from '@/utils/guidance/progress'
+import { stopNoticesOf } from '@/utils/guidance/stopNotices'
 
 export const useGuidance = ({ destination, itinerary }: GuidedJourney) => {
-  const { t } = useTranslation('guidance')
   const units = usePreferences((preferences) => preferences.units)
-  const following = useProgress(itinerary.legs)
-  const { fix, leg, progress } = following
-  const inPlay = ridesInPlay(progress)
-  const riding = useLiveRide(inPlay.riding)
-  const catching = useLiveRide(inPlay.catching)
-  const ride = riding ?? catching
-  const now = useNow()
+  const { data: times, outdated } = useLiveTimes([itinerary]).query
+  const following = useProgress(itinerary, times)
+  const { progress } = following
+  const outlook = outlookOf(itinerary, progress, times)
+  const ride = outlook.legs.find(isRide)
+  // Only for where its stops are, and which are skipped.
+  const { data: trip } = useLiveQuery({
+    ...tripQuery(ride?.tripId, ride?.serviceDate),
+    refetchInterval: MINUTE_MS,
+  })
+  const cue = journeyCue(progress, outlook, { destination: destination.name, trip, units })
+  const warning = warningOf(progress, outlook)
 
-  const present = () => {
-    if (leg?.kind === 'walk')
-      return {
-        cue: walkCue(leg, progress.alongMeters, fix ?? leg.from, units),
-        stage: 'walking',
-      } as const
-    if (ride) return { cue: rideCue(ride, progress), stage: riding ? 'riding' : 'waiting' } as const
-    const cue: Cue = {
-      detail: destination.name,
-      instruction: t('arrived'),
-      remaining: '',
-      sign: 'arrive',
-      speech: [{ id: 'arrived', text: t('arrived') }],
-    }
-    return { cue, stage: 'arrived' } as const
-  }
-  const { cue, stage } = present()
-  const problem = troubleAhead(progress, { catching, riding }, now)
-  const trouble = problem && t(`trouble.${problem.kind}`, { ride: rideName(problem.leg) })
-
+  useStopNotices(stopNoticesOf(outlook))
   useVoice([
     ...cue.speech.map(({ id, text }) => ({
       id: `${progress.legIndex} ${progress.reroutes} ${id}`,
       text,
     })),
-    ...(trouble ? [{ id: trouble, text: trouble }] : []),
+    ...(warning ? [warning] : []),
   ])
 
-  return { ...following, cue, outdated: ride?.outdated ?? false, stage, trouble }
+  return {
+    ...following,
+    catching: outlook.catching,
+    cue,
+    hasRideAhead: ride !== undefined,
+    live: { data: ride && times, outdated: outdated || !times },
+    stage: stageOf(progress),
+    trouble: outlook.trouble && warning?.text,
+  }
 }
+
+export type Guidance = ReturnType<typeof useGuidance>

@@ -5,9 +5,11 @@ import type { Call } from '@/utils/calls/call'
 
 /** What guidance shows now, and what it has to say. */
 export interface Cue {
-  sign: Turn | Mode
+  sign: Turn | Mode | 'far'
   instruction: string
   detail: string
+  /** The instruction after this one. */
+  next?: string
   /** The distance or the stops left on this leg. */
   remaining: string
   call?: Call

@@ -7,6 +7,11 @@ import {
 } from '@halfpast/contract/geo'
 import { memoize } from '@halfpast/contract/memoize'
 
+export const OFF_PATH_METERS = 40
+export const RIDE_END_METERS = 30
+/** A rider can be this far from a stop's point and still be at the stop. */
+export const PLATFORM_METERS = 120
+
 const REMEMBERED_PATHS = 32
 
 /** What a metre along the path costs beside a metre off it, where a path comes back on itself. */

@@ -1,19 +1,17 @@
-import { metersBetween } from '@halfpast/contract/geo'
-import { isRide, type Leg, type RideLeg, type WalkLeg } from '@halfpast/contract/plan'
-import { MINUTE_MS } from '@halfpast/contract/time'
-import type { Walk } from '@halfpast/contract/walk'
+import { encodePolyline, metersBetween, type LatLon } from '@halfpast/contract/geo'
+import { isRide, type Leg, type LegEnd, type RideLeg, type WalkLeg } from '@halfpast/contract/plan'
+import { MAX_WALK_METERS, type Walk } from '@halfpast/contract/walk'
 
 import type { Fix } from '@/platform/fixes'
-import { locate, pathOf } from '@/utils/guidance/path'
+import { UNKNOWN_PACE, type Pace } from '@/utils/guidance/pace'
+import { pathOf } from '@/utils/guidance/path'
+import { isoOf } from '@/utils/timeText'
 
-const OFF_PATH_METERS = 40
 const STRAY_FIXES_TO_REROUTE = 3
-const WALK_END_METERS = 15
-const RIDE_END_METERS = 30
-/** A rider can be this far from a stop's point and still be at the stop. */
-const PLATFORM_METERS = 120
-/** No service runs earlier than this, so before then the rider is only walking beside its route. */
-const EARLIEST_MS = 3 * MINUTE_MS
+/** The longest walk that is planned, with room for a wrong turn. */
+const FAR_METERS = MAX_WALK_METERS + 500
+
+type Stage = 'walking' | 'waiting' | 'riding' | 'arrived' | 'far'
 
 export interface Progress {
   legs: Leg[]
@@ -21,9 +19,12 @@ export interface Progress {
   legIndex: number
   alongMeters: number
   aboard: boolean
-  /** Good fixes in a row that were off the walk. */
+  /** Good fixes in a row that were off the walk, or away from the stop. */
   strayFixes: number
   reroutes: number
+  /** The last usable fix on this leg. */
+  seen: Fix | null
+  pace: Pace
 }
 
 export const beginJourney = (legs: Leg[]): Progress => ({
@@ -31,17 +32,57 @@ export const beginJourney = (legs: Leg[]): Progress => ({
   alongMeters: 0,
   legIndex: 0,
   legs,
+  pace: UNKNOWN_PACE,
   reroutes: 0,
+  seen: null,
   strayFixes: 0,
 })
 
-export const toNextLeg = ({ legIndex, legs }: Progress): Progress => {
-  const next = legs[legIndex + 1]
-  const aboard = next !== undefined && isRide(next) && next.stayAboard
-  return { ...beginJourney(legs), aboard, legIndex: Math.min(legIndex + 1, legs.length) }
+export const staysAboard = (leg: Leg | undefined): leg is RideLeg & { stayAboard: true } =>
+  leg !== undefined && isRide(leg) && leg.stayAboard
+
+export const toLeg = ({ legs, reroutes }: Progress, legIndex: number): Progress => ({
+  ...beginJourney(legs),
+  aboard: staysAboard(legs[legIndex]),
+  legIndex,
+  reroutes,
+})
+
+/** Where the rider is needed next and how far off that is, when it is beyond a walk. */
+export const tooFarFrom = ({ aboard, legIndex, legs, seen }: Progress) => {
+  const leg = legs[legIndex]
+  if (!leg || !seen || aboard) return null
+  const place = isRide(leg) ? leg.from : leg.to
+  const meters = metersBetween(seen, place)
+  return meters > FAR_METERS ? { meters, place } : null
 }
 
-export const needsReroute = ({ strayFixes }: Progress) => strayFixes >= STRAY_FIXES_TO_REROUTE
+export const stageOf = (progress: Progress): Stage => {
+  const leg = progress.legs[progress.legIndex]
+  if (!leg) return 'arrived'
+  if (tooFarFrom(progress)) return 'far'
+  if (!isRide(leg)) return 'walking'
+  return progress.aboard ? 'riding' : 'waiting'
+}
+
+/** Moves on by hand, where the phone has no position. */
+export const stepOn = (progress: Progress): Progress =>
+  stageOf(progress) === 'waiting'
+    ? { ...toLeg(progress, progress.legIndex), aboard: true }
+    : toLeg(progress, Math.min(progress.legIndex + 1, progress.legs.length))
+
+export const walkMetersLeft = (leg: WalkLeg, alongMeters: number, position: LatLon) => {
+  const pathMeters = Math.max(1, pathOf(leg.polyline).meters)
+  const direct = metersBetween(position, leg.to)
+  const onPath = leg.approximate ? direct : pathMeters - alongMeters
+  return Math.max(direct, (leg.meters * onPath) / pathMeters)
+}
+
+export const needsReroute = (progress: Progress) => {
+  const leg = progress.legs[progress.legIndex]
+  const lacksDirections = leg?.kind === 'walk' && leg.steps.length === 0
+  return (lacksDirections || progress.strayFixes >= STRAY_FIXES_TO_REROUTE) && !tooFarFrom(progress)
+}
 
 export const withNewWalk = (progress: Progress, walk: Walk): Progress => ({
   ...progress,
@@ -53,55 +94,25 @@ export const withNewWalk = (progress: Progress, walk: Walk): Progress => ({
   strayFixes: 0,
 })
 
-/** The end of a leg can pass unseen, as it does under the roof of Adelaide Railway Station. */
-const isWellInto = (next: Leg | undefined, fix: Fix) => {
-  if (!next || fix.atMs < Date.parse(next.startAt) - EARLIEST_MS) return false
-  const { alongMeters, offMeters } = locate(next.polyline, fix)
-  return (
-    offMeters <= OFF_PATH_METERS && alongMeters > (isRide(next) ? PLATFORM_METERS : RIDE_END_METERS)
-  )
-}
-
-const hasReachedEnd = (leg: Leg, alongMeters: number, fix: Fix, withinMeters: number) =>
-  metersBetween(fix, leg.to) <= withinMeters ||
-  (pathOf(leg.polyline).meters - alongMeters <= withinMeters &&
-    metersBetween(fix, leg.to) <= (isRide(leg) ? PLATFORM_METERS : OFF_PATH_METERS))
-
-const stray = (progress: Progress, leg: WalkLeg, fix: Fix): Progress => {
-  const leavingPlatform =
-    progress.legIndex > 0 &&
-    progress.alongMeters < RIDE_END_METERS &&
-    metersBetween(fix, leg.from) <= PLATFORM_METERS
-  return leg.approximate || leavingPlatform
-    ? progress
-    : { ...progress, strayFixes: progress.strayFixes + 1 }
-}
-
-const ride = (progress: Progress, leg: RideLeg, alongMeters: number, fix: Fix): Progress => {
-  const due = fix.atMs >= Date.parse(leg.startAt) - EARLIEST_MS
-  return {
-    ...progress,
-    aboard: progress.aboard || (due && alongMeters > PLATFORM_METERS),
-    alongMeters,
+/** Starts a walk from a fix, in place of any that was planned. It is a straight line until its directions come. */
+export const withWalkTo = (progress: Progress, fix: Fix, to: LegEnd): Progress => {
+  const walk: WalkLeg = {
+    approximate: true,
+    endAt: isoOf(fix.atMs),
+    from: { code: null, lat: fix.lat, lon: fix.lon, name: '' },
+    fromStopId: null,
+    hasStairs: false,
+    kind: 'walk',
+    meters: Math.round(metersBetween(fix, to)),
+    polyline: encodePolyline([fix, to]),
+    routeId: null,
+    startAt: isoOf(fix.atMs),
+    steps: [],
+    to,
+    toStopId: null,
+    tripId: null,
   }
-}
-
-/** A vaguer fix, as indoors or with precise location off, moves nothing on. */
-export const isSharpEnough = (fix: Fix, { aboard }: Progress) =>
-  fix.accuracyMeters <= (aboard ? PLATFORM_METERS : OFF_PATH_METERS)
-
-export const advance = (progress: Progress, fix: Fix): Progress => {
-  const leg = progress.legs[progress.legIndex]
-  if (!leg || !isSharpEnough(fix, progress)) return progress
-
-  const { alongMeters, offMeters } = locate(leg.polyline, fix, progress.alongMeters)
-  if (hasReachedEnd(leg, alongMeters, fix, isRide(leg) ? RIDE_END_METERS : WALK_END_METERS))
-    return toNextLeg(progress)
-
-  const off = offMeters > OFF_PATH_METERS
-  if (off && isWellInto(progress.legs[progress.legIndex + 1], fix))
-    return advance(toNextLeg(progress), fix)
-  if (isRide(leg))
-    return offMeters > PLATFORM_METERS ? progress : ride(progress, leg, alongMeters, fix)
-  return off ? stray(progress, leg, fix) : { ...progress, alongMeters, strayFixes: 0 }
+  const { legIndex, legs } = progress
+  const planned = legs[legIndex]?.kind === 'walk' ? 1 : 0
+  return { ...toLeg(progress, legIndex), legs: legs.toSpliced(legIndex, planned, walk) }
 }

@@ -1,13 +1,16 @@
-import { bearingBetween, metersBetween, type LatLon } from '@halfpast/contract/geo'
+import { bearingBetween, type LatLon } from '@halfpast/contract/geo'
 import type { WalkLeg } from '@halfpast/contract/plan'
 import type { WalkStep } from '@halfpast/contract/walk'
 import { t } from 'i18next'
 
 import { distanceText, type Units } from '@/utils/distanceText'
 import type { Cue } from '@/utils/guidance/cue'
-import { metersAlong, pathOf } from '@/utils/guidance/path'
+import { metersAlong } from '@/utils/guidance/path'
+import { walkMetersLeft } from '@/utils/guidance/progress'
 
 const SAY_AHEAD_METERS = 40
+/** The way to set off stays on screen for this far. */
+const SETTING_OFF_METERS = 30
 const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const
 
 const directionText = (bearing: number) =>
@@ -24,7 +27,7 @@ const stepText = ({ bearing, street, turn }: WalkStep, place: string) => {
 }
 
 /** With no streets to follow, all there is to give is a direction and a distance. */
-const beelineCue = ({ to }: WalkLeg, position: LatLon, units: Units): Cue => {
+const beelineCue = ({ to }: WalkLeg, position: LatLon, distance: string): Cue => {
   const instruction = t('guidance:headTo', {
     direction: directionText(bearingBetween(position, to)),
     place: to.name,
@@ -32,9 +35,7 @@ const beelineCue = ({ to }: WalkLeg, position: LatLon, units: Units): Cue => {
   return {
     detail: t('guidance:noStreets'),
     instruction,
-    remaining: t('guidance:aboutLeft', {
-      distance: distanceText(metersBetween(position, to), units),
-    }),
+    remaining: t('guidance:aboutLeft', { distance }),
     sign: 'depart',
     speech: [{ id: 'depart', text: instruction }],
   }
@@ -49,24 +50,30 @@ export const walkCue = (leg: WalkLeg, alongMeters: number, position: LatLon, uni
     (mark, at) => at > 0 && (mark > alongMeters || at === marks.length - 1),
   )
   const [first, next] = [leg.steps[0], leg.steps[index]]
-  if (leg.approximate || !first || !next) return beelineCue(leg, position, units)
+  const distance = distanceText(walkMetersLeft(leg, alongMeters, position), units)
+  if (leg.approximate || !first || !next) return beelineCue(leg, position, distance)
 
+  const remaining = t('guidance:left', { distance })
   const toTurn = Math.max(0, (marks[index] ?? 0) - alongMeters)
-  const instruction = stepText(next, leg.to.name)
+  const turn = stepText(next, leg.to.name)
   const ahead = t('guidance:spokenAhead', {
     distance: distanceText(toTurn, units, 'spoken'),
-    instruction,
+    instruction: turn,
   })
-  const shareLeft = 1 - alongMeters / Math.max(1, pathOf(leg.polyline).meters)
+  const speech = toTurn <= SAY_AHEAD_METERS ? [{ id: `step ${index}`, text: ahead }] : []
+  const stretch = { distance: distanceText(toTurn, units) }
 
+  if (index > 1 || alongMeters >= SETTING_OFF_METERS) {
+    const detail = t('guidance:inDistance', stretch)
+    return { detail, instruction: turn, remaining, sign: next.turn, speech }
+  }
+  const instruction = stepText(first, leg.to.name)
   return {
-    detail: t('guidance:inDistance', { distance: distanceText(toTurn, units) }),
+    detail: t('guidance:forDistance', stretch),
     instruction,
-    remaining: t('guidance:left', { distance: distanceText(leg.meters * shareLeft, units) }),
-    sign: next.turn,
-    speech: [
-      { id: 'depart', text: stepText(first, leg.to.name) },
-      ...(toTurn <= SAY_AHEAD_METERS ? [{ id: `step ${index}`, text: ahead }] : []),
-    ],
+    next: t('guidance:after', { instruction: turn.charAt(0).toLowerCase() + turn.slice(1) }),
+    remaining,
+    sign: first.turn,
+    speech: [{ id: 'depart', text: instruction }, ...speech],
   }
 }
