@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import { runInNewContext } from 'node:vm'
 
 import { beforeAll, expect, test } from 'vitest'
 
@@ -37,3 +38,17 @@ test.each(['ios', 'android'])('the %s release holds the app and no stand-in', as
   expect((await read(bundle)).includes(`sentry-dbid-${debugId}`)).toBe(true)
   expect((await read(bundle)).includes('https://halfpast.example.org')).toBe(true)
 })
+
+// quick-lru extends Map and has private fields, either of which a transform can break.
+test.each(['ios', 'android'])(
+  'as compiled for %s, memoize remembers and forgets',
+  async (platform) => {
+    const code = await read(JSON.parse(await read('metadata.json')).fileMetadata[platform].bundle)
+    const [, moduleId] = /maxSize: limit[^]*?^\},(\d+),/m.exec(code)
+    const { memoize } = runInNewContext(`${code.replaceAll(/^__r\(.*/gm, '')}\n__r(${moduleId})`)
+    const computed = []
+
+    ;[1, 2, 1, 2, 3, 4, 5, 6, 6, 1].forEach(memoize((key) => computed.push(key), 2))
+    expect(computed).toEqual([1, 2, 3, 4, 5, 6, 1])
+  },
+)
