@@ -14,8 +14,15 @@ const settingsSchema = z.object({
   }),
   // A secret token ("sk.") would be readable in every copy of the app.
   EXPO_PUBLIC_MAPBOX_TOKEN: z.string(NEEDS_TOKEN).startsWith('pk.', NEEDS_TOKEN),
-  EXPO_PUBLIC_SENTRY_DSN: z.string().optional(),
 })
+
+/** Sentry's build step uploads source maps, and fails without any one of these. */
+const SENTRY_UPLOAD = [
+  'EXPO_PUBLIC_SENTRY_DSN',
+  'SENTRY_ORG',
+  'SENTRY_PROJECT',
+  'SENTRY_AUTH_TOKEN',
+]
 
 const readSettings = () => {
   const { data, error } = settingsSchema.safeParse(process.env)
@@ -34,9 +41,9 @@ const withRoomToSave: ConfigPlugin = (config) =>
     return gradle
   })
 
-/** `assets` leads from the Expo project's root to app/src/assets. */
-export const halfpastConfig = (assets: string): ExpoConfig => {
-  const settings = readSettings()
+/** What every build shares. `assets` leads from the Expo project's root to app/src/assets. */
+export const halfpastConfig = (assets: string, appId: string): ExpoConfig => {
+  readSettings()
 
   return withRoomToSave({
     name: 'Halfpast',
@@ -48,12 +55,11 @@ export const halfpastConfig = (assets: string): ExpoConfig => {
     primaryColor: JACARANDA,
     icon: `${assets}/icon.png`,
     ios: {
-      bundleIdentifier: APP_ID,
-      associatedDomains: [`webcredentials:${new URL(settings.EXPO_PUBLIC_API_URL).hostname}`],
+      bundleIdentifier: appId,
       config: { usesNonExemptEncryption: false },
     },
     android: {
-      package: APP_ID,
+      package: appId,
       adaptiveIcon: {
         backgroundColor: JACARANDA,
         foregroundImage: `${assets}/adaptiveIcon.png`,
@@ -74,7 +80,13 @@ export const halfpastConfig = (assets: string): ExpoConfig => {
       'expo-background-task',
       '@rnmapbox/maps',
       '@react-native-community/datetimepicker',
-      ['expo-secure-store', { faceIDPermission: false }],
+      // Built with Xcode 27, an app with no scene life cycle is stopped at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      // The passkey library asks about Face ID before each prompt.
+      [
+        'expo-secure-store',
+        { faceIDPermission: 'Halfpast uses Face ID only to sign you in with a passkey.' },
+      ],
       ['expo-notifications', { color: JACARANDA, icon: `${assets}/notificationIcon.png` }],
       [
         'expo-splash-screen',
@@ -87,24 +99,38 @@ export const halfpastConfig = (assets: string): ExpoConfig => {
             'Halfpast uses your location to show nearby stops, plan from where you are and guide your walks. It is sent to our server to answer you, and never stored there.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // The library links Core Motion, so the App Store refuses an upload without this text.
+          motionUsagePermission:
+            'Halfpast never asks for or reads your motion and fitness activity. The library that it uses for your location is able to.',
         },
       ],
-      // Its build step uploads source maps, and fails where there is no Sentry project.
-      ...(settings.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
     ],
     experiments: { reactCompiler: true, typedRoutes: true },
   })
 }
 
-export default () => {
-  if (new URL(readSettings().EXPO_PUBLIC_API_URL).protocol !== 'https:') {
+export default (): ExpoConfig => {
+  const { hostname, protocol } = new URL(readSettings().EXPO_PUBLIC_API_URL)
+  if (protocol !== 'https:') {
     throw new Error(
       'EXPO_PUBLIC_API_URL must start with https://, since phones block plain HTTP in a release.',
     )
   }
-  const config = halfpastConfig('./src/assets')
-  // Lets reminders through a Focus. A free Apple team cannot sign it, so only a release asks.
-  const entitlements = { 'com.apple.developer.usernotifications.time-sensitive': true }
-  return { ...config, ios: { ...config.ios, entitlements } }
+  const { ios, plugins = [], ...config } = halfpastConfig('./src/assets', APP_ID)
+
+  return {
+    ...config,
+    // A free Apple team can sign neither, so only a release asks for them.
+    ios: {
+      ...ios,
+      associatedDomains: [`webcredentials:${hostname}`],
+      // Lets reminders through a Focus.
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    },
+    plugins: [
+      ...plugins,
+      './plugins/withReleaseSigning',
+      ...(SENTRY_UPLOAD.every((name) => process.env[name]) ? ['@sentry/react-native/expo'] : []),
+    ],
+  }
 }

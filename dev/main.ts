@@ -10,6 +10,7 @@ import { smtpMailer } from '@halfpast/server/mail/mailer'
 import { ensureDevDatabase } from './database'
 import { EXPO_CLI, EXPO_OFFLINE_ENV, PREVIEW_DIR } from './expoOffline'
 import { startInbox } from './inbox'
+import { lanUrls } from './lanUrls'
 import { startLocalServer } from './localServer'
 import { TIMETABLE_FILE } from './sample/folder'
 import { simulateFeeds } from './simulator/feeds'
@@ -83,10 +84,11 @@ const run = async () => {
   console.log(`
   App      ${previewUrl}
   Server   ${server.url}
+  Phones   ${lanUrls(HOST, PORT).join(' or ') || 'need HOST=0.0.0.0, and a network'}
   Feed     ${server.feedUrl} (${live ? 'live' : 'simulated'})
   Inbox    ${inbox.pageUrl}
 
-  Ctrl-C ends all four.
+  Ctrl-C ends them all.
 `)
   await once(preview, 'exit')
   await Promise.all([server.close(), inbox.close()])

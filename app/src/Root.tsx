@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { ExpoRoot } from 'expo-router'
+import { preventAutoHideAsync } from 'expo-splash-screen'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 
@@ -9,6 +10,9 @@ import { routes } from '@/routes'
 
 import '@/global.css'
 import '@/translations/i18n'
+
+// It would end at the first view, which is blank until the fonts have loaded.
+void preventAutoHideAsync()
 
 export const Root = ({ platform }: { platform: Platform }) => (
   <PlatformContext value={platform}>

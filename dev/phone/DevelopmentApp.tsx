@@ -5,9 +5,12 @@ import { Root } from '@/Root'
 import { createLocalPushGateway } from './localPushGateway'
 import { PlaceholderAd } from './PlaceholderAd'
 
-const platform = startPhone({
+const phone = startPhone({
   AdSlot: PlaceholderAd,
   pushGateway: createLocalPushGateway(phoneNotifier),
 })
+
+// A phone uses passkeys only with an https domain that vouches for the app.
+const platform = { ...phone, passkeys: { ...phone.passkeys, isSupported: () => false } }
 
 export const DevelopmentApp = () => <Root platform={platform} />

@@ -17,6 +17,7 @@ export const connectPhoneTo = async (script) => {
   const [started] = await once(child, 'message', { signal: AbortSignal.timeout(60_000) })
   const { nowMs, token, url } = started
   jest.doMock('expo-secure-store', () => ({
+    canUseBiometricAuthentication: () => true,
     getItemAsync: async (key) => (key === 'halfpast.session' ? token : null),
   }))
   const [realNow, shift] = [Date.now, nowMs - Date.now()]

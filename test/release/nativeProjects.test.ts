@@ -5,7 +5,11 @@ import { beforeAll, expect, test } from 'vitest'
 
 import { APP, expo, ROOT, temporaryFolder } from './expo'
 
+const DSN = { EXPO_PUBLIC_SENTRY_DSN: 'https://key@sentry.example.org/1' }
+const SENTRY = { ...DSN, SENTRY_AUTH_TOKEN: 'token', SENTRY_ORG: 'org', SENTRY_PROJECT: 'project' }
+
 const folder = join(await temporaryFolder(), 'app')
+const devProject = join(folder, '../dev/phone')
 const read = (path) => readFile(join(folder, path), 'utf8')
 const captures = (text: string, pattern: RegExp) =>
   [...text.matchAll(pattern)].map((match) => match[1]).toSorted((a, b) => a.localeCompare(b))
@@ -13,21 +17,36 @@ const plistArray = (text, key) =>
   captures(text.split(`<key>${key}</key>`)[1].split('</array>')[0], /<string>(.*?)</g)
 
 beforeAll(async () => {
-  for (const path of ['app.config.ts', 'package.json', 'src/assets']) {
+  for (const path of ['app.config.ts', 'package.json', 'plugins', 'src/assets']) {
     await cp(join(APP, path), join(folder, path), { recursive: true })
   }
+  for (const path of ['app.config.ts', 'package.json']) {
+    await cp(join(ROOT, 'dev/phone', path), join(devProject, path))
+  }
   await symlink(join(ROOT, 'node_modules'), join(folder, '../node_modules'))
-  await expo(folder, ['prebuild', '--no-install'])
+  await expo(folder, ['prebuild', '--no-install'], DSN)
 })
 
-test('iOS asks only for location while in use, and may check reminders in the background', async () => {
+test('iOS starts the app in a scene', async () => {
+  expect(await read('ios/Halfpast/Info.plist')).toMatch(
+    /<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+  )
+  const appDelegate = await read('ios/Halfpast/AppDelegate.swift')
+  expect(appDelegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider')
+  expect(appDelegate).not.toContain('startReactNative')
+})
+
+test('iOS explains what its libraries can read, asks for no location in the background, and may check reminders there', async () => {
   const plist = await read('ios/Halfpast/Info.plist')
 
   expect(captures(plist, /<key>(\w+)UsageDescription</g)).toEqual([
+    'NSFaceID',
     'NSLocalNetwork',
     'NSLocationWhenInUse',
+    'NSMotion',
   ])
-  // Expo adds the first wherever its development client is installed, and takes it out of a release.
+  expect(plist).toContain('Halfpast never asks for or reads your motion')
+  // Expo adds the second wherever its development client is installed, and takes it out of a release.
   expect(await read('ios/Halfpast.xcodeproj/project.pbxproj')).toContain(
     'Strip Local Network Keys for Release',
   )
@@ -69,6 +88,45 @@ test('Android asks for no more than it needs, and keeps saved routes out of back
   expect(manifest).toContain('@drawable/notification_icon')
   expect(await read('android/app/build.gradle')).toContain("applicationId 'au.halfpast.app'")
   expect(await read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=64')
+})
+
+test("an Android release takes the owner's key, after the template has set its own", async () => {
+  const [, afterTemplate] = (await read('android/app/build.gradle')).split('minifyEnabled')
+  const [script] = captures(afterTemplate, /^apply from: '(.*releaseSigning.gradle)'$/gm)
+
+  expect(await read(join('android/app', script))).toContain(
+    'android.buildTypes.release.signingConfig = ownersKey',
+  )
+})
+
+test('a Sentry DSN alone adds no upload to the build, and all of its settings do', async () => {
+  expect(await read('android/app/build.gradle')).not.toMatch(/sentry/i)
+  expect(await read('ios/Halfpast.xcodeproj/project.pbxproj')).not.toMatch(/sentry/i)
+
+  const { stdout } = await expo(folder, ['config', '--json'], SENTRY)
+  expect(JSON.parse(stdout).plugins).toContain('@sentry/react-native/expo')
+})
+
+test('the development build needs no entitlement, key or Sentry, and may use plain HTTP', async () => {
+  await expo(devProject, ['prebuild', '--no-install'], {
+    ...SENTRY,
+    DEV_APP_ID: 'org.example.halfpast',
+    EXPO_PUBLIC_API_URL: 'http://127.0.0.1:3000',
+  })
+  const readDev = (path) => readFile(join(devProject, path), 'utf8')
+  const [xcode, plist] = [
+    await readDev('ios/Halfpast.xcodeproj/project.pbxproj'),
+    await readDev('ios/Halfpast/Info.plist'),
+  ]
+
+  expect(await readDev('ios/Halfpast/Halfpast.entitlements')).not.toContain('<key>')
+  expect(xcode).toMatch(/PRODUCT_BUNDLE_IDENTIFIER = "?org.example.halfpast/)
+  expect(xcode + (await readDev('android/app/build.gradle'))).not.toMatch(/sentry|releaseSigning/i)
+  expect(plist).toContain('EXExpoAppSceneDelegate')
+  expect(plist).toMatch(/<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/)
+  expect(await readDev('android/app/src/debug/AndroidManifest.xml')).toContain(
+    'android:usesCleartextTraffic="true"',
+  )
 })
 
 test.each([

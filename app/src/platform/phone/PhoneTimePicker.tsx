@@ -4,6 +4,9 @@ import { Platform } from 'react-native'
 import { Chip } from '@/components/kit/Chip'
 import type { TimePickerProps } from '@/platform/platform'
 
+/** iOS has no switch for a 24-hour picker, and Australia's locale shows am and pm. */
+const LOCALE_OF_24_HOURS = 'en_GB'
+
 export const PhoneTimePicker = ({ label, onChange, value }: TimePickerProps) => {
   // The picker only carries a clock reading. In UTC no zone or clock change can move it.
   const picker = {
@@ -24,6 +27,7 @@ export const PhoneTimePicker = ({ label, onChange, value }: TimePickerProps) => 
     <DateTimePicker
       accessibilityLabel={label}
       display="compact"
+      locale={LOCALE_OF_24_HOURS}
       {...picker}
     />
   )

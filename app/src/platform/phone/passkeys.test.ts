@@ -2,6 +2,8 @@ import { expect, test, vi } from 'vitest'
 
 import { phonePasskeys } from './passkeys'
 
+vi.mock('expo-secure-store', () => ({}))
+vi.mock('react-native', () => ({}))
 vi.mock('react-native-passkeys', () => ({
   create: (message) => Promise.reject(new Error(message)),
   isSupported: () => true,

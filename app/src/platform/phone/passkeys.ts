@@ -1,3 +1,5 @@
+import { canUseBiometricAuthentication } from 'expo-secure-store'
+import { Platform } from 'react-native'
 import { create, get, isSupported } from 'react-native-passkeys'
 
 import type { Passkeys } from '@/platform/passkeys'
@@ -12,7 +14,8 @@ const nullIfClosed = (error: Error & { code?: string }) => {
 const EXCLUDED = /InvalidStateError|AuthorizationError\D+1006/
 
 export const phonePasskeys: Passkeys = {
-  isSupported,
+  // On iOS the library refuses every prompt without Face ID or Touch ID, passcode or not.
+  isSupported: () => isSupported() && (Platform.OS !== 'ios' || canUseBiometricAuthentication()),
   create: (options) =>
     create(options).catch((error: Error) =>
       EXCLUDED.test(error.message) ? ('exists' as const) : nullIfClosed(error),
