@@ -30,7 +30,7 @@ const fixesOf = ({ legs }) =>
 
 const faultsOf = (itinerary) => {
   const fixes = fixesOf(itinerary)
-  const faults = new Set()
+  const faults = new Set<string>()
   let progress = beginJourney(itinerary.legs)
   const states = fixes.map((fix) => (progress = advance(progress, fix)))
   if (stageOf(progress) !== 'arrived') faults.add('never arrives')
@@ -66,7 +66,7 @@ test.skipIf(!data)(
     expect(
       itineraries.flatMap((each) =>
         faultsOf(each).map(
-          (fault) => `${each.legs.map((leg) => leg.route?.name ?? leg.meters)}: ${fault}`,
+          (fault) => `${each.legs.map((leg) => leg.route?.name ?? leg.meters).join()}: ${fault}`,
         ),
       ),
     ).toEqual([])
