@@ -17,12 +17,12 @@ const lineStateSchema = z.enum([
 ])
 export type LineState = z.infer<typeof lineStateSchema>
 
+/** An installed app refuses a whole reply with a kind that it does not know, so add fields, not kinds. */
 const lineReasonSchema = z.discriminatedUnion('kind', [
   replacementSchema.extend({ kind: z.literal('replaced') }),
   z.object({ kind: z.literal('cut_short'), section: sectionSchema }),
-  z.object({ kind: z.literal('all_cancelled') }),
-  /** An alert says that the line has no service, and no train on it is reporting. */
-  z.object({ kind: z.literal('no_service') }),
+  /** `byAlert` when an alert says that the line has no service, and no train on it is reporting. */
+  z.object({ kind: z.literal('all_cancelled'), byAlert: z.boolean().optional() }),
   z.object({ kind: z.literal('cancelled'), count: z.int() }),
   z.object({
     kind: z.literal('late'),

@@ -136,7 +136,11 @@ test('an alert for every train is a warning on each line, and closes one on whic
   const withAlert = await withFeed(feeds, 'alerts', noTrainsToday(nowSec), nowSec)
   expect(allLines({ ...(await advance(null, railway, withAlert, nowSec)), nowSec })).toMatchObject([
     { state: 'on_time', warnings: ['No services today'] },
-    { state: 'closed', reason: { kind: 'no_service' }, warnings: ['No services today'] },
+    {
+      state: 'closed',
+      reason: { kind: 'all_cancelled', byAlert: true },
+      warnings: ['No services today'],
+    },
   ])
 })
 

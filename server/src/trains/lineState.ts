@@ -129,7 +129,7 @@ export const judgeLine = (
   const trains = due.filter(({ cancelled }) => !cancelled)
   return (
     replaced(moment, line, trains, closure) ??
-    (isOff ? { state: 'closed', reason: { kind: 'no_service' } } : null) ??
+    (isOff ? { state: 'closed', reason: { kind: 'all_cancelled', byAlert: true } } : null) ??
     cutShort(moment, line, trains) ??
     delayed(due, drawn) ??
     undisturbed(drawn) ??

@@ -91,9 +91,7 @@ export const reasonText = (line: LineStatus, nowMs: number): string => {
     case 'cut_short':
       return t('trains:reason.cutShort', { mode, ...reason.section })
     case 'all_cancelled':
-      return t('trains:reason.allCancelled', { mode })
-    case 'no_service':
-      return t('trains:reason.noService', { mode })
+      return t(`trains:reason.${reason.byAlert ? 'noService' : 'allCancelled'}`, { mode })
     case 'cancelled':
       return cancellationsText(line, reason.count)
     case 'late':
@@ -118,10 +116,11 @@ export const reasonText = (line: LineStatus, nowMs: number): string => {
 export const troubleTexts = (line: LineStatus, nowMs: number) => {
   const { cancellations, mode, reason, standing, warnings } = line
   const stateSaysAll =
-    ['none_late', 'untracked', 'no_service'].includes(reason.kind) ||
+    ['none_late', 'untracked'].includes(reason.kind) ||
+    (reason.kind === 'all_cancelled' && reason.byAlert) ||
     resumesAt(line, nowMs) !== null
   const hidesCancellations =
-    cancellations.length > 0 && !['cancelled', 'all_cancelled', 'no_service'].includes(reason.kind)
+    cancellations.length > 0 && !['cancelled', 'all_cancelled'].includes(reason.kind)
   return [
     ...warnings,
     standing && standingText(standing, mode),
