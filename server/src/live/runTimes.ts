@@ -78,7 +78,7 @@ export const departureDelay = (times: RunTimes, call: number) =>
   isLive(times, call) ? times.departures[call]! - times.scheduledDepartures[call]! : null
 
 /** The delay that riders are shown: the departure's, or at the last stop the arrival's. */
-export const callDelay = (times: RunTimes, call: number) =>
+const callDelay = (times: RunTimes, call: number) =>
   call === times.arrivals.length - 1 ? arrivalDelay(times, call) : departureDelay(times, call)
 
 /** A position under 2 minutes old decides, and otherwise the expected time. */
