@@ -21,7 +21,9 @@ export const narrowed = (board: DeparturesReply | undefined, { atMs, route }: Bo
   if (!board || atMs !== undefined) return undefined
   if (!route) return board
   const departures = board.departures.filter((each) => each.route.name === route.name)
-  return departures.length > 0 ? { ...board, departures, substitute: null } : undefined
+  const isClosed = board.substitute?.closures.some(({ lines }) => lines.includes(route.name))
+  const substitute = isClosed ? board.substitute : null
+  return departures.length > 0 || isClosed ? { ...board, departures, substitute } : undefined
 }
 
 /** For a short list: a station's own departures, or while it is closed the buses that stand in. */
