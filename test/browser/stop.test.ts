@@ -1,6 +1,10 @@
 import { MINUTE_MS } from '@halfpast/contract/time'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test } from 'vitest'
 
+import { openApp } from '../support/browser'
+import { gtfsZipOf } from '../support/network'
+import { feedsOf, secOf } from '../support/realtime'
+import { startStack } from '../support/stack'
 import { openRailway } from '../trains/openRailway'
 
 test('a board is narrowed to a line, lengthened and moved to another day', async () => {
@@ -37,4 +41,26 @@ test('offline, a filter narrows the departures that the phone has', async () => 
   await app.gone('Elizabeth')
   await app.hear('Belair to Belair, leaves 08:30')
   await app.see('as of 08:04')
+})
+
+test('a late train with a long stopping pattern takes no more room than the others', async () => {
+  const stack = await startStack({
+    zip: await gtfsZipOf(`
+      stop G "Mawson Lakes Railway Station"
+      route GAWC train headsign="Gawler Central"
+              A      B      C      D      E      F      G      H      I      J      K      L
+        all   08:10  08:12  08:14  08:16  08:18  08:20  08:22  08:24  08:26  08:28  08:30  08:32
+        fast  08:20  -      -      -      -      -      08:30  08:32  08:34  -      08:38  08:40`),
+    at: secOf('08:04') * 1000,
+    feeds: feedsOf({ at: '08:04', updates: [{ tripId: 'fast', stops: 'A 08:28' }] }),
+  })
+  onTestFinished(stack.close)
+  const app = await openApp(stack, { path: '/stop/A' })
+  await app.see('first stop Mawson Lakes')
+  await app.see('late 8 min')
+  await app.screenshot('stop-late-pattern')
+
+  const rows = app.page.getByRole('button', { name: / leaves / })
+  const [plain, long] = await rows.evaluateAll((all) => all.map((row) => row.clientHeight))
+  expect(long).toBe(plain)
 })

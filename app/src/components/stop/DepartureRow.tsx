@@ -35,6 +35,8 @@ export const DepartureRow = ({ brief, departure }: Props) => {
   const stopping = cancelled ? null : departure.stopping
   const pattern = stopping && stoppingText(stopping, route.mode)
   const limited = limitedText(stopping)
+  // It takes the room of the struck time, which the status repeats.
+  const isBold = stopping !== null && standsOut(stopping)
   const date = adelaideDate(callMs(departure))
   const day = date > today ? dayName(date, today) : null
   const details = [countdown ? time : day, ...notes].filter(Boolean).join(' · ')
@@ -79,13 +81,13 @@ export const DepartureRow = ({ brief, departure }: Props) => {
           call={departure}
           numberOfLines={numberOfLines}
         >
-          {countdown && was ? (
+          {countdown && was && !isBold ? (
             <>
               <StruckTime call={departure} />{' '}
             </>
           ) : null}
           {details && pattern ? `${details} · ` : details}
-          {stopping && standsOut(stopping) ? (
+          {isBold ? (
             <Text
               size="detail"
               tone="faint"
