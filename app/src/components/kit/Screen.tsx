@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs'
-import { use, type ReactNode } from 'react'
+import { use, useEffect, useRef, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -20,6 +20,10 @@ interface Props {
 export const Screen = ({ advert, children, footer, header, scroll = true, scrollKey }: Props) => {
   const { bottom, top } = useSafeAreaInsets()
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined
+  const scroller = useRef<ScrollView>(null)
+  useEffect(() => {
+    if (scrollKey) scroller.current?.scrollTo({ animated: false, y: 0 })
+  }, [scrollKey])
 
   return (
     <View
@@ -33,7 +37,7 @@ export const Screen = ({ advert, children, footer, header, scroll = true, scroll
         {header}
         {scroll ? (
           <ScrollView
-            key={scrollKey}
+            ref={scroller}
             className="flex-1"
             contentContainerClassName="gap-3 px-4 pt-1 pb-6"
             keyboardShouldPersistTaps="handled"

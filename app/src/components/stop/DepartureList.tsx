@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query'
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import { Divider } from '@/components/kit/Divider'
@@ -9,11 +11,14 @@ interface Props {
   brief?: boolean
 }
 
+/** A longer or narrower board is another reply, whose rows are mostly on screen already. */
+const Row = memo(DepartureRow, (before, after) => replaceEqualDeep(before, after) === before)
+
 export const DepartureList = ({ brief, departures }: Props) =>
   departures.map((departure) => (
     <View key={departureKey(departure)}>
       <Divider />
-      <DepartureRow
+      <Row
         brief={brief}
         departure={departure}
       />
