@@ -129,9 +129,9 @@ export const betweenReplySchema = liveStampSchema.extend({
   later: pairRideSchema.nullable(),
   /** Alerts about the whole of the lines, or about the stations at which the rider gets on or off. */
   alerts: z.array(serviceAlertSchema).default([]),
-  /** Those of them that are in force, and may keep the rider from making the trip. */
+  /** Those of them that are in force or withdraw the next train, and may keep the rider from making the trip. */
   warningIds: z.array(z.string()).default([]),
-  /** An alert says that these trains do not run, and none of them is reporting. */
+  /** Trains that an alert withdraws are left out. This is set when that leaves none, now or later. */
   noService: z.boolean().default(false),
   /** Set when buses replace trains on the way. */
   substitute: replacementSchema

@@ -1,9 +1,9 @@
 import { Refusal } from '@halfpast/contract/errors'
 import { metersBetween } from '@halfpast/contract/geo'
 import { memoize } from '@halfpast/contract/memoize'
-import { adelaideDate, HOUR_SEC } from '@halfpast/contract/time'
+import { adelaideDate, DAY_SEC, HOUR_SEC } from '@halfpast/contract/time'
 
-import { alertsAbout, noServiceAlert, warningsAbout, type Moment } from '../live/read'
+import { alertsAbout, warningsAbout, type Moment } from '../live/read'
 import { comingRuns, type Coming } from '../rides/coming'
 import { canRide } from '../rides/ride'
 import { hopsFrom, type Hop } from '../timetable/calls'
@@ -17,6 +17,7 @@ import { describeRide, WINDOW_SEC } from './rides'
 import { searchAhead } from './searchAhead'
 import { describeStation } from './stations'
 import { substituteFor, type Pair } from './substitutes'
+import { withdrawalOf } from './withdrawn'
 
 const MOST_TRAINS = 10
 const REMEMBERED_CHANGES = 5000
@@ -56,11 +57,15 @@ const changeStations = derived((timetable: Timetable) =>
 const nightOf = ({ departSec }: Coming<Hop>) => adelaideDate((departSec - NIGHT_END_SEC) * 1000)
 
 /** The trains to list, the first that can be ridden after them, and the night's last if it is among them. */
-const comingTrains = (moment: Moment, { hops }: Pair) => {
+const comingTrains = (moment: Moment, pair: Pair) => {
   const { nowSec } = moment
-  const runs = comingRuns(moment, hops, nowSec, nowSec + WINDOW_SEC, MOST_TRAINS)
+  const listedBy = (untilSec: number) =>
+    comingRuns(moment, pair.hops, nowSec, untilSec).filter(
+      (run) => !withdrawalOf(moment, pair, run),
+    )
+  const runs = listedBy(nowSec + WINDOW_SEC).slice(0, MOST_TRAINS)
   const after = searchAhead(nowSec, (untilSec) =>
-    comingRuns(moment, hops, nowSec, untilSec).slice(runs.length).find(canRide),
+    listedBy(untilSec).slice(runs.length).find(canRide),
   )
   const final = runs.findLast(canRide)
   const nightGoesOn =
@@ -71,15 +76,29 @@ const comingTrains = (moment: Moment, { hops }: Pair) => {
   return { runs, after, nextSec, nightsLast: nightGoesOn ? undefined : final }
 }
 
+/** A closure counts if it comes before the timetable's next train, even one that an alert withdraws. */
+const substituteOn = (moment: Moment, pair: Pair) => {
+  const next = searchAhead(moment.nowSec, (untilSec) =>
+    comingRuns(moment, pair.hops, moment.nowSec, untilSec).find(canRide),
+  )
+  return substituteFor(moment, pair, next?.departSec ?? Infinity)
+}
+
 /** A closure on either train of a trip with a change. Its buses make only part of the trip. */
 const substituteOnEither = (moment: Moment, legs: Pair[]) => {
   const found = legs
-    .map((leg) => substituteFor(moment, leg, comingTrains(moment, leg).nextSec))
+    .map((leg) => substituteOn(moment, leg))
     .find((substitute) => substitute !== null)
   return found ? { ...found, rides: [] } : null
 }
 
-const alertsOn = (moment: Moment, legs: Pair[], runs: Coming<Hop>[]) => {
+/** The alerts that withdraw a pair's trains before its next one, up to a day ahead. */
+const withdrawalsBefore = (moment: Moment, pair: Pair, nextSec: number) =>
+  comingRuns(moment, pair.hops, moment.nowSec, Math.min(nextSec, moment.nowSec + DAY_SEC)).flatMap(
+    (run) => withdrawalOf(moment, pair, run) ?? [],
+  )
+
+const alertsOn = (moment: Moment, pair: Pair, legs: Pair[], nextSec: number) => {
   const subject = {
     stops: legs.flatMap(({ from, to }) => [from, to]),
     routeIds: legs.flatMap(({ hops }) =>
@@ -87,13 +106,11 @@ const alertsOn = (moment: Moment, legs: Pair[], runs: Coming<Hop>[]) => {
     ),
   }
   const warnings = warningsAbout(moment, { ...subject, atSec: moment.nowSec })
-  const isWithdrawn = ({ times, departSec }: Coming<Hop>) =>
-    !times.estimate &&
-    noServiceAlert(moment, { stops: subject.stops, run: times, atSec: departSec }) !== undefined
+  const withdrawals = withdrawalsBefore(moment, pair, nextSec)
   return {
     alerts: alertsAbout(moment, subject),
-    warningIds: warnings.map(({ id }) => id),
-    noService: runs.length > 0 && runs.every(isWithdrawn),
+    warningIds: [...new Set([...warnings, ...withdrawals])].map(({ id }) => id),
+    noService: withdrawals.length > 0 && nextSec === Infinity,
   }
 }
 
@@ -121,8 +138,7 @@ export const trainsBetween = (moment: Moment, fromId: string, toId: string) => {
     trains: runs.map((run) => ({ ...describeRide(moment, run), last: run === nightsLast })),
     approach: next ? approachOf(moment, next) : null,
     later: after && !endsWithOrdinaryTrain ? describeRide(moment, after) : null,
-    substitute:
-      via === undefined ? substituteFor(moment, pair, nextSec) : substituteOnEither(moment, legs),
-    ...alertsOn(moment, legs, runs),
+    substitute: via === undefined ? substituteOn(moment, pair) : substituteOnEither(moment, legs),
+    ...alertsOn(moment, pair, legs, nextSec),
   }
 }

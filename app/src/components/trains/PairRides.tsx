@@ -18,12 +18,11 @@ export const PairRides = (props: PairListProps) => {
   const { t } = useTranslation('trains')
   const isListed = useIsListed()
   const { mode, reply } = props
-  const { changeAt, from, lines, noService, substitute, timetableEnded, to, trains } = reply
-  const stranded =
-    noService || substitute !== null || trains.every(({ status }) => status === 'cancelled')
+  const { changeAt, from, lines, substitute, timetableEnded, to, trains } = reply
+  const stranded = substitute !== null || trains.every(({ status }) => status === 'cancelled')
   // An alert about works is active for all their weeks, and is listed under "Coming works".
   const alerts = reply.alerts.filter(
-    ({ active, id, kind }) => active && (kind !== 'closure' || reply.warningIds.includes(id)),
+    ({ active, id, kind }) => (active && kind !== 'closure') || reply.warningIds.includes(id),
   )
 
   return (
@@ -45,7 +44,7 @@ export const PairRides = (props: PairListProps) => {
           text={t('pair.allLeft', { mode })}
         />
       )}
-      {!noService && <OtherTrains {...props} />}
+      <OtherTrains {...props} />
       {substitute && (
         <Substitutes
           mode={mode}

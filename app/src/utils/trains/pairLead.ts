@@ -5,11 +5,11 @@ import { pairCall, type Call } from '@/utils/calls/call'
 
 /** The next train that can be ridden. One on the far side of a closure gives way to the buses. */
 export const leadOf = (
-  { later, noService, substitute, trains }: BetweenReply,
+  { later, substitute, trains }: BetweenReply,
   isListed: (call: Call) => boolean,
 ) =>
   [...trains, ...(later && !substitute ? [later] : [])].find(
-    (ride) => !noService && ride.status !== 'cancelled' && isListed(pairCall(ride)),
+    (ride) => ride.status !== 'cancelled' && isListed(pairCall(ride)),
   )
 
 /** What stands in the countdown's place when there is no such train. */
