@@ -2,7 +2,7 @@ import { cp, readFile, writeFile } from 'node:fs/promises'
 import type { ServerResponse } from 'node:http'
 import { join } from 'node:path'
 
-import { DAY_MS } from '@halfpast/contract/time'
+import { DAY_MS, HOUR_MS } from '@halfpast/contract/time'
 import { describe, expect, test } from 'vitest'
 
 import {
@@ -76,6 +76,34 @@ test('a version that is published ahead waits for its first day, also over a res
   server.advance(DAY_MS)
   await server.context.timetable.refresh()
   expect(await server.version()).toBe('2')
+})
+
+test("a version that starts today waits for last night's services to end", async () => {
+  const feed = await startFeed()
+  const publish = async (version, dates) => {
+    const answers = await feed.publish(version)
+    answers[ZIP] = await gtfsZipOf(`
+      service season days=daily ${dates}
+      route 100 service=season
+              A      B
+        last  24:20  24:45
+      route COACH regional service=season
+              C      D
+              22:00  31:00`)
+  }
+  await publish(1, 'to=2027-03-02')
+  const { advance, app, context, version } = await startServer(feed.url)
+  await publish(2, 'from=2027-03-03')
+
+  advance(Date.parse('2027-03-03T00:05:00+10:30') - context.clock.now())
+  await context.timetable.refresh()
+  expect((await app.inject('/departures?stopId=A')).json().departures).toMatchObject([
+    { tripId: 'last', serviceDate: '2027-03-02' },
+  ])
+
+  advance(2 * HOUR_MS)
+  await context.timetable.refresh()
+  expect(await version()).toBe('2')
 })
 
 test('with no feed and no cache the server answers 503, until it gets a timetable by itself', async () => {

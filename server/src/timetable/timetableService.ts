@@ -1,5 +1,5 @@
 import { Refusal } from '@halfpast/contract/errors'
-import { adelaideDate, MINUTE_MS, secFromMs } from '@halfpast/contract/time'
+import { MINUTE_MS, secFromMs } from '@halfpast/contract/time'
 import type { FastifyBaseLogger } from 'fastify'
 
 import type { Context, TimetableSource } from '../context'
@@ -8,6 +8,7 @@ import { createPoller } from '../feed/poll'
 import { runApart } from '../workers/apart'
 import { readCachedOrigin, type Origin } from './diskCache'
 import type { Loaded, LoadTask } from './loadTimetable.task'
+import { serviceDateAt } from './running'
 import { coversDate, hasEnded, lastServiceDate } from './serviceDays'
 import type { Timetable } from './timetable'
 
@@ -42,8 +43,9 @@ export const createTimetableService = ({
   let waiting: (Pick<Timetable, 'span'> & { origin: Origin }) | null = null
 
   const neededDate = () => {
-    const today = adelaideDate(clock.now())
-    return loaded && coversDate(loaded.timetable, today) ? today : null
+    if (!loaded) return null
+    const date = serviceDateAt(loaded.timetable, secFromMs(clock.now()))
+    return coversDate(loaded.timetable, date) ? date : null
   }
 
   const isWanted = (origin: Origin) => {

@@ -1,27 +1,12 @@
 import { HOUR_SEC } from '@halfpast/contract/time'
 
-import { callCount, routeOfPattern } from '../../timetable/patterns'
-import { hasEnded, serviceDaysBetween, tripsOn } from '../../timetable/serviceDays'
-import type { Timetable } from '../../timetable/timetable'
-import { arrivalSec, departureSec } from '../../timetable/trips'
+import { dayRunningBetween } from '../../timetable/running'
+import { hasEnded } from '../../timetable/serviceDays'
 import type { Feed } from '../decode/feeds'
 import { knownRuns } from '../runTimes'
 import type { RunTimes } from '../snapshot'
 import type { LiveState } from '../state'
 import type { Reception } from './reception'
-
-/** Regional coaches run through the night, and are not in the live feeds. */
-const hasServicesUnderWay = (timetable: Timetable, nowSec: number) =>
-  serviceDaysBetween(timetable, nowSec, nowSec).some((day) =>
-    timetable.patterns.route.some((_, pattern) => {
-      if (routeOfPattern(timetable, pattern).kind === 'regional') return false
-      const [sec, last] = [nowSec - day.startSec, callCount(timetable, pattern) - 1]
-      return tripsOn(timetable, pattern, day).some(
-        (trip) =>
-          departureSec(timetable, trip, 0) <= sec && sec < arrivalSec(timetable, trip, last),
-      )
-    }),
-  )
 
 const isAwaited = ({ cancelled, departures, arrivals }: RunTimes, nowSec: number) =>
   !cancelled && departures[0]! <= nowSec + HOUR_SEC && nowSec < arrivals.at(-1)!
@@ -31,7 +16,7 @@ export const isQuiet = ({ timetable, snapshot, feeds }: LiveState, nowSec: numbe
   (feeds.tripUpdates?.reports.every(({ cancelled }) => cancelled) ??
     feeds.positions?.reports.length === 0) &&
   !hasEnded(timetable, nowSec) &&
-  !hasServicesUnderWay(timetable, nowSec) &&
+  !dayRunningBetween(timetable, nowSec, nowSec) &&
   ![...knownRuns(snapshot).values()].some((times) => isAwaited(times, nowSec))
 
 const heard = <Report>(reception: Reception<Report>, feed: Feed<Report> | undefined) =>
