@@ -14,7 +14,7 @@ export const liveStampSchema = z.object({
   liveAvailable: z.boolean(),
   /** The agency's stamp on the newest live data that was of use. Screens show its age. */
   dataAt: instantSchema.nullable().default(null),
-  /** The timetable's last day of service is over, so an empty list does not mean that nothing runs. */
+  /** The timetable does not cover today, so an empty list does not mean that nothing runs. */
   timetableEnded: z.boolean().default(false),
 })
 export type LiveStamp = z.infer<typeof liveStampSchema>

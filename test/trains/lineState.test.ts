@@ -76,6 +76,19 @@ test('a timetable that has run out does not say that a line is not running', asy
   expect(await stateAt('2027-03-02 08:05')).toBe('no_data')
 })
 
+test('nor does one that has yet to start', async () => {
+  const timetable = timetableOf(`
+    service autumn days=daily from=2027-03-08 to=2027-05-31
+    route BEL train service=autumn
+      A      B
+      08:00  08:20`)
+  const moment = await momentOf({ at: '2027-03-02 08:05' }, timetable)
+  expect(moment.snapshot).toMatchObject({ timetableEnded: true, liveAvailable: false })
+  expect(allLines(moment)).toMatchObject([
+    { state: 'no_data', reason: { kind: 'next_train', at: null } },
+  ])
+})
+
 test('a line with every train cancelled is closed', async () => {
   const line = await gawler({ at: '2027-03-06 00:10', updates: [cancelled('last')] })
   expect(line).toMatchObject({ state: 'closed', reason: { kind: 'all_cancelled' } })

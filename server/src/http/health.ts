@@ -3,7 +3,7 @@ import { secFromMs } from '@halfpast/contract/time'
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
 
 import type { Context } from '../context'
-import { hasEnded, lastServiceDate } from '../timetable/serviceDays'
+import { lacksToday, lastServiceDate } from '../timetable/serviceDays'
 
 type Options = {
   context: Context
@@ -37,7 +37,7 @@ export const healthRoutes: FastifyPluginAsyncZod<Options> = async (
         timetable: {
           version: timetable.version,
           lastDate: lastServiceDate(timetable),
-          ended: hasEnded(timetable, secFromMs(context.clock.now())),
+          ended: lacksToday(timetable, secFromMs(context.clock.now())),
           droppedRecords: timetable.dropped.count,
           ...age(times.timetable),
         },

@@ -1,4 +1,4 @@
-import { hasEnded } from '../timetable/serviceDays'
+import { lacksToday } from '../timetable/serviceDays'
 import type { Timetable } from '../timetable/timetable'
 import { alertsAt, serviceAlertsOf } from './alerts/serviceAlerts'
 import type { Feeds } from './decode/feeds'
@@ -79,7 +79,7 @@ export const advance = async (
     asOfSec: nowSec,
     liveAvailable: quiet || (dataSec !== null && isUsable(dataSec, nowSec)),
     dataSec,
-    timetableEnded: hasEnded(timetable, nowSec),
+    timetableEnded: lacksToday(timetable, nowSec),
     ...(await recall(state, estimated, dataSec, nowSec)),
     ...alertsAt(state.alerts, nowSec),
   }

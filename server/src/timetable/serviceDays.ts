@@ -61,5 +61,6 @@ export const lastServiceDate = ({ span }: Timetable) => span.last
 export const coversDate = ({ span }: Pick<Timetable, 'span'>, date: string) =>
   span.first <= date && date <= span.last
 
-export const hasEnded = (timetable: Timetable, nowSec: number) =>
-  adelaideDate(nowSec * 1000) > lastServiceDate(timetable)
+/** It has run out, or the one before it has and this one has yet to start. */
+export const lacksToday = (timetable: Timetable, nowSec: number) =>
+  !coversDate(timetable, adelaideDate(nowSec * 1000))

@@ -9,7 +9,7 @@ import { runApart } from '../workers/apart'
 import { readCachedOrigin, type Origin } from './diskCache'
 import type { Loaded, LoadTask } from './loadTimetable.task'
 import { serviceDateAt } from './running'
-import { coversDate, hasEnded, lastServiceDate } from './serviceDays'
+import { coversDate, lacksToday } from './serviceDays'
 import type { Timetable } from './timetable'
 
 const LOAD_TASK = new URL('./loadTimetable.task.ts', import.meta.url)
@@ -101,8 +101,8 @@ export const createTimetableService = ({
     } finally {
       // Another feed's timetable is better than none.
       await loadCached(() => true, signal)
-      if (loaded && hasEnded(loaded.timetable, secFromMs(clock.now())))
-        log.error({ lastDate: lastServiceDate(loaded.timetable) }, 'The timetable has run out')
+      if (loaded && lacksToday(loaded.timetable, secFromMs(clock.now())))
+        log.error(loaded.timetable.span, 'The timetable has run out')
     }
   }
 

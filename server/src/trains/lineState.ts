@@ -2,7 +2,7 @@ import type { LineReason, LineState } from '@halfpast/contract/lineStatus'
 import { adelaideDate, HOUR_SEC, isoFromSec } from '@halfpast/contract/time'
 
 import type { Moment } from '../live/read'
-import { lastServiceDate } from '../timetable/serviceDays'
+import { lacksToday, lastServiceDate } from '../timetable/serviceDays'
 import { closesWholeLine, describeClosure, type Closure } from './closures'
 import { isTracked, nextStartSec, type LineTrain } from './lineTrains'
 import { headingOf, linksOfCalls, nameOfCall, sectionOf, type RailLine } from './railLines'
@@ -102,9 +102,11 @@ const undisturbed = (drawn: LineTrain[]): Verdict | null => {
 
 /** A timetable that has run out says nothing of whether trains run. */
 const idle = (moment: Moment, line: RailLine, trains: LineTrain[]): Verdict => {
-  const atSec = nextStartSec(moment, line)
+  const { timetable, nowSec } = moment
+  const isUnknown = trains.length === 0 && lacksToday(timetable, nowSec)
+  const atSec = isUnknown ? undefined : nextStartSec(moment, line)
   const hasRunOut =
-    atSec === undefined && lastServiceDate(moment.timetable) <= adelaideDate(moment.nowSec * 1000)
+    isUnknown || (atSec === undefined && lastServiceDate(timetable) === adelaideDate(nowSec * 1000))
   return {
     state: trains.length > 0 || hasRunOut ? 'no_data' : 'not_running',
     reason: { kind: 'next_train', at: atSec === undefined ? null : isoFromSec(atSec) },

@@ -1,7 +1,7 @@
 import { HOUR_SEC } from '@halfpast/contract/time'
 
 import { dayRunningBetween } from '../../timetable/running'
-import { hasEnded } from '../../timetable/serviceDays'
+import { lacksToday } from '../../timetable/serviceDays'
 import type { Feed } from '../decode/feeds'
 import { knownRuns } from '../runTimes'
 import type { RunTimes } from '../snapshot'
@@ -15,7 +15,7 @@ const isAwaited = ({ cancelled, departures, arrivals }: RunTimes, nowSec: number
 export const isQuiet = ({ timetable, snapshot, feeds }: LiveState, nowSec: number) =>
   (feeds.tripUpdates?.reports.every(({ cancelled }) => cancelled) ??
     feeds.positions?.reports.length === 0) &&
-  !hasEnded(timetable, nowSec) &&
+  !lacksToday(timetable, nowSec) &&
   !dayRunningBetween(timetable, nowSec, nowSec) &&
   ![...knownRuns(snapshot).values()].some((times) => isAwaited(times, nowSec))
 
