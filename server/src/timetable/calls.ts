@@ -3,7 +3,7 @@ import { runsOn, serviceDaysBetween } from './serviceDays'
 import type { Timetable } from './timetable'
 import { departureSec } from './trips'
 
-export type PatternCall = { stop: number; pattern: number; position: number }
+type PatternCall = { stop: number; pattern: number; position: number }
 
 /** Where patterns call at a stop, or at any stop of a station. A loop appears once for each visit. */
 export const patternsAt = (timetable: Timetable, stopOrStation: number) => {
