@@ -16,11 +16,17 @@ test('a board is narrowed to a line, lengthened and moved to another day', async
   const belair = app.page.getByRole('button', { name: 'Belair to Belair, leaves 08:30' })
   expect((await belair.innerText()).match(/Belair/g)).toHaveLength(1)
   await app.checkAccess()
+  const first = app.page.getByRole('button', { name: 'Gawler to Elizabeth, leaves 08:10' })
+  const firstRowY = (await first.boundingBox())!.y
 
   await app.tap('Belair')
   await expect.poll(() => rows('Gawler')).toBe(0)
   await app.tap('Later')
   await app.hear('Belair to Belair, leaves 15:00')
+  await app.page.getByRole('button', { name: 'leaves 15:00' }).scrollIntoViewIfNeeded()
+  await app.tap('All')
+  await expect.poll(async () => (await first.boundingBox())?.y).toBe(firstRowY)
+  await app.tap('Belair')
 
   await app.tap('Now')
   await app.tap('Next day')
