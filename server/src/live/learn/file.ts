@@ -1,6 +1,5 @@
 import { Readable } from 'node:stream'
-import { buffer } from 'node:stream/consumers'
-import { createGzip, gunzipSync } from 'node:zlib'
+import { createGzip, gunzipSync, type Gzip } from 'node:zlib'
 
 import { z } from 'zod'
 
@@ -27,8 +26,8 @@ const linesOf = function* ({ date, tallies, lessons }: Experience) {
 }
 
 /** Lines of JSON, gzipped. Each is made as the stream asks for it, so requests are never held up. */
-export const encodeExperience = (experience: Experience) =>
-  buffer(Readable.from(linesOf(experience)).compose(createGzip()))
+export const encodeExperience = async (experience: Experience) =>
+  Buffer.concat(await Readable.from(linesOf(experience)).compose<Gzip>(createGzip()).toArray())
 
 /** Throws if the bytes are damaged, which gzip's checksum shows, or of another version. */
 export const decodeExperience = (bytes: Uint8Array): Experience => {
