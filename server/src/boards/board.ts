@@ -71,11 +71,11 @@ export const boardOf = (
   const closedBySec = Math.max(fromSec + BOARD_SEC, (runs.at(-1) ?? next)?.departSec ?? Infinity)
   const alerts = alertsAbout(view, { stops: [stop] })
   return {
-    ...stampOf(snapshot),
     stop: detail,
+    ...stampOf(snapshot),
     departures: runs.map((run) => departureOf(timetable, boardingOf(run))),
     nextAt: runs.length === 0 && next ? isoFromSec(next.departSec) : null,
-    substitute: substituteAt({ ...view, nowSec: fromSec }, stop, name, closedBySec),
+    substitute: substituteAt({ nowSec: fromSec, ...view }, stop, name, closedBySec),
     alerts,
     routeAlerts: alertsAbout(view, { routeIds: detail.routeIds }).filter(
       (alert) => !alerts.includes(alert),

@@ -63,16 +63,16 @@ export const onwardFrom = (
       if (!goesElsewhere(timetable, times.trip, next.times.trip)) continue
       const spareSec = leavesSec - readySec
       services.set(key, {
-        service: { ...departure, stopName: to.name, walkMeters, spareSec },
+        service: { stopName: to.name, walkMeters, spareSec, ...departure },
         leavesSec,
       })
     }
   }
   return {
-    ...stampOf(snapshot),
     services: [...services.values()]
       .toSorted((a, b) => a.leavesSec - b.leavesSec)
       .slice(0, MOST_SERVICES)
       .map(({ service }) => service),
+    ...stampOf(snapshot),
   }
 }

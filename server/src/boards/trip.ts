@@ -89,8 +89,8 @@ export const tripOf = (view: LiveView, times: RunTimes, nowSec: number): TripRep
   const { timetable, snapshot } = view
   const { trip, estimate, vehicle } = times
   return {
-    ...stampOf(snapshot),
     tripId: timetable.trips.ids[trip]!,
+    ...stampOf(snapshot),
     serviceDate: times.serviceDate,
     route: routeOfTrip(timetable, trip).badge,
     headsign: headsignOf(timetable, trip),
@@ -100,8 +100,8 @@ export const tripOf = (view: LiveView, times: RunTimes, nowSec: number): TripRep
     progress: times.progress,
     waitingForIncoming: times.waitingForIncoming,
     vehicle: vehicle && {
-      ...vehiclePositionOf(timetable, times, vehicle, nowSec),
       wheelchair: vehicle.wheelchair,
+      ...vehiclePositionOf(timetable, times, vehicle, nowSec),
       airConditioned: vehicle.airConditioned,
       occupancy: vehicle.occupancy,
     },

@@ -7,33 +7,47 @@ import { arrivalSec, departureSec, patternOfTrip } from '../timetable/trips'
 import { derived } from '../util/derived'
 import { runKey, type LiveSnapshot, type Run, type RunTimes } from './snapshot'
 
+/**
+ * Runs are made by copying this. Those of the live state last long, so V8 would put all that a literal
+ * made straight into its old heap, where the runs of each request would pile up.
+ */
+const BLANK: RunTimes = {
+  trip: 0,
+  serviceDate: '',
+  scheduledArrivals: [],
+  scheduledDepartures: [],
+  arrivals: [],
+  departures: [],
+  estimate: null,
+  spread: [],
+  arrived: [],
+  blindCalls: [],
+  cancelled: false,
+  unlisted: false,
+  skippedCalls: [],
+  progress: null,
+  vehicle: null,
+  waitingForIncoming: false,
+}
+
 /** A run as the timetable alone has it. */
 export const scheduledTimes = (timetable: Timetable, { trip, serviceDate }: Run): RunTimes => {
   const startSec = serviceDayStartSec(serviceDate)
   const count = callCount(timetable, patternOfTrip(timetable, trip))
-  const arrivals: number[] = []
-  const departures: number[] = []
+  const arrivals = BLANK.arrivals.slice()
+  const departures = BLANK.departures.slice()
   for (let call = 0; call < count; call++) {
     arrivals.push(startSec + arrivalSec(timetable, trip, call))
     departures.push(startSec + departureSec(timetable, trip, call))
   }
   return {
+    ...BLANK,
     trip,
     serviceDate,
     scheduledArrivals: arrivals,
     scheduledDepartures: departures,
     arrivals,
     departures,
-    estimate: null,
-    spread: [],
-    arrived: [],
-    blindCalls: [],
-    cancelled: false,
-    unlisted: false,
-    skippedCalls: [],
-    progress: null,
-    vehicle: null,
-    waitingForIncoming: false,
   }
 }
 

@@ -23,8 +23,8 @@ export const cardOf = (moment: Moment, stopId: string): CardReply => {
   )
   const runs = comingRuns(moment, open, nowSec, untilSec, CARD_LENGTH)
   return {
-    ...stampOf(snapshot),
     departures: runs.map((run) => departureOf(timetable, boardingOf(run))),
+    ...stampOf(snapshot),
     onlyReserved:
       runs.length === 0 && comingRuns(moment, boardings, nowSec, untilSec, 1).length > 0,
     substitute: substituteAt(moment, stop, undefined, untilSec),

@@ -53,7 +53,7 @@ export const mapRoutes: Routes = async (app, { context }) => {
     },
     ({ query }, reply) =>
       sendLive(reply, () =>
-        cardOf({ ...live.current(), nowSec: secFromMs(clock.now()) }, query.stopId),
+        cardOf({ nowSec: secFromMs(clock.now()), ...live.current() }, query.stopId),
       ),
   )
 }

@@ -91,8 +91,8 @@ export const routeLive = (moment: Moment, routeId: string, index: number): Route
   const routeIds = routeIdsOf(timetable, routeId)
   const vehicles = vehiclesOn(moment, direction)
   return {
-    ...stampOf(snapshot),
     ...nextServices(moment, direction),
+    ...stampOf(snapshot),
     vehicles: vehicles.map(({ marker }) => marker),
     vehicleStops: vehicles.map(({ key }) => key),
     changedStops: direction.rows

@@ -43,7 +43,7 @@ export const routeMapRoutes: Routes = async (app, { context }) => {
     ({ params, query }, reply) =>
       sendLive(reply, () =>
         routeLive(
-          { ...live.current(), nowSec: secFromMs(clock.now()) },
+          { nowSec: secFromMs(clock.now()), ...live.current() },
           params.id,
           query.direction,
         ),

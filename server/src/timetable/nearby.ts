@@ -30,8 +30,8 @@ export const nearbyStops = (timetable: Timetable, point: LatLon): NearbyStop[] =
     .slice(0, MAX_STOPS)
     .toSorted(([, a], [, b]) => a - b)
     .map(([station, meters]) => ({
-      ...describeStop(timetable, station),
       distanceMeters: Math.round(meters),
+      ...describeStop(timetable, station),
       reserved: stops[station]!.routes.every((route) => isReserved(routes[route]!.kind)),
     }))
 }

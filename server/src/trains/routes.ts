@@ -25,8 +25,8 @@ export const trainRoutes: Routes = async (app, { context }) => {
 
   const answer = (reply: FastifyReply, build: (moment: Moment) => object) =>
     sendLive(reply, () => {
-      const moment = { ...context.live.current(), nowSec: secFromMs(context.clock.now()) }
-      return { ...stampOf(moment.snapshot), ...build(moment) }
+      const moment = { nowSec: secFromMs(context.clock.now()), ...context.live.current() }
+      return Object.assign(stampOf(moment.snapshot), build(moment))
     })
 
   app.get('/trains/stations', { schema: { response: { 200: stationsReplySchema } } }, (_, reply) =>

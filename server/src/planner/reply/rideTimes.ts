@@ -26,10 +26,10 @@ const timesOf = ({ timetable, snapshot, nowSec }: Moment, ref: RideRef): RideTim
 
   const ride = { times, board, alight }
   return {
-    ...endTimesOf(ride),
     betweenMin: callsBetween(ride).map((call) =>
       clockMinutesBetween(times.departures[board]!, times.arrivals[call]!),
     ),
+    ...endTimesOf(ride),
     likelyLaterSec: likelyLaterSec(ride, snapshot.asOfSec),
     disruption: disruptionOf(ride),
     hasLeft: hasPassed(runTimes(timetable, snapshot, times), board, nowSec),
@@ -37,6 +37,6 @@ const timesOf = ({ timetable, snapshot, nowSec }: Moment, ref: RideRef): RideTim
 }
 
 export const rideTimesOf = (moment: Moment, rides: RideRef[]): RideTimesReply => ({
-  ...stampOf(moment.snapshot),
   rides: Object.fromEntries(rides.map((ref) => [rideKey(ref), timesOf(moment, ref)])),
+  ...stampOf(moment.snapshot),
 })
