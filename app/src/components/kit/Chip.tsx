@@ -41,7 +41,6 @@ export const Chip = ({ checked, className, detail, icon, label, ...props }: Prop
         />
       )}
       <View className="shrink">
-        {' '}
         <Text
           className={words()}
           size="detail"
