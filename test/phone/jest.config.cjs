@@ -7,6 +7,8 @@ const project = (platform) => ({
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/phone/noStyles.cjs',
     '/TrueSheetViewNativeComponent$': '<rootDir>/test/phone/SheetHost.tsx',
+    // Its `react-native` entry, which Metro takes. `main` was compiled for an older Reanimated.
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
     '^@/(.*)$': '<rootDir>/app/src/$1',
   },
   resolver: 'react-native-worklets/jest/resolver',
