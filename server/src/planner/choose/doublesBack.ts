@@ -12,7 +12,7 @@ import type { Planning } from '../planning'
 const LEAVES_METERS = 1000
 
 /** How near it must come again to be back, given how far away it has been. */
-const backWithin = (furthestMeters: number) => Math.min(800, 0.2 * furthestMeters)
+const backWithin = (furthestMeters: number) => Math.min(800, 50 + 0.15 * furthestMeters)
 
 /** Every call of a stage, both ends included, with the index of its ride. */
 export const callsOf = ({ timetable }: Planning, { rides }: Stage) => {
@@ -24,7 +24,7 @@ export const callsOf = ({ timetable }: Planning, { rides }: Stage) => {
 }
 
 /** Metres east and north, which are several times quicker to compare than degrees. */
-type Point = { x: number; y: number; isCorner: boolean }
+type Point = { x: number; y: number }
 
 const apart = (a: Point, b: Point) => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2)
 
@@ -34,48 +34,48 @@ const toSegment = (place: Point, from: Point, to: Point) => {
   const along = clampFraction(
     ((place.x - from.x) * x + (place.y - from.y) * y) / (x * x + y * y || 1),
   )
-  return apart(place, { x: from.x + along * x, y: from.y + along * y, isCorner: false })
+  return apart(place, { x: from.x + along * x, y: from.y + along * y })
 }
 
-/** Whether a line leaves one of its points, and then passes it again. */
-const returnsTo = (line: Point[], start: number) => {
+/** A stop or an end of a journey. `part` counts its origin, each of its rides, and its destination. */
+type Visit = Point & { part: number }
+
+/** Whether a line leaves one of its points, and a later part of it passes there again. */
+const returnsTo = (line: Visit[], start: number) => {
   const place = line[start]!
   let furthest = 0
   for (let at = start + 1; at < line.length; at++) {
+    const meters = apart(place, line[at]!)
+    // Only a line that has turned, or one that leaps past, can be back.
+    const mayBeBack = meters < furthest || meters <= apart(line[at - 1]!, line[at]!)
     if (
+      mayBeBack &&
       furthest >= LEAVES_METERS &&
+      line[at]!.part !== place.part &&
       toSegment(place, line[at - 1]!, line[at]!) <= backWithin(furthest)
     )
       return true
-    furthest = Math.max(furthest, apart(place, line[at]!))
+    furthest = Math.max(furthest, meters)
   }
   return false
 }
 
-/**
- * Whether the rider goes past a place and comes back to it. The places tried are the corners,
- * which are the two ends and the stops for getting on and off, and the stops on the way into them.
- */
+/** Whether the rider goes past a place and comes back to it. A run's own detour does not count. */
 export const doublesBack = (planning: Planning, { stages }: Journey) => {
   const { timetable, origin, destination } = planning
   const metersPerLon = metersPerDegreeLon(origin.lat)
-  const pointOf = ({ lat, lon }: LatLon, isCorner: boolean): Point => ({
+  const visitOf = ({ lat, lon }: LatLon, part: number): Visit => ({
     x: lon * metersPerLon,
     y: lat * METERS_PER_DEGREE_LAT,
-    isCorner,
+    part,
   })
-  const line = [pointOf(origin, true)]
-  for (const stage of stages)
-    for (const { stop } of callsOf(planning, stage))
-      line.push(pointOf(timetable.stops[stop]!, stop === stage.from || stop === stage.to))
-  line.push(pointOf(destination, true))
-
-  return [line, line.toReversed()].some((points) =>
-    points.some((corner, index) => {
-      if (!corner.isCorner) return false
-      let approach = index
-      while (approach > 0 && apart(points[approach]!, corner) < LEAVES_METERS) approach--
-      return returnsTo(points, index) || returnsTo(points, approach)
-    }),
-  )
+  const line = [visitOf(origin, 0)]
+  const nextPart = () => line.at(-1)!.part + 1
+  for (const stage of stages) {
+    const part = nextPart()
+    for (const { stop, index } of callsOf(planning, stage))
+      line.push(visitOf(timetable.stops[stop]!, part + index))
+  }
+  line.push(visitOf(destination, nextPart()))
+  return line.some((_, index) => returnsTo(line, index)) || returnsTo(line.toReversed(), 0)
 }

@@ -1,6 +1,5 @@
 /** The ways in which one option can lose to another. */
 import { NOTABLE_WALK_METERS } from '@halfpast/contract/comparison'
-import type { Outcome } from '@halfpast/contract/ranking'
 
 import { criteriaOf, dominates } from '../search/criteria'
 import type { Span } from '../search/rules'
@@ -23,10 +22,10 @@ const HURRIED_BOARDING_SEC = 180
 const HURRIED_METER_SEC = 0.4
 const HURRIED_LOSS = 0.2
 
-/** What a rider who does not mind walking would walk to be spared a boarding. */
-const BOARDING_METERS = 400
+/** What a rider who does not mind walking would walk to be spared a transfer. */
+const TRANSFER_METERS = 400
 
-export const weightOf = (outcome: Outcome) => criteriaOf(outcome).weight
+export const weightOf = (option: Option) => criteriaOf(option).weight
 
 /** A walk can start at any moment, so it is judged as leaving with the option beside it. */
 const spanBeside = ({ faced }: Option, other: Option): Span => {
@@ -72,8 +71,8 @@ export const gainsTooLittle =
   }
 
 export const changesToSaveAShortWalk: Judgement = (option, other) =>
-  extraBoardings(option, other) > 0 &&
-  other.meters - option.meters < extraBoardings(option, other) * BOARDING_METERS &&
+  option.transfers > other.transfers &&
+  other.meters - option.meters < (option.transfers - other.transfers) * TRANSFER_METERS &&
   hasStandIn(option, other) &&
   !savesTime(option, other)
 

@@ -45,9 +45,9 @@ const sieveFor = (
   return sieve
 }
 
+/** Each rides the other's main vehicle, which is nearly always the same one. */
 const shareAVehicle = (a: Option, b: Option) =>
-  a === b ||
-  (a.closed === b.closed && a.main?.runs.some((run) => b.main?.runs.includes(run)) === true)
+  a === b || (a.closed === b.closed && a.runs.includes(b.runs[0]!) && b.runs.includes(a.runs[0]!))
 
 /** Each main vehicle once, in the form that suits the priority, with the best first. */
 const formsOf = (priority: Priority, options: Option[], first?: Option): Option[] => {
@@ -72,8 +72,8 @@ const fillPlaces = (
   forms: Option[],
   { isCompared }: Worthwhile,
 ) => {
-  const sameMain = ({ main: a }: Option, { main: b }: Option) =>
-    a !== null && b !== null && isSameStage(timetable, a.stage, b.stage)
+  const sameMain = ({ mainStage: a }: Option, { mainStage: b }: Option) =>
+    a !== undefined && b !== undefined && isSameStage(timetable, a, b)
   const sameWay = (a: Option, b: Option) => isSameWay(timetable, a.stages, b.stages)
   const isNew = (same: typeof sameWay) => (option: Option) =>
     isCompared(option) && !list.some((other) => same(option, other))

@@ -19,8 +19,10 @@ export type Option = Journey & {
   doublesBack: boolean
   /** The agency says that one of its rides has no service. */
   closed: boolean
-  /** The stage of its longest ride, and the runs of that and any nearly as long. Null on foot. */
-  main: { stage: Stage; runs: string[] } | null
+  /** The runs that it rides, that of its longest ride first. */
+  runs: string[]
+  /** The stage of that ride. */
+  mainStage: Stage | undefined
   /** By stage, the seconds to spare in a tight change to it that going on the same way would not make good. */
   tightSpareSec: (number | null)[]
   /** What the travelling costs most people, in seconds on a bus. */
@@ -39,8 +41,6 @@ const IDLE_SEC_COST = 0.75
 /** More than separates any two options that run. */
 const CLOSED_COST = 1e6
 
-const NEARLY_AS_LONG = 0.75
-
 const idOf = ({ timetable }: Planning, journey: Journey) => {
   const parts = ridesOf(journey).map(({ times, board, alight }) => [
     timetable.trips.ids[times.trip],
@@ -51,17 +51,13 @@ const idOf = ({ timetable }: Planning, journey: Journey) => {
   return parts.length === 0 ? 'walk' : hash('sha1', parts.join()).slice(0, 12)
 }
 
-const mainOf = (journey: Journey): Option['main'] => {
+const mainOf = (journey: Journey) => {
   const secOf = ({ times, board, alight }: Ride) =>
     times.arrivals[alight]! - times.departures[board]!
   const rides = ridesOf(journey).toSorted((a, b) => secOf(b) - secOf(a))
-  const [longest] = rides
-  if (!longest) return null
   return {
-    stage: journey.stages.find((stage) => stage.rides.includes(longest))!,
-    runs: rides
-      .filter((ride) => secOf(ride) >= NEARLY_AS_LONG * secOf(longest))
-      .map(({ times }) => runKey(times)),
+    runs: rides.map(({ times }) => runKey(times)),
+    mainStage: journey.stages.find((stage) => stage.rides.includes(rides[0]!)),
   }
 }
 
@@ -107,7 +103,7 @@ export const optionOf = (planning: Planning, found: Journey): Option => {
     id: idOf(planning, journey),
     faced,
     closed,
-    main: mainOf(journey),
+    ...mainOf(journey),
     tightSpareSec,
     effort,
     cost: effort + faced.departSec * IDLE_SEC_COST,

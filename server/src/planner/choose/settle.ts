@@ -1,6 +1,8 @@
+/** The search gives any one of the journeys that tie on every count. This picks the one that a rider would. */
+import { walkSeconds } from '@halfpast/contract/walk'
+
 import { canRide, type Ride } from '../../rides/ride'
 import { patternOfTrip } from '../../timetable/trips'
-/** The search gives any one of the journeys that tie on every count. This picks the one that a rider would. */
 import { changeAfter } from '../changes'
 import { type Journey, type Stage, stageOf } from '../journey'
 import { publicStopsOf } from '../period/chains'
@@ -8,13 +10,12 @@ import type { Planning } from '../planning'
 import { NO_STOP } from '../search/rules'
 import { stagesLike } from '../ways'
 import { callsOf, doublesBack } from './doublesBack'
-import { weightOf } from './judgements'
 
 /** A rider walks this much further to change where two vehicles meet, rather than ride on and back. */
 const STRAIGHTER_METERS = 300
 
-/** Riding on and back, as into an interchange, is fair for this long beyond the walk that it saves. */
-const SHORT_SPUR_SEC = 5 * 60
+/** Riding on and back, as into an interchange, is just part of changing for up to this long. */
+const SHORT_SPUR_SEC = 4 * 60
 
 const canChange = ({ changes }: Planning, before: Stage, after: Stage) => {
   const { readySec, lastSec } = changeAfter(changes, before, after.from)
@@ -60,8 +61,8 @@ const otherChanges = (planning: Planning, before: Stage, after: Stage) => {
   })
 }
 
-/** The same vehicles, with a change moved so that the rider does not double back, if one can be. */
-const straightened = (planning: Planning, journey: Journey) => {
+/** The same vehicles, with a change moved to each other place that is not much more of a walk. */
+const withOtherChanges = (planning: Planning, journey: Journey) => {
   const { stages } = journey
   const metersOf = (before: Stage, after: Stage) =>
     changeAfter(planning.changes, before, after.from).meters
@@ -75,7 +76,6 @@ const straightened = (planning: Planning, journey: Journey) => {
   return others
     .filter(({ meters }) => meters <= journey.meters + STRAIGHTER_METERS)
     .toSorted((a, b) => a.meters - b.meters)
-    .find((other) => !doublesBack(planning, other))
 }
 
 const aboardSec = ({ stages }: Journey) =>
@@ -83,10 +83,14 @@ const aboardSec = ({ stages }: Journey) =>
 
 export const settle = (planning: Planning, found: Journey) => {
   const journey = onFirstVehicles(planning, found)
-  const straight = doublesBack(planning, journey) ? straightened(planning, journey) : journey
-  const isShorter =
-    straight &&
-    aboardSec(journey) - aboardSec(straight) >=
-      SHORT_SPUR_SEC + weightOf(straight) - weightOf(journey)
-  return { ...(isShorter ? straight : journey), doublesBack: !straight }
+  if (!doublesBack(planning, journey)) return { ...journey, doublesBack: false }
+
+  const others = withOtherChanges(planning, journey)
+  const straight = others.find((other) => !doublesBack(planning, other))
+  const isLong = others.some(
+    (other) =>
+      aboardSec(other) <
+      aboardSec(journey) - SHORT_SPUR_SEC - walkSeconds(other.meters - journey.meters),
+  )
+  return { ...(straight && isLong ? straight : journey), doublesBack: !straight }
 }
