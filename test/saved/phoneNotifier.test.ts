@@ -38,6 +38,23 @@ test.each(['ios', 'android'])(
   },
 )
 
+test.each(['06:30', '08:09:59'])(
+  'a reminder set at %s and shown a moment early is not shown again',
+  async (setAt) => {
+    const { phone, system } = await start('ios')
+    phone.waitUntil(setAt)
+    await phone.setAlert()
+    phone.waitUntil('08:09:59')
+    for (const [id, request] of system.requests) {
+      if (request.trigger.date <= Date.now() + 1000 && system.requests.delete(id))
+        system.shown.push(request)
+    }
+    await phone.check()
+
+    expect(system.shown).toHaveLength(1)
+  },
+)
+
 test('alarms that a force stop cancelled are set again, once for each opening', async () => {
   const { notifier, system } = await start('android')
   await notifier.schedule(MESSAGE, Date.now() + 60_000)

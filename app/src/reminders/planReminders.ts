@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS } from '@halfpast/contract/time'
 
 import { isInWindow, windowAfter } from '@/utils/alerts/alertWindow'
 import type { DepartureAlert } from '@/utils/alerts/departureAlert'
-import { type Issued, issuedByRun } from '@/utils/alerts/issued'
+import { hasFired, type Issued, issuedByRun } from '@/utils/alerts/issued'
 import { firstServiceFrom, type Service, servicesOf } from '@/utils/alerts/services'
 import { watchedServices } from '@/utils/alerts/watched'
 import { runKey } from '@/utils/runs'
@@ -49,7 +49,7 @@ export const comingReminders = (
     const run = runKey(service)
     const known = earlier.get(run)
     // Only a reminder that was still pending may fire late. Any other has fired, or was never due.
-    const isPending = (known?.fireAt ?? dueAt) > now
+    const isPending = known ? !hasFired(known, now) : dueAt > now
     if (isPending && !byRun.has(run)) byRun.set(run, { service, fireAt, id: known?.id })
   }
   return [...byRun.values()]
@@ -88,7 +88,7 @@ export const planReminders = (situation: Situation): ReminderPlan => {
       ({ alertId, fireAt }) => alertId === alert.id && fireAt > now - FIRED_REMEMBERED_MS,
     )
     const schedule = scheduleOf(alert)
-    untouched.push(...issued.filter(({ fireAt }) => fireAt <= now || (alert.enabled && !schedule)))
+    untouched.push(...issued.filter((each) => hasFired(each, now) || (alert.enabled && !schedule)))
 
     const lastDate = schedule?.dates.at(-1)
     if (!alert.enabled || !schedule || !lastDate) continue

@@ -1,13 +1,14 @@
 import { MINUTE_MS } from '@halfpast/contract/time'
 import { z } from 'zod'
 
+import { SECOND_MS } from '@/constants/time'
 import type { Service } from '@/utils/alerts/services'
 import { runKey } from '@/utils/runs'
 
 /** A new timetable that renames a trip often retimes it a little too. */
 export const RETIMED_WITHIN_MS = 3 * MINUTE_MS
 
-/** A reminder that was handed to the phone. Once `fireAt` has passed, it counts as fired. */
+/** A reminder that was handed to the phone. */
 export const issuedSchema = z.object({
   id: z.string(),
   alertId: z.string(),
@@ -17,6 +18,11 @@ export const issuedSchema = z.object({
   fireAt: z.number(),
 })
 export type Issued = z.infer<typeof issuedSchema>
+
+/** A phone may show a notification a little early, or while a sync is under way. */
+const FIRING_MS = 5 * SECOND_MS
+
+export const hasFired = ({ fireAt }: Issued, now: number) => fireAt <= now + FIRING_MS
 
 /** Surest first. */
 const MATCHES: ((issued: Issued, service: Service) => boolean)[] = [
