@@ -57,6 +57,18 @@ test('a reminder for a service that turns out to have left is dropped', async ()
   expect(phone.fired()).toEqual([])
 })
 
+test.each([
+  ['loses its live data', [], 'H20 to City leaves at 08:20'],
+  ['is cancelled', [{ cancelled: true, tripId: '1001' }], 'Cancelled: the 08:20 H20 to City'],
+])('a late service that %s after it was due keeps its reminder', async (_, updates, title) => {
+  const [phone] = await mondayWith(bus(FIRST))
+  await phone.open('08:05', [{ tripId: '1001', stops: 'A 08:38' }])
+  for (const time of ['08:22', '08:23']) await phone.open(time, updates)
+  phone.waitUntil('12:00')
+
+  expect(today(phone.fired())).toEqual([`08:22 ${title}`])
+})
+
 test('a trip renamed before its reminder still has exactly one', async () => {
   const [phone] = await mondayWith(bus(FIRST))
   phone.publish(bus('2001 08:20 08:40 08:50'))

@@ -30,6 +30,11 @@ interface Outlook {
   issued: Issued[]
 }
 
+/** A run that was late enough for its reminder to be pending has left only if a live time says so. */
+const hasLeft = (service: Service, known: Issued | undefined, now: number) =>
+  service.leavesAt <= now &&
+  (service.delaySec !== null || known?.scheduledAt !== service.scheduledAt)
+
 /** An alert's coming reminders, soonest first. */
 export const comingReminders = (
   alert: DepartureAlert,
@@ -40,14 +45,14 @@ export const comingReminders = (
   const byRun = new Map<string, { service: Service; fireAt: number; id: string | undefined }>()
 
   for (const service of watchedServices(alert, schedule)) {
-    if (service.leavesAt <= now) continue
+    const run = runKey(service)
+    const known = earlier.get(run)
+    if (hasLeft(service, known, now)) continue
     const dueAt = service.leavesAt - alert.leadMin * MINUTE_MS
     const fireAt = Math.max(dueAt, now)
     if (byRun.size === limit || fireAt > until) break
     if (!isInWindow(alert, fireAt)) continue
 
-    const run = runKey(service)
-    const known = earlier.get(run)
     // Only a reminder that was still pending may fire late. Any other has fired, or was never due.
     const isPending = known ? !hasFired(known, now) : dueAt > now
     if (isPending && !byRun.has(run)) byRun.set(run, { service, fireAt, id: known?.id })
