@@ -57,7 +57,7 @@ test('an alert from an itinerary or a trip is for that service, and needs no con
   await app.screenshot('alert-one-service')
   await app.tap('Every service')
   await app.see('2 reminders a day')
-  await tapAll(app, 'Just the 17:34', 'Save alert')
+  await tapAll(app, /^Morning/, 'Just the 17:34', 'Save alert')
   await tuesday(app).toEqual(['17:24'])
 
   await app.advance(24 * MINUTE_MS)

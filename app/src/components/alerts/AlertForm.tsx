@@ -42,8 +42,14 @@ export const AlertForm = ({ alert: opened, children, isNew, onChangeRide, seen =
   const isSound = wrongFields.length === 0
   const leave = useDiscardGuard(draft.isChanged)
 
-  const [first] = useState({ ride: alert, seen })
-  useEffect(() => void improviseSchedule(first.ride, first.seen), [first])
+  const [first] = useState({ alert, seen })
+  useEffect(() => void improviseSchedule(first.alert, first.seen), [first])
+
+  // One service has no window on screen, so it takes back the one that was made for it.
+  const chooseService = (serviceTime: string | null) => {
+    const { windowEnd, windowStart } = serviceTime ? first.alert : alert
+    change({ serviceTime, windowEnd, windowStart })
+  }
 
   const save = async () => {
     putAlert(alert)
@@ -78,9 +84,9 @@ export const AlertForm = ({ alert: opened, children, isNew, onChangeRide, seen =
         draft={draft}
         onChangeRide={onChangeRide}
       />
-      {opened.serviceTime && scheduleKey(alert) === scheduleKey(first.ride) ? (
+      {opened.serviceTime && scheduleKey(alert) === scheduleKey(first.alert) ? (
         <ServiceField
-          onChange={(serviceTime) => change({ serviceTime })}
+          onChange={chooseService}
           time={opened.serviceTime}
           value={alert.serviceTime}
         />
