@@ -19,7 +19,7 @@ const startSec = ({ startAt }: Pick<Leg, 'startAt'>) => secFromIso(startAt)
 const endSec = ({ endAt }: Leg) => secFromIso(endAt)
 
 /** Undefined for a ride that was not asked about. A new timetable may reuse a trip's id at another time. */
-const timesOf = (leg: Leg, { rides }: RideTimesReply) => {
+export const timesOf = (leg: Leg, { rides }: RideTimesReply) => {
   if (!isRide(leg)) return undefined
   const times = rides[rideKey(leg)]
   return times && times.departure.scheduledAt !== leg.departure.scheduledAt ? null : times

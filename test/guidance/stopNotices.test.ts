@@ -1,4 +1,5 @@
 import '@/translations/i18n'
+import { rideKey } from '@halfpast/contract/rideTimes'
 import { clockTime } from '@halfpast/contract/time'
 import { expect, test } from 'vitest'
 
@@ -26,6 +27,12 @@ test('none comes before its ride leaves, or to a rider who is far away or was le
   expect(listed([], [{ ...bus, endAt: time('08:10') }])).toEqual(['08:08 Get off soon at Stop C'])
   expect(listed([fix(0, 27_000)], withChange)).toEqual([])
   expect(listed([fix(0, 0, '08:14')], withChange)).toEqual([])
+})
+
+test('a new timetable takes no notification from a rider who is on board', () => {
+  const renamed = { rides: { [rideKey(bus)]: null } }
+  expect(outlookOf({}, after(boarded), renamed).trouble).toBeNull()
+  expect(listed(boarded, toWork, renamed)).toEqual(['08:13 Get off soon at Stop C'])
 })
 
 test('five rides take no more than four of the phone’s notifications', () => {

@@ -1,4 +1,4 @@
-import { withLiveTimes, type Problem } from '@halfpast/contract/follow'
+import { timesOf, withLiveTimes, type Problem } from '@halfpast/contract/follow'
 import { isRide, type Itinerary, type Leg, type RideLeg } from '@halfpast/contract/plan'
 import { rideKey, type RideTimesReply } from '@halfpast/contract/rideTimes'
 import { walkSeconds } from '@halfpast/contract/walk'
@@ -17,12 +17,16 @@ export interface Outlook {
   trouble: { kind: Problem | 'has_left' | 'too_late'; ride: RideLeg } | null
 }
 
-/** To a rider on board, it no longer matters that the vehicle skipped the stop planned for getting on. */
+/**
+ * To a rider on board, it no longer matters that the vehicle skipped the stop planned for getting on,
+ * or that a new timetable does not know its trip.
+ */
 const onceAboard = (leg: RideLeg, reply: RideTimesReply) => {
-  const times = reply.rides[rideKey(leg)]
-  return times?.disruption === 'not_stopping'
-    ? { ...reply, rides: { ...reply.rides, [rideKey(leg)]: { ...times, disruption: null } } }
-    : reply
+  const times = timesOf(leg, reply)
+  const rides = { ...reply.rides }
+  if (!times) delete rides[rideKey(leg)]
+  else if (times.disruption === 'not_stopping') rides[rideKey(leg)] = { ...times, disruption: null }
+  return { ...reply, rides }
 }
 
 /** How the rest of a journey stands. What lies behind the rider can no longer break it. */
