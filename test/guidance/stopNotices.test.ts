@@ -35,6 +35,17 @@ test('a new timetable takes no notification from a rider who is on board', () =>
   expect(listed(boarded, toWork, renamed)).toEqual(['08:13 Get off soon at Stop C'])
 })
 
+test('Guidance started partway announces no ride that is over', async () => {
+  const titles = []
+  const keep = createNoticeKeeper({
+    pending: async () => [],
+    schedule: async ({ title }) => titles.push(title),
+  })
+  await keep(notices([], withChange), Date.parse(time('08:22')))
+
+  expect(titles).toEqual(['Get off soon at Stop D'])
+})
+
 test('five rides take no more than four of the phone’s notifications', () => {
   expect(
     notices(

@@ -50,6 +50,8 @@ export const createNoticeKeeper = (notifier: Notifier) => {
       setFor.delete(id)
     }
     for (const { fireAt, ...message } of notices) {
+      const isOver = fireAt + LEAD_MS < nowMs
+      if (isOver && !setFor.has(message.id)) continue
       const wasFor = setFor.get(message.id) ?? Infinity
       if (fireAt === wasFor || (wasFor <= nowMs && fireAt < nowMs + LEAD_MS)) continue
       await notifier.schedule(message, fireAt)
