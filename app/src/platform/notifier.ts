@@ -13,6 +13,9 @@ export interface PendingMessage extends AlertMessage {
   fireAt: number
 }
 
+/** Of a phone's pending notifications, reminders leave this many to Guidance. */
+export const GUIDANCE_SLOTS = 4
+
 /** The phone's local notifications. Its times are by the phone's clock, right or wrong. */
 export interface Notifier {
   /** How many notifications may be pending at once. */

@@ -1,5 +1,6 @@
 import { lastReply } from '@/api/offline/cache'
 import { onSchedule, scheduleQuery } from '@/api/schedule'
+import { GUIDANCE_SLOTS } from '@/platform/notifier'
 import { type Delivery, matchPhone } from '@/reminders/matchPhone'
 import { messagesOf } from '@/reminders/messages'
 import { issuedOf, planReminders } from '@/reminders/planReminders'
@@ -9,9 +10,6 @@ import { trueNow } from '@/stores/clock'
 import { rememberIssued, useIssuedReminders } from '@/stores/issuedReminders'
 import { settleStores, wasRead } from '@/stores/persisted'
 import { oneAtATime } from '@/utils/oneAtATime'
-
-/** Of the phone's pending notifications, these are left for other kinds. */
-const SPARE_SLOTS = 4
 
 const noteLastFired = (now: number) => {
   const fired = useIssuedReminders.getState().issued.filter(({ fireAt }) => fireAt <= now)
@@ -40,7 +38,7 @@ const syncOnce = async (delivery: Delivery) => {
     scheduleOf: (alert) => kept[alerts.indexOf(alert)]?.reply,
     issued: useIssuedReminders.getState().issued,
     now,
-    capacity: delivery.notifier.capacity - SPARE_SLOTS,
+    capacity: delivery.notifier.capacity - GUIDANCE_SLOTS,
   })
   rememberIssued(issuedOf(plan))
   noteLastFired(now)

@@ -3,17 +3,16 @@ import { rideKey } from '@halfpast/contract/rideTimes'
 import { MINUTE_MS } from '@halfpast/contract/time'
 import { t } from 'i18next'
 
-import type { Notifier, PendingMessage } from '@/platform/notifier'
+import { GUIDANCE_SLOTS, type Notifier, type PendingMessage } from '@/platform/notifier'
 import type { Outlook } from '@/utils/guidance/outlook'
 import { staysAboard } from '@/utils/guidance/progress'
 import { rideName } from '@/utils/guidance/rideCue'
+import { oneAtATime } from '@/utils/oneAtATime'
 import { clockOf } from '@/utils/timeText'
 
 const ID_PREFIX = 'guidance '
 /** Time to reach the door, even if the vehicle gains a little after the phone is locked. */
 const LEAD_MS = 3 * MINUTE_MS
-/** Reminders leave this many of the phone's pending notifications free. */
-const MOST_NOTICES = 4
 
 /** One for each stop where the rider is yet to get off, since the phone may be locked before boarding. */
 export const stopNoticesOf = ({ legs, trouble }: Outlook): PendingMessage[] => {
@@ -22,7 +21,7 @@ export const stopNoticesOf = ({ legs, trouble }: Outlook): PendingMessage[] => {
     .slice(0, isLost ? legs.indexOf(trouble.ride) : undefined)
     .filter((_, index) => !staysAboard(legs[index + 1]))
     .filter(isRide)
-    .slice(0, MOST_NOTICES)
+    .slice(0, GUIDANCE_SLOTS)
     .map((ride) => ({
       body: t('guidance:notice.body', { ride: rideName(ride), time: clockOf(ride.endAt) }),
       fireAt: Math.max(
@@ -41,9 +40,8 @@ export const stopNoticesOf = ({ legs, trouble }: Outlook): PendingMessage[] => {
  */
 export const createNoticeKeeper = (notifier: Notifier) => {
   const setFor = new Map<string, number>()
-  let turn: Promise<unknown> = Promise.resolve()
 
-  const match = async (notices: PendingMessage[], nowMs: number) => {
+  return oneAtATime(async (notices: PendingMessage[], nowMs: number) => {
     for (const { id } of await notifier.pending()) {
       if (!id.startsWith(ID_PREFIX) || notices.some((notice) => notice.id === id)) continue
       await notifier.cancel(id)
@@ -57,10 +55,5 @@ export const createNoticeKeeper = (notifier: Notifier) => {
       await notifier.schedule(message, fireAt)
       setFor.set(message.id, fireAt)
     }
-  }
-
-  return (notices: PendingMessage[], nowMs: number) => {
-    const run = () => match(notices, nowMs)
-    return (turn = turn.then(run, run))
-  }
+  })
 }
