@@ -2,6 +2,11 @@ import type { Itinerary, Leg, ModeFilter, Priority } from './plan'
 import { clockMinutesBetween, secFromIso } from './time'
 
 export const MAX_ITINERARIES = 5
+/**
+ * Less walking and Fewer transfers compare the options that leave up to this long after the first to
+ * arrive. Without a window, tomorrow's direct bus could outrank tonight's last train.
+ */
+export const COMPARISON_WINDOW_SEC = 30 * 60
 
 /** What a whole journey comes to. */
 export type Outcome = { departSec: number; arriveSec: number; transfers: number; meters: number }

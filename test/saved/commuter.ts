@@ -5,7 +5,7 @@ import { onTestFinished, vi } from 'vitest'
 
 import { rideOfLeg } from '@/utils/alerts/ride'
 import { comingTrips, needsSearch, tripsToFollow } from '@/utils/saved/comingTrips'
-import { byPreference, waysOf } from '@/utils/saved/savedPlan'
+import { bestFirst, listFor, waysOf } from '@/utils/saved/savedPlan'
 import { directed, firstRideOf } from '@/utils/saved/savedRoute'
 import { timetableTrips } from '@/utils/saved/timetableTrips'
 import { clockOf } from '@/utils/timeText'
@@ -65,11 +65,11 @@ export const startCommuter = async (stack) => {
       await app.dropUnusedReplies()
     },
     /** Saves the most preferred itinerary that passes `isChosen`. */
-    save: async (from, to, isChosen = () => true) => {
+    save: async (from, to, isChosen = () => true, priority = 'fastest') => {
       const [origin, destination] = [from, to].map((end) => ({ name: '', stopId: null, ...end }))
-      const journey = { destination, modeFilter: 'both', origin, priority: 'fastest' }
+      const journey = { destination, modeFilter: 'both', origin, priority }
       const plan = planReplySchema.parse(await stack.post('/plan', journey))
-      const chosen = byPreference(plan).find(isChosen)
+      const chosen = bestFirst(listFor(plan, journey)).find(isChosen)
       const firstRide = firstRideOf(chosen)
       const route = app.addRoute({ ...journey, firstRide, id: randomUUID(), label: 'Work' })
       await app.keepNewRoute(route, chosen, plan)

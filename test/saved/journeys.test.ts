@@ -22,16 +22,23 @@ const stack = await startStack({
       M     N
       08:31 08:41
       08:35 08:45
-      09:50 10:00 block=through`),
+      09:50 10:00 block=through
+    stop Q near=P north=390
+    route 700
+      P     Z
+      08:10 08:50 every=60 until=10:10
+    route 700X
+      Q     Z
+      08:15 08:35 every=60 until=10:15`),
 })
 afterAll(stack.close)
 beforeEach(() => stack.setFeeds(emptyFeeds))
 
-const saved = async (from, to, at = '07:45') => {
+const saved = async (from, to, at = '07:45', priority) => {
   const phone = await startCommuter(stack)
   await phone.waitUntil(at)
   const ends = [from, to].map((text) => placeOf(stack.context.timetable.current(), text))
-  const route = await phone.save(...ends)
+  const route = await phone.save(...ends, undefined, priority)
   const look = async (moment, isReturn) => {
     await phone.waitUntil(moment)
     return phone.look(route, isReturn)
@@ -74,6 +81,18 @@ test('a way that an evening search finds is kept beside the chosen one', async (
 
   expect(await leadAt('2027-03-03 08:00')).toBe('H22 08:05')
   expect(await leadAt('2027-03-03 21:00')).toBe('N1 21:40')
+})
+
+test.each([
+  ['fastest', '700X 09:15'],
+  ['less_walking', '700 09:10'],
+])('a route saved for %s leads with the %s, offline too', async (priority, lead) => {
+  const { leadAt, phone } = await saved('P', 'Z', '07:45', priority)
+
+  expect(await leadAt('09:00')).toBe(lead)
+  phone.isOffline = true
+  await phone.restart()
+  expect(await leadAt('2027-03-03 09:00')).toBe(lead)
 })
 
 test('a cancellation seen online still holds after a restart with no connection', async () => {

@@ -1,5 +1,4 @@
 import type { Itinerary, PlanReply } from '@halfpast/contract/plan'
-import { rankItineraries } from '@halfpast/contract/ranking'
 import { rideTimesReplySchema } from '@halfpast/contract/rideTimes'
 import { queryOptions } from '@tanstack/react-query'
 
@@ -7,8 +6,13 @@ import { keepReply, keptPinned, keptRecent, lastReply } from '@/api/offline/cach
 import { fetchPlan, rideTimesQuery } from '@/api/plan'
 import { onReply, queryClient } from '@/api/queryClient'
 import { trueNow } from '@/stores/clock'
-import { allOptions } from '@/utils/plan/options'
-import { type SavedPlan, savedPlanOf, savedPlanSchema, waysOf } from '@/utils/saved/savedPlan'
+import {
+  listFor,
+  type SavedPlan,
+  savedPlanOf,
+  savedPlanSchema,
+  waysOf,
+} from '@/utils/saved/savedPlan'
 import { directed, type DirectedRoute, type SavedRoute } from '@/utils/saved/savedRoute'
 
 const PLAN_KEY = 'plan'
@@ -18,7 +22,7 @@ const search = async (route: DirectedRoute, signal: AbortSignal): Promise<SavedP
     fetchPlan(route, signal),
     lastReply(savedPlanQuery(route)),
   ])
-  return savedPlanOf(plan, waysOf(kept?.reply), trueNow())
+  return savedPlanOf(listFor(plan, route), waysOf(kept?.reply), trueNow())
 }
 
 export const savedPlanQuery = (route: DirectedRoute) =>
@@ -30,7 +34,7 @@ export const savedPlanQuery = (route: DirectedRoute) =>
 
 /** Keeps the way that the rider chose, and finds one back, so that both work with no connection. */
 export const keepNewRoute = (route: SavedRoute, chosen: Itinerary, plan: PlanReply) => {
-  const listed = { ...plan, itineraries: rankItineraries(allOptions(plan), route) }
+  const listed = listFor(plan, route)
   return Promise.all([
     keepReply(savedPlanQuery(directed(route, false)), savedPlanOf(listed, [chosen], 0), {
       provisional: true,

@@ -11,7 +11,7 @@ import type { DepartureAlert } from '@/utils/alerts/departureAlert'
 import { type Ride, rideSchema, scheduleKey } from '@/utils/alerts/ride'
 import { remindersPerDay } from '@/utils/alerts/watched'
 import { distinctBy } from '@/utils/distinctBy'
-import { byPreference, firstRidesOf, waysOf } from '@/utils/saved/savedPlan'
+import { bestFirst, firstRidesOf, listFor, waysOf } from '@/utils/saved/savedPlan'
 import { directed } from '@/utils/saved/savedRoute'
 
 export type RouteRide = Ride & Pick<DepartureAlert, 'isReturn'>
@@ -43,7 +43,7 @@ export const useRouteRides = (alert: DepartureAlert, isChoosing: boolean) => {
   })
 
   const choices = sides.flatMap((each, index) => {
-    const inWindow = each === side && planned.data ? byPreference(planned.data) : []
+    const inWindow = each === side && planned.data ? bestFirst(listFor(planned.data, each)) : []
     const rides = [
       ...(each.firstRide ? [{ ...rideSchema.parse(each.firstRide), anyRoute: true }] : []),
       ...firstRidesOf([...inWindow, ...waysOf(kept[index]?.data)]),

@@ -1,12 +1,17 @@
 import { type Followed, withLiveTimes } from '@halfpast/contract/follow'
-import type { Itinerary } from '@halfpast/contract/plan'
-import { MAX_ITINERARIES } from '@halfpast/contract/ranking'
+import type { Itinerary, Priority } from '@halfpast/contract/plan'
+import {
+  COMPARISON_WINDOW_SEC,
+  MAX_ITINERARIES,
+  ORDER,
+  outcomeOf,
+} from '@halfpast/contract/ranking'
 import { rideKey, type RideTimesReply } from '@halfpast/contract/rideTimes'
 import { HOUR_MS, MINUTE_MS } from '@halfpast/contract/time'
 
 import { distinctBy } from '@/utils/distinctBy'
 import { arriveMs, departMs, ridesOf } from '@/utils/plan/options'
-import { byPreference, type SavedPlan, waysOf } from '@/utils/saved/savedPlan'
+import { bestFirst, type SavedPlan, waysOf } from '@/utils/saved/savedPlan'
 import { retimed, type SavedTrip, savedTrip } from '@/utils/saved/timetableTrips'
 
 const SEARCH_LASTS_MS = 10 * MINUTE_MS
@@ -42,19 +47,19 @@ const isCurrent = ({ itineraries, searchedAt }: SavedPlan, nowMs: number) => {
   return Math.abs(nowMs - searchedAt) < (isFarOff ? HOUR_MS : SEARCH_LASTS_MS)
 }
 
-/** The recommended one first. */
+/** The best first. */
 const plannedTrips = (plan: SavedPlan, times: Times, nowMs: number) => {
   const newer = times && Date.parse(times.asOf) >= Date.parse(plan.asOf) ? times : undefined
-  return byPreference(plan).map((option) =>
+  return bestFirst(plan).map((option) =>
     follow(isOnFoot(option) ? retimed(option, [], nowMs) : savedTrip(option), newer),
   )
 }
 
-/** Whether the last search is old, or the trip that it recommended has gone, broken or slipped. */
+/** Whether the last search is old, or its best trip has gone, broken or slipped. */
 export const needsSearch = (plan: SavedPlan | undefined, times: Times, nowMs: number) => {
   // It is renewed a minute early, so that the card never does without one.
   if (!plan || !isCurrent(plan, nowMs + MINUTE_MS)) return true
-  const [[planned], [best]] = [byPreference(plan), plannedTrips(plan, times, nowMs)]
+  const [[planned], [best]] = [bestFirst(plan), plannedTrips(plan, times, nowMs)]
   if (!planned || !best || isOnFoot(best)) return false
   return !canCatch(best, nowMs) || arriveMs(best) - arriveMs(planned) >= SLIP_MS
 }
@@ -69,9 +74,19 @@ const unbeaten = (trips: ComingTrip[]) =>
     return !last || departMs(trip) >= departMs(last) + MINUTE_MS ? [...kept, trip] : kept
   }, [])
 
+/** Of the trips that leave about when the soonest to arrive does, the one that a priority puts first. */
+const bestKept = (trips: ComingTrip[], priority: Priority = 'fastest') => {
+  const [soonest] = unbeaten(trips)
+  if (!soonest || priority === 'fastest') return undefined
+  const untilSec = outcomeOf(soonest).departSec + COMPARISON_WINDOW_SEC
+  return trips
+    .filter((trip) => outcomeOf(trip).departSec <= untilSec)
+    .sort((a, b) => ORDER[priority](outcomeOf(a), outcomeOf(b)))[0]
+}
+
 /**
- * What a saved route shows. The `lead` arrives soonest on the way that a current search recommends,
- * or else on any way that is kept. `later` follow it, and `options` are for the Itinerary screen.
+ * What a saved route shows. The `lead` arrives soonest on the best way of a current search, or
+ * else of those that are kept. `later` follow it, and `options` are for the Itinerary screen.
  */
 export const comingTrips = ({ plan, scheduled }: KeptJourney, times: Times, nowMs: number) => {
   const catchable = (trips: ComingTrip[]) => trips.filter((trip) => canCatch(trip, nowMs))
@@ -89,7 +104,8 @@ export const comingTrips = ({ plan, scheduled }: KeptJourney, times: Times, nowM
   )
 
   const all = distinctBy([...catchable(planned), ...trusted], ({ id }) => id)
-  const [lead, ...later] = unbeaten(best ? all.filter(({ way }) => way === best.way) : all)
+  const chosen = best ?? bestKept(all, plan?.priority)
+  const [lead, ...later] = unbeaten(chosen ? all.filter(({ way }) => way === chosen.way) : all)
   const others = [...catchable(planned).sort(byArrival), ...later]
   return {
     lead,
@@ -104,5 +120,5 @@ export const tripsToFollow = (kept: KeptJourney, times: Times, nowMs: number): I
     const { later, lead } = comingTrips(kept, known, nowMs)
     return lead ? [lead, ...later] : []
   }),
-  ...(kept.plan && isCurrent(kept.plan, nowMs) ? byPreference(kept.plan).slice(0, 1) : []),
+  ...(kept.plan && isCurrent(kept.plan, nowMs) ? bestFirst(kept.plan).slice(0, 1) : []),
 ]

@@ -1,3 +1,4 @@
+import { COMPARISON_WINDOW_SEC } from '@halfpast/contract/ranking'
 import { walkSeconds } from '@halfpast/contract/walk'
 
 import type { Planning } from '../planning'
@@ -5,9 +6,6 @@ import { criteriaOf, dominates } from '../search/criteria'
 import { doublesBackInVain, gainsTooLittle, isOutweighed, SAME_TIME_SEC } from './judgements'
 import type { Option } from './option'
 import { createSieve } from './sift'
-
-/** Without a window, tomorrow's direct bus could outrank tonight's last train. */
-const COMPARISON_WINDOW_SEC = 30 * 60
 
 /** Even a rider who hates changing gives no more than 45 minutes to be spared a boarding. */
 const gainsNobodyEnough = gainsTooLittle(45 * 60)
