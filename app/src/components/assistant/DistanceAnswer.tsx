@@ -1,5 +1,4 @@
 import { metersBetween } from '@halfpast/contract/geo'
-import { walkSeconds } from '@halfpast/contract/walk'
 import { useTranslation } from 'react-i18next'
 
 import { Says } from '@/components/assistant/Says'
@@ -8,8 +7,7 @@ import { Skeleton } from '@/components/kit/Skeleton'
 import { useWalk } from '@/hooks/assistant/useWalk'
 import { useDistanceText } from '@/hooks/useDistanceText'
 import type { Journey } from '@/utils/plan/journey'
-import { walkDistanceText } from '@/utils/plan/wording'
-import { durationText } from '@/utils/timeText'
+import { walkDistanceText, walkTimeText } from '@/utils/plan/wording'
 
 interface Props {
   journey: Journey
@@ -34,7 +32,7 @@ export const DistanceAnswer = ({ journey: { destination, origin }, wording }: Pr
         <Says>
           {t(wording, {
             destination: destination.name,
-            duration: durationText(Math.ceil(walkSeconds(meters) / 60)),
+            duration: walkTimeText(meters),
             straight: distanceText(metersBetween(origin, destination)),
             walk: walkDistanceText(meters, approximate, distanceText),
           })}

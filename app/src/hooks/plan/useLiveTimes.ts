@@ -5,6 +5,7 @@ import type { Itinerary } from '@halfpast/contract/plan'
 import { rideTimesQuery } from '@/api/plan'
 import { useLiveQuery, type LiveQuery } from '@/hooks/useLiveQuery'
 import { useClock } from '@/hooks/useNow'
+import { timesSince } from '@/utils/plan/options'
 import { timesEveryMs } from '@/utils/plan/pace'
 
 type Search = Pick<LiveQuery<LiveStamp>, 'data' | 'dataUpdatedAt'>
@@ -24,8 +25,6 @@ export const useLiveTimes = (options: readonly Itinerary[], search?: Search) => 
     staleTime: everyMs,
   })
 
-  // Another server may be a poll behind the one that searched.
-  const isBehind = planned && query.data && Date.parse(query.data.asOf) < Date.parse(planned.asOf)
-  const times = isBehind ? undefined : query.data
+  const times = timesSince(planned, query.data)
   return { options: options.map((option) => withLiveTimes(option, times)), query }
 }

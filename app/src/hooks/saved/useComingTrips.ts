@@ -4,6 +4,7 @@ import { savedPlanQuery } from '@/api/savedPlan'
 import { LIVE_POLL_MS } from '@/constants/time'
 import type { SavedTimes } from '@/hooks/saved/useSavedTimes'
 import { useNow } from '@/hooks/useNow'
+import { timesSince } from '@/utils/plan/options'
 import { comingTrips, type KeptJourney } from '@/utils/saved/comingTrips'
 import type { DirectedRoute } from '@/utils/saved/savedRoute'
 
@@ -15,14 +16,12 @@ export const useComingTrips = (route: DirectedRoute, times: SavedTimes, kept = N
   const { error, refetch } = useQuery({ ...savedPlanQuery(route), enabled: false })
   const { plan } = kept
   const isJustSearched = plan !== undefined && now - plan.searchedAt < LIVE_POLL_MS && !times.error
-  const hasNewerTimes =
-    times.data && (!plan || Date.parse(times.data.asOf) >= Date.parse(plan.asOf))
 
   return {
     ...comingTrips(kept, times.data, now),
     search: { data: plan, error, refetch },
     stamp: {
-      data: plan && hasNewerTimes ? { ...plan, ...times.data } : plan,
+      data: plan && { ...plan, ...timesSince(plan, times.data) },
       hasFailed: times.error !== null,
       outdated: !isJustSearched && (!times.data || times.outdated),
     },

@@ -1,12 +1,11 @@
 import type { PlanNote, PlanReply } from '@halfpast/contract/plan'
 import { adelaideDate } from '@halfpast/contract/time'
-import { walkSeconds } from '@halfpast/contract/walk'
 import { getFixedT } from 'i18next'
 
 import type { DistanceText } from '@/utils/distanceText'
 import { askedTimeMs, type Journey } from '@/utils/plan/journey'
-import { briefStopName, timeAndDay } from '@/utils/plan/wording'
-import { clockOf, durationText } from '@/utils/timeText'
+import { briefStopName, timeAndDay, walkTimeText } from '@/utils/plan/wording'
+import { clockOf } from '@/utils/timeText'
 
 const t = getFixedT(null, 'plan')
 
@@ -57,7 +56,7 @@ export const noteText = (note: PlanNote, distanceText: DistanceText, nowMs: numb
 export const longWalkText = (meters: number, distanceText: DistanceText) =>
   t('notes.longWalk', {
     distance: distanceText(meters),
-    duration: durationText(Math.ceil(walkSeconds(meters) / 60)),
+    duration: walkTimeText(meters),
   })
 
 /** The journey that a tap on a note plans. */

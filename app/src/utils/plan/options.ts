@@ -1,7 +1,9 @@
 import { compareOptions } from '@halfpast/contract/comparison'
 import type { Followed } from '@halfpast/contract/follow'
+import type { LiveStamp } from '@halfpast/contract/live'
 import { isRide, type Itinerary, type Leg } from '@halfpast/contract/plan'
 import { durationMinOf } from '@halfpast/contract/ranking'
+import type { RideTimesReply } from '@halfpast/contract/rideTimes'
 import { MINUTE_MS, secFromIso } from '@halfpast/contract/time'
 
 import { SECOND_MS } from '@/constants/time'
@@ -20,6 +22,16 @@ export const ridesOf = ({ legs }: Itinerary) => legs.filter(isRide)
 
 export const minutesOf = ({ endAt, startAt }: Leg) =>
   durationMinOf({ arriveSec: secFromIso(endAt), departSec: secFromIso(startAt) })
+
+/** A way is where the rider gets on and off, whatever the time and the route numbers. */
+export const wayKey = (option: Itinerary) =>
+  ridesOf(option)
+    .map(({ fromStopId, toStopId }) => `${fromStopId}>${toStopId}`)
+    .join()
+
+/** Live times, unless they are older than a search. Another server may be a poll behind the one that searched. */
+export const timesSince = (search: LiveStamp | undefined, times: RideTimesReply | undefined) =>
+  search && times && Date.parse(times.asOf) < Date.parse(search.asOf) ? undefined : times
 
 export const allOptions = <Each>(reply: Lists<Each>) => [
   ...reply.itineraries,

@@ -1,13 +1,13 @@
 import { NOTABLE_WALK_METERS } from '@halfpast/contract/comparison'
 import type { Itinerary, TightChange } from '@halfpast/contract/plan'
 import { addDays, adelaideDate, adelaideInstant, clockTime, HOUR_MS } from '@halfpast/contract/time'
-import { shownMeters } from '@halfpast/contract/walk'
+import { shownMeters, walkSeconds } from '@halfpast/contract/walk'
 import { getFixedT } from 'i18next'
 
 import type { DistanceText } from '@/utils/distanceText'
 import type { When } from '@/utils/plan/journey'
 import { ridesOf } from '@/utils/plan/options'
-import { clockOf, dayText } from '@/utils/timeText'
+import { clockOf, dayText, durationText } from '@/utils/timeText'
 
 const t = getFixedT(null, 'plan')
 
@@ -53,6 +53,8 @@ export const walkDistanceText = (
   approximate: boolean,
   distanceText: DistanceText,
 ) => (approximate ? t('card.about', { distance: distanceText(meters) }) : distanceText(meters))
+
+export const walkTimeText = (meters: number) => durationText(Math.ceil(walkSeconds(meters) / 60))
 
 /** "540 m walk, steps · 1 transfer" */
 export const factsText = (option: Itinerary, distanceText: DistanceText) => {

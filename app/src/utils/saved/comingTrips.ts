@@ -10,7 +10,7 @@ import { rideKey, type RideTimesReply } from '@halfpast/contract/rideTimes'
 import { HOUR_MS, MINUTE_MS } from '@halfpast/contract/time'
 
 import { distinctBy } from '@/utils/distinctBy'
-import { arriveMs, departMs, ridesOf } from '@/utils/plan/options'
+import { arriveMs, departMs, ridesOf, timesSince } from '@/utils/plan/options'
 import { bestFirst, type SavedPlan, waysOf } from '@/utils/saved/savedPlan'
 import { retimed, type SavedTrip, savedTrip } from '@/utils/saved/timetableTrips'
 
@@ -49,7 +49,7 @@ const isCurrent = ({ itineraries, searchedAt }: SavedPlan, nowMs: number) => {
 
 /** The best first. */
 const plannedTrips = (plan: SavedPlan, times: Times, nowMs: number) => {
-  const newer = times && Date.parse(times.asOf) >= Date.parse(plan.asOf) ? times : undefined
+  const newer = timesSince(plan, times)
   return bestFirst(plan).map((option) =>
     follow(isOnFoot(option) ? retimed(option, [], nowMs) : savedTrip(option), newer),
   )

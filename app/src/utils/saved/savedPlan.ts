@@ -9,7 +9,7 @@ import { z } from 'zod'
 
 import { rideOfLeg } from '@/utils/alerts/ride'
 import { distinctBy } from '@/utils/distinctBy'
-import { allOptions, ridesOf } from '@/utils/plan/options'
+import { allOptions, ridesOf, wayKey } from '@/utils/plan/options'
 import type { SavedJourney } from '@/utils/saved/savedRoute'
 
 /** Each costs a week of timetable for every ride. */
@@ -24,12 +24,6 @@ export const savedPlanSchema = planReplySchema.extend({
   ways: planReplySchema.shape.itineraries.default([]),
 })
 export type SavedPlan = z.infer<typeof savedPlanSchema>
-
-/** A way is where the rider gets on and off, whatever the time and the route numbers. */
-export const wayKey = (option: Itinerary) =>
-  ridesOf(option)
-    .map(({ fromStopId, toStopId }) => `${fromStopId}>${toStopId}`)
-    .join()
 
 /** A reply with just the list for a journey's priority and mode. */
 export const listFor = (plan: PlanReply, journey: SavedJourney) => ({

@@ -5,8 +5,8 @@ import type { Schedule } from '@halfpast/contract/schedule'
 import { secFromMs } from '@halfpast/contract/time'
 
 import { serviceCall } from '@/utils/alerts/services'
+import { wayKey } from '@/utils/plan/options'
 import { connectionsOf, reachedAt, type Takeable, walkMs } from '@/utils/saved/connections'
-import { wayKey } from '@/utils/saved/savedPlan'
 import { isoOf } from '@/utils/timeText'
 
 /** A card shows three, and one may have left within the minute. */
