@@ -52,7 +52,6 @@ const stopSchema = z.object({
   /** The station or interchange that this stop is part of. */
   stationId: z.string().nullable(),
 })
-export type Stop = z.infer<typeof stopSchema>
 
 /** `GET /stops/:id`. Its `routes` name each line once. */
 export const stopDetailSchema = stopSchema.extend({ routes: z.array(routeBadgeSchema) })

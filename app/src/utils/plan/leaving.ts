@@ -13,7 +13,7 @@ const t = getFixedT(null, 'plan')
 const SET_OUT_SHARE = 0.7
 
 /** Where a rider stands with an option's first vehicle. */
-export type Standing = 'in_time' | 'on_the_way' | 'too_late' | 'left'
+type Standing = 'in_time' | 'on_the_way' | 'too_late' | 'left'
 
 /** Without a `position`, or with one further from the stop, the rider is taken to be at the origin. */
 export const standingOf = (option: Option, nowMs: number, position?: LatLon | null): Standing => {

@@ -26,7 +26,7 @@ export interface KeptJourney {
 }
 
 type Times = RideTimesReply | undefined
-export type ComingTrip = SavedTrip & Followed
+type ComingTrip = SavedTrip & Followed
 
 const isOnFoot = (trip: Itinerary) => ridesOf(trip).length === 0
 
