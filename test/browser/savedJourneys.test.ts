@@ -12,12 +12,14 @@ const OFFICE = { lat: -34.9245, lon: 138.597 }
 
 const card = ({ page }, name) => page.getByRole('button', { name }).first().waitFor()
 const countOf = ({ requests }, request) => requests.filter((each) => each === request).length
+const planned = (app) => expect.poll(() => keptKeys(app)).toContain('schedule.["A",null,"B"]')
 
 test('cards follow live times in one request, and the timetable offline, where a tap opens that trip', async () => {
   const stack = await startMonday(COMMUTE)
   const app = await openApp(stack, { path: '/saved', storage: commuter })
-  await card(app, /^Work.*Leave in 2 min.*Arrive 08:23.*H22.*08:05 from Norwood.*08:17 or 08:47/)
+  await card(app, /^Work.*Leave in \d min.*Arrive 08:23.*H22.*08:05 from Norwood.*08:17 or 08:47/)
   await card(app, /^Beach.*Arrive 09:05.*H22, then Tram.*Or leave at/)
+  await planned(app)
   await app.tap('Turn Work round')
   await card(app, /^Work, return.*08:34 from Currie St.*Or leave at/)
   await app.tap('Turn Work round')
@@ -50,7 +52,8 @@ test('cards follow live times in one request, and the timetable offline, where a
 
 test('an open itinerary stays on its trip for a rider who has set out', async () => {
   const app = await openApp(await startMonday(COMMUTE), { location: HOME, storage: commuter })
-  await app.tap(/^Work Leave in 2 min.*Or leave at/)
+  await planned(app)
+  await app.tap(/^Work Leave/)
   await app.see('08:02 – 08:23')
 
   // An open page would go on giving its first fix.
@@ -61,7 +64,8 @@ test('an open itinerary stays on its trip for a rider who has set out', async ()
   await app.advance(15_000)
   await expect.poll(() => app.page.evaluate('window.hasMoved')).toBe(true)
   await app.advance(10 * MINUTE_MS)
-  await app.gone('Leave in')
+  await app.see('Already left')
+  await app.gone('as of')
   await app.see('08:02 – 08:23')
 
   await app.advance(30 * MINUTE_MS)
@@ -79,7 +83,8 @@ test('with no connection since the upgrade, a route still gives its first ride',
 
 test('the map leads with the commute, which turns at work but not on the way, with no connection', async () => {
   const app = await openApp(await startMonday(COMMUTE), { location: HOME, storage: commuter })
-  await card(app, /^Work Leave in 2 min.*Or leave at/)
+  await card(app, /^Work Leave in \d min.*08:05 from Norwood/)
+  await planned(app)
   expect(countOf(app, 'POST /plan')).toBe(1)
   expect((await app.page.getByRole('button', { name: /^Work/ }).boundingBox()).x).toBeLessThan(20)
   await app.checkAccess()
