@@ -66,7 +66,7 @@ export const turnCommute = ({ id, isReturn }: DirectedRoute) =>
 export const moveRoute = (id: string, toIndex: number) =>
   rearrange((routes) => routes.splice(Math.max(0, toIndex), 0, ...takeOut(routes, id)))
 
-export interface DeletedRoute {
+interface DeletedRoute {
   route: SavedRoute
   alerts: DepartureAlert[]
   /** The ids of the routes that stood above it, deleted ones included. */

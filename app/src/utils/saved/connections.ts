@@ -13,7 +13,7 @@ const ZONE_DETOUR = 1.5
 export type Takeable = Service & { ride: NonNullable<Service['ride']> }
 
 /** One service for each ride of a way. */
-export interface Connection {
+interface Connection {
   services: Takeable[]
   /** When the rider is at the way's last stop. */
   endsAt: number
