@@ -1,13 +1,10 @@
 import { DAY_MS } from '@halfpast/contract/time'
 import { afterAll, expect, test } from 'vitest'
 
-import { servicesOf } from '@/utils/alerts/services'
-
 import { gtfsZipOf } from '../support/network'
 import { startStack } from '../support/stack'
+import { expectAgreement } from './agreement'
 import { COMMUTE } from './commute'
-
-const GOODWOOD = '6697'
 
 const stack = await startStack()
 afterAll(stack.close)
@@ -53,41 +50,5 @@ test('with no route, a schedule holds every public one, and is sent whole only w
   expect((await again()).calls).toHaveLength(calls.length)
 })
 
-const expectAgreement = async (server, stationId) => {
-  const { departures } = await server.get(`/departures?stopId=${stationId}`)
-  expect(departures.some(({ realtime }) => realtime)).toBe(true)
-
-  for (const {
-    stopId,
-    routeId,
-    tripId,
-    serviceDate,
-    scheduledAt,
-    expectedAt,
-    headsign,
-  } of departures) {
-    const schedule = await server.get(`/schedule?stopId=${stopId}&routeId=${routeId}`)
-    expect(
-      servicesOf(schedule).find(
-        (each) => each.tripId === tripId && each.serviceDate === serviceDate,
-      ),
-    ).toMatchObject({
-      headsign,
-      leavesAt: Date.parse(expectedAt ?? scheduledAt),
-    })
-  }
-}
-
 test('a schedule gives the times that the board shows', () =>
   expectAgreement(stack, 'mawson-lakes'))
-
-test('so it does on the recorded feeds', async ({ skip, onTestFinished }) => {
-  skip(!process.env.REAL_DATA_DIR, 'REAL_DATA_DIR is not set')
-  const real = await startStack({
-    at: '2026-10-21T14:43:10+10:30',
-    data: process.env.REAL_DATA_DIR,
-    feeds: 'recorded',
-  })
-  onTestFinished(real.close)
-  await expectAgreement(real, GOODWOOD)
-})
