@@ -47,7 +47,10 @@ test('lists the steps with codes, headsigns and live times, and leads on', async
     await app.page.goBack()
   }
   await leadsTo(/^Gawler to City/, /\/trip\/early\?.*from=RAIL&to=CITY/)
-  await leadsTo('Set alert', /\/alert\?routeId=GAWC&stopId=RAIL&toStopId=CITY$/)
+  await app.tap('Set alert')
+  for (const text of ['Just the 08:07', 'from Numbat Railway', 'to Adelaide Railway'])
+    await app.see(text)
+  await app.page.goBack()
   await leadsTo('Start guidance', /\/guidance$/)
 })
 
