@@ -1,4 +1,5 @@
-import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises'
+import { writeFileSync } from 'node:fs'
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { gzipSync } from 'node:zlib'
@@ -12,6 +13,8 @@ import { expect, onTestFinished, test, vi } from 'vitest'
 import { gtfsZipOf } from '../support/network'
 import { startStack } from '../support/stack'
 import { morningOf, NETWORK, watchMorning } from './railway'
+
+vi.mock('node:fs/promises', { spy: true })
 
 const newCache = async () => {
   const cacheDir = await mkdtemp(join(tmpdir(), 'halfpast-'))
@@ -101,7 +104,10 @@ test.each([
 test('a save that fails is logged, and leaves the last file whole', async () => {
   const { open, file, log } = await usedCache()
   const saved = await readFile(file)
-  await mkdir(`${file}.partial`)
+  vi.mocked(writeFile).mockImplementationOnce(async (path) => {
+    writeFileSync(path, 'half')
+    throw new Error('ENOSPC')
+  })
   const { experience, close } = await open()
   await watchMorning(experience, '2027-03-02')
   await close()
