@@ -37,6 +37,16 @@ test.each([
   ['in half an hour', '2027-04-02T15:13:10+10:30'],
   ['at midnight', '2027-04-03T00:00:00+10:30'],
   ['at 1am tonight', '2027-04-03T01:00:00+10:30'],
+  ['at 1 tonight', '2027-04-03T01:00:00+10:30'],
+  ['at 12:30 tonight', '2027-04-03T00:30:00+10:30'],
+  ['at 2 on monday night', '2027-04-06T02:00:00+09:30'],
+  ['by 12.15 tomorrow arvo', 'by 2027-04-03T12:15:00+10:30'],
+  ['tomorrow afternoon at 12', '2027-04-03T12:00:00+10:30'],
+  ['at 12:30 in the morning', '2027-04-03T00:30:00+10:30'],
+  ['at 20 past 3', '2027-04-02T15:20:00+10:30'],
+  ['by ten to nine tomorrow', 'by 2027-04-03T08:50:00+10:30'],
+  ['at twenty-five past 6pm', '2027-04-02T18:25:00+10:30'],
+  ['at 5 mins to 1 on monday', '2027-04-05T12:55:00+09:30'],
   ['tmrw arvo', '2027-04-03T14:00:00+10:30'],
   ['on the last tram', 'by 2027-04-03T04:00:00+10:30'],
   ['on the first bus tomorrow', '2027-04-03T04:00:00+10:30'],
@@ -52,6 +62,13 @@ test.each([
   const { parsed, time } = parse(`to glenelg ${words}`)
   expect(time ? `${time.arriveBy ? 'by ' : ''}${time.at}` : 'now').toBe(meant)
   expect(parsed.destination).toBe('glenelg')
+})
+
+test.each(['10', '10pm', '22:00'])('"at %s to" an address is a time and a place', (time) => {
+  expect(parse(`leave at ${time} to 9 Wattle Street`)).toMatchObject({
+    time: { at: '2027-04-02T22:00:00+10:30' },
+    parsed: { destination: '9 wattle street' },
+  })
 })
 
 test('"tomorrow" is Adelaide\'s, while it is still yesterday in Greenwich', () => {

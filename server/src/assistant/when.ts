@@ -17,8 +17,15 @@ import { ARRIVE, LEAVE, roleOfTime } from './deadline'
 /** Stands in a sentence where a time was. */
 export const TIME = '~'
 
+const NIGHT_HOUR = 19
 const HOUR_OF_DAY_PART = new Map(
-  Object.entries({ morning: 8, afternoon: 14, evening: 18, tonight: 19, night: 19 }),
+  Object.entries({
+    morning: 8,
+    afternoon: 14,
+    evening: 18,
+    tonight: NIGHT_HOUR,
+    night: NIGHT_HOUR,
+  }),
 )
 const HOUR_OF_A_BARE_DAY = 9
 /** Each day's services end before this hour, and the next day's start after it. */
@@ -31,7 +38,7 @@ const LEAD_TO_A_PLACE = / from\s*$/
 const PART_OF_TODAY = /\bthis (?:morning|afternoon|evening)\b/
 const FIRST_SERVICE = /\b(?:first|earliest) (?:bus|train|tram|service)\b/
 const LAST_SERVICE = /(?<!missed the )\blast (?:bus|train|tram|service)\b/
-const HALF_OF_DAY_GIVEN = /\d ?[ap]m\b|\b0\d:|\b(?:noon|midday|midnight)\b/
+const HALF_OF_DAY_GIVEN = /\d ?[ap]m\b|\b(?:0\d|1[3-9]|2\d):|\b(?:noon|midday|midnight)\b/
 /** Chrono takes in the word that leads to a time. */
 const LEAD_TO_A_TIME = /^(?:at|from|on) /
 
@@ -51,6 +58,13 @@ const timePhrasesIn = (text: string, nowMs: number) => {
   )
 }
 
+/** The hour of the day for one on a clock face. A night runs on past midnight. */
+const hourInPart = (partHour: number, onFace: number) => {
+  const hour = onFace % 12
+  const isBeforeNoon = partHour < 12 || (partHour === NIGHT_HOUR && hour < QUIET_HOUR)
+  return isBeforeNoon ? hour : hour + 12
+}
+
 /** The hours of the day that a sentence may mean, the earlier first. From 24 they are after midnight. */
 const hoursMeant = (text: string, clock: ParsedResult | undefined, onAnotherDay: boolean) => {
   const partHour = text
@@ -66,11 +80,13 @@ const hoursMeant = (text: string, clock: ParsedResult | undefined, onAnotherDay:
   }
 
   const hour = clock.start.get('hour')!
-  if (hour > 12 || HALF_OF_DAY_GIVEN.test(clock.text)) {
-    const afterMidnight = hour < QUIET_HOUR && text.includes('night')
-    return afterMidnight ? [hour, 24 + hour].slice(Number(onAnotherDay)) : [hour]
+  // Chrono itself takes "1 tonight" for 13:00.
+  const isWhole = (hour > 12 && !partHour) || HALF_OF_DAY_GIVEN.test(clock.text)
+  const known = isWhole ? hour : partHour && hourInPart(partHour, hour)
+  if (known !== undefined) {
+    const afterMidnight = known < QUIET_HOUR && text.includes('night')
+    return afterMidnight ? [known, 24 + known].slice(Number(onAnotherDay)) : [known]
   }
-  if (partHour) return [partHour < 12 ? hour : hour + 12]
   return [hour, hour + 12].filter((meant) => meant >= EARLIEST_LIKELY_HOUR && meant < 24)
 }
 
