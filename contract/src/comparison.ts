@@ -9,7 +9,7 @@ import {
 import { clockMinutesBetween } from './time'
 import { shownMeters } from './walk'
 
-export type Badge = 'fastest' | 'leaves_latest' | 'least_walking' | 'fewest_transfers'
+type Badge = 'fastest' | 'leaves_latest' | 'least_walking' | 'fewest_transfers'
 
 /** An option's value less the recommended one's, as both are shown: in minutes, transfers or metres. */
 export type Difference = {

@@ -46,7 +46,7 @@ export type AreaStopsReply = z.infer<typeof areaStopsReplySchema>
  * `[tripId, serviceDate, name, mode, lat, lon, bearing, ageSec, delaySec]`. The position's age is
  * counted to the reply's `asOf`, and the delay is null without live times.
  */
-export const markerSchema = z.tuple([
+const markerSchema = z.tuple([
   z.string(),
   z.string(),
   z.string(),

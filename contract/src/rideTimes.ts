@@ -20,7 +20,7 @@ export type RideRef = z.infer<typeof rideRefSchema>
 export const rideTimesRequestSchema = z.object({
   rides: z.array(rideRefSchema).max(MAX_FOLLOWED_RIDES),
 })
-export type RideTimesRequest = z.infer<typeof rideTimesRequestSchema>
+type RideTimesRequest = z.infer<typeof rideTimesRequestSchema>
 
 const rideTimesSchema = z.object({
   startAt: instantSchema,

@@ -47,7 +47,7 @@ export const stopsOfPlace = (timetable: Timetable, place: JourneyEnd) => {
 }
 
 /** The stops that a rider can walk to from a place, or from which to it. */
-export const walksFromPlace = ({ timetable, walkNetwork }: TransitData, place: JourneyEnd) => {
+const walksFromPlace = ({ timetable, walkNetwork }: TransitData, place: JourneyEnd) => {
   const own = stopsOfPlace(timetable, place)
   const others = stopsWithinWalk(walkNetwork, place, MAX_WALK_METERS).filter(
     ({ stop }) => !own.includes(stop),

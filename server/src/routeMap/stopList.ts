@@ -5,7 +5,7 @@ import type { Boarding } from '../timetable/calls'
 /** A place in a route's list of stops, with the call of each pattern that is made there. */
 export type Row = { stop: number; branch: number; calls: Boarding[] }
 
-export type Ground = {
+type Geometry = {
   locate: (stop: number) => LatLon
   /** Whether the first pattern goes past a stop, calling or not. */
   isOnMainWay: (stop: number) => boolean
@@ -32,11 +32,17 @@ const align = (rows: Row[], stops: number[]) => {
 }
 
 /** The index, from `first` to `last`, at which a stop lengthens the way least. */
-const handiestIndex = (rows: Row[], stop: number, first: number, last: number, ground: Ground) => {
+const handiestIndex = (
+  rows: Row[],
+  stop: number,
+  first: number,
+  last: number,
+  geometry: Geometry,
+) => {
   const meters = (from?: number, to?: number) =>
     from === undefined || to === undefined
       ? 0
-      : metersBetween(ground.locate(from), ground.locate(to))
+      : metersBetween(geometry.locate(from), geometry.locate(to))
   const detour = (index: number) => {
     const [above, below] = [rows[index - 1]?.stop, rows[index]?.stop]
     return meters(above, stop) + meters(stop, below) - meters(above, below)
@@ -47,12 +53,12 @@ const handiestIndex = (rows: Row[], stop: number, first: number, last: number, g
 }
 
 /** Lists the stops that a pattern makes between two rows. Either is absent at an end of the pattern. */
-const insert = (rows: Row[], added: Row[], [from, to]: (Row | undefined)[], ground: Ground) => {
+const insert = (rows: Row[], added: Row[], [from, to]: (Row | undefined)[], geometry: Geometry) => {
   let first = from ? rows.indexOf(from) + 1 : 0
   const last = () => (to ? rows.indexOf(to) : rows.length)
-  if ((from ?? to) && added.every(({ stop }) => ground.isOnMainWay(stop))) {
+  if ((from ?? to) && added.every(({ stop }) => geometry.isOnMainWay(stop))) {
     for (const row of added) {
-      const index = handiestIndex(rows, row.stop, first, last(), ground)
+      const index = handiestIndex(rows, row.stop, first, last(), geometry)
       rows.splice(index, 0, { ...row, branch: 0 })
       first = index + 1
     }
@@ -63,19 +69,19 @@ const insert = (rows: Row[], added: Row[], [from, to]: (Row | undefined)[], grou
  * One list down which each of some patterns runs. The first is the main way. A stop that it only
  * passes takes its place along it, and stops off it stay together where their branch joins.
  */
-export const listStops = (patterns: { pattern: number; stops: number[] }[], ground: Ground) => {
+export const listStops = (patterns: { pattern: number; stops: number[] }[], geometry: Geometry) => {
   const rows: Row[] = []
   for (const [branch, { pattern, stops }] of patterns.entries()) {
     let previous: Row | undefined
     const added: Row[] = []
     for (const [board, match] of align(rows, stops).entries()) {
       if (match) {
-        insert(rows, added.splice(0), [previous, match], ground)
+        insert(rows, added.splice(0), [previous, match], geometry)
         match.calls.push({ pattern, board })
         previous = match
       } else added.push({ stop: stops[board]!, branch, calls: [{ pattern, board }] })
     }
-    insert(rows, added, [previous], ground)
+    insert(rows, added, [previous], geometry)
   }
   return rows
 }

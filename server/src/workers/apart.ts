@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process'
 import { once } from 'node:events'
 
-import type { Errand, Outcome } from './apart.task'
+import type { Job, Outcome } from './apart.task'
 import { unpackParcel } from './parcel'
 import { execArgv, fileOf } from './taskFile'
 
@@ -21,7 +21,7 @@ export const runApart = async <Input, Output>(task: URL, input: Input, signal?: 
   })
   const closed = once(child, 'close')
   await Promise.race([once(child, 'spawn'), closed])
-  child.send({ file: fileOf(task), input } satisfies Errand)
+  child.send({ file: fileOf(task), input } satisfies Job)
   const [read, ended] = await Promise.allSettled([unpackParcel(child.stdout!), closed])
   if (ended.status === 'rejected') throw ended.reason
   if (read.status === 'rejected') {

@@ -8,7 +8,7 @@ import { localityFinder } from './localities'
 import { readPlacesFile } from './placesFile'
 import { cornersOf, streetsOf } from './streetPlaces'
 
-export type GazetteerFiles = {
+type GazetteerFiles = {
   placesFile?: string
   streetsFile?: string
   /** What was read from `streetsFile`. */
