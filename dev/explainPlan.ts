@@ -15,6 +15,7 @@ const REASONS: Record<Rejection['rule'], string> = {
   outside_window: 'outside the comparison window',
   same_vehicle: 'same main vehicle as',
   too_early: 'over 45 minutes before',
+  too_slow: 'takes over 2 hours longer than',
   no_room: 'five others come first',
 }
 

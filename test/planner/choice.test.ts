@@ -263,6 +263,23 @@ test.each([
   ).toEqual(expected)
 })
 
+test('a crawl through the night is no later departure', async () => {
+  const network = `
+    route 1 days=tue
+      A     B
+      23:30 23:55
+    route N1 days=wed
+      A     B
+      02:00 05:30
+    route 2 days=wed
+      A     B
+      06:30 06:55`
+  expect(await planOn(network, 'A to B at 23:10')).toEqual([
+    'A 23:30 1 B 23:55',
+    'A 06:30 2 B 06:55',
+  ])
+})
+
 test.each([
   ['A 1600n to B at 07:55', 'no_stop_near_origin'],
   ['A to B 1600n at 07:55', 'no_stop_near_destination'],

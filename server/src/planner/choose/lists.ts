@@ -18,6 +18,12 @@ const TOO_EARLY_SEC = 45 * 60
 
 const isTooEarly: Judgement = (option, other) => option.arriveSec < other.arriveSec - TOO_EARLY_SEC
 
+/** A trip that takes this much longer than the first to arrive only rides out the night. */
+const TOO_SLOW_SEC = 2 * 60 * 60
+
+const isTooSlow: Judgement = (option, other) =>
+  option.arriveSec - option.departSec > other.arriveSec - other.departSec + TOO_SLOW_SEC
+
 /** A rider who did not ask for fewer transfers gives no more than 20 minutes to be spared a boarding. */
 const gainsMostTooLittle = gainsTooLittle(20 * 60)
 
@@ -35,6 +41,7 @@ const sieveFor = (
 
   if (priority !== 'fastest') sieve.dropIf('outside_window', (option) => !isCompared(option))
   else if (arriveBy) sieve.dropAtOnce('too_early', sparingFirst(isTooEarly), worthwhile.slice(0, 1))
+  if (first) sieve.dropAtOnce('too_slow', isTooSlow, [first])
 
   if (priority === 'less_walking')
     sieve.dropAtOnce('saves_too_little_walking', paysTooMuchToWalkLess)

@@ -12,6 +12,7 @@ export type Rejection = {
     | 'outside_window'
     | 'same_vehicle'
     | 'too_early'
+    | 'too_slow'
     | 'no_room'
   beside?: Option
 }
