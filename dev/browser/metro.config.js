@@ -1,6 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config')
 const { withUniwindConfig } = require('uniwind/metro')
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
+const { withInlineRequires } = require('../../app/withInlineRequires')
+
+module.exports = withUniwindConfig(withInlineRequires(getDefaultConfig(__dirname)), {
   cssEntryFile: '../../app/src/global.css',
 })

@@ -5,7 +5,7 @@ import { useFonts } from 'expo-font'
 import { hide } from 'expo-splash-screen'
 import { useEffect } from 'react'
 
-/** Whether text can be drawn. The splash screen, which `Root` holds, stays until then. */
+/** Whether text can be drawn. The splash screen, which `atStart` holds, stays until then. */
 export const useAppFonts = () => {
   const [loaded, error] = useFonts({
     'Inter-Medium': Inter_500Medium,

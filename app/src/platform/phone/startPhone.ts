@@ -3,6 +3,7 @@ import { captureException, init } from '@sentry/react-native'
 
 import { apiUrl, connectApi } from '@/api/client'
 import { socketEvents } from '@/api/groupSocket'
+import '@/atStart'
 import { startBackgroundCheck } from '@/platform/phone/backgroundCheck'
 import { crashReportOptions } from '@/platform/phone/crashReportOptions'
 import { watchPhoneFixes } from '@/platform/phone/fixes'

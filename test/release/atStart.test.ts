@@ -1,0 +1,17 @@
+import { globSync, readFileSync } from 'node:fs'
+
+import { expect, test } from 'vitest'
+
+const source = (path) => readFileSync(`app/src/${path}`, 'utf8')
+
+test('every store on the phone is loaded at the start, by the app and by the background check', () => {
+  const stores = globSync('**/*.ts', { cwd: 'app/src' }).filter((path) =>
+    /^export const \w+ = createPersistedStore\(/m.test(source(path)),
+  )
+
+  expect(stores).toContain('stores/alerts.ts')
+  for (const path of stores)
+    expect(source('atStart.ts')).toContain(`import '@/${path.slice(0, -3)}'`)
+  for (const path of ['Root.tsx', 'platform/phone/startPhone.ts'])
+    expect(source(path)).toContain("import '@/atStart'")
+})
