@@ -1,5 +1,5 @@
 import { memoize } from '@halfpast/contract/memoize'
-import { argbFromHex, Hct, hexFromArgb, TonalPalette } from '@material/material-color-utilities'
+import { argbFromHex, Hct, hexFromArgb } from '@material/material-color-utilities'
 
 interface RouteTones {
   /** A badge or bar. `onFill` is readable on it. */
@@ -18,7 +18,7 @@ const LIGHT_FILL_FROM_TONE = 65
 const workOut = (color: string, dark: boolean): RouteTones => {
   const { chroma, hue, tone } = Hct.fromInt(argbFromHex(color))
   const shade = (mostChroma: number, at: number) =>
-    hexFromArgb(TonalPalette.fromHueAndChroma(hue, Math.min(chroma, mostChroma)).tone(at))
+    hexFromArgb(Hct.from(hue, Math.min(chroma, mostChroma), at).toInt())
   const light = tone >= LIGHT_FILL_FROM_TONE
 
   return {

@@ -7,6 +7,8 @@ import { splitVersion1Replies } from '@/api/offline/version1'
 
 const MOST_RECENT_REPLIES = 40
 
+const orderSchema = z.array(z.string())
+
 interface Kept<Reply> {
   reply: Reply
   /** By the phone's clock. */
@@ -36,7 +38,7 @@ const removeOthers = async (shelf: Shelf, wanted: string[]) => {
 }
 
 const makeRoomFor = async (key: string) => {
-  const before = (await readValue(RECENT_ORDER_KEY, z.array(z.string()))) ?? []
+  const before = (await readValue(RECENT_ORDER_KEY, orderSchema)) ?? []
   if (before[0] === key) return
   const order = [...new Set([key, ...before])].slice(0, MOST_RECENT_REPLIES)
   if (!before.includes(key)) await removeOthers('recent', order)

@@ -44,7 +44,8 @@ export const useOpenedRoute = (route: DirectedRoute) => {
   if (isUnderWay) return { ...coming, options: shown.options }
 
   const { lead, options } = coming
-  const from = (trip?.id === lead?.id ? shown.from : null) ?? position
+  const hasSameLead = trip?.id === lead?.id
+  const from = (hasSameLead ? shown.from : null) ?? position
   if (from !== shown.from || keyOf(options) !== keyOf(shown.options)) setShown({ from, options })
   return coming
 }

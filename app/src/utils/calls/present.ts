@@ -1,3 +1,4 @@
+import { memoize } from '@halfpast/contract/memoize'
 import { delayMinutes, type Status } from '@halfpast/contract/status'
 import { clockTime, HOUR_MS } from '@halfpast/contract/time'
 import { t } from 'i18next'
@@ -15,11 +16,20 @@ const STATUS_TONES = {
   scheduled: 'faint',
 } as const satisfies Record<Status, string>
 
+const REMEMBERED_WORDS = 64
+
+/** Each row asks for its status several times, and a list has only a few different ones. */
+const wordsOf = memoize(
+  (kind: Status | 'lastSeenLate') =>
+    memoize((minutes: number) => t(`status.${kind}`, { minutes }), REMEMBERED_WORDS),
+  REMEMBERED_WORDS,
+)
+
 export const statusText = ({ delaySec, lastSeenLateSec, notStopping, status }: CallStatus) => {
   if (notStopping) return t('status.notStopping')
   return status === 'scheduled' && lastSeenLateSec
-    ? t('status.lastSeenLate', { minutes: delayMinutes(lastSeenLateSec) })
-    : t(`status.${status}`, { minutes: delayMinutes(delaySec) })
+    ? wordsOf('lastSeenLate')(delayMinutes(lastSeenLateSec))
+    : wordsOf(status)(delayMinutes(delaySec))
 }
 
 /** A status in words and colour. Only a cancellation keeps its colour once it is outdated. */
