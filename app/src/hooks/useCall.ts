@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@halfpast/contract/time'
 
 import { useOutdated } from '@/hooks/useFreshness'
-import { useClock, useNow } from '@/hooks/useNow'
+import { useClock } from '@/hooks/useNow'
 import { isStillListed, type Call } from '@/utils/calls/call'
 import { isFarOff, presentCall, waitText } from '@/utils/calls/present'
 
@@ -22,6 +22,6 @@ export const useCountdown = (call: Call) => {
 /** A filter for calls. The server drops what has left, but an outdated list must go by the clock. */
 export const useIsListed = () => {
   const outdated = useOutdated()
-  const now = useNow(MINUTE_MS)
+  const now = useClock((nowMs) => (outdated ? nowMs - (nowMs % MINUTE_MS) : 0))
   return (call: Call) => !outdated || isStillListed(call, now)
 }

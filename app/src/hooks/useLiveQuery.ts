@@ -1,5 +1,6 @@
-import { useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query'
+import { hashKey, useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query'
 import { useIsFocused } from 'expo-router'
+import { useDeferredValue } from 'react'
 
 import { LIVE_POLL_MS, SECOND_MS } from '@/constants/time'
 import { useClock } from '@/hooks/useNow'
@@ -12,7 +13,7 @@ const GRACE_MS = 2 * LIVE_POLL_MS
  * A query that polls while its screen is in front and the app is active.
  * `outdated` means that the data is a leftover and must not be shown as live.
  */
-export const useLiveQuery = <Data, Key extends QueryKey>(
+export const usePolledQuery = <Data, Key extends QueryKey>(
   options: UseQueryOptions<Data, Error, Data, Key>,
 ) => {
   const focused = useIsFocused()
@@ -29,6 +30,17 @@ export const useLiveQuery = <Data, Key extends QueryKey>(
   const outdated = data !== undefined && (failed || (old && !isPlaceholderData))
 
   return { data, dataUpdatedAt, error, outdated, refetch }
+}
+
+/** The same for a reply that fills a screen. It is drawn in slices, between which a touch is answered. */
+export const useLiveQuery = <Data, Key extends QueryKey>(
+  options: UseQueryOptions<Data, Error, Data, Key>,
+) => {
+  const query = usePolledQuery(options)
+  const key = hashKey(options.queryKey)
+  const drawn = useDeferredValue(query)
+  // The answer to an earlier question must never stand in for this one's.
+  return useDeferredValue(key) === key ? drawn : query
 }
 
 export type LiveQuery<Data> = ReturnType<typeof useLiveQuery<Data, QueryKey>>

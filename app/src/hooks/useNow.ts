@@ -1,27 +1,51 @@
 import { useIsFocused } from 'expo-router'
-import { useSyncExternalStore } from 'react'
+import { createContext, use, useLayoutEffect, useState, useSyncExternalStore } from 'react'
 
 import { SECOND_MS } from '@/constants/time'
 import { trueNow } from '@/stores/clock'
 
-const listeners = new Set<() => void>()
-let timer: ReturnType<typeof setInterval> | undefined
+const USUAL_STEP_MS = 5 * SECOND_MS
 
-/** One timer serves every row, so that they wake the phone once and are drawn together. */
-const everySecond = (onTick: () => void) => {
-  if (listeners.size === 0)
-    timer = setInterval(() => listeners.forEach((each) => each()), SECOND_MS)
-  listeners.add(onTick)
-  return () => {
-    listeners.delete(onTick)
-    if (listeners.size === 0) clearInterval(timer)
+/** One timer serves every row of a screen, so that they wake the phone once and are drawn together. */
+const createTicker = () => {
+  const listeners = new Set<() => void>()
+  const tick = () => listeners.forEach((each) => each())
+  let timer: ReturnType<typeof setInterval> | undefined
+  let isInFront = true
+
+  const restart = () => {
+    clearInterval(timer)
+    if (isInFront && listeners.size > 0) timer = setInterval(tick, SECOND_MS)
+  }
+  return {
+    setInFront: (inFront: boolean) => {
+      isInFront = inFront
+      restart()
+      if (inFront) tick()
+    },
+    subscribe: (onTick: () => void) => {
+      if (listeners.add(onTick).size === 1) restart()
+      return () => {
+        listeners.delete(onTick)
+        if (listeners.size === 0) restart()
+      }
+    },
   }
 }
-const never = () => () => {}
+
+export const TickerContext = createContext(createTicker())
+
+/** Stops while its screen is hidden. Rows that watched the focus themselves would all be drawn on leaving. */
+export const useScreenTicker = () => {
+  const [ticker] = useState(createTicker)
+  const focused = useIsFocused()
+  useLayoutEffect(() => ticker.setInFront(focused), [focused, ticker])
+  return ticker
+}
 
 /** Renders again only when the primitive that `select` reads from the time changes. */
 export const useClock = <Value extends string | number | boolean | null>(
   select: (nowMs: number) => Value,
-) => useSyncExternalStore(useIsFocused() ? everySecond : never, () => select(trueNow()))
+) => useSyncExternalStore(use(TickerContext).subscribe, () => select(trueNow()))
 
-export const useNow = (stepMs = 5 * SECOND_MS) => useClock((now) => now - (now % stepMs))
+export const useNow = (stepMs = USUAL_STEP_MS) => useClock((now) => now - (now % stepMs))

@@ -11,6 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { scheduleOnRN } from 'react-native-worklets'
 
+import { Deferred } from '@/components/kit/Deferred'
 import { IconButton } from '@/components/kit/IconButton'
 import { Touchable } from '@/components/kit/Touchable'
 import { MOTION_MS } from '@/constants/motion'
@@ -69,7 +70,9 @@ export const PanelScreen = ({ backdrop, children, footer, header, middle = MIDDL
 
   return (
     <View className="bg-canvas flex-1 justify-end">
-      {backdrop({ bottom: Math.min(share, middle) * height, top: top + BACK_BUTTON_ROOM / 2 })}
+      <Deferred>
+        {backdrop({ bottom: Math.min(share, middle) * height, top: top + BACK_BUTTON_ROOM / 2 })}
+      </Deferred>
       <View
         className="absolute left-3"
         style={{ top: top + 12 }}
@@ -98,7 +101,9 @@ export const PanelScreen = ({ backdrop, children, footer, header, middle = MIDDL
               {header}
             </View>
           </GestureDetector>
-          <View className="flex-1 overflow-hidden">{children}</View>
+          <View className="flex-1 overflow-hidden">
+            <Deferred>{children}</Deferred>
+          </View>
           {footer && share !== LOW ? <View className="gap-2 px-4 pt-2 pb-3">{footer}</View> : null}
         </View>
       </Animated.View>

@@ -4,6 +4,8 @@ import { ScrollView, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { Deferred } from '@/components/kit/Deferred'
+
 interface Props {
   header?: ReactNode
   /** Stays at the foot, above the home bar and the keyboard. */
@@ -43,10 +45,12 @@ export const Screen = ({ advert, children, footer, header, scroll = true, scroll
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
           >
-            {children}
+            <Deferred>{children}</Deferred>
           </ScrollView>
         ) : (
-          <View className="flex-1">{children}</View>
+          <View className="flex-1">
+            <Deferred>{children}</Deferred>
+          </View>
         )}
         {footer ? <View className="gap-2 px-4 pt-2 pb-3">{footer}</View> : null}
         {advert}

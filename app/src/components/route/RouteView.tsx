@@ -1,6 +1,5 @@
 import type { RouteBadge } from '@halfpast/contract/network'
 import type { RouteDirection, RouteLiveReply } from '@halfpast/contract/routeMap'
-import { useDeferredValue } from 'react'
 
 import { PanelScreen } from '@/components/kit/PanelScreen'
 import { RouteAlerts } from '@/components/route/RouteAlerts'
@@ -20,8 +19,6 @@ interface Props {
 
 export const RouteView = ({ direction, live, onSwap, route }: Props) => {
   const { exact: rider } = useRiderLocation()
-  // The list follows the first frame, so that the tap is answered at once.
-  const hasOpened = useDeferredValue(true, false)
   const nearest = nearestStopIndex(direction.stops, rider)
 
   return (
@@ -49,16 +46,14 @@ export const RouteView = ({ direction, live, onSwap, route }: Props) => {
         </RouteHead>
       }
     >
-      {hasOpened && (
-        <RouteStops
-          // The list opens at the nearest stop, once for each direction.
-          key={`${direction.headsign} ${nearest === undefined}`}
-          live={live.data}
-          nearest={nearest}
-          route={route}
-          stops={direction.stops}
-        />
-      )}
+      <RouteStops
+        // The list opens at the nearest stop, once for each direction.
+        key={`${direction.headsign} ${nearest === undefined}`}
+        live={live.data}
+        nearest={nearest}
+        route={route}
+        stops={direction.stops}
+      />
     </PanelScreen>
   )
 }

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/kit/Touchable'
 import { NextTime } from '@/components/route/NextTime'
 import { useToday } from '@/hooks/plan/useToday'
 import { useIsListed } from '@/hooks/useCall'
-import { useFreshness, useOutdated } from '@/hooks/useFreshness'
+import { useOutdated } from '@/hooks/useFreshness'
 import { openStop } from '@/navigation/transit'
 import { callMs } from '@/utils/calls/call'
 import { presentCall, spokenCall } from '@/utils/calls/present'
@@ -22,12 +22,12 @@ interface Props {
   next: NextCall | null | undefined
   isNearest: boolean
   changed: boolean
+  timetableEnded: boolean
 }
 
-export const StopRow = ({ changed, isNearest, next, stop }: Props) => {
+export const StopRow = ({ changed, isNearest, next, stop, timetableEnded }: Props) => {
   const { t } = useTranslation(['route', 'stop', 'trip'])
   const outdated = useOutdated()
-  const hasEnded = useFreshness()?.notice === 'timetableEnded'
   const isListed = useIsListed()
   const today = useToday()
   const call = next && isListed(next) ? next : null
@@ -39,7 +39,7 @@ export const StopRow = ({ changed, isNearest, next, stop }: Props) => {
       : stop.branch > 0 && t('someTrips'),
     !stop.canBoard && t('arrival'),
     stop.restriction && t(`stop:restriction.${stop.restriction}`),
-    next === null && !hasEnded && t('noService'),
+    next === null && !timetableEnded && t('noService'),
   ].filter((note) => typeof note === 'string')
   const tags = [
     isNearest && ({ label: t('nearest'), tone: 'accent' } as const),

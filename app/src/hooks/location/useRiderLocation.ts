@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@halfpast/contract/time'
 
 import { positionQuery } from '@/hooks/location/locate'
 import { useLocationAccess } from '@/hooks/location/useLocationAccess'
-import { useLiveQuery } from '@/hooks/useLiveQuery'
+import { usePolledQuery } from '@/hooks/useLiveQuery'
 import { useClock } from '@/hooks/useNow'
 import { sincePhoneTime } from '@/stores/clock'
 
@@ -24,7 +24,7 @@ const NOWHERE = { exact: null, position: null, rough: null }
 
 export const useRiderLocation = (): RiderLocation => {
   const access = useLocationAccess()
-  const { data, dataUpdatedAt, error } = useLiveQuery({
+  const { data, dataUpdatedAt, error } = usePolledQuery({
     ...positionQuery,
     enabled: access === 'granted',
   })

@@ -1,5 +1,5 @@
 import { cardQuery } from '@/api/map'
-import { useLiveQuery } from '@/hooks/useLiveQuery'
+import { usePolledQuery } from '@/hooks/useLiveQuery'
 
 export const useCard = (stopId: string, enabled: boolean) =>
-  useLiveQuery({ ...cardQuery(stopId), enabled })
+  usePolledQuery({ ...cardQuery(stopId), enabled })

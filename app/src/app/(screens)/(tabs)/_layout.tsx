@@ -1,6 +1,7 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
 import { Fragment, type ReactNode } from 'react'
 
+import { ScreenClock } from '@/components/shell/ScreenClock'
 import { TabBar } from '@/components/shell/TabBar'
 import { TABS } from '@/constants/tabs'
 import { useClearings } from '@/stores/memory'
@@ -11,7 +12,11 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />
 const Clearable = ({ children }: { children: ReactNode }) => (
   <Fragment key={useClearings()}>{children}</Fragment>
 )
-const renderTab = ({ children }: { children: ReactNode }) => <Clearable>{children}</Clearable>
+const renderTab = ({ children }: { children: ReactNode }) => (
+  <ScreenClock>
+    <Clearable>{children}</Clearable>
+  </ScreenClock>
+)
 
 const MainTabs = () => (
   <Tabs

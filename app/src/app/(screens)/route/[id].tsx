@@ -1,11 +1,12 @@
 import { lineKey } from '@halfpast/contract/lines'
 import { useLocalSearchParams } from 'expo-router'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Header } from '@/components/kit/Header'
 import { Loaded } from '@/components/kit/Loaded'
 import { Screen } from '@/components/kit/Screen'
+import { Skeleton } from '@/components/kit/Skeleton'
 import { RouteView } from '@/components/route/RouteView'
 import { LiveScope } from '@/components/transit/LiveScope'
 import { useRoute } from '@/hooks/route/useRoute'
@@ -17,11 +18,12 @@ const RouteScreen = () => {
   const [way, setWay] = useState(0)
   const query = useRoute(routeId)
   const live = useRouteLive(routeId, way)
+  const hasRoute = useDeferredValue(query.data !== undefined)
 
-  if (!query.data)
+  if (!query.data || !hasRoute)
     return (
       <Screen header={<Header title={t('loading')} />}>
-        <Loaded query={query}>{() => null}</Loaded>
+        <Loaded query={query}>{() => <Skeleton />}</Loaded>
       </Screen>
     )
 
