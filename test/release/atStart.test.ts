@@ -1,12 +1,13 @@
-import { globSync, readFileSync } from 'node:fs'
+import { readdirSync, readFileSync } from 'node:fs'
 
 import { expect, test } from 'vitest'
 
 const source = (path) => readFileSync(`app/src/${path}`, 'utf8')
 
 test('every store on the phone is loaded at the start, by the app and by the background check', () => {
-  const stores = globSync('**/*.ts', { cwd: 'app/src' }).filter((path) =>
-    /^export const \w+ = createPersistedStore\(/m.test(source(path)),
+  const stores = readdirSync('app/src', { recursive: true, encoding: 'utf8' }).filter(
+    (path) =>
+      /\.tsx?$/.test(path) && /^export const \w+ = createPersistedStore\(/m.test(source(path)),
   )
 
   expect(stores).toContain('stores/alerts.ts')
