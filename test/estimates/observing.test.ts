@@ -53,6 +53,17 @@ test('a train that reports its speed has not arrived while it is still pulling i
   expect(arrivalsOf(await follow(`${pullingIn}, 08:03 0.99 0`))).toBe('- 08:03 - - -')
 })
 
+test.each([
+  ['at the stop', '08:02:15 1 0, 08:03 1 0, 08:03:30 1.02 3'],
+  ['75 m past its point', '08:02:15 1.03 0, 08:03 1.03 0, 08:03:30 1.05 3'],
+  ['there after rolling by', '08:02:15 1.015 5, 08:03 1.03 0, 08:03:30 1.05 3'],
+])('a train that stands %s leaves when it moves off', async (_, stands) => {
+  const { watches } = await follow(`08:02 0.9 15, ${stands}`)
+  const { leftSec } = [...watches.values()].find(({ fix }) => fix).passages[1]
+
+  expect(timeOf(leftSec)).toBe('08:03:02')
+})
+
 test('the last hop is learnt from a train that leaves the feed as it pulls in', async () => {
   const { experience } = await follow('08:10 3.4 20, 08:11 3.8 20, 08:11:30 3.98 5, 08:12')
 

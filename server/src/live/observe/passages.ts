@@ -22,6 +22,8 @@ const LONGEST_GAP_SEC = 130
 const CREDIBLE_METERS_PER_SEC = 60
 /** How long a vehicle that has come beside its stop takes to halt. */
 const HALT_SEC = 5
+/** From closing its doors until it is no longer beside the stop. */
+const PULL_OUT_SEC = 10
 const LONGEST_BRAKING_SEC = 45
 
 /** Adds what the step from one fix to the next shows. `before` is null for the first. */
@@ -34,8 +36,10 @@ export const passagesAfter = (
   const { stops, habits } = course
   const { nextCall, atStop } = progressOf(course, fix)
   // Without a speed, a vehicle anywhere along the platform may already be standing.
-  const [reachMeters, haltSec] =
-    fix.metersPerSec === null ? [habits.platformMeters, 0] : [BESIDE_METERS, HALT_SEC]
+  const [reachMeters, haltSec, pullOutSec] =
+    fix.metersPerSec === null
+      ? [habits.platformMeters, 0, 0]
+      : [BESIDE_METERS, HALT_SEC, PULL_OUT_SEC]
   const gapSec = before ? fix.atSec - before.atSec : Infinity
   const meters = before ? fix.meters - before.meters : 0
   const isTimed = meters <= gapSec * CREDIBLE_METERS_PER_SEC
@@ -43,6 +47,13 @@ export const passagesAfter = (
     const sinceShare = (fix.meters - markMeters) / meters
     if (gapSec > LONGEST_GAP_SEC || !(sinceShare < 1)) return null
     return Math.round(fix.atSec - gapSec * clampFraction(sinceShare))
+  }
+  /** A vehicle at the far end of the platform leaves from there. */
+  const leftSecAt = (call: number) => {
+    const pastMeters = (before?.meters ?? 0) - stops[call]!
+    const wasAtFarEnd = pastMeters >= reachMeters && pastMeters <= habits.platformMeters
+    const clearSec = secAt(stops[call]! + reachMeters + (wasAtFarEnd ? pastMeters : 0))
+    return clearSec && clearSec - pullOutSec
   }
 
   const passages = [...known]
@@ -55,9 +66,11 @@ export const passagesAfter = (
   }
   for (let call = Math.max(0, known.length - 1); isTimed && call < nextCall; call++) {
     const passage = passages[call]
-    if (passage?.leftSec === null)
-      passages[call] = { ...passage, leftSec: secAt(stops[call]! + reachMeters) }
+    if (passage?.leftSec === null) passages[call] = { ...passage, leftSec: leftSecAt(call) }
   }
+  // One that rolled past the stop's point and then halted had not left.
+  const here = atStop && passages[nextCall]
+  if (here) passages[nextCall] = { ...here, leftSec: null }
   return passages
 }
 
