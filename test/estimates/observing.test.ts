@@ -1,5 +1,6 @@
 import { HOP } from '@halfpast/server/live/learn/layout'
 import { evidenceAt } from '@halfpast/server/live/learn/weights'
+import { accuracyOf } from '@halfpast/server/live/score/accuracy'
 import { expect, test } from 'vitest'
 
 import { printedBoard, timeOf, tripNow } from '../live/printed'
@@ -141,4 +142,14 @@ test('a train far ahead of its time is believed once it has kept going along the
   expect(printedBoard(await follow(`${setsOut}, 07:44:30 1.5, 07:46 2`), 'D')[0]).toMatch(
     /^t1 07:49.* early/,
   )
+})
+
+test('the timetable is scored on its own times, not on those that an early train works to', async () => {
+  const { experience } = await follow(
+    '07:40:36 0.2, 07:41:12 0.4, 07:41:48 0.6, 07:43 1, 07:44:30 1.5, 07:46 2, 07:47:30 2.5',
+  )
+  const { timetable } = accuracyOf(experience.tallies, experience.date).modes[0].horizons[0]
+
+  expect(timetable.accurate).toBe(0)
+  expect(timetable.meanErrorSec).toBeCloseTo(20 * 60, -2)
 })

@@ -58,7 +58,7 @@ export const estimateRun = (watch: Watch, evidence: Evidence, nowSec: number) =>
   const outcome = { ...draft, estimate, waitingForIncoming, spread: spreadOf(forecast) }
   noteForecast(watch.notebook, forecast, ({ outlook: { call }, agencySec }) => ({
     askedSec: nowSec,
-    timetableSec: course.scheduled.arrivals[call]!,
+    timetableSec: course.scheduled.scheduledArrivals[call]!,
     agencySec,
     shownSec: draft.arrivals[call]!,
     likely: rangeAround(outcome, call, nowSec),

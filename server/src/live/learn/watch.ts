@@ -59,7 +59,7 @@ const reviewCall = ({ lessons, tallies, passages, notebook }: Watch, call: numbe
   for (const { opinions, claims } of notebook.notes.get(call) ?? []) {
     const outcome = {
       arrivedSec,
-      dueSec: claims.timetableSec,
+      dueSec: lessons.scheduled.arrivals[call]!,
       leftSec: arrivedSec - claims.askedSec,
     }
     if (outcome.leftSec < 0) continue

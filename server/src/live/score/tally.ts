@@ -4,7 +4,7 @@ import { addDays, adelaideDate } from '@halfpast/contract/time'
 import { horizonOf, isAccurate, type Horizon } from './benchmark'
 
 /** How many estimates were checked, how many proved right, and the sum of their errors or widths. */
-export type Tally = [count: number, right: number, totalSec: number]
+type Tally = [count: number, right: number, totalSec: number]
 
 export type Tallies = Map<string, Tally>
 
