@@ -1,5 +1,5 @@
 /** Where each weight lies in its lesson. Lessons are saved as they are, so any change needs a new `VERSION`. */
-export const VERSION = 1
+export const VERSION = 2
 
 /** Knots, in seconds. What depends on these is learnt at each, and drawn straight between them. */
 export const LATENESS_SEC = [-300, -120, -30, 30, 90, 180, 420]
@@ -97,6 +97,8 @@ export const RECORD = {
   withAgency: inRecord(MIXES.length),
   slots: inRecord(0),
 }
-/** How the agency's time stands to our own. */
-export const STANDING = { silent: 0, near: 1, apart: 2, count: 3 }
+/** The further the agency's time is from our own, the likelier that one has news or is mistaken. */
+export const APART_SEC = [45, 180]
+/** How the agency's time stands to our own. After `near` comes one for each of `APART_SEC`. */
+export const STANDING = { silent: 0, near: 1, count: 2 + APART_SEC.length }
 export const RECORDS_SLOTS = STANDING.count * RECORD_ENDS_SEC.length * RECORD.slots

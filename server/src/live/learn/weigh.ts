@@ -1,6 +1,6 @@
 import { countBelow } from '../../util/sorted'
 import { costOf, type Outcome } from '../score/cost'
-import { MIXES, RECORD, RECORD_ENDS_SEC, STANDING } from './layout'
+import { APART_SEC, MIXES, RECORD, RECORD_ENDS_SEC, STANDING } from './layout'
 import type { Outlook } from './outlook'
 import { average, evidenceAt, nudge, weightAt } from './weights'
 
@@ -14,8 +14,6 @@ export type Opinions = {
   agencySec: number | null
 }
 
-/** When the two are so far apart, one has news or is mistaken, and that has a record of its own. */
-const APART_SEC = 180
 const LEAST_RECORD = 40
 /** Some hours of a railway's arrivals. */
 const RECORD_LENGTH = 1500
@@ -24,7 +22,7 @@ const LEAST_HOP_SHARE = 0.75
 
 const standingOf = ({ ownSec, agencySec }: Opinions) => {
   if (agencySec === null) return STANDING.silent
-  return Math.abs(agencySec - ownSec) > APART_SEC ? STANDING.apart : STANDING.near
+  return STANDING.near + countBelow(APART_SEC, Math.abs(agencySec - ownSec))
 }
 
 const recordOf = ({ outlook: { situation }, ownSec, agencySec }: Opinions, standing: number) => {
@@ -47,7 +45,7 @@ const bestMix = (opinions: Opinions, standing = standingOf(opinions)): number | 
   const { records, first, end } = recordOf(opinions, standing)
   let best = RECORD.withDraft
   if (evidenceAt(records, first + best) < LEAST_RECORD)
-    return standing === STANDING.apart ? bestMix(opinions, STANDING.near) : null
+    return standing > STANDING.near ? bestMix(opinions, standing - 1) : null
   for (let slot = best + 1; slot < end; slot++) {
     if (weightAt(records, first + slot) < weightAt(records, first + best)) best = slot
   }
