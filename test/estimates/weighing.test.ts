@@ -10,7 +10,7 @@ test('an agency whose small differences are noise is still believed when it has 
   const scheduled = scheduledTimes(LINE, { trip: 0, serviceDate: '2027-03-01' })
   const lessons = lessonsOf(noExperience(), LINE, scheduled)
   const outlook = { situation: { lessons, start: { stage: 'followed' }, atSec: 0 } }
-  const beside = (agencySec) => ({ outlook, ownSec: 480, draftSec: 480, agencySec, marginSec: 0 })
+  const beside = (agencySec) => ({ outlook, ownSec: 480, draftSec: 480, agencySec })
   const learn = (agencySec, arrivedSec) =>
     learnWeighing(beside(agencySec), { arrivedSec, dueSec: 480, leftSec: arrivedSec })
   for (let round = 0; round < 50; round++) {

@@ -1,4 +1,5 @@
 import { forecastOf } from '../learn/forecast'
+import { marginSec } from '../learn/margin'
 import { noteForecast } from '../learn/notebook'
 import { LATER, sideSec, SOONER } from '../learn/range'
 import type { Watch } from '../learn/watch'
@@ -51,8 +52,13 @@ export const estimateRun = (watch: Watch, evidence: Evidence, nowSec: number) =>
   const { draft, nextCall, estimate, waitingForIncoming } = drafted
   const { course } = evidence
   const forecast = forecastOf(watch, evidence, draft, nextCall, estimate.updatedSec)
-  for (const [at, sec] of weighed(forecast).entries())
-    arriveAt(course, draft, forecast[at]!.outlook.call, sec)
+  const margins: number[] = []
+  for (const [at, sec] of weighed(forecast).entries()) {
+    const { outlook } = forecast[at]!
+    const { call } = outlook
+    margins[call] = marginSec(outlook, sec, course.waitsAt(call))
+    arriveAt(course, draft, call, sec - margins[call])
+  }
   settle(draft, evidence, drafted)
 
   const outcome = { ...draft, estimate, waitingForIncoming, spread: spreadOf(forecast) }
@@ -61,6 +67,7 @@ export const estimateRun = (watch: Watch, evidence: Evidence, nowSec: number) =>
     timetableSec: course.scheduled.scheduledArrivals[call]!,
     agencySec,
     shownSec: draft.arrivals[call]!,
+    marginSec: margins[call]!,
     likely: rangeAround(outcome, call, nowSec),
   }))
   return outcome

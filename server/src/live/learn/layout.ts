@@ -4,6 +4,7 @@ export const VERSION = 2
 /** Knots, in seconds. What depends on these is learnt at each, and drawn straight between them. */
 export const LATENESS_SEC = [-300, -120, -30, 30, 90, 180, 420]
 export const AHEAD_SEC = [0, 300, 720, 1200, 3600]
+export const MARGIN_AHEAD_SEC = [0, 120, 240, 420, 720, 1200, 3600]
 /** Knots for the share of a hop that has been run. */
 export const HOP_SHARES = [0, 0.2, 0.4, 0.6, 0.8, 1]
 
@@ -81,6 +82,7 @@ export const STAGE = {
   lean: signsAndTraits(),
   range: [signsAndTraits(), signsAndTraits()],
   predictedRange: [signsAndTraits(), signsAndTraits()],
+  margin: inStage(MARGIN_AHEAD_SEC.length),
   slots: inStage(0),
 }
 

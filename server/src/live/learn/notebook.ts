@@ -3,7 +3,7 @@ import type { Claims } from '../score/tally'
 import type { Start } from './runningTimes'
 import type { Opinions } from './weigh'
 
-type Note = { opinions: Opinions; claims: Claims }
+type Note = { opinions: Opinions; claims: Claims & { marginSec: number } }
 
 /** A sample of one run's forecasts, by the call whose arrival will judge them. */
 export type Notebook = {
@@ -45,7 +45,7 @@ export const noteStart = ({ starts }: Notebook, start: Start) => {
 export const noteForecast = (
   notebook: Notebook,
   forecast: readonly Opinions[],
-  claimsOf: (opinions: Opinions) => Claims,
+  claimsOf: (opinions: Opinions) => Note['claims'],
 ) => {
   const situation = forecast[0]?.outlook.situation
   if (!situation) return

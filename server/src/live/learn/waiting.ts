@@ -1,11 +1,10 @@
 import type { Passage } from '../observe/passages'
 import { HOP } from './layout'
 import type { Lessons } from './lessons'
+import { GRACE_SEC } from './margin'
 import { average, meanAt } from './weights'
 
 const EARLY_SEC = 60
-/** A vehicle that leaves more than this before its time has not waited. */
-const GRACE_SEC = 30
 /** Riders are told that a vehicle will wait only where nearly all do. */
 const NEARLY_ALL = 0.85
 const HABIT_COUNTS_AS = 4

@@ -7,6 +7,7 @@ import type { RunTimes } from '../snapshot'
 import type { Experience } from './experience'
 import { learnLean } from './lean'
 import { lessonsOf, type Lessons } from './lessons'
+import { learnMargin } from './margin'
 import { emptyNotebook, type Notebook } from './notebook'
 import { learnRange } from './range'
 import { isExample, learnRestOfHop, learnWholeHop } from './runningTimes'
@@ -73,11 +74,21 @@ const reviewCall = ({ lessons, tallies, passages, notebook }: Watch, call: numbe
   }
 }
 
+const reviewDeparture = ({ passages, notebook }: Watch, call: number) => {
+  const leftSec = passages[call]?.leftSec
+  if (!leftSec) return
+  for (const { opinions, claims } of notebook.notes.get(call) ?? []) {
+    if (claims.askedSec <= leftSec)
+      learnMargin(opinions.outlook, claims.shownSec + claims.marginSec - leftSec)
+  }
+}
+
 const review = (watch: Watch) => {
   for (; watch.reviewed < watch.passages.length; watch.reviewed++) {
     reviewCall(watch, watch.reviewed)
+    reviewDeparture(watch, watch.reviewed - 1)
     watch.notebook.starts.delete(watch.reviewed)
-    watch.notebook.notes.delete(watch.reviewed)
+    watch.notebook.notes.delete(watch.reviewed - 1)
   }
 }
 
