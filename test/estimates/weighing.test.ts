@@ -1,5 +1,6 @@
 import { noExperience } from '@halfpast/server/live/learn/experience'
 import { lessonsOf } from '@halfpast/server/live/learn/lessons'
+import { learnMargin, marginSec } from '@halfpast/server/live/learn/margin'
 import { learnWeighing, weighed } from '@halfpast/server/live/learn/weigh'
 import { scheduledTimes } from '@halfpast/server/live/read'
 import { expect, test } from 'vitest'
@@ -20,4 +21,18 @@ test('an agency whose small differences are noise is still believed when it has 
 
   expect(weighed([beside(510)])).toEqual([480])
   expect(weighed([beside(570)])[0]).toBeCloseTo(570, -1)
+})
+
+test('the margin stops at a time that is waited for, and gets no distant vehicle called early', () => {
+  const scheduled = scheduledTimes(LINE, { trip: 0, serviceDate: '2027-03-01' })
+  const lessons = lessonsOf(noExperience(), LINE, scheduled)
+  const bestSec = scheduled.departures[2] + 20
+  const marginAt = (aheadSec, waits) => {
+    const situation = { lessons, start: { stage: 'followed' }, atSec: bestSec - aheadSec }
+    const outlook = { situation, call: 2, usualSec: bestSec, scaleSec: 50 }
+    for (let missed = 0; missed < 1000; missed++) learnMargin(outlook, 600)
+    return marginSec(outlook, bestSec, waits)
+  }
+
+  expect([marginAt(600, false), marginAt(600, true), marginAt(1800, false)]).toEqual([200, 20, 80])
 })

@@ -1,4 +1,6 @@
 import { locateAlong } from '../../timetable/shapes'
+import { horizonOf } from '../score/benchmark'
+import { DISTANT_EARLY_SEC } from '../score/cost'
 import { MARGIN_AHEAD_SEC, STAGE } from './layout'
 import type { Outlook } from './outlook'
 import { nudge, sumOf, visitBetween, type Terms } from './weights'
@@ -23,12 +25,15 @@ const neededSec = (outlook: Outlook) => outlook.scaleSec * sumOf(termsOf(outlook
 
 /**
  * How much sooner than its best estimate a call is shown. Nobody boards at the last, and nobody
- * gains by a time before that for which the vehicle `waits`.
+ * gains by a time before that for which the vehicle `waits`. Doubt alone does not get a distant
+ * vehicle called early.
  */
 export const marginSec = (outlook: Outlook, bestSec: number, waits: boolean) => {
-  const { departures } = outlook.situation.lessons.scheduled
+  const { lessons, atSec } = outlook.situation
+  const { departures } = lessons.scheduled
   if (outlook.call === departures.length - 1) return 0
-  const roomSec = waits ? bestSec - departures[outlook.call]! : Infinity
+  const mostEarlySec = horizonOf(Math.max(0, bestSec - atSec)) ? Infinity : DISTANT_EARLY_SEC
+  const roomSec = bestSec - departures[outlook.call]! + (waits ? 0 : mostEarlySec)
   return Math.round(Math.max(0, Math.min(neededSec(outlook), WIDEST * outlook.scaleSec, roomSec)))
 }
 

@@ -10,7 +10,7 @@ const BLUR_SEC = 10
 const SHORTEST_SPAN_MIN = 3
 /** Beyond the horizons an error matters little, unless it sends a rider out too late. */
 const DISTANT_WEIGHT = 0.1
-const DISTANT_EARLY_SEC = 60
+export const DISTANT_EARLY_SEC = 60
 
 const missShare = (beyondSec: number) => 1 / (1 + Math.exp(-beyondSec / BLUR_SEC))
 
