@@ -4,7 +4,6 @@ import { expect, test } from 'vitest'
 
 import { fixesAlong } from '../../dev/browser/replay'
 import { moved, startGuidance } from '../guidance/screen'
-import { optionCards } from '../support/planScreen'
 import { feedsOf } from '../support/realtime'
 
 const MINUTE = 60_000
@@ -104,8 +103,8 @@ test('getting off early gives a walk to the destination, and no notification', a
   await expect.poll(() => pending(app)).toEqual([])
 })
 
-test('27 km from the start, it offers a new plan and no walk', async () => {
-  const { app, legs, travel } = await startGuidance()
+test('27 km from the start, it offers a new plan by the same modes, and no walk', async () => {
+  const { app, legs, travel } = await startGuidance({ modeChip: /^Train only/ })
   const far = moved(legs[0].from, -9000, -25_400)
 
   await travel(legs[0], [far, far, far, far])
@@ -115,7 +114,8 @@ test('27 km from the start, it offers a new plan and no walk', async () => {
   expect(app.requests).not.toContain('POST /walk')
 
   await app.tap('Find a new plan')
-  await optionCards(app.page).first().waitFor()
+  await app.page.getByRole('radio', { checked: true, name: /^Train only/ }).waitFor()
+  await app.see(/^Plan from Noarlunga station/)
 })
 
 test('with the voice off the first instruction is shown, and a double tap is one step', async () => {

@@ -203,6 +203,26 @@ test('a stop with nothing due says so', async () => {
   await app.see('No services in the next 2 hours.')
 })
 
+test('the map stays put for a rider who walks on, and follows one who turns up elsewhere', async () => {
+  const { app, map } = await open()
+  // In a browser, expo-location accepts a cached position of any age.
+  await app.page.evaluate(() => {
+    const locate = navigator.geolocation.getCurrentPosition.bind(navigator.geolocation)
+    navigator.geolocation.getCurrentPosition = (found, fail) => locate(found, fail)
+  })
+  const riderLon = async () => (await map.features('rider'))[0]?.geometry.coordinates[0]
+  await expect.poll(riderLon).toBeCloseTo(NORWOOD.lon, 3)
+
+  await app.moveTo({ ...NORWOOD, lon: 138.634 })
+  await app.advance(16_000)
+  await expect.poll(riderLon).toBeCloseTo(138.634, 3)
+  expect((await map.camera()).lng).toBeCloseTo(NORWOOD.lon, 3)
+
+  await app.moveTo({ ...NORWOOD, lon: 138.652 })
+  await app.advance(16_000)
+  await expect.poll(async () => (await map.camera()).lng).toBeCloseTo(138.652, 3)
+})
+
 test('a position from long ago does not pass for where the rider is', async () => {
   const { app, map } = await open()
   await expect.poll(() => map.features('rider')).toHaveLength(1)

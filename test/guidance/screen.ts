@@ -15,7 +15,7 @@ export const moved = ({ lat, lon }, east, north) => ({
 })
 
 /** Starts guidance to Elizabeth: by one train from the West End, unless given a `location`. */
-export const startGuidance = async (options) => {
+export const startGuidance = async ({ modeChip, ...options } = {}) => {
   const stack = await startStack({ feeds: emptyFeeds })
   onTestFinished(stack.close)
   const app = await openApp(stack, {
@@ -32,6 +32,7 @@ export const startGuidance = async (options) => {
   )
   await chooseEnd(app.page, 'to', 'Elizabeth City Centre')
   const { legs } = (await (await reply).json()).itineraries[0]
+  if (modeChip) await app.tap(modeChip)
   await optionCards(app.page).first().click()
   await app.tap('Start guidance')
   await app.see(/to go$|^Wait at/)

@@ -1,11 +1,14 @@
 import type { Place } from '@halfpast/contract/network'
-import type { Itinerary } from '@halfpast/contract/plan'
+import type { Itinerary, ModeFilter, Priority } from '@halfpast/contract/plan'
 
 import { createMemoryStore } from '@/stores/memory'
 
 export interface GuidedJourney {
   itinerary: Itinerary
   destination: Place
+  /** A new plan on the way keeps these. */
+  modeFilter: ModeFilter
+  priority: Priority
 }
 
 /** The journey being followed. It is never kept on the phone. */
@@ -13,5 +16,4 @@ export const useGuidedJourney = createMemoryStore<{ journey: GuidedJourney | nul
   journey: null,
 })
 
-export const startGuidance = (itinerary: Itinerary, destination: Place) =>
-  useGuidedJourney.setState({ journey: { destination, itinerary } })
+export const startGuidance = (journey: GuidedJourney) => useGuidedJourney.setState({ journey })

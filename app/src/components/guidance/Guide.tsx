@@ -14,7 +14,7 @@ import type { GuidedJourney } from '@/stores/guidance'
 export const Guide = ({ journey }: { journey: GuidedJourney }) => {
   const guidance = useGuidance(journey)
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
-  const newPlan = () => openPlan({ destination: journey.destination })
+  const newPlan = () => openPlan(journey)
 
   return (
     <LiveScope query={guidance.live}>

@@ -60,8 +60,8 @@ export const ItineraryView = ({ chosenId, journey, options: opened, plan, saved 
               plan={plan.data}
             />
             <StartGuidance
+              journey={journey}
               option={shown}
-              to={journey.destination}
             />
           </View>
         }

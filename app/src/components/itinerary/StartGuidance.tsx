@@ -6,18 +6,19 @@ import { Button } from '@/components/kit/Button'
 import { useLastingPlace } from '@/hooks/place/useLastingPlace'
 import { useIsCramped } from '@/hooks/plan/useIsCramped'
 import { startGuidance } from '@/stores/guidance'
-import type { JourneyPlace } from '@/utils/plan/journey'
+import type { Journey } from '@/utils/plan/journey'
 
-export const StartGuidance = ({ option, to }: { option: Itinerary; to: JourneyPlace }) => {
+export const StartGuidance = ({ journey, option }: { journey: Journey; option: Itinerary }) => {
   const { t } = useTranslation('plan')
-  const destination = useLastingPlace(to)
+  const destination = useLastingPlace(journey.destination)
+  const { modeFilter, priority } = journey
   return (
     <Button
       className="flex-1 px-2"
       icon="navigation"
       label={t('itinerary.start')}
       onPress={() => {
-        startGuidance(option, destination)
+        startGuidance({ destination, itinerary: option, modeFilter, priority })
         router.push('/guidance')
       }}
       stacked={useIsCramped()}

@@ -8,6 +8,8 @@ import { SECOND_MS } from '@/constants/time'
 
 const STREET_ZOOM = 15
 const WAIT_FOR_RIDER_MS = 2 * SECOND_MS
+/** Further than a train goes between two fixes, so the rider has been away from the map. */
+const ELSEWHERE_METERS = 1000
 
 const viewAt = (center: LatLon) => ({
   area: areaAround(center),
@@ -16,8 +18,9 @@ const viewAt = (center: LatLon) => ({
 })
 
 /**
- * Opens at the rider's `spot`, and then moves only when asked. With none, or after a short wait, it
- * opens at the city centre and goes to their first fix. Under another screen it stays shut.
+ * Opens at the rider's `spot`, and then moves only when asked or when they come back to it from
+ * elsewhere. With no spot, or after a short wait, it opens at the city centre and goes to their
+ * first fix. Under another screen it stays shut.
  */
 export const useHomeView = (spot: LatLon | null | undefined) => {
   const [view, setView] = useState<ReturnType<typeof viewAt> | null>(null)
@@ -26,6 +29,12 @@ export const useHomeView = (spot: LatLon | null | undefined) => {
   const isWaiting = useIsFocused() && !view
   if (spot && (isWaiting || view?.camera.center === CITY_CENTRE)) goTo(spot)
   else if (spot === null && isWaiting) goTo(CITY_CENTRE)
+
+  const [lastSpot, setLastSpot] = useState(spot)
+  if (spot && spot !== lastSpot) {
+    setLastSpot(spot)
+    if (view && lastSpot && metersBetween(spot, lastSpot) > ELSEWHERE_METERS) goTo(spot)
+  }
 
   useEffect(() => {
     if (!isWaiting) return undefined
