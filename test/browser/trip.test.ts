@@ -37,7 +37,9 @@ test("the rider's arrival leads, and any later stop can become the destination",
   await app.tap(/just left Parafield/)
   await app.see('Arrives at Islington')
   await app.tap('Set alert')
-  await app.page.waitForURL(/\/alert\?.*stopId=MAW1.*toStopId=ISL/)
+  await app.see('from Mawson Lakes Railway Station')
+  await app.see('to Islington Railway Station')
+  await app.see('Just the 08:05')
 })
 
 test('the train moves down the list and shows on the map, and the trip outlasts the connection', async () => {

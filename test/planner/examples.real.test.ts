@@ -132,6 +132,8 @@ describe.skipIf(!dataDir)('trips that a local would judge (needs REAL_DATA_DIR)'
   test('only the first to arrive of the whole answer is called Fastest', () => {
     const { cards } = ask('Norwood to Port Adelaide at 08:00', lessWalking)
     expect([clock(cards[0].option.arriveAt), cards[0].badges]).toEqual(['09:22', ['least_walking']])
+    const later = cards.filter(({ option }) => clock(option.arriveAt) > '09:02')
+    expect(later.flatMap(({ badges }) => badges)).not.toContain('fastest')
     expect(
       ask('Norwood to Port Adelaide at 08:00')
         .cards.filter(({ badges }) => badges.includes('fastest'))
