@@ -59,6 +59,8 @@ export const scheduleSchema = liveStampSchema.extend({
   edition: z.string().optional(),
   /** The service dates covered, in order, from yesterday. */
   dates: z.array(dateSchema),
+  /** The published timetable's last day of service, which may come before `dates` end. */
+  lastDate: dateSchema.optional(),
   calls: z.array(
     z.object({
       tripId: z.string(),

@@ -143,3 +143,21 @@ test('when the kept week runs out, the rider is told in place of the next remind
     `2027-03-15 06:00 ${TOP_UP}`,
   ])
 })
+
+test('when the published timetable ends within the week, the rider is told just as soon', async () => {
+  const phone = await startPhone(
+    `service ending days=weekdays to=2027-03-09 ${bus('08:20 08:40 service=ending')}`,
+    '2027-03-05 20:00',
+  )
+  await phone.setAlert()
+  phone.waitUntil('2027-03-10 06:30')
+  phone.publish(bus('08:25 08:45'))
+  await phone.open('06:31')
+  phone.waitUntil('12:00')
+
+  expect(phone.fired().slice(-3)).toEqual([
+    '2027-03-09 08:10 H20 to City leaves at 08:20',
+    `2027-03-10 06:00 ${TOP_UP}`,
+    '2027-03-10 08:15 H20 to City leaves at 08:25',
+  ])
+})

@@ -98,6 +98,8 @@ export const planReminders = (situation: Situation): ReminderPlan => {
     const lastDate = schedule?.dates.at(-1)
     if (!alert.enabled || !schedule || !lastDate) continue
     runsOutAt.push(windowAfter(alert, lastDate).opensAt)
+    if (schedule.lastDate && schedule.lastDate < lastDate)
+      runsOutAt.push(windowAfter(alert, schedule.lastDate).opensAt)
 
     const until = wanted[capacity - 1]?.fireAt
     const coming = comingReminders(alert, schedule, { now, until, limit: capacity, issued })

@@ -14,6 +14,7 @@ import {
 import { boardingOf, disruptionAt, disruptionOf } from '../rides/ride'
 import { type Boarding, type Hop, runsDue } from '../timetable/calls'
 import { restrictionAt } from '../timetable/patterns'
+import { lastServiceDate } from '../timetable/serviceDays'
 import type { Timetable } from '../timetable/timetable'
 import { arrivalSec, departureSec, headsignAt } from '../timetable/trips'
 import { boardingsOf } from './rides'
@@ -79,7 +80,13 @@ export const scheduleOf = (
   }
 
   const edition = hash('sha1', JSON.stringify([dates, calls])).slice(0, EDITION_LENGTH)
-  const live = { ...stampOf(snapshot), edition, dates, changes }
+  const live = {
+    ...stampOf(snapshot),
+    edition,
+    dates,
+    lastDate: lastServiceDate(timetable),
+    changes,
+  }
   if (query.have === edition) return { ...live, calls: [], variants: [] }
   const variants = [...hops].map(([hop, { run }]) => variantOf({ timetable, snapshot }, hop, run))
   return { ...live, calls, variants }
