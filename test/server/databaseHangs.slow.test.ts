@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { connect, createServer, type Socket } from 'node:net'
+import { setTimeout } from 'node:timers/promises'
 
 import { sql } from 'kysely'
 import { Client } from 'pg'
@@ -110,4 +111,20 @@ test('a locked table gives 503, and leaves nothing waiting in PostgreSQL', async
   expect(await askProfile(stack)).toBe(503)
   const waiting = "select from pg_locks where not granted and relation = 'sessions'::regclass"
   await expect.poll(async () => (await other.query(waiting)).rowCount, { timeout: 10_000 }).toBe(0)
+})
+
+test('riders who queue behind a locked table get their 503 with those ahead of them', async () => {
+  const other = new Client(databaseUrl)
+  await other.connect()
+  onTestFinished(() => other.end())
+  await other.query('begin; lock table sessions')
+  const ask = (length) => Promise.all(Array.from({ length }, () => askProfile(stack)))
+  const ahead = ask(10)
+  await setTimeout(1000)
+  const queued = ask(15)
+  await ahead
+  // Whoever were still waiting would now be served.
+  await other.query('commit')
+  expect(new Set(await queued)).toEqual(new Set([503]))
+  expect(new Set(await ask(25))).toEqual(new Set([401]))
 })

@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely'
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely'
 import { type ClientConfig, Pool, type PoolClient } from 'pg'
 
 import { migrate } from './migrate'
@@ -25,19 +25,39 @@ const ignore = () => {}
 
 /**
  * A connection that is held too long is ended. A short `query_timeout` would hand it to the next rider
- * instead, still stuck and perhaps in the middle of a transaction.
+ * instead, still stuck and perhaps in the middle of a transaction. Those in the queue are turned away
+ * with it, or each would wait as long again on a connection of their own.
  */
-const poolOf = (url: string, holdMs: number) => {
+const poolOf = (url: string, holdMs: number): PostgresPool => {
   const deadlines = new WeakMap<PoolClient, NodeJS.Timeout>()
+  const queue = new Set<(error: Error) => void>()
+  const giveUp = (client: PoolClient) => {
+    void client.end()
+    for (const turnAway of queue) turnAway(new Error('timeout exceeded by a query ahead'))
+    queue.clear()
+  }
+
   // Without `lock_timeout`, PostgreSQL goes on waiting for a lock after its client has gone.
-  return new Pool({ ...connectionTo(url), lock_timeout: holdMs })
+  const pool = new Pool({ ...connectionTo(url), lock_timeout: holdMs })
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore))
     .on('acquire', (client) => {
-      const deadline = setTimeout(() => void client.end(), holdMs)
+      const deadline = setTimeout(() => giveUp(client), holdMs)
       deadlines.set(client, deadline)
     })
     .on('release', (_, client) => clearTimeout(deadlines.get(client)))
+
+  return {
+    connect: () =>
+      new Promise((resolve, reject) => {
+        queue.add(reject)
+        void pool
+          .connect()
+          .then((client) => (queue.has(reject) ? resolve(client) : client.release()), reject)
+          .finally(() => queue.delete(reject))
+      }),
+    end: () => pool.end(),
+  }
 }
 
 const connect = (url: string | undefined, holdMs: number): Db =>
