@@ -1,7 +1,7 @@
 import { parseReplySchema } from '@halfpast/contract/assistant'
 import { parseQuestion } from '@halfpast/server/assistant/parse'
 import fc from 'fast-check'
-import { afterAll, beforeAll, expect, test } from 'vitest'
+import { afterAll, beforeAll, expect, test, vi } from 'vitest'
 
 import { startStack } from '../support/stack'
 import { misreadBy, QUESTIONS } from './questions'
@@ -99,6 +99,18 @@ test('a reply holds the AssistantQuery', async () => {
 test('a question over 500 characters is refused', async () => {
   const { error } = await stack.post('/assistant/parse', { text: 'a'.repeat(501) })
   expect(error.message).toContain('Keep the question to 500 characters.')
+})
+
+test.each([
+  ['places', (n) => `to glen${n}`, 'search', 12],
+  ['routes', (n) => `bus ${100 + n}`, 'routesNamedBy', 5],
+])('a long question that lists %s costs only a few look-ups', (_, phrase, lookUp, most) => {
+  const { places } = stack.context
+  const counted = vi.fn(places[lookUp])
+  const text = Array.from({ length: 50 }, (_, n) => phrase(n)).join(' ')
+  parseQuestion({ ...places, [lookUp]: counted }, { text }, Date.parse(FRIDAY_AFTERNOON))
+  expect(counted).toHaveBeenCalled()
+  expect(counted.mock.calls.length).toBeLessThanOrEqual(most)
 })
 
 test('any text gets a well-formed reply', () => {
