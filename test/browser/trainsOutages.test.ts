@@ -69,6 +69,15 @@ test('an alert for every train shows on the pair, each line and the board', asyn
   await app.see('No services today')
 })
 
+test('an alert for every train shows on the nearest station', async () => {
+  const app = await openRailway('08:04', {}, { pair: null })
+  await app.see(/^Nearest station/)
+  await app.stack.setFeeds((nowSec) => ({ ...emptyFeeds(nowSec), alerts: noTrainsToday(nowSec) }))
+  await app.advance(MINUTE_MS)
+  await app.page.getByRole('button', { name: 'No services today', exact: true }).waitFor()
+  await app.screenshot('trains-nearest-no-service')
+})
+
 test('offline, the last trains stay with their stamp and are no longer called live', async () => {
   const app = await openRailway('08:04', PEAK)
   await app.hear(/just left Parafield/)

@@ -3,6 +3,7 @@ import { adelaideDate, MINUTE_MS } from '@halfpast/contract/time'
 import { useTranslation } from 'react-i18next'
 
 import { DepartureList } from '@/components/stop/DepartureList'
+import { CardAlerts } from '@/components/trains/CardAlerts'
 import { PairNotice } from '@/components/trains/PairNotice'
 import { useIsListed } from '@/hooks/useCall'
 import { useNow } from '@/hooks/useNow'
@@ -20,6 +21,7 @@ export const NearestDepartures = ({ board, rows }: { board: DeparturesReply; row
 
   return (
     <>
+      <CardAlerts alerts={board.alerts.filter(({ active }) => active)} />
       {closure ? (
         <PairNotice
           icon="bus-front"

@@ -1,12 +1,11 @@
 import type { Station } from '@halfpast/contract/trains'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { CardAction } from '@/components/trains/CardAction'
+import { CardAlerts } from '@/components/trains/CardAlerts'
 import { OtherTrains, type PairListProps } from '@/components/trains/OtherTrains'
 import { PairNotice } from '@/components/trains/PairNotice'
 import { Substitutes } from '@/components/trains/Substitutes'
-import { ServiceAlerts } from '@/components/transit/ServiceAlerts'
 import { useIsListed } from '@/hooks/useCall'
 import { openPlan } from '@/navigation/plan'
 import { pairCall } from '@/utils/calls/call'
@@ -27,11 +26,7 @@ export const PairRides = (props: PairListProps) => {
 
   return (
     <>
-      {alerts.length > 0 && (
-        <View className="-mx-2 gap-2 py-2">
-          <ServiceAlerts alerts={alerts} />
-        </View>
-      )}
+      <CardAlerts alerts={alerts} />
       {lines.length > 0 && trains.length === 0 && !substitute && !timetableEnded && (
         <PairNotice
           icon="moon"
