@@ -1,4 +1,5 @@
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises'
+import { randomUUID } from 'node:crypto'
+import { mkdtemp, readdir, readFile, rm, utimes, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
@@ -15,4 +16,16 @@ test('servers that share a cache may write a file at once, and it holds what one
 
   expect(versions.includes(await readFile(path, 'utf8'))).toBe(true)
   expect(await readdir(dir)).toEqual(['timetable.zip'])
+})
+
+test("a write removes what a crash left, but not another server's write in hand", async () => {
+  const dir = await mkdtemp(join(tmpdir(), 'halfpast-'))
+  onTestFinished(() => rm(dir, { recursive: true }))
+  const [crashed, inHand] = [1, 2].map(() => `timetable.zip.${randomUUID()}.partial`)
+  for (const name of [crashed, inHand, 'other.partial']) await writeFile(join(dir, name), '')
+  for (const name of [crashed, 'other.partial']) await utimes(join(dir, name), 0, 0)
+
+  await replaceFile(join(dir, 'experience'), '')
+
+  expect((await readdir(dir)).sort()).toEqual(['experience', 'other.partial', inHand])
 })
