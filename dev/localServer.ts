@@ -3,13 +3,13 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
-import { DAY_SEC, secFromMs } from '@halfpast/contract/time'
+import { secFromMs } from '@halfpast/contract/time'
 import { buildServer, type ServerOptions } from '@halfpast/server/server'
 import { readSettings } from '@halfpast/server/settings'
 import type { Timetable } from '@halfpast/server/timetable/timetable'
 
 import { writeSampleFolder } from './sample/folder'
-import { emptyFeeds, type Feeds } from './simulator/feeds'
+import type { Feeds } from './simulator/feeds'
 import { startFeedServer } from './simulator/feedServer'
 
 type Options = Omit<ServerOptions, 'settings'> & {
@@ -17,20 +17,26 @@ type Options = Omit<ServerOptions, 'settings'> & {
   data?: string | Uint8Array
   /** Null serves the feeds recorded in the data folder. */
   feeds: (timetable: Timetable, nowSec: number) => Feeds | null
+  /** Served until the server is built. Without them the feed waits, and the start takes 3 s longer. */
+  earlyFeeds?: Feeds
   /** Settings, as environment variables. */
   env?: Record<string, string | undefined>
 }
 
 /** The real server, listening on loopback and reading a feed there. */
-export const startLocalServer = async ({ data, feeds, env, ...outside }: Options) => {
+export const startLocalServer = async ({ data, feeds, earlyFeeds, env, ...outside }: Options) => {
   const scratch = await mkdtemp(join(tmpdir(), 'halfpast-'))
   const dataDir = typeof data === 'string' ? data : await writeSampleFolder(scratch, data)
   const optionalFile = (name: string) =>
     existsSync(join(dataDir, name)) ? join(dataDir, name) : undefined
 
-  // Stamped long ago, since the server ignores a message that is older than the one it holds.
-  let liveFeeds: (nowSec: number) => Feeds | null = (nowSec) => emptyFeeds(nowSec - DAY_SEC)
-  const feed = await startFeedServer(dataDir, () => liveFeeds(secFromMs(outside.clock.now())))
+  let isBuilt = false
+  const feed = await startFeedServer(dataDir, async (): Promise<Feeds | null> => {
+    if (earlyFeeds && !isBuilt) return earlyFeeds
+    // The live feeds are made from the server's own timetable, which saves importing it twice.
+    const { timetable } = (await building).context
+    return feeds(timetable.current(), secFromMs(outside.clock.now()))
+  })
   const cleanUp = () => {
     feed.close()
     return rm(scratch, { recursive: true, force: true })
@@ -44,9 +50,9 @@ export const startLocalServer = async ({ data, feeds, env, ...outside }: Options
     PLACES_FILE: optionalFile('places.csv'),
     ...env,
   })
-  const { app, context } = await buildServer({ settings, ...outside })
-  // The live feeds are made from the server's own timetable, which saves importing it twice.
-  liveFeeds = (nowSec) => feeds(context.timetable.current(), nowSec)
+  const building = buildServer({ settings, ...outside })
+  const { app, context } = await building
+  isBuilt = true
   await context.live.refresh()
 
   return {

@@ -16,13 +16,16 @@ const LIVE_PATHS: Record<string, keyof Feeds> = {
  * Serves a data folder on loopback, with its feed under Adelaide Metro's own paths. Where
  * `liveFeeds` gives nothing, the folder's recorded feeds are served, if it has any.
  */
-export const startFeedServer = async (dataDir: string, liveFeeds: () => Feeds | null) => {
+export const startFeedServer = async (
+  dataDir: string,
+  liveFeeds: () => Promise<Feeds | null> | Feeds | null,
+) => {
   const serveFile = sirv(dataDir, { dev: true })
-  const server = createServer((request, response) => {
+  const server = createServer(async (request, response) => {
     response.setHeader('access-control-allow-origin', '*')
     const feed = LIVE_PATHS[request.url ?? '']
     try {
-      const bytes = feed && liveFeeds()?.[feed]
+      const bytes = feed && (await liveFeeds())?.[feed]
       if (bytes) response.end(bytes)
       else serveFile(request, response)
     } catch (error) {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
+import { DAY_SEC, secFromMs } from '@halfpast/contract/time'
 import type { Mail, Mailer } from '@halfpast/server/mail/mailer'
 
 import { createDatabase, dropDatabase } from '../../dev/database'
@@ -52,6 +53,8 @@ export const startStack = async ({
       DATABASE_URL: databaseName && (await createDatabase(databaseName)),
       ...settings,
     },
+    // Stamped long ago, since the server ignores a message that is older than the one it holds.
+    earlyFeeds: emptyFeeds(secFromMs(nowMs) - DAY_SEC),
     feeds: (timetable, nowSec) => {
       if (feeds === 'recorded') return null
       if (feeds === 'simulated') return simulateFeeds(timetable, nowSec)
