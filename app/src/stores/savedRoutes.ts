@@ -1,4 +1,3 @@
-import type { LatLon } from '@halfpast/contract/geo'
 import { z } from 'zod'
 
 import { deleteAlert, putAlert, useAlerts } from '@/stores/alerts'
@@ -7,6 +6,7 @@ import { createMemoryStore } from '@/stores/memory'
 import { createPersistedStore } from '@/stores/persisted'
 import type { DepartureAlert } from '@/utils/alerts/departureAlert'
 import { distinctBy } from '@/utils/distinctBy'
+import type { Sighting } from '@/utils/facing'
 import { facingAt } from '@/utils/saved/commutes'
 import {
   type DirectedRoute,
@@ -52,7 +52,7 @@ export const patchRoute = (
     if (route) Object.assign(route, patch)
   })
 
-export const faceRoutes = (position: LatLon, nowMs: number) => {
+export const faceRoutes = (position: Sighting, nowMs: number) => {
   const isSettled = (route: SavedRoute) => facingAt(route, position, nowMs) === route.facing
   if (useSavedRoutes.getState().routes.every(isSettled)) return
   useSavedRoutes.change(({ routes }) => {

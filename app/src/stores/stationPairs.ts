@@ -4,7 +4,7 @@ import { z } from 'zod'
 
 import { trueNow } from '@/stores/clock'
 import { createPersistedStore } from '@/stores/persisted'
-import { faceCommute } from '@/utils/facing'
+import { faceCommute, type Sighting } from '@/utils/facing'
 
 const pairStationSchema = z.object({
   id: z.string(),
@@ -59,7 +59,7 @@ export const keepPair = (pair: StationPair, replacedKey?: string) =>
 
 export const swapPair = ({ from, to }: StationPair) => keepPair({ from: to, to: from })
 
-export const facePairs = (position: LatLon) => {
+export const facePairs = (position: Sighting) => {
   for (const pair of useStationPairs.getState().pairs.filter(isPlaced)) {
     const move = faceCommute({ settledAtMs: 0, ...pair }, position, trueNow())
     if (move === 'turn') swapPair(pair)

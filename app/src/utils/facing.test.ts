@@ -31,3 +31,17 @@ test.each([
   const commute = { from: PLACES.Salisbury, settledAtMs: 0, to: PLACES.Adelaide }
   expect(faceCommute(commute, PLACES[at], minutes * MINUTE_MS)).toBe(move)
 })
+
+const LAST_KILOMETRE = { lat: -34.912, lon: 138.597 }
+
+test.each([
+  ['riding in', { ...LAST_KILOMETRE, heading: 170, speed: 12 }, 'renew'],
+  ['riding with no heading', { ...LAST_KILOMETRE, heading: -1, speed: 12 }, 'keep'],
+  ['riding out', { ...LAST_KILOMETRE, heading: 350, speed: 12 }, 'keep'],
+  ['on a tram to the station', { ...PLACES['Victoria Square'], heading: 0, speed: 6 }, 'keep'],
+  ['walking to the station', { ...LAST_KILOMETRE, heading: 170, speed: 1.4 }, 'turn'],
+  ['at an unknown speed', { ...LAST_KILOMETRE, heading: -1, speed: -1 }, 'turn'],
+])('Salisbury to Adelaide, settled last night and next opened %s', (_, rider, move) => {
+  const commute = { from: PLACES.Salisbury, settledAtMs: 0, to: PLACES.Adelaide }
+  expect(faceCommute(commute, rider, 900 * MINUTE_MS)).toBe(move)
+})

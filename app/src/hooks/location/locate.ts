@@ -28,7 +28,8 @@ const newFix = async () => {
 const locate = async ({ client, queryKey }: QueryFunctionContext) => {
   const isFirst = client.getQueryData(queryKey) === undefined
   const fix = (isFirst && (await recentFix())) || (await newFix())
-  return { isExact: isExact(fix), point: { lat: fix.coords.latitude, lon: fix.coords.longitude } }
+  const { heading, latitude: lat, longitude: lon, speed } = fix.coords
+  return { isExact: isExact(fix), point: { lat, lon }, sighting: { heading, lat, lon, speed } }
 }
 
 export const positionQuery = queryOptions({ queryFn: locate, queryKey: ['location', 'position'] })

@@ -7,11 +7,14 @@ import { useLocationAccess } from '@/hooks/location/useLocationAccess'
 import { usePolledQuery } from '@/hooks/useLiveQuery'
 import { useClock } from '@/hooks/useNow'
 import { sincePhoneTime } from '@/stores/clock'
+import type { Sighting } from '@/utils/facing'
 
 export interface RiderLocation {
   status: 'found' | 'finding' | 'denied' | 'unavailable' | 'approximate' | 'outside'
   /** Set when `found`: exact, and inside the region, so that a journey can start there. */
   position: LatLon | null
+  /** `position`, with the rider's speed and heading. */
+  sighting: Sighting | null
   /** Set when `outside`, too. */
   exact: LatLon | null
   /** Set when `approximate`, too, and then it may be kilometres out. */
@@ -20,7 +23,7 @@ export interface RiderLocation {
 
 /** After this, as on coming back to the app, the rider may be anywhere. */
 const POSITION_LASTS_MS = 5 * MINUTE_MS
-const NOWHERE = { exact: null, position: null, rough: null }
+const NOWHERE = { exact: null, position: null, rough: null, sighting: null }
 
 export const useRiderLocation = (): RiderLocation => {
   const access = useLocationAccess()
@@ -33,9 +36,9 @@ export const useRiderLocation = (): RiderLocation => {
 
   if (access === 'denied') return { ...NOWHERE, status: 'denied' }
   if (!data || expired) return { ...NOWHERE, status: error ? 'unavailable' : 'finding' }
-  const { isExact, point } = data
+  const { isExact, point, sighting } = data
   if (!isExact) return { ...NOWHERE, rough: point, status: 'approximate' }
   return inRegion(point)
-    ? { exact: point, position: point, rough: point, status: 'found' }
-    : { exact: point, position: null, rough: point, status: 'outside' }
+    ? { exact: point, position: point, rough: point, sighting, status: 'found' }
+    : { ...NOWHERE, exact: point, rough: point, status: 'outside' }
 }

@@ -13,17 +13,17 @@ import { commutesNear, routeCommutes } from '@/utils/saved/commutes'
 export const useCommutes = () => {
   const routes = useSavedRoutes((state) => state.routes)
   const pairs = useFacedPairs()
-  const { position } = useRiderLocation()
+  const { sighting } = useRiderLocation()
   const focused = useIsFocused()
   const minute = useNow(MINUTE_MS)
 
   useEffect(() => {
-    if (focused && position) faceRoutes(position, minute)
-  }, [focused, minute, position, routes])
+    if (focused && sighting) faceRoutes(sighting, minute)
+  }, [focused, minute, routes, sighting])
 
-  if (!position) return []
+  if (!sighting) return []
   return commutesNear(
-    [...routeCommutes(routes, position, minute), ...pairs.filter(isPlaced)],
-    position,
+    [...routeCommutes(routes, sighting, minute), ...pairs.filter(isPlaced)],
+    sighting,
   )
 }

@@ -13,7 +13,7 @@ export const useFacedPairs = () => {
   const pairs = useStationPairs((state) => state.pairs)
   const unplaced = !pairs.every(isPlaced)
   const stations = useQuery({ ...stationsQuery, enabled: unplaced }).data?.stations
-  const { position } = useRiderLocation()
+  const { sighting } = useRiderLocation()
   const focused = useIsFocused()
   const minute = useNow(MINUTE_MS)
 
@@ -22,8 +22,8 @@ export const useFacedPairs = () => {
   }, [stations, unplaced])
 
   useEffect(() => {
-    if (focused && position) facePairs(position)
-  }, [focused, minute, pairs, position])
+    if (focused && sighting) facePairs(sighting)
+  }, [focused, minute, pairs, sighting])
 
   return pairs
 }

@@ -7,7 +7,7 @@ import type { Fix } from '@/platform/fixes'
 const SAMPLE_SEC = 15
 /** An average over longer, as across a locked phone, says nothing of the present. */
 const LONGEST_SAMPLE_SEC = 60
-const LEAST_MPS = { running: 2.5, vehicle: 5, walking: 0.7 }
+export const LEAST_MPS = { running: 2.5, vehicle: 5, walking: 0.7 }
 /** A bus passes through walking pace twice at each stop. */
 const SAMPLES_ON_FOOT = 3
 

@@ -1,7 +1,7 @@
 import { type LatLon, metersBetween } from '@halfpast/contract/geo'
 import { MAX_WALK_METERS } from '@halfpast/contract/walk'
 
-import { faceCommute } from '@/utils/facing'
+import { faceCommute, type Sighting } from '@/utils/facing'
 import { directed, type SavedRoute } from '@/utils/saved/savedRoute'
 
 /** More would bury the nearby stops. */
@@ -11,7 +11,7 @@ const SAME_END_METERS = 400
 type Ends = Record<'from' | 'to', LatLon>
 
 /** A route's `facing` for a rider at a position. It is the same object when nothing changes. */
-export const facingAt = (route: SavedRoute, position: LatLon, nowMs: number) => {
+export const facingAt = (route: SavedRoute, position: Sighting, nowMs: number) => {
   const { facing } = route
   const { destination: to, origin: from } = directed(route, facing.isReturn)
   const move = faceCommute({ from, to, ...facing }, position, nowMs)
@@ -29,7 +29,7 @@ const linksSamePlaces = (commute: Ends, { from, to }: Ends) =>
   goesBetween(commute, from, to) || goesBetween(commute, to, from)
 
 /** Each route as it faces. A way back that the rider has saved too is `shown` as that route. */
-export const routeCommutes = (routes: SavedRoute[], position: LatLon, nowMs: number) =>
+export const routeCommutes = (routes: SavedRoute[], position: Sighting, nowMs: number) =>
   routes.map((saved) => {
     const route = directed(saved, facingAt(saved, position, nowMs).isReturn)
     const ends = { from: route.origin, to: route.destination }
