@@ -1,7 +1,7 @@
 import { bearingBetween, type LatLon, metersBetween, roundPoint } from '@halfpast/contract/geo'
 import type { Turn, WalkStep } from '@halfpast/contract/walk'
 
-import type { Stretch } from './trace'
+import type { StreetStretch } from './trace'
 
 /** Anything shorter, such as the crossing of a divided road, is no instruction of its own. */
 const TINY_DM = 300
@@ -44,8 +44,8 @@ const endBearingOf = (points: LatLon[]) => {
 }
 
 /** Cuts a walk wherever the street's name changes or the walker turns at a junction. */
-const runsOf = (stretches: Stretch[]): Run[] => {
-  const parts: Stretch[] = []
+const runsOf = (stretches: StreetStretch[]): Run[] => {
+  const parts: StreetStretch[] = []
   for (const stretch of stretches) {
     const last = parts.at(-1)
     const carriesOn =
@@ -107,7 +107,7 @@ type Outline = {
   /** From `from` to the first stretch. */
   leadInDm: number
   /** Empty for a straight line. */
-  stretches: Stretch[]
+  stretches: StreetStretch[]
 }
 
 export const stepsOf = ({ from, to, meters, leadInDm, stretches }: Outline): WalkStep[] => {

@@ -5,14 +5,14 @@ import { pointAt, type StreetGraph, streetNameOf } from './graph'
 import { dmAlongArc, dmByArc, dmTo, dmWithinEdge, searchStreets } from './search'
 
 /** The part of a walk that lies on one edge. */
-export type Stretch = { street: string | null; stairs: boolean; dm: number; points: LatLon[] }
+export type StreetStretch = { street: string | null; stairs: boolean; dm: number; points: LatLon[] }
 
 /** An arc, or the part of it that starts or ends at an anchor. */
 const stretchOf = (
   graph: StreetGraph,
   arc: number,
   { from, to }: { from?: LocatedAnchor; to?: LocatedAnchor } = {},
-): Stretch => {
+): StreetStretch => {
   const edge = arc >> 1
   const backwards = (arc & 1) === 1
   const [low, high] = backwards ? [to, from] : [from, to]
@@ -35,7 +35,7 @@ export const traceStreets = (
   graph: StreetGraph,
   from: LocatedAnchor,
   to: LocatedAnchor,
-): Stretch[] => {
+): StreetStretch[] => {
   const tree = searchStreets(graph, from, { goal: to })
   const shortest = dmTo(tree, to)
   const forwards = 2 * to.edge

@@ -7,7 +7,7 @@ import type { Timetable } from '../../timetable/timetable'
 import { derived } from '../../util/derived'
 import type { PlanQuery } from '../query'
 import { mirrorSpan } from '../search/mirror'
-import type { Schedule } from '../search/schedule'
+import type { PackedSchedule } from '../search/schedule'
 import type { TransitData } from '../transitData'
 import { type Chain, chainsOn, liveChainsOf } from './chains'
 import { overlap, packHour, spanOfHour } from './connections'
@@ -28,20 +28,20 @@ export type Period = {
   /** The epoch seconds that its times count from. */
   zeroSec: number
   chains: Chain[]
-  forward: Schedule
-  mirrored: Schedule
+  forward: PackedSchedule
+  mirrored: PackedSchedule
 }
 
 const schedulesOf = (
   { timetable, changes }: TransitData,
   chains: Chain[],
-  hoursOf: (mirrored: boolean) => Schedule['connectionsIn'],
+  hoursOf: (mirrored: boolean) => PackedSchedule['connectionsIn'],
 ) => {
   const chainMode = new Uint8Array(chains.map(({ mode }) => mode))
   const span = { departSec: 0, arriveSec: 0 }
   for (const { arriveSec } of chains) span.arriveSec = Math.max(span.arriveSec, arriveSec)
 
-  const scheduleOf = (mirrored: boolean): Schedule => {
+  const scheduleOf = (mirrored: boolean): PackedSchedule => {
     const { departSec, arriveSec } = mirrored ? mirrorSpan(span) : span
     return {
       stopCount: timetable.stops.length,

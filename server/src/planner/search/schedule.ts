@@ -37,7 +37,7 @@ export type Changes = {
 }
 
 /** All that the search knows of the network, in one direction of time. */
-export type Schedule = {
+export type PackedSchedule = {
   stopCount: number
   changes: Changes
   /** One bit for each chain, which a search tests against the modes that it may use. */
@@ -54,7 +54,7 @@ export type EndWalk = { stop: number; meters: number; seconds: number }
 
 /** What is searched for. In a mirrored schedule, access is from the destination. */
 export type Search = {
-  schedule: Schedule
+  schedule: PackedSchedule
   access: EndWalk[]
   egress: EndWalk[]
   /** For each stop, its place in `egress`, or `NO_STOP`. */
@@ -77,7 +77,7 @@ const RANGE_SEC = 300
 
 /** The range that holds a time, cut to lie between two others. Its hour is packed if it has not been. */
 export const rangeAt = (
-  schedule: Schedule,
+  schedule: PackedSchedule,
   sec: number,
   lowSec: number,
   highSec: number,
@@ -93,7 +93,7 @@ export const rangeAt = (
 }
 
 /** The connections that leave between two times, both included. */
-export function* rangesBetween(schedule: Schedule, fromSec: number, toSec: number) {
+export function* rangesBetween(schedule: PackedSchedule, fromSec: number, toSec: number) {
   for (let sec = Math.max(fromSec, schedule.firstSec); sec <= Math.min(toSec, schedule.lastSec);) {
     const range = rangeAt(schedule, sec, sec, toSec)
     yield range
@@ -102,7 +102,7 @@ export function* rangesBetween(schedule: Schedule, fromSec: number, toSec: numbe
 }
 
 export const createSearch = (
-  schedule: Schedule,
+  schedule: PackedSchedule,
   access: EndWalk[],
   egress: EndWalk[],
   modes: number,
