@@ -1,3 +1,4 @@
+import { constants, getPriority, setPriority } from 'node:os'
 import { deserialize } from 'node:v8'
 
 import { planReplySchema } from '@halfpast/contract/plan'
@@ -11,6 +12,10 @@ import type { TransitData } from '../transitData'
 /** A snapshot serialised into shared memory, so that sending it with every query copies nothing. */
 export type PackedSnapshot = { revision: number; bytes: Uint8Array }
 export type PlanTask = { query: PlanQuery; packed: PackedSnapshot }
+
+// When cores are short, boards come before plans. Only Linux gives each thread its own priority.
+if (process.platform === 'linux')
+  setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL))
 
 const transit: TransitData = workerData
 let snapshot: LiveSnapshot | undefined
