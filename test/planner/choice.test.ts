@@ -178,6 +178,45 @@ describe('what no person would choose', () => {
     },
   )
 
+  test('a rider changes at the interchange, though the next bus passes a few streets from the first', async () => {
+    const network = `
+      stop Fork
+      stop Hub near=Fork east=-2000
+      stop Behind near=Fork north=220
+      stop A near=Fork east=3000
+      stop B near=Fork north=3000
+      route 1 days=tue
+        A     Fork  Hub
+        08:00 08:10 08:15
+      route 2 days=tue
+        Hub   Behind B
+        08:20 08:25  08:35`
+    expect(await planOn(network, 'A to B at 07:55')).toEqual([
+      'A 08:00 1 Hub 08:15 > Hub 08:20 2 B 08:35',
+    ])
+  })
+
+  test('a train that runs through a level crossing on its feeder’s route does not double back', async () => {
+    const network = `
+      stop Crossing
+      stop Home near=Crossing east=2000
+      stop Road near=Home north=100
+      stop Station near=Crossing north=2000
+      stop City near=Crossing north=-15000
+      route 404 days=tue
+        Home  Crossing Station
+        08:00 08:04    08:10
+      route 411 days=tue
+        Road  Station
+        08:03 08:10
+      route GAW train days=tue
+        Station City
+        08:15   08:40`
+    expect((await planOn(network, 'Home to City by 08:45', { priority: 'less_walking' }))[0]).toBe(
+      'Home 08:00 404 Station 08:10 > Station 08:15 GAW City 08:40',
+    )
+  })
+
   test('ways of reaching one train do not crowd out the next', async () => {
     const feeders = [1, 2, 3, 4, 5].map(
       (n) =>

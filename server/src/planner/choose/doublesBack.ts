@@ -5,23 +5,18 @@ import {
   metersPerDegreeLon,
 } from '@halfpast/contract/geo'
 
-import { type Journey, type Stage, stopOfRide } from '../journey'
+import { type Journey, ridesOf, stopOfRide } from '../journey'
 import type { Planning } from '../planning'
 
 /** A journey has left a place when it is this far away. */
 const LEAVES_METERS = 1000
 
-/** How near it must come again to be back, given how far away it has been. */
-const backWithin = (furthestMeters: number) => Math.min(800, 50 + 0.15 * furthestMeters)
+/** How near it must come again to be back at one of its ends, or at a stop, given how far away it has been. */
+const endWithin = (furthestMeters: number) => Math.min(800, 50 + 0.15 * furthestMeters)
+const stopWithin = (furthestMeters: number) => Math.min(500, Math.max(200, 0.08 * furthestMeters))
 
-/** Every call of a stage, both ends included, with the index of its ride. */
-export const callsOf = ({ timetable }: Planning, { rides }: Stage) => {
-  const calls = []
-  for (const [index, ride] of rides.entries())
-    for (let call = ride.board; call <= ride.alight; call++)
-      calls.push({ index, call, stop: stopOfRide(timetable, ride, call) })
-  return calls
-}
+/** Riding on and back, as into an interchange, is just part of changing for up to this long. */
+const SHORT_SPUR_SEC = 5 * 60
 
 /** Metres east and north, which are several times quicker to compare than degrees. */
 type Point = { x: number; y: number }
@@ -37,45 +32,68 @@ const toSegment = (place: Point, from: Point, to: Point) => {
   return apart(place, { x: from.x + along * x, y: from.y + along * y })
 }
 
-/** A stop or an end of a journey. `part` counts its origin, each of its rides, and its destination. */
-type Visit = Point & { part: number }
+/** A stop or an end of a journey, with the seconds ridden so far. `part` counts its origin, each ride, and its destination. */
+type Visit = Point & { part: number; sec: number }
 
-/** Whether a line leaves one of its points, and a later part of it passes there again. */
-const returnsTo = (line: Visit[], start: number) => {
-  const place = line[start]!
+const visitsOf = ({ timetable, origin, destination }: Planning, journey: Journey) => {
+  const metersPerLon = metersPerDegreeLon(origin.lat)
+  const visitOf = ({ lat, lon }: LatLon, part: number, sec: number): Visit => ({
+    x: lon * metersPerLon,
+    y: lat * METERS_PER_DEGREE_LAT,
+    part,
+    sec,
+  })
+  const line = [visitOf(origin, 0, 0)]
+  for (const ride of ridesOf(journey)) {
+    const { part, sec } = line.at(-1)!
+    const { departures } = ride.times
+    for (let call = ride.board; call <= ride.alight; call++) {
+      const stop = timetable.stops[stopOfRide(timetable, ride, call)]!
+      line.push(visitOf(stop, part + 1, sec + departures[call]! - departures[ride.board]!))
+    }
+  }
+  const { part, sec } = line.at(-1)!
+  return [...line, visitOf(destination, part + 1, sec)]
+}
+
+/** Whether a line leaves its start and passes there again, even without stopping. */
+const passesStart = (line: Visit[]) => {
+  const start = line[0]!
   let furthest = 0
-  for (let at = start + 1; at < line.length; at++) {
-    const meters = apart(place, line[at]!)
-    // Only a line that has turned, or one that leaps past, can be back.
-    const mayBeBack = meters < furthest || meters <= apart(line[at - 1]!, line[at]!)
-    if (
-      mayBeBack &&
+  for (let at = 1; at < line.length; at++) {
+    const meters = toSegment(start, line[at - 1]!, line[at]!)
+    if (furthest >= LEAVES_METERS && meters <= endWithin(furthest)) return true
+    furthest = Math.max(furthest, apart(start, line[at]!))
+  }
+  return false
+}
+
+/** Whether a line leaves one of its stops, and a later ride calls there again. */
+const callsAgain = (line: Visit[], index: number) => {
+  const stop = line[index]!
+  let furthest = 0
+  for (let at = index + 1; at < line.length; at++) {
+    const visit = line[at]!
+    const meters = apart(stop, visit)
+    if (meters > furthest) furthest = meters
+    else if (
       furthest >= LEAVES_METERS &&
-      line[at]!.part !== place.part &&
-      toSegment(place, line[at - 1]!, line[at]!) <= backWithin(furthest)
+      meters <= stopWithin(furthest) &&
+      visit.part !== stop.part &&
+      visit.sec - stop.sec > SHORT_SPUR_SEC
     )
       return true
-    furthest = Math.max(furthest, meters)
   }
   return false
 }
 
 /** Whether the rider goes past a place and comes back to it. A run's own detour does not count. */
-export const doublesBack = (planning: Planning, { stages }: Journey) => {
-  const { timetable, origin, destination } = planning
-  const metersPerLon = metersPerDegreeLon(origin.lat)
-  const visitOf = ({ lat, lon }: LatLon, part: number): Visit => ({
-    x: lon * metersPerLon,
-    y: lat * METERS_PER_DEGREE_LAT,
-    part,
-  })
-  const line = [visitOf(origin, 0)]
-  const nextPart = () => line.at(-1)!.part + 1
-  for (const stage of stages) {
-    const part = nextPart()
-    for (const { stop, index } of callsOf(planning, stage))
-      line.push(visitOf(timetable.stops[stop]!, part + index))
-  }
-  line.push(visitOf(destination, nextPart()))
-  return line.some((_, index) => returnsTo(line, index)) || returnsTo(line.toReversed(), 0)
+export const doublesBack = (planning: Planning, journey: Journey) => {
+  const line = visitsOf(planning, journey)
+  const lastRide = line.at(-1)!.part - 1
+  return (
+    passesStart(line) ||
+    passesStart(line.toReversed()) ||
+    line.some(({ part }, index) => part < lastRide && callsAgain(line, index))
+  )
 }

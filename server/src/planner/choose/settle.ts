@@ -1,21 +1,17 @@
 /** The search gives any one of the journeys that tie on every count. This picks the one that a rider would. */
-import { walkSeconds } from '@halfpast/contract/walk'
-
 import { canRide, type Ride } from '../../rides/ride'
 import { patternOfTrip } from '../../timetable/trips'
 import { changeAfter } from '../changes'
-import { type Journey, type Stage, stageOf } from '../journey'
+import { type Journey, type Stage, stageOf, stopOfRide } from '../journey'
 import { publicStopsOf } from '../period/chains'
 import type { Planning } from '../planning'
+import { criteriaOf } from '../search/criteria'
 import { NO_STOP } from '../search/rules'
 import { stagesLike } from '../ways'
-import { callsOf, doublesBack } from './doublesBack'
+import { doublesBack } from './doublesBack'
 
 /** A rider walks this much further to change where two vehicles meet, rather than ride on and back. */
 const STRAIGHTER_METERS = 300
-
-/** Riding on and back, as into an interchange, is just part of changing for up to this long. */
-const SHORT_SPUR_SEC = 4 * 60
 
 const canChange = ({ changes }: Planning, before: Stage, after: Stage) => {
   const { readySec, lastSec } = changeAfter(changes, before, after.from)
@@ -35,6 +31,15 @@ const onFirstVehicles = (planning: Planning, journey: Journey): Journey => {
       ) ?? stage
   }
   return { ...journey, stages }
+}
+
+/** Every call of a stage, both ends included, with the index of its ride. */
+const callsOf = ({ timetable }: Planning, { rides }: Stage) => {
+  const calls = []
+  for (const [index, ride] of rides.entries())
+    for (let call = ride.board; call <= ride.alight; call++)
+      calls.push({ index, call, stop: stopOfRide(timetable, ride, call) })
+  return calls
 }
 
 /** Every place at which a rider can change between the vehicles of two stages without going further. */
@@ -61,6 +66,13 @@ const otherChanges = (planning: Planning, before: Stage, after: Stage) => {
   })
 }
 
+/** Its weight without the waits, which grow by whatever riding a moved change saves. */
+const weightUnderWay = (journey: Journey) =>
+  journey.stages.reduce(
+    (weight, stage) => weight + stage.arriveSec - stage.departSec,
+    criteriaOf(journey).weight - (journey.arriveSec - journey.departSec),
+  )
+
 /** The same vehicles, with a change moved to each other place that is not much more of a walk. */
 const withOtherChanges = (planning: Planning, journey: Journey) => {
   const { stages } = journey
@@ -75,22 +87,14 @@ const withOtherChanges = (planning: Planning, journey: Journey) => {
   )
   return others
     .filter(({ meters }) => meters <= journey.meters + STRAIGHTER_METERS)
-    .toSorted((a, b) => a.meters - b.meters)
+    .toSorted((a, b) => weightUnderWay(a) - weightUnderWay(b))
 }
-
-const aboardSec = ({ stages }: Journey) =>
-  stages.reduce((sec, stage) => sec + stage.arriveSec - stage.departSec, 0)
 
 export const settle = (planning: Planning, found: Journey) => {
   const journey = onFirstVehicles(planning, found)
-  if (!doublesBack(planning, journey)) return { ...journey, doublesBack: false }
-
-  const others = withOtherChanges(planning, journey)
-  const straight = others.find((other) => !doublesBack(planning, other))
-  const isLong = others.some(
-    (other) =>
-      aboardSec(other) <
-      aboardSec(journey) - SHORT_SPUR_SEC - walkSeconds(other.meters - journey.meters),
-  )
-  return { ...(straight && isLong ? straight : journey), doublesBack: !straight }
+  const isStraight = (form: Journey) => !doublesBack(planning, form)
+  const straight = isStraight(journey)
+    ? journey
+    : withOtherChanges(planning, journey).find(isStraight)
+  return { ...(straight ?? journey), doublesBack: !straight }
 }
