@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 
 import { queryClient } from '@/api/queryClient'
+import { Palette } from '@/components/shell/Palette'
 import { PlatformContext, type Platform } from '@/platform/platform'
 import { routes } from '@/routes'
 import '@/atStart'
@@ -15,7 +16,9 @@ export const Root = ({ platform }: { platform: Platform }) => (
     <QueryClientProvider client={queryClient}>
       <GestureHandlerRootView>
         <KeyboardProvider>
-          <ExpoRoot context={routes} />
+          <Palette>
+            <ExpoRoot context={routes} />
+          </Palette>
         </KeyboardProvider>
       </GestureHandlerRootView>
     </QueryClientProvider>

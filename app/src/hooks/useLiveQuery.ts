@@ -1,8 +1,8 @@
 import { hashKey, useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query'
-import { useIsFocused } from 'expo-router'
 import { useDeferredValue } from 'react'
 
-import { LIVE_POLL_MS, SECOND_MS } from '@/constants/time'
+import { JUST_NOW_MS, LIVE_POLL_MS } from '@/constants/time'
+import { useInFront } from '@/hooks/useInFront'
 import { useClock } from '@/hooks/useNow'
 import { sincePhoneTime } from '@/stores/clock'
 
@@ -16,11 +16,11 @@ const GRACE_MS = 2 * LIVE_POLL_MS
 export const usePolledQuery = <Data, Key extends QueryKey>(
   options: UseQueryOptions<Data, Error, Data, Key>,
 ) => {
-  const focused = useIsFocused()
+  const inFront = useInFront()
   const { data, dataUpdatedAt, error, failureCount, isPlaceholderData, refetch } = useQuery({
     refetchInterval: LIVE_POLL_MS,
-    staleTime: 5 * SECOND_MS,
-    subscribed: focused,
+    staleTime: JUST_NOW_MS,
+    subscribed: inFront,
     ...options,
   })
   const pollMs =

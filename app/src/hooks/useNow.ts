@@ -9,15 +9,24 @@ const USUAL_STEP_MS = 5 * SECOND_MS
 /** One timer serves every row of a screen, so that they wake the phone once and are drawn together. */
 const createTicker = () => {
   const listeners = new Set<() => void>()
-  const tick = () => listeners.forEach((each) => each())
   let timer: ReturnType<typeof setInterval> | undefined
   let isInFront = true
+  let tickedAt = 0
 
+  const tick = () => {
+    tickedAt = trueNow()
+    listeners.forEach((each) => each())
+  }
   const restart = () => {
     clearInterval(timer)
     if (isInFront && listeners.size > 0) timer = setInterval(tick, SECOND_MS)
   }
   return {
+    /** It stands between ticks. React would redo, in one task, a sliced drawing during which it moved. */
+    now: () => {
+      if (Math.abs(trueNow() - tickedAt) > 2 * SECOND_MS) tickedAt = trueNow()
+      return tickedAt
+    },
     setInFront: (inFront: boolean) => {
       isInFront = inFront
       restart()
@@ -46,6 +55,9 @@ export const useScreenTicker = () => {
 /** Renders again only when the primitive that `select` reads from the time changes. */
 export const useClock = <Value extends string | number | boolean | null>(
   select: (nowMs: number) => Value,
-) => useSyncExternalStore(use(TickerContext).subscribe, () => select(trueNow()))
+) => {
+  const { now, subscribe } = use(TickerContext)
+  return useSyncExternalStore(subscribe, () => select(now()))
+}
 
 export const useNow = (stepMs = USUAL_STEP_MS) => useClock((now) => now - (now % stepMs))

@@ -1,16 +1,16 @@
 import { Stack } from 'expo-router'
-import type { ReactNode } from 'react'
+import type { ReactElement } from 'react'
 
-import { ScreenClock } from '@/components/shell/ScreenClock'
+import { ScreenFrame } from '@/components/shell/ScreenFrame'
 
 // Here as well as above, so that a screen's crash does not unmount an open sheet.
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen'
 
 export const unstable_settings = { anchor: '(tabs)' }
 
-const renderScreen = ({ children }: { children: ReactNode }) => (
-  <ScreenClock>{children}</ScreenClock>
-)
+/** Each tab has a frame of its own. */
+const renderScreen = ({ children, route }: { children: ReactElement; route: { name: string } }) =>
+  route.name === '(tabs)' ? children : <ScreenFrame>{children}</ScreenFrame>
 
 const ScreenStack = () => (
   <Stack

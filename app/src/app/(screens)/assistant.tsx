@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Chat } from '@/components/assistant/Chat'
@@ -9,6 +10,7 @@ import { useConversation } from '@/hooks/assistant/useConversation'
 const AssistantScreen = () => {
   const { t } = useTranslation('assistant')
   const conversation = useConversation()
+  const drawn = useDeferredValue(conversation)
 
   return (
     <Screen
@@ -16,7 +18,7 @@ const AssistantScreen = () => {
       header={<Header title={t('title')} />}
       scroll={false}
     >
-      <Chat conversation={conversation} />
+      <Chat conversation={drawn} />
     </Screen>
   )
 }

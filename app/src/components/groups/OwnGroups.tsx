@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query'
-import { useIsFocused } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { dismissRemoval } from '@/api/groupActions'
@@ -10,11 +9,12 @@ import { Notice } from '@/components/groups/Notice'
 import { EmptyState } from '@/components/kit/EmptyState'
 import { Heading } from '@/components/kit/Heading'
 import { Loaded } from '@/components/kit/Loaded'
+import { useInFront } from '@/hooks/useInFront'
 import { groupTitle } from '@/utils/groups/text'
 
 export const OwnGroups = () => {
   const { t } = useTranslation('groups')
-  const query = useQuery({ ...ownGroupsQuery, subscribed: useIsFocused() })
+  const query = useQuery({ ...ownGroupsQuery, subscribed: useInFront() })
   return (
     <Loaded query={query}>
       {({ groups, removedFrom }) => (

@@ -6,17 +6,19 @@ import { NearbyBoard } from '@/components/map/NearbyBoard'
 import { NoStops } from '@/components/map/NoStops'
 import { useCommuteCards } from '@/components/saved/useCommuteCards'
 import { useStopsAround } from '@/hooks/map/useStopsAround'
+import type { Sighting } from '@/utils/facing'
 
 interface Props {
   /** Null until the map has opened. */
   center: LatLon | null
   rider: LatLon | null
+  sighting: Sighting | null
 }
 
-export const Nearby = ({ center, rider }: Props) => {
+export const Nearby = ({ center, rider, sighting }: Props) => {
   const { data, error, refetch } = useStopsAround(center ?? CITY_CENTRE, center !== null)
   const stops = center ? data : undefined
-  const commuteCards = useCommuteCards()
+  const commuteCards = useCommuteCards(sighting)
 
   const stopCards: CarouselCard[] = stops?.[0]
     ? stops.map((stop) => ({

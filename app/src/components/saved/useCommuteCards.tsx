@@ -4,10 +4,11 @@ import { CommutePair } from '@/components/saved/CommutePair'
 import { useCommutes } from '@/hooks/saved/useCommutes'
 import { turnCommute } from '@/stores/savedRoutes'
 import { pairKey } from '@/stores/stationPairs'
+import type { Sighting } from '@/utils/facing'
 
 /** The cards that come before the nearby stops on the map. */
-export const useCommuteCards = () =>
-  useCommutes().map((commute): CarouselCard =>
+export const useCommuteCards = (sighting: Sighting | null) =>
+  useCommutes(sighting).map((commute): CarouselCard =>
     'route' in commute
       ? {
           key: commute.route.id,

@@ -1,18 +1,11 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs'
-import { useTranslation } from 'react-i18next'
-import { Platform, StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
-import { Appear } from '@/components/kit/Appear'
-import { Icon } from '@/components/kit/Icon'
-import { Text } from '@/components/kit/Text'
-import { Touchable } from '@/components/kit/Touchable'
+import { Tab } from '@/components/shell/Tab'
 import { TABS } from '@/constants/tabs'
 
-/** VoiceOver has no tab role, and would read a tab as plain text. */
-const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
-
 export const TabBar = ({ insets, navigation, state }: BottomTabBarProps) => {
-  const { t } = useTranslation()
+  const choose = (name: string) => navigation.navigate(name)
 
   return (
     <View
@@ -20,39 +13,14 @@ export const TabBar = ({ insets, navigation, state }: BottomTabBarProps) => {
       role="tablist"
       style={{ paddingBottom: insets.bottom }}
     >
-      {TABS.map(({ icon, name }) => {
-        const active = state.routes[state.index]?.name === name
-        const tone = active ? 'accent' : 'faint'
-        return (
-          <Touchable
-            key={name}
-            aria-selected={active}
-            className="flex-1 items-center gap-0.5 pt-2 pb-1.5"
-            onPress={() => navigation.navigate(name)}
-            role={TAB_ROLE}
-          >
-            <View className="h-8 w-14 items-center justify-center">
-              {active && (
-                <Appear style={StyleSheet.absoluteFill}>
-                  <View className="bg-accent-soft flex-1 rounded-full" />
-                </Appear>
-              )}
-              <Icon
-                name={icon}
-                tone={tone}
-              />
-            </View>
-            <Text
-              maxFontSizeMultiplier={1.3}
-              size="caption"
-              tone={tone}
-              weight={active ? 'semibold' : 'regular'}
-            >
-              {t(`tabs.${name}`)}
-            </Text>
-          </Touchable>
-        )
-      })}
+      {TABS.map((tab) => (
+        <Tab
+          key={tab.name}
+          active={state.routes[state.index]?.name === tab.name}
+          onChoose={choose}
+          tab={tab}
+        />
+      ))}
     </View>
   )
 }

@@ -1,12 +1,13 @@
 import { Skeleton } from '@/components/kit/Skeleton'
 import { FirstPair } from '@/components/trains/FirstPair'
 import { PairCard } from '@/components/trains/PairCard'
+import { useRiderLocation } from '@/hooks/location/useRiderLocation'
 import { useFacedPairs } from '@/hooks/trains/useFacedPairs'
 import { useStoresRead } from '@/stores/persisted'
 import { pairKey } from '@/stores/stationPairs'
 
 export const Pairs = () => {
-  const pairs = useFacedPairs()
+  const pairs = useFacedPairs(useRiderLocation().sighting)
   const read = useStoresRead()
 
   if (!read) return <Skeleton />

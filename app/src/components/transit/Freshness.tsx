@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 
 import { Tag } from '@/components/kit/Tag'
 import { Text } from '@/components/kit/Text'
-import { SECOND_MS } from '@/constants/time'
 import { useFreshness, useOutdated } from '@/hooks/useFreshness'
 import { useNow } from '@/hooks/useNow'
 import { dayText, elapsedText } from '@/utils/timeText'
@@ -15,7 +14,7 @@ export const Freshness = () => {
   const outdated = useOutdated()
 
   const isAgeing = !outdated && freshness?.hasLiveData
-  const now = useNow(isAgeing ? SECOND_MS : MINUTE_MS)
+  const now = useNow(isAgeing ? undefined : MINUTE_MS)
   if (!freshness) return null
 
   const { atMs } = freshness

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react'
+import { use, type ReactNode } from 'react'
 import { ScopedVariables } from 'uniwind'
 
 import { useRouteTones } from '@/hooks/useRouteTones'
+import { PaletteContext } from '@/hooks/useThemeColor'
 
 interface Props {
   /** A line's or route's colour as the feed gives it. */
@@ -13,6 +14,7 @@ interface Props {
 
 /** Gives the theme a line's colours inside it: `surface` is its ground, and `route` is drawn on that. */
 export const LineColors = ({ children, color, solid }: Props) => {
+  const { colors, isDark } = use(PaletteContext)
   const { fill, onFill, stroke, tint } = useRouteTones(color)
   const variables: Record<`--${string}`, string> = solid
     ? {
@@ -24,5 +26,11 @@ export const LineColors = ({ children, color, solid }: Props) => {
       }
     : { '--color-route': stroke, '--color-surface': tint }
 
-  return <ScopedVariables variables={variables}>{children}</ScopedVariables>
+  return (
+    <ScopedVariables variables={variables}>
+      <PaletteContext value={{ colors: { ...colors, ...variables }, isDark }}>
+        {children}
+      </PaletteContext>
+    </ScopedVariables>
+  )
 }

@@ -1,11 +1,12 @@
 import type { LatLon } from '@halfpast/contract/geo'
 import { inRegion } from '@halfpast/contract/region'
 import { MINUTE_MS } from '@halfpast/contract/time'
+import { useQuery } from '@tanstack/react-query'
 
+import { JUST_NOW_MS, LIVE_POLL_MS } from '@/constants/time'
 import { positionQuery } from '@/hooks/location/locate'
 import { useLocationAccess } from '@/hooks/location/useLocationAccess'
-import { usePolledQuery } from '@/hooks/useLiveQuery'
-import { useClock } from '@/hooks/useNow'
+import { useInFront } from '@/hooks/useInFront'
 import { sincePhoneTime } from '@/stores/clock'
 import type { Sighting } from '@/utils/facing'
 
@@ -25,17 +26,24 @@ export interface RiderLocation {
 const POSITION_LASTS_MS = 5 * MINUTE_MS
 const NOWHERE = { exact: null, position: null, rough: null, sighting: null }
 
+const unlessJustFound = ({ state }: { state: { dataUpdatedAt: number } }) =>
+  sincePhoneTime(state.dataUpdatedAt) > JUST_NOW_MS && 'always'
+
+/** A poll that finds the rider where they were draws nothing again. */
 export const useRiderLocation = (): RiderLocation => {
   const access = useLocationAccess()
-  const { data, dataUpdatedAt, error } = usePolledQuery({
+  const { data, error, isStale } = useQuery({
     ...positionQuery,
     enabled: access === 'granted',
+    refetchInterval: LIVE_POLL_MS,
+    refetchOnMount: unlessJustFound,
+    refetchOnWindowFocus: unlessJustFound,
+    staleTime: POSITION_LASTS_MS,
+    subscribed: useInFront(),
   })
 
-  const expired = useClock(() => sincePhoneTime(dataUpdatedAt) > POSITION_LASTS_MS)
-
   if (access === 'denied') return { ...NOWHERE, status: 'denied' }
-  if (!data || expired) return { ...NOWHERE, status: error ? 'unavailable' : 'finding' }
+  if (!data || isStale) return { ...NOWHERE, status: error ? 'unavailable' : 'finding' }
   const { isExact, point, sighting } = data
   if (!isExact) return { ...NOWHERE, rough: point, status: 'approximate' }
   return inRegion(point)

@@ -1,10 +1,10 @@
 import { metersBetween, type LatLon } from '@halfpast/contract/geo'
 import { areaAround } from '@halfpast/contract/map'
 import { CITY_CENTRE } from '@halfpast/contract/region'
-import { useIsFocused } from 'expo-router'
 import { useEffect, useState } from 'react'
 
 import { SECOND_MS } from '@/constants/time'
+import { useInFront } from '@/hooks/useInFront'
 
 const STREET_ZOOM = 15
 const WAIT_FOR_RIDER_MS = 2 * SECOND_MS
@@ -26,7 +26,7 @@ export const useHomeView = (spot: LatLon | null | undefined) => {
   const [view, setView] = useState<ReturnType<typeof viewAt> | null>(null)
   const goTo = (point: LatLon) => setView(viewAt(point))
 
-  const isWaiting = useIsFocused() && !view
+  const isWaiting = useInFront() && !view
   if (spot && (isWaiting || view?.camera.center === CITY_CENTRE)) goTo(spot)
   else if (spot === null && isWaiting) goTo(CITY_CENTRE)
 

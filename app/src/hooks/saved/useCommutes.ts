@@ -1,25 +1,24 @@
 import { MINUTE_MS } from '@halfpast/contract/time'
-import { useIsFocused } from 'expo-router'
 import { useEffect } from 'react'
 
-import { useRiderLocation } from '@/hooks/location/useRiderLocation'
 import { useFacedPairs } from '@/hooks/trains/useFacedPairs'
+import { useInFront } from '@/hooks/useInFront'
 import { useNow } from '@/hooks/useNow'
 import { faceRoutes, useSavedRoutes } from '@/stores/savedRoutes'
 import { isPlaced } from '@/stores/stationPairs'
+import type { Sighting } from '@/utils/facing'
 import { commutesNear, routeCommutes } from '@/utils/saved/commutes'
 
 /** The saved routes and station pairs with an end near the rider, each turned the right way. */
-export const useCommutes = () => {
+export const useCommutes = (sighting: Sighting | null) => {
   const routes = useSavedRoutes((state) => state.routes)
-  const pairs = useFacedPairs()
-  const { sighting } = useRiderLocation()
-  const focused = useIsFocused()
+  const pairs = useFacedPairs(sighting)
+  const inFront = useInFront()
   const minute = useNow(MINUTE_MS)
 
   useEffect(() => {
-    if (focused && sighting) faceRoutes(sighting, minute)
-  }, [focused, minute, routes, sighting])
+    if (inFront && sighting) faceRoutes(sighting, minute)
+  }, [inFront, minute, routes, sighting])
 
   if (!sighting) return []
   return commutesNear(

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@halfpast/contract/time'
 import { useQueries } from '@tanstack/react-query'
-import { useIsFocused } from 'expo-router'
 import { useEffect } from 'react'
 
 import { savedPlanQuery, savedTimesQuery } from '@/api/savedPlan'
+import { useInFront } from '@/hooks/useInFront'
 import { useLiveQuery } from '@/hooks/useLiveQuery'
 import { useNow } from '@/hooks/useNow'
 import { timesEveryMs } from '@/utils/plan/pace'
@@ -28,7 +28,7 @@ export const useSavedTimes = (place: string, routes: DirectedRoute[], journeys: 
     refetchInterval: timesEveryMs(trips, now),
   })
   const { data: times, refetch } = query
-  const focused = useIsFocused()
+  const inFront = useInFront()
 
   useQueries({
     queries: routes.map((route, index) => ({
@@ -37,13 +37,13 @@ export const useSavedTimes = (place: string, routes: DirectedRoute[], journeys: 
       refetchInterval: MINUTE_MS,
       staleTime: MINUTE_MS,
     })),
-    subscribed: focused,
+    subscribed: inFront,
   })
 
   const unknown = trips.flatMap((trip) => (hasTimesFor(trip, times) ? [] : trip.id)).join()
   useEffect(() => {
-    if (focused && unknown) void refetch({ cancelRefetch: false })
-  }, [focused, refetch, times, unknown])
+    if (inFront && unknown) void refetch({ cancelRefetch: false })
+  }, [inFront, refetch, times, unknown])
 
   return query
 }

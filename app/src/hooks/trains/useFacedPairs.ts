@@ -1,20 +1,19 @@
 import { MINUTE_MS } from '@halfpast/contract/time'
 import { useQuery } from '@tanstack/react-query'
-import { useIsFocused } from 'expo-router'
 import { useEffect } from 'react'
 
 import { stationsQuery } from '@/api/trains'
-import { useRiderLocation } from '@/hooks/location/useRiderLocation'
+import { useInFront } from '@/hooks/useInFront'
 import { useNow } from '@/hooks/useNow'
 import { facePairs, isPlaced, placePairs, useStationPairs } from '@/stores/stationPairs'
+import type { Sighting } from '@/utils/facing'
 
 /** The rider's pairs, each kept facing away from the end that they are at. */
-export const useFacedPairs = () => {
+export const useFacedPairs = (sighting: Sighting | null) => {
   const pairs = useStationPairs((state) => state.pairs)
   const unplaced = !pairs.every(isPlaced)
   const stations = useQuery({ ...stationsQuery, enabled: unplaced }).data?.stations
-  const { sighting } = useRiderLocation()
-  const focused = useIsFocused()
+  const inFront = useInFront()
   const minute = useNow(MINUTE_MS)
 
   useEffect(() => {
@@ -22,8 +21,8 @@ export const useFacedPairs = () => {
   }, [stations, unplaced])
 
   useEffect(() => {
-    if (focused && sighting) facePairs(sighting)
-  }, [focused, minute, pairs, sighting])
+    if (inFront && sighting) facePairs(sighting)
+  }, [inFront, minute, pairs, sighting])
 
   return pairs
 }

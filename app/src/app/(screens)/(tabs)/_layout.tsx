@@ -1,7 +1,7 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
 import { Fragment, type ReactNode } from 'react'
 
-import { ScreenClock } from '@/components/shell/ScreenClock'
+import { ScreenFrame } from '@/components/shell/ScreenFrame'
 import { TabBar } from '@/components/shell/TabBar'
 import { TABS } from '@/constants/tabs'
 import { useClearings } from '@/stores/memory'
@@ -13,9 +13,9 @@ const Clearable = ({ children }: { children: ReactNode }) => (
   <Fragment key={useClearings()}>{children}</Fragment>
 )
 const renderTab = ({ children }: { children: ReactNode }) => (
-  <ScreenClock>
+  <ScreenFrame>
     <Clearable>{children}</Clearable>
-  </ScreenClock>
+  </ScreenFrame>
 )
 
 const MainTabs = () => (

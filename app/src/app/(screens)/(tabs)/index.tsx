@@ -45,6 +45,7 @@ const MapTab = () => {
         <Nearby
           center={view?.center ?? null}
           rider={rider.exact}
+          sighting={rider.sighting}
         />
       </View>
     </View>
