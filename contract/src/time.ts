@@ -78,7 +78,7 @@ export const adelaideInstant = (date: string, time: string) => {
 
 /** The epoch seconds that GTFS times count from: noon minus 12 hours, which is not midnight when clocks change. */
 export const serviceDayStartSec = memoize(
-  (date: string) => adelaideInstant(date, '12:00') / 1000 - DAY_SEC / 2,
+  (date: string) => secFromMs(adelaideInstant(date, '12:00')) - DAY_SEC / 2,
   REMEMBERED,
 )
 

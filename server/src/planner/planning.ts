@@ -35,9 +35,12 @@ export const usableWalks = ({ timetable, modeFilter }: Planning, walks: EndWalk[
 }
 
 export const searchOf = (planning: Planning) => {
-  const { forward, mirrored } = planning.period
-  const access = usableWalks(planning, planning.access)
-  const egress = usableWalks(planning, planning.egress)
+  const { forward, mirrored, served } = planning.period
+  // A search for an end that has only a school bus would scan the whole period in vain.
+  const servedAmong = (walks: EndWalk[]) =>
+    usableWalks(planning, walks).filter(({ stop }) => served[stop])
+  const access = servedAmong(planning.access)
+  const egress = servedAmong(planning.egress)
   const modes = modesOf(planning.modeFilter)
   return planning.arriveBy
     ? createSearch(mirrored, egress, access, modes)

@@ -8,8 +8,9 @@ import { isReserved } from '../timetable/patterns'
 import { isServed } from '../timetable/stops'
 import type { Timetable } from '../timetable/timetable'
 import { sharedCopy } from '../workers/shared'
+import { type Indexes, indexesBelow } from './search/hour'
 import { MAX_CHANGE_METERS, NEVER } from './search/rules'
-import { type Changes, type Indexes, indexesBelow } from './search/schedule'
+import type { Changes } from './search/schedule'
 
 /** A timetable, and the walks that the planner derives once from it and the streets. */
 export type TransitData = { timetable: Timetable; walkNetwork: WalkNetwork; changes: Changes }

@@ -6,7 +6,7 @@ import { routeOfTrip } from '../timetable/trips'
 import { type Stage, stageOn } from './journey'
 import { modeBit, positionOfArrival } from './period/chains'
 import type { Planning } from './planning'
-import { rangesBetween } from './search/schedule'
+import { departuresFrom } from './search/departures'
 
 /** In the city, the routes of one corridor use stops up to this far apart. */
 const SAME_PLACE_METERS = 400
@@ -38,22 +38,11 @@ export const stagesLike = (planning: Planning, stage: Stage, fromSec: number, to
   const mode = modeBit(routeOf(planning.timetable, stage).mode)
   const slowestSec = (stage.arriveSec - stage.departSec) * SLOWEST_LIKE + SLOWEST_EXTRA_SEC
   const found: Stage[] = []
-  for (const { connections, first, end } of rangesBetween(
-    forward,
-    fromSec - zeroSec,
-    toSec - zeroSec,
-  )) {
-    const stops = connections.fromStop.subarray(0, end)
-    for (
-      let at = stops.indexOf(stage.from, first);
-      at >= 0;
-      at = stops.indexOf(stage.from, at + 1)
-    ) {
-      const [chain, position] = [connections.chain[at]!, connections.position[at]!]
-      const last = positionOfArrival(chains[chain]!, stage.to, position)
-      if (last !== null && forward.chainMode[chain] === mode)
-        found.push(stageOn(planning, { chain, first: position, last }))
-    }
+  const departures = departuresFrom(forward, stage.from, fromSec - zeroSec, toSec - zeroSec)
+  for (const { chain, position } of departures) {
+    const last = positionOfArrival(chains[chain]!, stage.to, position)
+    if (last !== null && forward.chainMode[chain] === mode)
+      found.push(stageOn(planning, { chain, first: position, last }))
   }
   return found.filter(({ departSec, arriveSec }) => arriveSec - departSec <= slowestSec)
 }

@@ -1,6 +1,6 @@
 import { type Mode, modeSchema } from '@halfpast/contract/network'
 
-import type { Run, RunTimes } from '../../live/read'
+import type { Run } from '../../live/read'
 import { canAlight, canBoard, restrictionAt, stopsOfPattern } from '../../timetable/patterns'
 import { runsOn, type ServiceDay } from '../../timetable/serviceDays'
 import { runsThrough } from '../../timetable/through'
@@ -99,8 +99,19 @@ export const chainsOn = (timetable: Timetable, day: ServiceDay, zeroSec: number)
   })
 }
 
+/** For each stop, 1 if any of the chains lets riders on or off there. */
+export const stopsServedBy = (chains: Chain[], stopCount: number) => {
+  const served = new Uint8Array(stopCount)
+  // The runs of a pattern share these arrays.
+  const lists = new Set<Int32Array>()
+  for (const { runs } of chains)
+    for (const run of runs) lists.add(run.boardStops).add(run.alightStops)
+  for (const stops of lists) for (const stop of stops) if (stop !== NO_STOP) served[stop] = 1
+  return served
+}
+
 /** Breaks a vehicle's runs where one is missing, or leaves before the one before it has arrived. */
-const joined = (mode: number, runs: (ChainRun | null)[]) => {
+export const joined = (mode: number, runs: (ChainRun | null)[]) => {
   const parts: ChainRun[][] = []
   runs.forEach((run, index) => {
     const before = runs[index - 1]
@@ -110,34 +121,3 @@ const joined = (mode: number, runs: (ChainRun | null)[]) => {
   })
   return parts.map((part) => chainOf(mode, [...part]))
 }
-
-const liveRunOf = (run: ChainRun, live: RunTimes, zeroSec: number): ChainRun | null => {
-  if (live.cancelled) return null
-  const sinceZero = (secs: readonly number[]) => new Int32Array(secs.map((sec) => sec - zeroSec))
-  const unlessSkipped = (stops: Int32Array) =>
-    live.skippedCalls.reduce((open, call) => open.with(call, NO_STOP), stops)
-  return {
-    trip: run.trip,
-    serviceDate: run.serviceDate,
-    boardStops: unlessSkipped(run.boardStops),
-    alightStops: unlessSkipped(run.alightStops),
-    arrivals: sinceZero(live.arrivals),
-    departures: sinceZero(live.departures),
-    firstTime: 0,
-    shiftSec: 0,
-  }
-}
-
-/** What becomes of a scheduled chain, given the live times of some of its runs. */
-export const liveChainsOf = (
-  { mode, runs }: Chain,
-  liveTimesOf: (run: Run) => RunTimes | undefined,
-  zeroSec: number,
-) =>
-  joined(
-    mode,
-    runs.map((run) => {
-      const live = liveTimesOf(run)
-      return live ? liveRunOf(run, live, zeroSec) : run
-    }),
-  )

@@ -9,8 +9,9 @@ import type { PlanQuery } from '../query'
 import { mirrorSpan } from '../search/mirror'
 import type { PackedSchedule } from '../search/schedule'
 import type { TransitData } from '../transitData'
-import { type Chain, chainsOn, liveChainsOf } from './chains'
+import { type Chain, chainsOn, stopsServedBy } from './chains'
 import { overlap, packHour, spanOfHour } from './connections'
+import { liveChainsOf } from './liveChains'
 
 const PERIOD_DAYS = 2
 
@@ -28,23 +29,24 @@ export type Period = {
   /** The epoch seconds that its times count from. */
   zeroSec: number
   chains: Chain[]
+  /** For each stop, 1 if the timetable has anything for the public there. */
+  served: Uint8Array
   forward: PackedSchedule
   mirrored: PackedSchedule
 }
 
 const schedulesOf = (
-  { timetable, changes }: TransitData,
+  { changes }: TransitData,
   chains: Chain[],
   hoursOf: (mirrored: boolean) => PackedSchedule['connectionsIn'],
 ) => {
   const chainMode = new Uint8Array(chains.map(({ mode }) => mode))
-  const span = { departSec: 0, arriveSec: 0 }
-  for (const { arriveSec } of chains) span.arriveSec = Math.max(span.arriveSec, arriveSec)
+  const lastSec = chains.reduce((sec, { arriveSec }) => Math.max(sec, arriveSec), 0)
+  const span = { departSec: 0, arriveSec: lastSec }
 
   const scheduleOf = (mirrored: boolean): PackedSchedule => {
     const { departSec, arriveSec } = mirrored ? mirrorSpan(span) : span
     return {
-      stopCount: timetable.stops.length,
       changes,
       chainMode,
       firstSec: departSec,
@@ -65,7 +67,7 @@ const scheduledChainsOf = derived((timetable: Timetable) =>
     const chainOfRun = new Map(
       chains.flatMap(({ runs }, chain) => runs.map((run) => [runKey(run), chain])),
     )
-    return { zeroSec, chains, chainOfRun }
+    return { zeroSec, chains, chainOfRun, served: stopsServedBy(chains, timetable.stops.length) }
   }, REMEMBERED_PERIODS),
 )
 
@@ -78,18 +80,10 @@ const scheduledHoursOf = derived((timetable: Timetable) =>
   }, REMEMBERED_HOURS),
 )
 
-/** Chains keep their numbers, so that the hours which no live run touches need not be packed again. */
-const livePeriodOf = (transit: TransitData, { runs }: LiveSnapshot, firstDate: string): Period => {
-  const { zeroSec, chains: scheduled, chainOfRun } = scheduledChainsOf(transit.timetable)(firstDate)
-  const chains = [...scheduled]
-  const changed: Chain[] = []
-  for (const index of new Set([...runs.keys()].flatMap((key) => chainOfRun.get(key) ?? []))) {
-    const chain = chains[index]!
-    const parts = liveChainsOf(chain, (run) => runs.get(runKey(run)), zeroSec)
-    chains[index] = parts[0] ?? { ...chain, runs: [] }
-    chains.push(...parts.slice(1))
-    changed.push(chain, ...parts)
-  }
+const livePeriodOf = (transit: TransitData, snapshot: LiveSnapshot, firstDate: string): Period => {
+  const scheduled = scheduledChainsOf(transit.timetable)(firstDate)
+  const { zeroSec, served } = scheduled
+  const { chains, changed } = liveChainsOf(scheduled, snapshot)
 
   const schedules = schedulesOf(transit, chains, (mirrored) => {
     const liveHour = memoize((hour: number) => {
@@ -105,7 +99,7 @@ const livePeriodOf = (transit: TransitData, { runs }: LiveSnapshot, firstDate: s
       HOURS_AT_HAND,
     )
   })
-  return { firstDate, zeroSec, chains, ...schedules }
+  return { firstDate, zeroSec, chains, served, ...schedules }
 }
 
 /** A snapshot belongs to one timetable, and so to one set of changes on each thread. */

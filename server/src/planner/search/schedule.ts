@@ -1,28 +1,7 @@
 import { HOUR_SEC } from '@halfpast/contract/time'
 
+import type { Hour, Indexes } from './hour'
 import { NO_STOP } from './rules'
-
-/** Stop or chain numbers, in two bytes each where they fit. */
-export type Indexes = Int16Array | Int32Array
-
-export const indexesBelow = (limit: number) => (limit <= 2 ** 15 ? Int16Array : Int32Array)
-
-/**
- * The connections that leave in one hour, earliest first. A connection is a vehicle's move from
- * one stop to the next.
- */
-export type Connections = {
-  /** For each second of the hour and one more, the first connection that leaves then or later. */
-  firstAt: Int32Array
-  departSec: Int32Array
-  arriveSec: Int32Array
-  fromStop: Indexes
-  toStop: Indexes
-  /** A rider may stay aboard for all the connections of one chain. */
-  chain: Indexes
-  /** How many connections of its chain come before it, outside any mirror. */
-  position: Uint16Array
-}
 
 /**
  * The walks that a change may take from stop s are `first[s]` up to `first[s + 1]`, shortest
@@ -36,9 +15,10 @@ export type Changes = {
   seconds: Int32Array
 }
 
+export const stopCountOf = ({ first }: Changes) => first.length - 1
+
 /** All that the search knows of the network, in one direction of time. */
 export type PackedSchedule = {
-  stopCount: number
   changes: Changes
   /** One bit for each chain, which a search tests against the modes that it may use. */
   chainMode: Uint8Array
@@ -46,7 +26,7 @@ export type PackedSchedule = {
   firstSec: number
   lastSec: number
   /** Hour h starts at second `3600 * h`. */
-  connectionsIn: (hour: number) => Connections
+  connectionsIn: (hour: number) => Hour
 }
 
 /** An access or egress: the walk between one end of a journey and a stop. */
@@ -63,9 +43,10 @@ export type Search = {
   modes: number
 }
 
-/** The connections `first` up to `end` of one hour, which leave from `fromSec` to `toSec`. */
+/** The rows `first` up to `end` of one hour, which leave from `fromSec` to `toSec`. */
 export type Range = {
-  connections: Connections
+  rows: Indexes
+  startSec: number
   first: number
   end: number
   fromSec: number
@@ -82,14 +63,13 @@ export const rangeAt = (
   lowSec: number,
   highSec: number,
 ): Range => {
-  const hour = Math.floor(sec / HOUR_SEC)
-  const connections = schedule.connectionsIn(hour)
-  const startSec = Math.floor(sec / RANGE_SEC) * RANGE_SEC
-  const fromSec = Math.max(lowSec, startSec) | 0
-  const toSec = Math.min(highSec, startSec + RANGE_SEC - 1) | 0
-  const first = connections.firstAt[fromSec - hour * HOUR_SEC]!
-  const end = connections.firstAt[toSec + 1 - hour * HOUR_SEC]!
-  return { connections, first, end, fromSec, toSec }
+  const { rows, startSec, firstAt } = schedule.connectionsIn(Math.floor(sec / HOUR_SEC))
+  const wholeSec = Math.floor(sec / RANGE_SEC) * RANGE_SEC
+  const fromSec = Math.max(lowSec, wholeSec) | 0
+  const toSec = Math.min(highSec, wholeSec + RANGE_SEC - 1) | 0
+  const first = firstAt[fromSec - startSec]!
+  const end = firstAt[toSec + 1 - startSec]!
+  return { rows, startSec, first, end, fromSec, toSec }
 }
 
 /** The connections that leave between two times, both included. */
@@ -107,7 +87,7 @@ export const createSearch = (
   egress: EndWalk[],
   modes: number,
 ): Search => {
-  const egressIndex = new Int16Array(schedule.stopCount).fill(NO_STOP)
+  const egressIndex = new Int16Array(stopCountOf(schedule.changes)).fill(NO_STOP)
   egress.forEach(({ stop }, index) => (egressIndex[stop] = index))
   return { schedule, access, egress, egressIndex, modes }
 }

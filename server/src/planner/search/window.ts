@@ -1,7 +1,7 @@
-import { withBounds } from './bounds'
+import { type Bounds, withBounds } from './bounds'
 import type { Path } from './labels'
 import { paretoSet } from './pareto'
-import { reachFrom } from './reach'
+import { withReach } from './reach'
 import { NEVER, type Span } from './rules'
 import type { Search } from './schedule'
 import { fastestAmong, startsIn } from './starts'
@@ -33,20 +33,22 @@ const limitsOf = (fastest: Span[], { lastArrival }: Window) => {
   return (sec: number) => limits[fastest.findIndex(({ departSec }) => departSec >= sec)]!
 }
 
+const resultOf = (bounds: Bounds, window: Window): WindowResult => {
+  const starts = startsIn(bounds)
+  const fastest = fastestAmong(starts)
+  const limitOf = limitsOf(fastest, window)
+  const deadlineOf = ({ departSec }: Span) => Math.min(bounds.deadlineSec, limitOf(departSec))
+  return { paths: paretoSet(bounds, starts, deadlineOf), fastest, fromSec: bounds.fromSec }
+}
+
 /** Null when the destination cannot be reached. */
-export const searchWindow = (search: Search, window: Window): WindowResult | null => {
+export const searchWindow = (search: Search, window: Window) => {
   const { fromSec, untilSec, slackSec } = window
   if (search.access.length === 0 || search.egress.length === 0) return null
 
-  const reach = reachFrom(search, fromSec, { untilSec, beyondSec: slackSec >> 2 })
-  const { arriveSec } = reach
-  if (arriveSec === NEVER || arriveSec > untilSec) return null
-
-  return withBounds(search, reach, window, (bounds) => {
-    const starts = startsIn(bounds)
-    const fastest = fastestAmong(starts)
-    const limitOf = limitsOf(fastest, window)
-    const deadlineOf = ({ departSec }: Span) => Math.min(bounds.deadlineSec, limitOf(departSec))
-    return { paths: paretoSet(bounds, starts, deadlineOf), fastest, fromSec: bounds.fromSec }
-  })
+  return withReach(search, { fromSec, untilSec, beyondSec: slackSec >> 2 }, (reach) =>
+    reach.arriveSec === NEVER || reach.arriveSec > untilSec
+      ? null
+      : withBounds(search, reach, window, (bounds) => resultOf(bounds, window)),
+  )
 }

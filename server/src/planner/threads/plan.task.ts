@@ -3,6 +3,7 @@ import { deserialize } from 'node:v8'
 
 import { planReplySchema } from '@halfpast/contract/plan'
 import { workerData } from 'piscina'
+import { z } from 'zod'
 
 import type { LiveSnapshot } from '../../live/read'
 import { plan } from '../plan'
@@ -17,6 +18,7 @@ export type PlanTask = { query: PlanQuery; packed: PackedSnapshot }
 if (process.platform === 'linux')
   setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL))
 
+const replySchema = z.compile(planReplySchema)
 const transit: TransitData = workerData
 let snapshot: LiveSnapshot | undefined
 
@@ -26,5 +28,5 @@ const unpack = ({ revision, bytes }: PackedSnapshot): LiveSnapshot =>
 /** Gives the reply as checked JSON, which leaves the main thread nothing to do but send it. */
 export default ({ query, packed }: PlanTask) => {
   snapshot = unpack(packed)
-  return JSON.stringify(planReplySchema.parse(plan(transit, snapshot, query)))
+  return JSON.stringify(replySchema.parse(plan(transit, snapshot, query)))
 }

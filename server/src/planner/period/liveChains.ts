@@ -1,0 +1,56 @@
+import { type LiveSnapshot, runKey, type RunTimes } from '../../live/read'
+import { NO_STOP } from '../search/rules'
+import { type Chain, type ChainRun, joined } from './chains'
+
+/** A period's chains as the timetable has them, and the place among them of each run's, by `runKey`. */
+type Scheduled = { zeroSec: number; chains: Chain[]; chainOfRun: Map<string, number> }
+
+const unlessSkipped = (stops: Int32Array, { skippedCalls }: RunTimes) =>
+  skippedCalls.reduce((open, call) => open.with(call, NO_STOP), stops)
+
+/** Gives a run at its live times, or null if it is cancelled. All share two arrays, as in the timetable. */
+const createRetimer = (liveRuns: LiveSnapshot['runs'], zeroSec: number) => {
+  const count = [...liveRuns.values()].reduce((sum, live) => sum + live.arrivals.length, 0)
+  const arrivals = new Int32Array(count)
+  const departures = new Int32Array(count)
+  let used = 0
+  return (run: ChainRun): ChainRun | null => {
+    const live = liveRuns.get(runKey(run))
+    if (!live) return run
+    if (live.cancelled) return null
+    const firstTime = used
+    for (let call = 0; call < live.arrivals.length; call++, used++) {
+      arrivals[used] = live.arrivals[call]! - zeroSec
+      departures[used] = live.departures[call]! - zeroSec
+    }
+    return {
+      trip: run.trip,
+      serviceDate: run.serviceDate,
+      boardStops: unlessSkipped(run.boardStops, live),
+      alightStops: unlessSkipped(run.alightStops, live),
+      arrivals,
+      departures,
+      firstTime,
+      shiftSec: 0,
+    }
+  }
+}
+
+/**
+ * The chains at their live times, and those that have changed, both as they were and as they are.
+ * Chains keep their numbers, so that the hours which no live run touches need not be packed again.
+ */
+export const liveChainsOf = (scheduled: Scheduled, { runs }: LiveSnapshot) => {
+  const retimed = createRetimer(runs, scheduled.zeroSec)
+  const chains = [...scheduled.chains]
+  const changed: Chain[] = []
+  const touched = [...runs.keys()].flatMap((key) => scheduled.chainOfRun.get(key) ?? [])
+  for (const index of new Set(touched)) {
+    const chain = chains[index]!
+    const parts = joined(chain.mode, chain.runs.map(retimed))
+    chains[index] = parts[0] ?? { ...chain, runs: [] }
+    chains.push(...parts.slice(1))
+    changed.push(chain, ...parts)
+  }
+  return { chains, changed }
+}
