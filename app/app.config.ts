@@ -41,6 +41,23 @@ const withRoomToSave: ConfigPlugin = (config) =>
     return gradle
   })
 
+/** iOS takes these names from the files, and Android has to be told them. */
+const FACES = Object.entries({ Regular: 400, Medium: 500, SemiBold: 600 }).map(
+  ([face, weight]) => ({
+    fontFamily: `Inter-${face}`,
+    path: `@expo-google-fonts/inter/${weight}${face}/Inter_${weight}${face}.ttf`,
+    weight,
+  }),
+)
+
+/** Built into the app, so that no start waits for them. */
+const EMBEDDED_FONTS = {
+  android: {
+    fonts: FACES.map(({ fontFamily, ...file }) => ({ fontDefinitions: [file], fontFamily })),
+  },
+  ios: { fonts: FACES.map(({ path }) => path) },
+}
+
 /** What every build shares. `assets` leads from the Expo project's root to app/src/assets. */
 export const halfpastConfig = (assets: string, appId: string): ExpoConfig => {
   readSettings()
@@ -75,8 +92,9 @@ export const halfpastConfig = (assets: string, appId: string): ExpoConfig => {
       ],
     },
     plugins: [
-      'expo-router',
-      'expo-font',
+      ['expo-router', { sitemap: false }],
+      ['expo-font', EMBEDDED_FONTS],
+      '@react-native-vector-icons/lucide',
       'expo-background-task',
       '@rnmapbox/maps',
       '@react-native-community/datetimepicker',

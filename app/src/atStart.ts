@@ -16,5 +16,5 @@ import '@/stores/stationPairs'
 import '@/stores/tripDestinations'
 import '@/translations/i18n'
 
-// It would end at the first view, which is blank until the fonts have loaded.
+// It would end at the first view, which comes before the first screen.
 void preventAutoHideAsync()

@@ -9,6 +9,7 @@ import { PlaceholderAd } from '../phone/PlaceholderAd'
 import { BrowserMap } from './BrowserMap'
 import { BrowserTimePicker } from './BrowserTimePicker'
 import { watchBrowserFixes } from './fixes'
+import { loadFonts } from './fonts'
 import { browserNotifier } from './notifier'
 import { browserPasskeys } from './passkeys'
 
@@ -29,8 +30,10 @@ const platform: Platform = {
   watchFixes: watchBrowserFixes,
 }
 
+const loading = Promise.all([previewSettings, loadFonts()])
+
 export const Preview = () => {
-  const { simulated } = use(previewSettings)
+  const [{ simulated }] = use(loading)
   return (
     <>
       <Root platform={platform} />

@@ -21,7 +21,7 @@ jest.mock('@/routes', () => {
 })
 jest.mock('uniwind', () => ({
   ScopedVariables: ({ children }) => children,
-  useCSSVariable: () => '#888888',
+  useCSSVariable: (names) => names.map(() => '#888888'),
   useUniwind: () => ({ theme: 'light' }),
 }))
 jest.mock('react-native-passkeys', () => ({ isSupported: () => true }))

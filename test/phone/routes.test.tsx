@@ -1,6 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
+import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 
 import { connectPhoneTo, go, PATIENT, see, tap } from './driver'
+
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }))
 
 let server
 let ReleaseApp
@@ -11,6 +14,15 @@ beforeAll(async () => {
 })
 
 afterAll(() => server.stop())
+
+test('the splash screen is held from the start until the first screen', async () => {
+  expect(preventAutoHideAsync).toHaveBeenCalledTimes(1)
+  expect(hide).not.toHaveBeenCalled()
+
+  render(<ReleaseApp />)
+  await see('Place, stop or route')
+  expect(hide).toHaveBeenCalledTimes(1)
+})
 
 test('the release root renders every route', async () => {
   render(<ReleaseApp />)
@@ -42,8 +54,11 @@ test('the release root renders every route', async () => {
   await tap('Group options')
   await tap('Members and rules')
   await see('Group rules')
-  await go('/nowhere')
-  await see('That link leads nowhere')
+  for (const path of ['/nowhere', '/_sitemap']) {
+    await go('/')
+    await go(path)
+    await see('That link leads nowhere')
+  }
 
   await go('/plan')
   await tap(/Where to/)

@@ -1,4 +1,4 @@
-import { cp, readFile, symlink } from 'node:fs/promises'
+import { cp, readdir, readFile, symlink } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import { beforeAll, expect, test } from 'vitest'
@@ -62,6 +62,26 @@ test("iOS shares passkeys with the server's domain", async () => {
 
   expect(plistArray(entitlements, 'com.apple.developer.associated-domains')).toEqual([
     'webcredentials:halfpast.example.org',
+  ])
+})
+
+test('every font that the theme names is built into the app, and so are the icons', async () => {
+  const families = captures(
+    await readFile(join(APP, 'src/global.css'), 'utf8'),
+    /--font-\w+: '(.+)'/g,
+  )
+  const application = await read('android/app/src/main/java/au/halfpast/app/MainApplication.kt')
+
+  expect(families).toHaveLength(3)
+  expect(captures(application, /addCustomFont\(this, "(.+)"/g)).toEqual(families)
+  expect(await readdir(join(folder, 'android/app/src/main/res/font'))).toHaveLength(
+    2 * families.length,
+  )
+  expect(plistArray(await read('ios/Halfpast/Info.plist'), 'UIAppFonts')).toEqual([
+    'Inter_400Regular.ttf',
+    'Inter_500Medium.ttf',
+    'Inter_600SemiBold.ttf',
+    'Lucide.ttf',
   ])
 })
 

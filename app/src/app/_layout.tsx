@@ -1,11 +1,11 @@
 import { Sheet } from '@lodev09/react-native-true-sheet/navigation/expo-router'
 import { ThemeProvider } from 'expo-router'
+import { hide as hideSplash } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
+import { useEffect } from 'react'
 
-import { HeadStart } from '@/components/map/HeadStart'
 import { useSignOutDelivery } from '@/hooks/account/useSignOutDelivery'
 import { useReminderSync } from '@/hooks/reminders/useReminderSync'
-import { useAppFonts } from '@/hooks/shell/useAppFonts'
 import { useNavigationTheme } from '@/hooks/shell/useNavigationTheme'
 import { useQueryWakeUps } from '@/hooks/shell/useQueryWakeUps'
 import { useSheetOptions } from '@/hooks/shell/useSheetOptions'
@@ -17,12 +17,11 @@ export const unstable_settings = { anchor: '(screens)' }
 const AppLayout = () => {
   const theme = useNavigationTheme()
   const sheetOptions = useSheetOptions()
-  const fontsReady = useAppFonts()
+  useEffect(hideSplash, [])
   useQueryWakeUps()
   useSignOutDelivery()
-  useReminderSync(fontsReady)
+  useReminderSync()
 
-  if (!fontsReady) return <HeadStart />
   return (
     <ThemeProvider value={theme}>
       <StatusBar />

@@ -11,7 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import { Deferred } from '@/components/kit/Deferred'
+import { Afterwards } from '@/components/kit/Afterwards'
 import { IconButton } from '@/components/kit/IconButton'
 import { Touchable } from '@/components/kit/Touchable'
 import { MOTION_MS } from '@/constants/motion'
@@ -70,9 +70,9 @@ export const PanelScreen = ({ backdrop, children, footer, header, middle = MIDDL
 
   return (
     <View className="bg-canvas flex-1 justify-end">
-      <Deferred>
+      <Afterwards>
         {backdrop({ bottom: Math.min(share, middle) * height, top: top + BACK_BUTTON_ROOM / 2 })}
-      </Deferred>
+      </Afterwards>
       <View
         className="absolute left-3"
         style={{ top: top + 12 }}
@@ -102,7 +102,7 @@ export const PanelScreen = ({ backdrop, children, footer, header, middle = MIDDL
             </View>
           </GestureDetector>
           <View className="flex-1 overflow-hidden">
-            <Deferred>{children}</Deferred>
+            <Afterwards>{children}</Afterwards>
           </View>
           {footer && share !== LOW ? <View className="gap-2 px-4 pt-2 pb-3">{footer}</View> : null}
         </View>

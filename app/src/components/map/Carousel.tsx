@@ -23,9 +23,11 @@ export const Carousel = ({ cards }: { cards: CarouselCard[] }) => {
   const [first, setFirst] = useState(0)
   const [last, setLast] = useState(indexAt(window.width - IN_VIEW_FROM))
   const keys = cards.map(({ key }) => key).join()
+  const drawnKeys = useRef(keys)
 
   useEffect(() => {
-    if (keys) row.current?.scrollTo({ animated: false, x: 0 })
+    if (keys !== drawnKeys.current) row.current?.scrollTo({ animated: false, x: 0 })
+    drawnKeys.current = keys
   }, [keys])
 
   return (

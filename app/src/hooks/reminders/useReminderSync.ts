@@ -38,7 +38,7 @@ const watchReminders = (platform: Platform) => {
 }
 
 /** Keeps the phone's notifications right while the app is open, and follows a tapped one. */
-export const useReminderSync = (canNavigate: boolean) => {
+export const useReminderSync = () => {
   const platform = usePlatform()
   const { permission } = useNotificationPermission()
 
@@ -46,11 +46,7 @@ export const useReminderSync = (canNavigate: boolean) => {
     dropUnusedReplies().catch(platform.reportCrash)
   }, [platform])
 
-  // The tap that starts the app comes before there is a navigator to follow it.
-  useEffect(
-    () => (canNavigate ? platform.notifier.onOpen(openPath) : undefined),
-    [platform, canNavigate],
-  )
+  useEffect(() => platform.notifier.onOpen(openPath), [platform])
 
   useEffect(() => (permission ? watchReminders(platform) : undefined), [platform, permission])
 }

@@ -1,4 +1,4 @@
-import { usePathname } from 'expo-router'
+import { getLinkingURL, parse } from 'expo-linking'
 import { useEffect } from 'react'
 
 import { cardQuery, stopsAroundQuery } from '@/api/map'
@@ -17,12 +17,11 @@ const fetchFirstCard = async () => {
   if (first) await queryClient.fetchQuery(cardQuery(first.id))
 }
 
-/** Draws nothing. While the app starts on the map, it asks for the departures that will be shown first. */
-export const HeadStart = () => {
-  const isHome = usePathname() === '/'
+/** While the app starts on the map, this asks for the departures that will be shown first. */
+export const useHeadStart = () => {
   useEffect(() => {
+    const link = getLinkingURL()
     // The map shows a failure itself, since it reads the same queries.
-    if (isHome) fetchFirstCard().catch(() => {})
-  }, [isHome])
-  return null
+    if (!link || !parse(link).path) fetchFirstCard().catch(() => {})
+  }, [])
 }
