@@ -1,6 +1,13 @@
-import { hashKey, useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query'
+import {
+  hashKey,
+  skipToken,
+  useQuery,
+  type QueryKey,
+  type UseQueryOptions,
+} from '@tanstack/react-query'
 import { useDeferredValue } from 'react'
 
+import { queryClient } from '@/api/queryClient'
 import { JUST_NOW_MS, LIVE_POLL_MS } from '@/constants/time'
 import { useInFront } from '@/hooks/useInFront'
 import { useClock } from '@/hooks/useNow'
@@ -17,12 +24,18 @@ export const usePolledQuery = <Data, Key extends QueryKey>(
   options: UseQueryOptions<Data, Error, Data, Key>,
 ) => {
   const inFront = useInFront()
-  const { data, dataUpdatedAt, error, failureCount, isPlaceholderData, refetch } = useQuery({
+  const polled = {
     refetchInterval: LIVE_POLL_MS,
     staleTime: JUST_NOW_MS,
     subscribed: inFront,
     ...options,
-  })
+  }
+  // A new question is sent while its screen is being drawn. `useQuery` would wait until it has been.
+  const isAsked = inFront && options.enabled !== false && options.queryFn !== skipToken
+  if (isAsked && !queryClient.getQueryState(options.queryKey))
+    void queryClient.prefetchQuery(polled)
+
+  const { data, dataUpdatedAt, error, failureCount, isPlaceholderData, refetch } = useQuery(polled)
   const pollMs =
     typeof options.refetchInterval === 'number' ? options.refetchInterval : LIVE_POLL_MS
   const old = useClock(() => sincePhoneTime(dataUpdatedAt) > pollMs + GRACE_MS)

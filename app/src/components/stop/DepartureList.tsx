@@ -1,9 +1,9 @@
-import { replaceEqualDeep } from '@tanstack/react-query'
-import { memo } from 'react'
-import { View } from 'react-native'
+import { Fragment, memo, type ComponentProps } from 'react'
 
 import { Divider } from '@/components/kit/Divider'
 import { DepartureRow } from '@/components/stop/DepartureRow'
+import { useCountdown } from '@/hooks/useCall'
+import { toShownMinutes } from '@/utils/calls/present'
 import { departureKey, type ListedDeparture } from '@/utils/stop/board'
 
 interface Props {
@@ -11,16 +11,31 @@ interface Props {
   brief?: boolean
 }
 
-/** A longer or narrower board is another reply, whose rows are mostly on screen already. */
-const Row = memo(DepartureRow, (before, after) => replaceEqualDeep(before, after) === before)
+const shownOf = (props: ComponentProps<typeof DepartureRow>) => ({
+  ...props,
+  departure: toShownMinutes(props.departure),
+})
+
+/** Most replies move a time by seconds, and a longer or narrower board repeats the rows on screen. */
+const ShownRow = memo(
+  DepartureRow,
+  (before, after) => JSON.stringify(shownOf(before)) === JSON.stringify(shownOf(after)),
+)
+
+const Row = (props: { departure: ListedDeparture; brief?: boolean }) => (
+  <ShownRow
+    countdown={useCountdown(props.departure)}
+    {...props}
+  />
+)
 
 export const DepartureList = ({ brief, departures }: Props) =>
   departures.map((departure) => (
-    <View key={departureKey(departure)}>
+    <Fragment key={departureKey(departure)}>
       <Divider />
       <Row
         brief={brief}
         departure={departure}
       />
-    </View>
+    </Fragment>
   ))

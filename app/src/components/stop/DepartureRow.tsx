@@ -9,7 +9,7 @@ import { DetailLine } from '@/components/stop/DetailLine'
 import { RouteMark } from '@/components/stop/RouteMark'
 import { CallClock, StruckTime } from '@/components/transit/CallClock'
 import { useToday } from '@/hooks/plan/useToday'
-import { useCall, useCountdown } from '@/hooks/useCall'
+import { useCall } from '@/hooks/useCall'
 import { useDistanceText } from '@/hooks/useDistanceText'
 import { openTrip } from '@/navigation/transit'
 import { callMs } from '@/utils/calls/call'
@@ -20,15 +20,15 @@ import { limitedText, standsOut, stoppingText } from '@/utils/trains/stoppingTex
 
 interface Props {
   departure: ListedDeparture
+  countdown: string | null
   /** One line of text, for a card on the map. */
   brief?: boolean
 }
 
-export const DepartureRow = ({ brief, departure }: Props) => {
+export const DepartureRow = ({ brief, countdown, departure }: Props) => {
   const { t } = useTranslation('stop')
   const { call, headsign, route, stopId } = departure
   const shown = useCall(departure)
-  const countdown = useCountdown(departure)
   const today = useToday()
   const notes = departureNotes(departure, useDistanceText())
   const { cancelled, time, was } = shown

@@ -2,6 +2,7 @@ import type { Itinerary } from '@halfpast/contract/plan'
 import { useState } from 'react'
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native'
 
+import { useShared } from '@/hooks/useShared'
 import { useTextScale } from '@/hooks/useTextScale'
 import { axisOf } from '@/utils/plan/axis'
 
@@ -15,5 +16,5 @@ export const useAxis = (options: Itinerary[]) => {
   const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     if (layout.width > 0) setWidth(layout.width)
   }
-  return { axis: axisOf(options, width, TICK_LABEL_WIDTH * fontScale), onLayout }
+  return { axis: useShared(axisOf(options, width, TICK_LABEL_WIDTH * fontScale)), onLayout }
 }

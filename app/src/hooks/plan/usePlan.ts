@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react'
 import { planQuery } from '@/api/plan'
 import { useLivePlan } from '@/hooks/plan/useLivePlan'
 import { useNow } from '@/hooks/useNow'
+import { useShared } from '@/hooks/useShared'
 import type { Journey } from '@/utils/plan/journey'
 import { allOptions, comparedOptions } from '@/utils/plan/options'
 
@@ -12,7 +13,7 @@ export const usePlan = (journey: Journey) => {
   const query = useLivePlan(planQuery(journey))
   const reply = query.data
   const nowMs = useNow()
-  const list = reply ? comparedOptions(reply, journey, nowMs) : []
+  const list = useShared(reply ? comparedOptions(reply, journey, nowMs) : [])
 
   // A list whose last option has left does not wait for the next search.
   const hasRunOut =

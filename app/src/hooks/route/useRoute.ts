@@ -1,5 +1,9 @@
-import { useQuery } from '@tanstack/react-query'
+import { usePrefetchQuery, useQuery } from '@tanstack/react-query'
 
 import { routeQuery } from '@/api/route'
 
-export const useRoute = (routeId: string) => useQuery(routeQuery(routeId))
+export const useRoute = (routeId: string) => {
+  const query = routeQuery(routeId)
+  usePrefetchQuery(query)
+  return useQuery(query)
+}

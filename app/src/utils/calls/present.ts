@@ -1,6 +1,6 @@
 import { memoize } from '@halfpast/contract/memoize'
 import { delayMinutes, type Status } from '@halfpast/contract/status'
-import { clockTime, HOUR_MS } from '@halfpast/contract/time'
+import { clockTime, HOUR_MS, MINUTE_MS } from '@halfpast/contract/time'
 import { t } from 'i18next'
 
 import { callMs, type Call, type CallStatus } from '@/utils/calls/call'
@@ -52,6 +52,13 @@ export const presentCall = (call: Call, outdated: boolean) => {
     was: hasMoved ? clockOf(call.scheduledAt) : null,
   }
 }
+
+/** Equal for two calls that `presentCall` shows alike. */
+export const toShownMinutes = (call: Call) => ({
+  ...call,
+  delaySec: delayMinutes(call.delaySec),
+  expectedAt: Math.floor(callMs(call) / MINUTE_MS),
+})
 
 export const isFarOff = (call: Call, nowMs: number) => callMs(call) - nowMs > LONGEST_COUNTDOWN_MS
 
