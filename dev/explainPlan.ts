@@ -2,7 +2,6 @@ import type { Priority } from '@halfpast/contract/plan'
 import { durationMinOf, ORDER } from '@halfpast/contract/ranking'
 import { clockTime } from '@halfpast/contract/time'
 import type { Answer } from '@halfpast/server/planner/answers'
-import { weightOf } from '@halfpast/server/planner/choose/judgements'
 import type { Option } from '@halfpast/server/planner/choose/option'
 import type { Rejection } from '@halfpast/server/planner/choose/sift'
 import { routeOfTrip } from '@halfpast/server/timetable/trips'
@@ -15,7 +14,7 @@ const REASONS: Record<Rejection['rule'], string> = {
   outside_window: 'outside the comparison window',
   same_vehicle: 'same main vehicle as',
   too_early: 'over 45 minutes before',
-  too_slow: 'takes over 2 hours longer than',
+  too_slow: 'takes far longer than',
   no_room: 'five others come first',
 }
 
@@ -24,7 +23,7 @@ const clock = (sec: number) => clockTime(sec * 1000)
 /** Every sensible option under one filter, with why a priority lists it or does not. */
 export const explainPlan = (answer: Answer, priority: Priority) => {
   const { timetable } = answer.planning
-  const options = answer.options.toSorted(ORDER.fastest)
+  const options = [...new Set([...answer.options, ...answer.offered])].sort(ORDER.fastest)
   const { list, rejections } = answer.lists.find((each) => each.priority === priority)!
   const leastCost = Math.min(...list.map(({ cost }) => cost))
   const nameOf = (option: Option) => `#${options.indexOf(option) + 1}`
@@ -38,7 +37,7 @@ export const explainPlan = (answer: Answer, priority: Priority) => {
 
   return options.flatMap((option) => [
     `${nameOf(option)} ${clock(option.departSec)}-${clock(option.arriveSec)} ${verdictOn(option)}`,
-    `   ${durationMinOf(option)} min, ${option.meters} m, transfers ${option.transfers}, weight ${Math.round(weightOf(option) / 60)}, extra cost ${Math.round((option.cost - leastCost) / 60)}`,
+    `   ${durationMinOf(option)} min, ${option.meters} m, transfers ${option.transfers}, weight ${Math.round(option.weight / 60)}, extra cost ${Math.round((option.cost - leastCost) / 60)}`,
     ...option.stages.map(({ from, to, departSec, arriveSec, rides }) => {
       const routes = rides.map(({ times }) => routeOfTrip(timetable, times.trip).name).join('+')
       return `   ${routes}: ${clock(departSec)} ${timetable.stops[from]!.name} > ${clock(arriveSec)} ${timetable.stops[to]!.name}`

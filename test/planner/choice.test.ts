@@ -281,6 +281,65 @@ test('places go to different ways before later departures, and numbers that link
   ])
 })
 
+describe('a frequent tram', () => {
+  const tram = `
+    stop A
+    stop B near=A east=9000
+    stop Road near=A north=200
+    route GLNELG tram days=tue
+      A     B
+      08:05 08:38  every=5 until=09:00`
+  const routesOn = async (network, choices) =>
+    (await planOn(network, 'A to B at 08:00', choices)).map((line) => line.split(' ').at(-3))
+
+  test('leaves a place for a bus that it beats on every count, unless that is far worse', async () => {
+    const withBus = (arrival) => `${tram} \n route 265 days=tue \n Road B \n 08:14 ${arrival}`
+    expect(await routesOn(withBus('08:53'))).toEqual([...Array(4).fill('GLNELG'), '265'])
+    expect(await routesOn(withBus('09:05'))).toEqual(Array(5).fill('GLNELG'))
+  })
+
+  test('leaves a place for a bus that is nearly as good, except under Less walking', async () => {
+    const network = `${tram} \n route 265 days=tue \n Road B \n 08:15 08:47`
+    expect(await routesOn(network, { priority: 'fewer_transfers' })).toContain('265')
+    expect(await routesOn(network, { priority: 'less_walking' })).not.toContain('265')
+  })
+})
+
+test('nobody takes four vehicles the long way round to save a walk, though they would a short way', async () => {
+  const network = (east) => `
+    stop A
+    stop Door near=A north=4000
+    stop Far near=Door north=-1100
+    stop P near=A east=${east} north=1000
+    stop Q near=P north=1000
+    stop R near=Q north=600
+    route 1 days=tue \n A Far \n 08:00 08:10
+    route 2 days=tue \n A P \n 08:00 08:15
+    route 3 days=tue \n P Q \n 08:20 08:25
+    route 4 days=tue \n Q R \n 08:30 08:32
+    route 5 days=tue \n R Door \n 08:36 08:50`
+  const transfersOn = async (east) => {
+    const reply = await replyOn(network(east), 'A to Door at 07:55', { priority: 'less_walking' })
+    return reply.itineraries.map(({ transfers }) => transfers)
+  }
+  expect([await transfersOn(5000), await transfersOn(500)]).toEqual([[0], [3, 0]])
+})
+
+test('a poor trip is not listed because a better one leaves just outside the window', async () => {
+  const network = `
+    stop A
+    stop B near=A east=9000
+    route 1 days=tue
+      A     B
+      08:00 08:20
+      08:35 08:55
+    route 2 days=tue \n A C \n 08:10 08:25
+    route 3 days=tue \n C B \n 08:35 08:54`
+  expect(await planOn(network, 'A to B at 07:55', { priority: 'less_walking' })).toEqual([
+    'A 08:00 1 B 08:20',
+  ])
+})
+
 test.each([
   ['at 07:50', ['08:28:20 08:30 09:10:00', '08:58:20 09:00 09:40:00']],
   ['by 09:45', ['08:28:20 08:30 09:10:00', '07:58:20 08:00 08:40:00']],
@@ -318,6 +377,21 @@ test('a crawl through the night is no later departure', async () => {
     'A 06:30 2 B 06:55',
   ])
 })
+
+test.each([
+  [3000, 1],
+  [9000, 2],
+])(
+  'a last trip that takes 70 minutes in place of 25, for %i m, leaves %i',
+  async (meters, count) => {
+    const network = `
+    stop A
+    stop B near=A east=${meters}
+    route 1 days=tue \n A B \n 22:30 22:55
+    route 2 days=tue \n A B \n 22:45 23:55`
+    expect(await planOn(network, 'A to B at 22:10')).toHaveLength(count)
+  },
+)
 
 test.each([
   ['A 1600n to B at 07:55', 'no_stop_near_origin'],

@@ -1,17 +1,15 @@
 import { modeFilterSchema } from '@halfpast/contract/plan'
-import { filterAllows } from '@halfpast/contract/ranking'
 import { HOUR_SEC } from '@halfpast/contract/time'
 
 import type { LiveSnapshot } from '../live/read'
-import { routeOfTrip } from '../timetable/trips'
-import { type Choice, choiceAmong, choose } from './choose/choose'
+import { type Choice, choose, noChoice, withAnotherWay } from './choose/choose'
 import { endsOf } from './ends'
-import { ridesOf } from './journey'
 import { justLateNote } from './notes/otherTimes'
 import { periodAround } from './period/period'
 import type { Planning } from './planning'
 import type { PlanQuery } from './query'
 import type { TransitData } from './transitData'
+import { allowsAll } from './ways'
 
 /** What was chosen under the filter of `planning`. */
 export type Answer = Choice & { planning: Planning }
@@ -23,21 +21,22 @@ const NIGHT_BEFORE_SEC = 4 * HOUR_SEC
 const chooseInTime = (planning: Planning) => {
   const choice = choose(planning)
   const isNightBefore = choice.options.every(({ faced }) => faced.departSec > NIGHT_BEFORE_SEC)
-  return isNightBefore && justLateNote(planning, []) ? choiceAmong(planning, []) : choice
+  return isNightBefore && justLateNote(planning, []) ? noChoice(planning) : choice
 }
+
+const NARROWER_FILTERS = modeFilterSchema.exclude(['both']).options
 
 /** Searches under each filter, since filtering afterwards would lose the best train trip. */
 const underEachFilter = (planning: Planning): Answer[] => {
-  const byAnyMode = chooseInTime({ ...planning, modeFilter: 'both' })
-  const modesUsed = byAnyMode.options
-    .flatMap(ridesOf)
-    .map(({ times }) => routeOfTrip(planning.timetable, times.trip).mode)
-  return modeFilterSchema.options.map((modeFilter) => {
+  const anyMode: Planning = { ...planning, modeFilter: 'both' }
+  const byAnyMode = chooseInTime(anyMode)
+  const narrower = NARROWER_FILTERS.map((modeFilter) => {
     const filtered = { ...planning, modeFilter }
-    // A filter that forbids nothing that was found would find the same again.
-    const isSame = modesUsed.every((mode) => filterAllows(modeFilter, mode))
-    return { ...(isSame ? byAnyMode : chooseInTime(filtered)), planning: filtered }
+    const choice = allowsAll(filtered, byAnyMode.options) ? byAnyMode : chooseInTime(filtered)
+    return { planning: filtered, ...choice }
   })
+  const others = narrower.flatMap(({ offered }) => offered)
+  return [{ planning: anyMode, ...withAnotherWay(anyMode, byAnyMode, others) }, ...narrower]
 }
 
 /** Enough to bridge a long weekend in either direction. */

@@ -1,32 +1,14 @@
-/** A way of going is a journey's stops for getting on and off, whatever the time and the route numbers. */
-import { metersBetween } from '@halfpast/contract/geo'
+import { filterAllows } from '@halfpast/contract/ranking'
 
 import type { Timetable } from '../timetable/timetable'
 import { routeOfTrip } from '../timetable/trips'
-import { type Stage, stageOn } from './journey'
+import { type Journey, type Stage, stageOn } from './journey'
 import { modeBit, positionOfArrival } from './period/chains'
 import type { Planning } from './planning'
 import { departuresFrom } from './search/departures'
 
-/** In the city, the routes of one corridor use stops up to this far apart. */
-const SAME_PLACE_METERS = 400
-
 export const routeOf = (timetable: Timetable, { rides }: Stage) =>
   routeOfTrip(timetable, rides[0]!.times.trip)
-
-/** The same line or route, or another of its mode that links the same places. */
-export const isSameStage = (timetable: Timetable, a: Stage, b: Stage) => {
-  const [route, other] = [routeOf(timetable, a), routeOf(timetable, b)]
-  const isNear = (stop: number, to: number) =>
-    metersBetween(timetable.stops[stop]!, timetable.stops[to]!) <= SAME_PLACE_METERS
-  return (
-    route.mode === other.mode &&
-    (route.name === other.name || (isNear(a.from, b.from) && isNear(a.to, b.to)))
-  )
-}
-
-export const isSameWay = (timetable: Timetable, a: Stage[], b: Stage[]) =>
-  a.length === b.length && a.every((stage, index) => isSameStage(timetable, stage, b[index]!))
 
 /** A vehicle that takes this many times as long between two stops goes round some other way. */
 const SLOWEST_LIKE = 1.5
@@ -46,3 +28,9 @@ export const stagesLike = (planning: Planning, stage: Stage, fromSec: number, to
   }
   return found.filter(({ departSec, arriveSec }) => arriveSec - departSec <= slowestSec)
 }
+
+/** A filter that allows all that a search found by any mode would find the same again. */
+export const allowsAll = ({ timetable, modeFilter }: Planning, found: Journey[]) =>
+  found.every(({ stages }) =>
+    stages.every((stage) => filterAllows(modeFilter, routeOf(timetable, stage).mode)),
+  )

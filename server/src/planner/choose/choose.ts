@@ -8,26 +8,31 @@ import type { Planning } from '../planning'
 import { sensibleJourneys } from '../sensible'
 import { listOf } from './lists'
 import { type Option, optionOf } from './option'
-import { firstToArrive, worthwhileAmong } from './worthwhile'
+import { isAllOneWay } from './places'
+import { firstToArrive, type Worthwhile, worthwhileAmong } from './worthwhile'
 
-export const choiceAmong = (planning: Planning, options: Option[]) => {
-  const among = worthwhileAmong(planning, options)
-  const lists = prioritySchema.options.map((priority) => ({
-    priority,
-    ...listOf(planning, priority, among),
-  }))
-  return { options, worthwhile: among.worthwhile, rejections: among.rejections, lists }
+const choiceOf = (among: Worthwhile, lists: ReturnType<typeof listOf>[]) => {
+  const offered = [...new Set(lists.flatMap(({ list }) => list))].sort((a, b) => a.cost - b.cost)
+  return { ...among, lists, offered }
 }
 
-/** Every sensible option under one filter, those that are worthwhile, and each priority's list. */
+const choiceAmong = (planning: Planning, among: Worthwhile) =>
+  choiceOf(
+    among,
+    prioritySchema.options.map((priority) => listOf(planning, priority, among)),
+  )
+
+export const noChoice = (planning: Planning) => choiceAmong(planning, worthwhileAmong(planning, []))
+
+/** Every sensible option under one filter, each priority's list, and those that any list offers, by cost. */
 export type Choice = ReturnType<typeof choiceAmong>
 
 /** After a gap in the service this long, such as the night, the first departure is enough. */
 const LONG_GAP_SEC = 4 * HOUR_SEC
 
 /** Only Fastest looks beyond the comparison window. */
-const isComplete = ({ lists }: Choice) => {
-  const { list, rejections } = lists.find(({ priority }) => priority === 'fastest')!
+const isEnough = (planning: Planning, among: Worthwhile) => {
+  const { list, rejections } = listOf(planning, 'fastest', among)
   const followsGap = ({ departSec }: Option, index: number) =>
     departSec > (list[index - 1]?.departSec ?? Infinity) + LONG_GAP_SEC
   return (
@@ -45,17 +50,17 @@ const searchAndChoose = (planning: Planning, known: Option[]): Choice => {
   const seen = new Set<string>()
   // Two journeys may settle into one option.
   const options = new Map(known.map((option) => [option.id, option]))
-  let choice = choiceAmong(planning, known)
+  let among = worthwhileAmong(planning, known)
   for (const journeys of sensibleJourneys(planning)) {
     for (const journey of journeys.filter((each) => !seen.has(keyOf(each)))) {
       seen.add(keyOf(journey))
       const option = optionOf(planning, journey)
       options.set(option.id, option)
     }
-    choice = choiceAmong(planning, [...options.values()])
-    if (isComplete(choice)) break
+    among = worthwhileAmong(planning, [...options.values()])
+    if (isEnough(planning, among)) break
   }
-  return choice
+  return choiceAmong(planning, among)
 }
 
 export const choose = (planning: Planning) => {
@@ -64,4 +69,15 @@ export const choose = (planning: Planning) => {
   if (!closed) return choice
   // A closed route hides the slower ways that still run. One of its options stays, to carry the warning.
   return searchAndChoose({ ...planning, period: openPeriodOf(planning, planning.period) }, [closed])
+}
+
+/** A frequent tram beats every bus on every count. Its Fastest list still shows a direct one that another filter found. */
+export const withAnotherWay = (planning: Planning, choice: Choice, others: Option[]) => {
+  const direct = others.filter(({ transfers }) => transfers === 0)
+  const lists = choice.lists.map((listed) =>
+    listed.priority === 'fastest' && listed.list.length > 2 && isAllOneWay(planning, listed.list)
+      ? listOf(planning, 'fastest', choice, direct)
+      : listed,
+  )
+  return choiceOf(choice, lists)
 }

@@ -1,5 +1,6 @@
 /** The ways in which one option can lose to another. */
 import { NOTABLE_WALK_METERS } from '@halfpast/contract/comparison'
+import type { Priority } from '@halfpast/contract/plan'
 
 import { criteriaOf, dominates } from '../search/criteria'
 import type { Span } from '../search/rules'
@@ -22,10 +23,15 @@ const HURRIED_BOARDING_SEC = 180
 const HURRIED_METER_SEC = 0.4
 const HURRIED_LOSS = 0.2
 
-/** What a rider who does not mind walking would walk to be spared a transfer. */
-const TRANSFER_METERS = 400
+/** The most effort that a priority's riders give to be spared a boarding, and the least walk that they change to save. */
+const RIDERS: Record<Priority, { boardingSec: number; transferMeters: number }> = {
+  fastest: { boardingSec: 20 * 60, transferMeters: 400 },
+  less_walking: { boardingSec: 20 * 60, transferMeters: 100 },
+  fewer_transfers: { boardingSec: 45 * 60, transferMeters: 400 },
+}
 
-export const weightOf = (option: Option) => criteriaOf(option).weight
+/** Nobody adds a second change or more, and goes this many times as far, just to walk less. */
+const LONG_WAY_ROUND = 2
 
 /** A walk can start at any moment, so it is judged as leaving with the option beside it. */
 const spanBeside = ({ faced }: Option, other: Option): Span => {
@@ -36,14 +42,30 @@ const spanBeside = ({ faced }: Option, other: Option): Span => {
 
 const extraBoardings = (option: Option, other: Option) => option.stages.length - other.stages.length
 
-/** Most people would rather take the other, and anyone who can take this one could. */
+/** Most people would as soon take the other, and anyone who can take this one could. */
 const hasStandIn: Judgement = (option, other) =>
   option.stages.length > 0 &&
-  other.cost < option.cost &&
+  other !== option &&
+  other.cost <= option.cost &&
   spanBeside(option, other).departSec >= option.faced.departSec - READY_EARLY_SEC
 
-const savesWalking: Judgement = (option, other) =>
-  option.meters <= other.meters - NOTABLE_WALK_METERS && weightOf(option) <= weightOf(other)
+const goesTheLongWayRound: Judgement = (option, other) =>
+  option.transfers > Math.max(1, other.transfers) &&
+  option.courseMeters > LONG_WAY_ROUND * other.courseMeters
+
+const savesWalking = (priority: Priority, option: Option, other: Option) => {
+  const changedFor = (option.transfers - other.transfers) * RIDERS[priority].transferMeters
+  return (
+    other.meters - option.meters >= Math.max(NOTABLE_WALK_METERS, changedFor) &&
+    option.weight <= other.weight &&
+    !goesTheLongWayRound(option, other)
+  )
+}
+
+const savesBoardings = (priority: Priority, option: Option, other: Option) => {
+  const spared = extraBoardings(other, option)
+  return spared > 0 && option.effort - other.effort <= spared * RIDERS[priority].boardingSec
+}
 
 const savesTime: Judgement = (option, other) => {
   const { departSec, arriveSec } = spanBeside(option, other)
@@ -56,34 +78,23 @@ const savesTime: Judgement = (option, other) => {
   )
 }
 
-/** Nobody would take it over the other, who gives at most `boardingSec` of effort to be spared a boarding. */
+/** No rider with this priority would take it over the other. */
 export const gainsTooLittle =
-  (boardingSec: number): Judgement =>
-  (option, other) => {
-    const spared = extraBoardings(other, option)
-    const savesBoardings = spared > 0 && option.effort - other.effort <= spared * boardingSec
-    return (
-      hasStandIn(option, other) &&
-      !savesBoardings &&
-      !savesWalking(option, other) &&
-      !savesTime(option, other)
-    )
-  }
-
-export const changesToSaveAShortWalk: Judgement = (option, other) =>
-  option.transfers > other.transfers &&
-  other.meters - option.meters < (option.transfers - other.transfers) * TRANSFER_METERS &&
-  hasStandIn(option, other) &&
-  !savesTime(option, other)
+  (priority: Priority): Judgement =>
+  (option, other) =>
+    hasStandIn(option, other) &&
+    !savesBoardings(priority, option, other) &&
+    !savesWalking(priority, option, other) &&
+    !savesTime(option, other)
 
 /** It walks less than the other, yet weighs more once the extra wait before it leaves is counted. */
 export const paysTooMuchToWalkLess: Judgement = (option, other) =>
   option.meters < other.meters &&
-  weightOf(option) + Math.max(0, option.faced.departSec - other.faced.departSec) > weightOf(other)
+  option.weight + Math.max(0, option.faced.departSec - other.faced.departSec) > other.weight
 
 export const isOutweighed: Judgement = (option, other) =>
   option.stages.length > 0 &&
-  weightOf(other) < weightOf(option) &&
+  other.weight < option.weight &&
   dominates(criteriaOf(other), criteriaOf(option))
 
 export const doublesBackInVain: Judgement = (option, other) =>

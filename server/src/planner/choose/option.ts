@@ -1,12 +1,14 @@
 import { hash } from 'node:crypto'
 
 import { COSTLY_MISS_SEC } from '@halfpast/contract/change'
+import { metersBetween } from '@halfpast/contract/geo'
 
 import { noServiceAlert, runKey } from '../../live/read'
 import type { Ride } from '../../rides/ride'
 import { arrivalsTheSameWay, spareIfTight } from '../changes'
 import { type Journey, ridesOf, type Stage } from '../journey'
 import { type Planning, sinceAsked } from '../planning'
+import { criteriaOf } from '../search/criteria'
 import type { Span } from '../search/rules'
 import { routeOf, stagesLike } from '../ways'
 import { settle } from './settle'
@@ -17,6 +19,8 @@ export type Option = Journey & {
   /** Its times since the query's, as a depart-at query sees them. */
   faced: Span
   doublesBack: boolean
+  /** From end to end by way of its changes, in straight lines. */
+  courseMeters: number
   /** The agency says that one of its rides has no service. */
   closed: boolean
   /** The runs that it rides, that of its longest ride first. */
@@ -25,6 +29,8 @@ export type Option = Journey & {
   mainStage: Stage | undefined
   /** By stage, the seconds to spare in a tight change to it that going on the same way would not make good. */
   tightSpareSec: (number | null)[]
+  /** What it costs a rider who hates walking, in seconds. */
+  weight: number
   /** What the travelling costs most people, in seconds on a bus. */
   effort: number
   /** The effort, and the wait before it. The least is recommended. */
@@ -61,6 +67,14 @@ const mainOf = (journey: Journey) => {
   }
 }
 
+const courseMetersOf = ({ timetable, origin, destination }: Planning, { stages }: Journey) => {
+  const points = [...stages.slice(1).map(({ from }) => timetable.stops[from]!), destination]
+  return points.reduce(
+    (sum, point, index) => sum + metersBetween(points[index - 1] ?? origin, point),
+    0,
+  )
+}
+
 const railSecOf = ({ timetable }: Planning, { stages }: Journey) =>
   stages
     .filter((stage) => routeOf(timetable, stage).lineId !== null)
@@ -86,7 +100,7 @@ const tightSpareOf = (planning: Planning, journey: Journey) =>
   })
 
 export const optionOf = (planning: Planning, found: Journey): Option => {
-  const journey = settle(planning, found)
+  const { journey, doublesBack } = settle(planning, found)
   const faced = sinceAsked(planning, journey)
   const closed = journey.stages.some((stage) => isClosed(planning, stage))
   const tightSpareSec = tightSpareOf(planning, journey)
@@ -99,12 +113,15 @@ export const optionOf = (planning: Planning, found: Journey): Option => {
     tightSpareSec.filter((sec) => sec !== null).length * TIGHT_CHANGE_COST +
     (closed ? CLOSED_COST : 0)
   return {
-    ...journey,
     id: idOf(planning, journey),
+    ...journey,
     faced,
+    doublesBack,
+    courseMeters: courseMetersOf(planning, journey),
     closed,
     ...mainOf(journey),
     tightSpareSec,
+    weight: criteriaOf(journey).weight,
     effort,
     cost: effort + faced.departSec * IDLE_SEC_COST,
   }

@@ -96,5 +96,5 @@ export const settle = (planning: Planning, found: Journey) => {
   const straight = isStraight(journey)
     ? journey
     : withOtherChanges(planning, journey).find(isStraight)
-  return { ...(straight ?? journey), doublesBack: !straight }
+  return { journey: straight ?? journey, doublesBack: !straight }
 }

@@ -3,12 +3,9 @@ import { walkSeconds } from '@halfpast/contract/walk'
 
 import type { Planning } from '../planning'
 import { criteriaOf, dominates } from '../search/criteria'
-import { doublesBackInVain, gainsTooLittle, isOutweighed, SAME_TIME_SEC } from './judgements'
+import { doublesBackInVain, isOutweighed, SAME_TIME_SEC } from './judgements'
 import type { Option } from './option'
 import { createSieve } from './sift'
-
-/** Even a rider who hates changing gives no more than 45 minutes to be spared a boarding. */
-const gainsNobodyEnough = gainsTooLittle(45 * 60)
 
 const isEasier = (a: Option, b: Option) =>
   a.cost < b.cost && (a.stages.length < b.stages.length || a.meters < b.meters)
@@ -33,7 +30,7 @@ const isEasierToWalk = ({ longWalkMeters: meters }: Planning, option: Option) =>
   return dominates(criteriaOf(walk), criteriaOf(option))
 }
 
-/** The options that are worth a card under some priority, with the least costly first. */
+/** The options that some priority might list, with the least costly first. */
 export const worthwhileAmong = (planning: Planning, options: Option[]) => {
   const sieve = createSieve(options.toSorted((a, b) => a.cost - b.cost))
   sieve.dropIf('easier_to_walk', (option) => isEasierToWalk(planning, option))
@@ -44,15 +41,7 @@ export const worthwhileAmong = (planning: Planning, options: Option[]) => {
   const first = firstToArrive(sieve.left())
   const isCompared = ({ faced }: Option) =>
     faced.departSec <= first!.faced.departSec + COMPARISON_WINDOW_SEC
-  // Here an option gives way only to one that can take its place in every list.
-  sieve.dropInTurn(
-    'gains_too_little',
-    (option, other) =>
-      option !== first &&
-      (isCompared(other) || !isCompared(option)) &&
-      gainsNobodyEnough(option, other),
-  )
-  return { worthwhile: sieve.left(), rejections: sieve.rejections, first, isCompared }
+  return { options, worthwhile: sieve.left(), rejections: sieve.rejections, first, isCompared }
 }
 
 export type Worthwhile = ReturnType<typeof worthwhileAmong>

@@ -24,10 +24,10 @@ const undisruptedOf = derived((snapshot: LiveSnapshot) => {
 })
 
 /** Tells of the cancelled ride of an option that would have been recommended, or the first to arrive. */
-export const cancelledNote = (planning: Planning, worthwhile: Option[]): PlanNote | undefined => {
+export const cancelledNote = (planning: Planning, offered: Option[]): PlanNote | undefined => {
   const { timetable, atSec, arriveBy } = planning
   const { disrupted, snapshot } = undisruptedOf(planning.snapshot)
-  const [best] = worthwhile
+  const [best] = offered
   const withinSec = Math.min(MAX_JOURNEY_SEC, best ? best.faced.arriveSec : Infinity)
   const fromSec = arriveBy ? atSec - withinSec : atSec
   const isAnyOut = disrupted.some(
@@ -49,7 +49,7 @@ export const cancelledNote = (planning: Planning, worthwhile: Option[]): PlanNot
   const lost = firstJourneys(undisrupted, withinSec)
     .filter(disruptionIn)
     .map((journey) => optionOf(undisrupted, journey))
-  const all = [...worthwhile, ...lost].toSorted((a, b) => a.cost - b.cost)
+  const all = [...offered, ...lost].toSorted((a, b) => a.cost - b.cost)
   const missed = [all[0], firstToArrive(all)].find((option) => option && lost.includes(option))
   const cause = missed && disruptionIn(missed)
   return (

@@ -9,26 +9,26 @@ import { nearestStationNote } from './nearestStation'
 import { justLateNote, nextMorningNote } from './otherTimes'
 
 /** What a rider should know under one filter, beyond its lists. One near miss is enough. */
-export const notesOn = ({ planning: answered, worthwhile }: Answer) => {
+export const notesOn = ({ planning: answered, offered }: Answer) => {
   // The options may be days away, but a note is about the time that was asked for.
   const planning = { ...answered, period: periodAround(answered, answered.snapshot, answered) }
   const isServed = [planning.access, planning.egress].every(
     (walks) => usableWalks(planning, walks).length > 0,
   )
   return [
-    cancelledNote(planning, worthwhile),
-    justLateNote(planning, worthwhile) ??
-      (isServed ? lastServiceNote(planning, worthwhile) : undefined) ??
-      nearestStationNote(planning, worthwhile) ??
-      nextMorningNote(planning, worthwhile),
+    cancelledNote(planning, offered),
+    justLateNote(planning, offered) ??
+      (isServed ? lastServiceNote(planning, offered) : undefined) ??
+      nearestStationNote(planning, offered) ??
+      nextMorningNote(planning, offered),
   ].filter((note) => note !== undefined)
 }
 
 /** The metres of a walk all the way that is too long to offer, when it beats every option on time. */
-export const longWalkOf = ({ planning, worthwhile }: Answer) => {
+export const longWalkOf = ({ planning, offered }: Answer) => {
   const { longWalkMeters } = planning
   if (longWalkMeters === null) return null
-  const isSoonest = worthwhile.every(
+  const isSoonest = offered.every(
     (option) => sinceAsked(planning, option).arriveSec > walkSeconds(longWalkMeters),
   )
   return isSoonest ? longWalkMeters : null
