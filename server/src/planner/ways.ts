@@ -4,6 +4,7 @@ import type { Timetable } from '../timetable/timetable'
 import { routeOfTrip } from '../timetable/trips'
 import { type Journey, type Stage, stageOn } from './journey'
 import { modeBit, positionOfArrival } from './period/chains'
+import { isClosedStage } from './period/closures'
 import type { Planning } from './planning'
 import { departuresFrom } from './search/departures'
 
@@ -26,7 +27,9 @@ export const stagesLike = (planning: Planning, stage: Stage, fromSec: number, to
     if (last !== null && forward.chainMode[chain] === mode)
       found.push(stageOn(planning, { chain, first: position, last }))
   }
-  return found.filter(({ departSec, arriveSec }) => arriveSec - departSec <= slowestSec)
+  return found.filter(
+    (like) => like.arriveSec - like.departSec <= slowestSec && !isClosedStage(planning, like),
+  )
 }
 
 /** A filter that allows all that a search found by any mode would find the same again. */

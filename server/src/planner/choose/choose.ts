@@ -3,7 +3,7 @@ import { MAX_ITINERARIES } from '@halfpast/contract/ranking'
 import { HOUR_SEC } from '@halfpast/contract/time'
 
 import type { Journey } from '../journey'
-import { openPeriodOf } from '../period/openPeriod'
+import { withoutClosed } from '../period/openPeriod'
 import type { Planning } from '../planning'
 import { sensibleJourneys } from '../sensible'
 import { listOf } from './lists'
@@ -68,7 +68,7 @@ export const choose = (planning: Planning) => {
   const closed = firstToArrive(choice.options.filter((option) => option.closed))
   if (!closed) return choice
   // A closed route hides the slower ways that still run. One of its options stays, to carry the warning.
-  return searchAndChoose({ ...planning, period: openPeriodOf(planning, planning.period) }, [closed])
+  return searchAndChoose(withoutClosed(planning), [closed])
 }
 
 /** A frequent tram beats every bus on every count. Its Fastest list still shows a direct one that another filter found. */

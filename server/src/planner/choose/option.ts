@@ -3,10 +3,11 @@ import { hash } from 'node:crypto'
 import { COSTLY_MISS_SEC } from '@halfpast/contract/change'
 import { metersBetween } from '@halfpast/contract/geo'
 
-import { noServiceAlert, runKey } from '../../live/read'
+import { runKey } from '../../live/read'
 import type { Ride } from '../../rides/ride'
 import { arrivalsTheSameWay, spareIfTight } from '../changes'
 import { type Journey, ridesOf, type Stage } from '../journey'
+import { isClosed } from '../period/closures'
 import { type Planning, sinceAsked } from '../planning'
 import { criteriaOf } from '../search/criteria'
 import type { Span } from '../search/rules'
@@ -80,11 +81,6 @@ const railSecOf = ({ timetable }: Planning, { stages }: Journey) =>
     .filter((stage) => routeOf(timetable, stage).lineId !== null)
     .reduce((sec, stage) => sec + stage.arriveSec - stage.departSec, 0)
 
-const isClosed = (planning: Planning, { rides, from, to }: Stage) =>
-  rides.some(({ times, board }) =>
-    noServiceAlert(planning, { run: times, stops: [from, to], atSec: times.departures[board]! }),
-  )
-
 const tightSpareOf = (planning: Planning, journey: Journey) =>
   journey.stages.map((stage, index) => {
     const spareSec = index === 0 ? null : spareIfTight(planning, journey.stages[index - 1]!, stage)
@@ -102,7 +98,7 @@ const tightSpareOf = (planning: Planning, journey: Journey) =>
 export const optionOf = (planning: Planning, found: Journey): Option => {
   const { journey, doublesBack } = settle(planning, found)
   const faced = sinceAsked(planning, journey)
-  const closed = journey.stages.some((stage) => isClosed(planning, stage))
+  const closed = isClosed(planning, journey)
   const tightSpareSec = tightSpareOf(planning, journey)
   const effort =
     faced.arriveSec -

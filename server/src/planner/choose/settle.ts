@@ -4,6 +4,7 @@ import { patternOfTrip } from '../../timetable/trips'
 import { changeAfter } from '../changes'
 import { type Journey, type Stage, stageOf, stopOfRide } from '../journey'
 import { publicStopsOf } from '../period/chains'
+import { isClosedStage } from '../period/closures'
 import type { Planning } from '../planning'
 import { criteriaOf } from '../search/criteria'
 import { NO_STOP } from '../search/rules'
@@ -61,7 +62,8 @@ const otherChanges = (planning: Planning, before: Stage, after: Stage) => {
         return []
       const until = stageOf(timetable, [...before.rides.slice(0, off.index), last])
       const from = stageOf(timetable, [first, ...after.rides.slice(on.index + 1)])
-      return canChange(planning, until, from) ? { until, from } : []
+      const isOpen = !isClosedStage(planning, until) && !isClosedStage(planning, from)
+      return isOpen && canChange(planning, until, from) ? { until, from } : []
     })
   })
 }

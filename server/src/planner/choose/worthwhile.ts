@@ -38,7 +38,8 @@ export const worthwhileAmong = (planning: Planning, options: Option[]) => {
   // The search has applied this rule, but a journey may have been settled to walk further since.
   sieve.dropAtOnce('saves_too_little_walking', isOutweighed)
 
-  const first = firstToArrive(sieve.left())
+  const first =
+    firstToArrive(sieve.left().filter(({ closed }) => !closed)) ?? firstToArrive(sieve.left())
   const isCompared = ({ faced }: Option) =>
     faced.departSec <= first!.faced.departSec + COMPARISON_WINDOW_SEC
   return { options, worthwhile: sieve.left(), rejections: sieve.rejections, first, isCompared }

@@ -36,21 +36,14 @@ const createRetimer = (liveRuns: LiveSnapshot['runs'], zeroSec: number) => {
   }
 }
 
-/**
- * The chains at their live times, and those that have changed, both as they were and as they are.
- * Chains keep their numbers, so that the hours which no live run touches need not be packed again.
- */
+/** What becomes of each chain that has a live run, by its number. */
 export const liveChainsOf = (scheduled: Scheduled, { runs }: LiveSnapshot) => {
   const retimed = createRetimer(runs, scheduled.zeroSec)
-  const chains = [...scheduled.chains]
-  const changed: Chain[] = []
+  const replaced = new Map<number, Chain[]>()
   const touched = [...runs.keys()].flatMap((key) => scheduled.chainOfRun.get(key) ?? [])
   for (const index of new Set(touched)) {
-    const chain = chains[index]!
-    const parts = joined(chain.mode, chain.runs.map(retimed))
-    chains[index] = parts[0] ?? { ...chain, runs: [] }
-    chains.push(...parts.slice(1))
-    changed.push(chain, ...parts)
+    const chain = scheduled.chains[index]!
+    replaced.set(index, joined(chain.mode, chain.runs.map(retimed)))
   }
-  return { chains, changed }
+  return replaced
 }

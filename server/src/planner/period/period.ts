@@ -80,26 +80,51 @@ const scheduledHoursOf = derived((timetable: Timetable) =>
   }, REMEMBERED_HOURS),
 )
 
-const livePeriodOf = (transit: TransitData, snapshot: LiveSnapshot, firstDate: string): Period => {
-  const scheduled = scheduledChainsOf(transit.timetable)(firstDate)
-  const { zeroSec, served } = scheduled
-  const { chains, changed } = liveChainsOf(scheduled, snapshot)
+type Hours = Pick<PackedSchedule, 'connectionsIn'>
+type Amendable = Omit<Period, 'forward' | 'mirrored'> & { forward: Hours; mirrored: Hours }
 
+/**
+ * A period with some of its chains replaced, each by any number of parts. Chains keep their
+ * numbers, so that the hours which none of those touches need not be packed again.
+ */
+export const amendedPeriod = (
+  transit: TransitData,
+  base: Amendable,
+  replaced: Map<number, Chain[]>,
+): Period => {
+  const { firstDate, zeroSec, served } = base
+  const chains = [...base.chains]
+  const changed: Chain[] = []
+  for (const [index, parts] of replaced) {
+    const chain = chains[index]!
+    chains[index] = parts[0] ?? { ...chain, runs: [] }
+    chains.push(...parts.slice(1))
+    changed.push(chain, ...parts)
+  }
+
+  const stopCount = transit.timetable.stops.length
   const schedules = schedulesOf(transit, chains, (mirrored) => {
-    const liveHour = memoize((hour: number) => {
+    const changedHour = memoize((hour: number) => {
       const span = spanOfHour(hour, mirrored)
       return changed.some((chain) => overlap(chain, span))
-        ? packHour(chains, transit.timetable.stops.length, hour, mirrored)
+        ? packHour(chains, stopCount, hour, mirrored)
         : null
     }, REMEMBERED_HOURS)
+    const { connectionsIn } = mirrored ? base.mirrored : base.forward
     // A scan asks for the same hour many times over.
-    return memoize(
-      (hour: number) =>
-        liveHour(hour) ?? scheduledHoursOf(transit.timetable)([firstDate, hour, mirrored].join()),
-      HOURS_AT_HAND,
-    )
+    return memoize((hour: number) => changedHour(hour) ?? connectionsIn(hour), HOURS_AT_HAND)
   })
   return { firstDate, zeroSec, chains, served, ...schedules }
+}
+
+const livePeriodOf = (transit: TransitData, snapshot: LiveSnapshot, firstDate: string) => {
+  const scheduled = scheduledChainsOf(transit.timetable)(firstDate)
+  const hoursOf = (mirrored: boolean): Hours => ({
+    connectionsIn: (hour) =>
+      scheduledHoursOf(transit.timetable)([firstDate, hour, mirrored].join()),
+  })
+  const base = { firstDate, ...scheduled, forward: hoursOf(false), mirrored: hoursOf(true) }
+  return amendedPeriod(transit, base, liveChainsOf(scheduled, snapshot))
 }
 
 /** A snapshot belongs to one timetable, and so to one set of changes on each thread. */
