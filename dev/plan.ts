@@ -73,13 +73,11 @@ try {
 
   const streetsFile = join(folder, 'streets.osm.pbf')
   const streets = existsSync(streetsFile) ? await loadStreetGraph(streetsFile) : null
-  const answer = answersTo(
-    transitDataOf(timetable, streets),
-    emptySnapshot(query.atSec),
-    query,
-  ).find(({ planning }) => planning.modeFilter === query.modeFilter)!
+  const answers = answersTo(transitDataOf(timetable, streets), emptySnapshot(query.atSec), query)
+  const answer = answers.find(({ planning }) => planning.modeFilter === query.modeFilter)!
   console.log(explainPlan(answer, query.priority).join('\n') || 'No options.')
-  for (const note of notesOn(answer)) console.log('Note:', note)
+  for (const note of notesOn(answers))
+    if (note.modeFilter === query.modeFilter) console.log('Note:', note)
 } catch (error) {
   console.error(`${reasonOf(error)}\n${USAGE}`)
   process.exitCode = 2

@@ -161,13 +161,16 @@ const noteFields = {
 /** What does not fit a list. A tap plans the same request with the fields of `replan` in place of its own. */
 const planNoteSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('cancelled'), ...noteFields, disruption: disruptionSchema }),
-  /** It arrives up to 10 minutes after the deadline, and leaves much later than any that is in time. */
+  /**
+   * It arrives up to 10 minutes after the deadline, and leaves much later than any that is in time.
+   * Where nothing is in time but on the night before, it may be up to 2 hours late.
+   */
   z.object({
     kind: z.literal('just_late'),
     ...noteFields,
     replan: z.object({ arriveBy: instantSchema }),
   }),
-  /** Nothing goes all the way until morning. This gets nearest, `metersLeft` away on foot. */
+  /** Nothing but a crawl goes all the way until morning. This gets nearest, `metersLeft` away on foot. */
   z.object({
     kind: z.literal('last_service'),
     ...noteFields,
@@ -180,6 +183,12 @@ const planNoteSchema = z.discriminatedUnion('kind', [
     ...noteFields,
     meters: z.object({ origin: z.int(), destination: z.int() }).partial(),
     replan: z.object({ origin: placeSchema, destination: placeSchema }).partial(),
+  }),
+  /** The filter leaves nothing for over an hour, and this trip by other modes is over before it does. */
+  z.object({
+    kind: z.literal('other_modes'),
+    ...noteFields,
+    replan: z.object({ modeFilter: modeFilterSchema }),
   }),
   /** The list is empty, but there is a trip on the next morning. */
   z.object({

@@ -44,6 +44,14 @@ test.each([
   expect(journeyAfter(note, ASKED)).toEqual({ ...ASKED, ...change })
 })
 
+test('a tap on the note of a closed line shows all modes', () => {
+  const note = noteOf({ kind: 'other_modes', modeFilter: 'train', replan: { modeFilter: 'both' } })
+  expect(noteText(note, metric, at('23:30'))).toBe(
+    'No train then. Other modes leave 23:41, arrive 00:18',
+  )
+  expect(journeyAfter(note, { ...ASKED, modeFilter: 'train' })).toEqual(ASKED)
+})
+
 test('a long walk that beats every option gives its length and time', () => {
   expect(longWalkText(2100, metric)).toBe('Walking is quicker: 2.1 km, 27 min')
 })

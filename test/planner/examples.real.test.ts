@@ -20,10 +20,13 @@ const PLACES = {
   'Aldinga Beach': [-35.27929, 138.4604],
   Brighton: [-35.02077, 138.52691],
   Goodwood: [-34.95131, 138.58964],
+  'Henley Square': [-34.9196, 138.4943],
+  'Hollywood Plaza': [-34.76807, 138.62478],
   RAH: [-34.92084, 138.58688],
   'Salisbury North': [-34.7511, 138.62535],
   'Two Wells': [-34.59523, 138.51861],
   Unley: [-34.94249, 138.60625],
+  Warradale: [-35.0156, 138.53192],
   WCH: [-34.91137, 138.60031],
   'Westfield Marion': [-35.01663, 138.54478],
 }
@@ -105,6 +108,26 @@ describe.skipIf(!dataDir)('trips that a local would judge (needs REAL_DATA_DIR)'
     expect(
       clock(ask(`Aldinga to RAH by ${clock(notes[0].replan.arriveBy)}`).recommended.departAt),
     ).toBe('05:27')
+  })
+
+  test('a rider with an early flight is told when the first bus gets there', () => {
+    const { list, notes } = ask('Henley Square to Airport by 05:15')
+    expect(clock(list.at(-1).departAt)).toBe('23:04')
+    expect(notes.map(({ kind, arriveAt }) => [kind, clock(arriveAt)])).toEqual([
+      ['just_late', '06:00'],
+    ])
+  })
+
+  test('the train may pass near where the bus to the station came from', () => {
+    const { list } = ask('Hollywood Plaza to Warradale by 08:57', lessWalking)
+    expect(list[0].walkMeters).toBe(1216)
+  })
+
+  test('the peak tram is compared with the bus', () => {
+    const { list } = ask('Glenelg to City at 08:00')
+    expect(new Set(list.map(({ legs }) => legs.find(isRide).kind))).toEqual(
+      new Set(['tram', 'bus']),
+    )
   })
 
   test('late at night, a rider is told how near the last train gets', () => {

@@ -1,6 +1,9 @@
+import bindings from 'gtfs-realtime-bindings'
 import { describe, expect, test } from 'vitest'
 
 import { lineOf, replyOn } from './planOn'
+
+const { NO_SERVICE } = bindings.transit_realtime.Alert.Effect
 
 const at = (time: string, date = '2027-03-02') => `${date}T${time}:00+10:30`
 
@@ -29,7 +32,14 @@ describe('a trip that just misses the deadline', () => {
     })
   })
 
+  test('stands beside the night before when it is well late', async () => {
+    const { itineraries, notes } = await replyOn(network, 'A to B by 06:15')
+    expect(itineraries.map(({ departAt }) => departAt)).toEqual([at('22:14', '2027-03-01')])
+    expect(notes[0]).toMatchObject({ kind: 'just_late', arriveAt: at('07:02') })
+  })
+
   test.each([
+    ['01:00', []],
     ['08:52', ['just_late']],
     ['08:51', []],
     ['09:15', []],
@@ -64,6 +74,58 @@ describe('a rider whom the last bus has left', () => {
     ])
     expect(await notesOn(network, 'City to Home at 22:30')).toEqual([])
   })
+})
+
+test('a last trip that takes 152 minutes for 6 km comes with quicker ways on foot', async () => {
+  const network = `
+    stop A
+    stop Home near=A north=6000
+    stop Shops near=Home north=-1500
+    route N1 \n A Home \n 23:10 25:42
+    route 2 \n A Shops \n 23:15 23:30`
+  const { itineraries, notes, longWalkMeters } = await replyOn(network, 'A to Home at 23:00')
+  expect(lineOf(itineraries[0])).toBe('A 23:10 N1 Home 01:42')
+  expect(notes[0]).toMatchObject({ kind: 'last_service', arriveAt: at('23:30'), metersLeft: 1950 })
+  expect(longWalkMeters).toBe(7800)
+})
+
+describe('Train only, on a day when buses replace the trains', () => {
+  const network = (days) => `
+    route GAW train days=${days}
+      Elizabeth City
+      06:00     06:30  every=60 until=20:00
+    route G1 days=tue
+      Elizabeth City
+      11:05     12:10`
+  const train = { modeFilter: 'train' }
+  const buses = [{ kind: 'other_modes', departAt: at('11:05'), replan: { modeFilter: 'both' } }]
+
+  test('tells of the buses, above tomorrow’s trains', async () => {
+    const { itineraries, notes } = await replyOn(
+      network('wed'),
+      'Elizabeth to City at 11:00',
+      train,
+    )
+    expect(itineraries[0].departAt).toBe(at('06:00', '2027-03-03'))
+    expect(notes).toMatchObject(buses)
+  })
+
+  test('tells of them when only an alert says so, and not when trains run', async () => {
+    const alert = { header: 'No trains', routeIds: ['GAW'], effect: NO_SERVICE }
+    const question = 'Elizabeth to City at 11:01'
+    const live = { at: '10:55', alerts: [alert] }
+    expect(await notesOn(network('tue'), question, { ...train, live })).toMatchObject(buses)
+    expect(await notesOn(network('tue'), question, train)).toEqual([])
+  })
+})
+
+test('no note tells of a trip that an alert has withdrawn', async () => {
+  const network = 'route 750 days=tue \n A B \n 07:00 07:30 \n 08:00 08:32'
+  const alert = { header: 'No buses', routeIds: ['750'], effect: NO_SERVICE, from: '07:45' }
+  expect(await notesOn(network, 'A to B by 08:30')).toMatchObject([{ kind: 'just_late' }])
+  expect(
+    await notesOn(network, 'A to B by 08:30', { live: { at: '06:30', alerts: [alert] } }),
+  ).toEqual([])
 })
 
 test('Train only, far from a station, offers the nearest at which trains run that day', async () => {

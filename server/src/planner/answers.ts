@@ -1,10 +1,9 @@
 import { modeFilterSchema } from '@halfpast/contract/plan'
-import { HOUR_SEC } from '@halfpast/contract/time'
 
 import type { LiveSnapshot } from '../live/read'
 import { type Choice, choose, noChoice, withAnotherWay } from './choose/choose'
 import { endsOf } from './ends'
-import { justLateNote } from './notes/otherTimes'
+import { areNightBefore, justLateNote } from './notes/otherTimes'
 import { periodAround } from './period/period'
 import type { Planning } from './planning'
 import type { PlanQuery } from './query'
@@ -14,13 +13,10 @@ import { allowsAll } from './ways'
 /** What was chosen under the filter of `planning`. */
 export type Answer = Choice & { planning: Planning }
 
-/** Arriving this early means travelling the night before. */
-const NIGHT_BEFORE_SEC = 4 * HOUR_SEC
-
 /** Being a few minutes late, which a note offers, beats travelling the night before. */
 const chooseInTime = (planning: Planning) => {
   const choice = choose(planning)
-  const isNightBefore = choice.options.every(({ faced }) => faced.departSec > NIGHT_BEFORE_SEC)
+  const isNightBefore = choice.options.length > 0 && areNightBefore(planning, choice.options)
   return isNightBefore && justLateNote(planning, []) ? noChoice(planning) : choice
 }
 

@@ -13,6 +13,7 @@ const ICONS = {
   last_service: 'moon',
   nearest_station: 'car-front',
   next_morning: 'sunrise',
+  other_modes: 'route',
 } as const
 
 /** What does not fit a list: the cancelled service that would have been best, near misses and a long walk. */

@@ -37,6 +37,11 @@ export const noteText = (note: PlanNote, distanceText: DistanceText, nowMs: numb
         distance: distanceText(note.metersLeft),
         place: briefStopName(note.replan.destination.name),
       })
+    case 'other_modes':
+      return t(note.modeFilter === 'train' ? 'notes.noTrain' : 'notes.noBus', {
+        arrive: trip.arrive,
+        time: clockOf(note.departAt),
+      })
     case 'next_morning':
       return t('notes.next_morning', {
         time: timeAndDay(Date.parse(note.replan.departAt), adelaideDate(nowMs)),

@@ -10,13 +10,13 @@ import {
 } from '@halfpast/contract/time'
 
 import { walkBetween } from '../../streets/walk'
+import { isCrawl } from '../choose/crawl'
 import { walksAtStation } from '../ends'
 import type { Journey } from '../journey'
 import { type Planning, searchOf, startSecOf } from '../planning'
 import { reachFrom } from '../search/reach'
 import { NEVER } from '../search/rules'
-import { firstJourneys } from '../sensible'
-import { noteOf, placeOfStop } from './note'
+import { firstOpenJourneys, noteOf, placeOfStop } from './note'
 
 const NIGHT = { from: '18:00', to: '04:00' }
 
@@ -36,11 +36,26 @@ const nightLeftAt = (atSec: number) => {
   return secFromMs(adelaideInstant(addDays(date, time < NIGHT.to ? 0 : 1), NIGHT.to)) - atSec
 }
 
+/** Where tonight's only way is a crawl, getting near must beat it by this much. */
+const SOONER_THAN_CRAWL_SEC = 3600
+
+/** How long the rider has in which to get near, or null if they need not. */
+const timeToGetNear = (planning: Planning, found: Journey[]) => {
+  const { atSec, arriveBy } = planning
+  const nightSec = arriveBy ? null : nightLeftAt(atSec)
+  if (nightSec === null) return null
+  const tonight = found.filter(({ departSec }) => departSec < atSec + nightSec)
+  if (!tonight.every((journey) => isCrawl(planning, journey))) return null
+  return Math.min(
+    nightSec,
+    ...tonight.map(({ arriveSec }) => arriveSec - SOONER_THAN_CRAWL_SEC - atSec),
+  )
+}
+
 export const lastServiceNote = (planning: Planning, found: Journey[]): PlanNote | undefined => {
-  const { timetable, origin, destination, atSec } = planning
-  const leftSec = planning.arriveBy ? null : nightLeftAt(atSec)
-  if (leftSec === null || found.some(({ departSec }) => departSec < atSec + leftSec))
-    return undefined
+  const { timetable, origin, destination } = planning
+  const leftSec = timeToGetNear(planning, found)
+  if (leftSec === null) return undefined
 
   const startSec = startSecOf(planning)
   const { alightedSec } = reachFrom(searchOf(planning), startSec, { untilSec: startSec + leftSec })
@@ -65,7 +80,7 @@ export const lastServiceNote = (planning: Planning, found: Journey[]): PlanNote 
     })
 
   for (const { station, meters } of nearest.toSorted((a, b) => a.meters - b.meters)) {
-    const [first] = firstJourneys(
+    const [first] = firstOpenJourneys(
       { ...planning, egress: walksAtStation(timetable, station) },
       leftSec,
     )

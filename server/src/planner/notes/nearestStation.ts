@@ -11,8 +11,7 @@ import { derived } from '../../util/derived'
 import { walksAtStation } from '../ends'
 import type { Journey } from '../journey'
 import { type Planning, sinceAsked, usableWalks } from '../planning'
-import { firstJourneys } from '../sensible'
-import { noteOf, placeOfStop } from './note'
+import { firstOpenJourneys, noteOf, placeOfStop } from './note'
 
 type End = 'origin' | 'destination'
 const WALKS_OF = { origin: 'access', destination: 'egress' } as const
@@ -69,7 +68,7 @@ const drivenAt = (planning: Planning, ends: End[]): PlanNote | undefined => {
 
   const driven = { ...planning, directMeters: null }
   for (const { end, station } of drives) driven[WALKS_OF[end]] = walksAtStation(timetable, station)
-  const [first] = firstJourneys(driven, SOON_SEC)
+  const [first] = firstOpenJourneys(driven, SOON_SEC)
   return (
     first && {
       kind: 'nearest_station',

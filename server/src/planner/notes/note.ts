@@ -4,7 +4,18 @@ import type { Ride } from '../../rides/ride'
 import type { Timetable } from '../../timetable/timetable'
 import { routeOfTrip } from '../../timetable/trips'
 import { type Journey, stopOfRide } from '../journey'
+import { isClosed } from '../period/closures'
+import { withoutClosed } from '../period/openPeriod'
 import type { Planning } from '../planning'
+import { firstJourneys } from '../sensible'
+
+/** A note carries no warning, so it tells only of what the agency has not withdrawn. */
+export const firstOpenJourneys = (planning: Planning, withinSec: number) => {
+  const found = firstJourneys(planning, withinSec)
+  return found.some((journey) => isClosed(planning, journey))
+    ? firstJourneys(withoutClosed(planning), withinSec)
+    : found
+}
 
 /** The fields that every note has. */
 export const noteOf = (

@@ -11,29 +11,42 @@ import {
 import type { Journey } from '../journey'
 import { periodFrom } from '../period/period'
 import type { Planning } from '../planning'
-import { MAX_JOURNEY_SEC } from '../search/rules'
-import { firstJourneys } from '../sensible'
-import { noteOf } from './note'
+import { firstOpenJourneys, noteOf } from './note'
 
 const JUST_LATE_SEC = 10 * 60
 
 /** Being late is worth a mention only when every trip in time leaves, and arrives, this much sooner. */
 const MUCH_SOONER_SEC = 25 * 60
 
-export const justLateNote = (planning: Planning, inTime: Journey[]): PlanNote | undefined => {
-  const atSec = planning.atSec + JUST_LATE_SEC
-  if (!planning.arriveBy || inTime.some(({ arriveSec }) => arriveSec > atSec - MUCH_SOONER_SEC))
+/** Arriving this early means travelling the night before. */
+const NIGHT_BEFORE_SEC = 4 * HOUR_SEC
+
+/** A rider with no better choice than that is told of a trip up to this late. */
+const VERY_LATE_SEC = 2 * HOUR_SEC
+
+export const areNightBefore = ({ arriveBy, atSec }: Planning, inTime: Journey[]) =>
+  arriveBy && inTime.every(({ arriveSec }) => arriveSec < atSec - NIGHT_BEFORE_SEC)
+
+const lateNote = (planning: Planning, inTime: Journey[], lateSec: number): PlanNote | undefined => {
+  const untilSec = planning.atSec + lateSec
+  if (!planning.arriveBy || inTime.some(({ arriveSec }) => arriveSec > untilSec - MUCH_SOONER_SEC))
     return undefined
-  const [late] = firstJourneys({ ...planning, atSec }, MAX_JOURNEY_SEC)
-    .filter(({ arriveSec }) => arriveSec > planning.atSec)
-    .filter(({ departSec }) =>
-      inTime.every((other) => other.departSec <= departSec - MUCH_SOONER_SEC),
-    )
-    .toSorted((a, b) => a.arriveSec - b.arriveSec)
-  if (!late) return undefined
-  const arriveBy = isoFromSec(60 * Math.ceil(late.arriveSec / 60))
-  return { kind: 'just_late', ...noteOf(planning, late), replan: { arriveBy } }
+  const atSec = Math.max(
+    planning.atSec - NIGHT_BEFORE_SEC,
+    ...inTime.map(({ departSec }) => departSec + MUCH_SOONER_SEC),
+  )
+  const [first] = firstOpenJourneys({ ...planning, atSec, arriveBy: false }, untilSec - atSec)
+  if (!first || first.arriveSec <= planning.atSec || first.arriveSec > untilSec) return undefined
+  const arriveBy = isoFromSec(60 * Math.ceil(first.arriveSec / 60))
+  return { kind: 'just_late', ...noteOf(planning, first), replan: { arriveBy } }
 }
+
+export const justLateNote = (planning: Planning, inTime: Journey[]) =>
+  lateNote(planning, inTime, JUST_LATE_SEC)
+
+/** The day's first trip, for a deadline that comes before it. */
+export const firstTripNote = (planning: Planning, inTime: Journey[]) =>
+  areNightBefore(planning, inTime) ? lateNote(planning, inTime, VERY_LATE_SEC) : undefined
 
 const MORNING = '07:00'
 const MORNING_SEC = 6 * HOUR_SEC
@@ -44,7 +57,7 @@ export const nextMorningNote = (planning: Planning, found: Journey[]): PlanNote 
   const today = adelaideDate(planning.atSec * 1000)
   const atSec = secFromMs(adelaideInstant(addDays(today, 1), MORNING))
   const period = periodFrom(planning, planning.snapshot, today)
-  const [first] = firstJourneys({ ...planning, period, atSec, arriveBy: false }, MORNING_SEC)
+  const [first] = firstOpenJourneys({ ...planning, period, atSec, arriveBy: false }, MORNING_SEC)
   return (
     first && {
       kind: 'next_morning',
