@@ -163,7 +163,7 @@ const planNoteSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('cancelled'), ...noteFields, disruption: disruptionSchema }),
   /**
    * It arrives up to 10 minutes after the deadline, and leaves much later than any that is in time.
-   * Where nothing is in time but on the night before, it may be up to 2 hours late.
+   * Where nothing is in time but on the night before, it may be up to 4 hours late.
    */
   z.object({
     kind: z.literal('just_late'),

@@ -151,6 +151,18 @@ test('Train only, far from a station, offers the nearest at which trains run tha
   ])
 })
 
+test('nobody is driven most of the way to catch a train for the rest', async () => {
+  const network = 'stop A \n stop B near=A north=-1500 \n route GAW train \n A B \n 08:10 08:13'
+  const kindsFrom = async (origin) =>
+    (await notesOn(network, `${origin} to B at 08:00`, { modeFilter: 'train' })).map(
+      ({ kind }) => kind,
+    )
+  expect([await kindsFrom('A 2600n'), await kindsFrom('A 5200n')]).toEqual([
+    ['nearest_station'],
+    [],
+  ])
+})
+
 test.each([
   ['wed', [{ kind: 'next_morning', replan: { departAt: at('07:00', '2027-03-03') } }]],
   ['thu', []],

@@ -22,7 +22,10 @@ export type Ends = {
 /** A place that names a stop further from it than this was saved before the stop moved. */
 const AT_STOP_METERS = 300
 
-const LONG_WALK_METERS = 3500
+const LONG_WALK_METERS = 4500
+
+/** Ends further apart than this in a straight line are seldom within that, and are not traced. */
+const TRACED_METERS = 3500
 
 const endWalkOf = (stop: number, meters: number): EndWalk => ({
   stop,
@@ -59,7 +62,7 @@ const walksFromPlace = ({ timetable, walkNetwork }: TransitData, place: JourneyE
 
 export const endsOf = (transit: TransitData, origin: JourneyEnd, destination: JourneyEnd): Ends => {
   const meters =
-    metersBetween(origin, destination) > LONG_WALK_METERS
+    metersBetween(origin, destination) > TRACED_METERS
       ? Infinity
       : walkBetween(transit.walkNetwork.streets, origin, destination).meters
   return {

@@ -26,7 +26,7 @@ const HURRIED_LOSS = 0.2
 /** The most effort that a priority's riders give to be spared a boarding, and the least walk that they change to save. */
 const RIDERS: Record<Priority, { boardingSec: number; transferMeters: number }> = {
   fastest: { boardingSec: 20 * 60, transferMeters: 400 },
-  less_walking: { boardingSec: 20 * 60, transferMeters: 100 },
+  less_walking: { boardingSec: 5 * 60, transferMeters: 100 },
   fewer_transfers: { boardingSec: 45 * 60, transferMeters: 400 },
 }
 

@@ -19,7 +19,7 @@ const WALKS_OF = { origin: 'access', destination: 'egress' } as const
 /** A rider with no trip in this time might ask for a lift, to one that is over within it. */
 const SOON_SEC = 3 * HOUR_SEC
 
-/** A longer lift than this must be under half the trip. */
+/** A lift must be under two thirds of the trip, and a longer one than this under half. */
 const SHORT_LIFT_METERS = 5000
 
 /** Railway stations, and bus interchanges. */
@@ -63,7 +63,10 @@ const drivenAt = (planning: Planning, ends: End[]): PlanNote | undefined => {
   const drives = ends.flatMap((end) => stationNear(planning, end) ?? [])
   const drivenMeters = drives.reduce((sum, { meters }) => sum + meters, 0)
   const tripMeters = metersBetween(origin, destination)
-  const mostMeters = Math.min(tripMeters, Math.max(SHORT_LIFT_METERS * ends.length, tripMeters / 2))
+  const mostMeters = Math.min(
+    (tripMeters * 2) / 3,
+    Math.max(SHORT_LIFT_METERS * ends.length, tripMeters / 2),
+  )
   if (drives.length < ends.length || drivenMeters >= mostMeters) return undefined
 
   const driven = { ...planning, directMeters: null }

@@ -22,7 +22,7 @@ const MUCH_SOONER_SEC = 25 * 60
 const NIGHT_BEFORE_SEC = 4 * HOUR_SEC
 
 /** A rider with no better choice than that is told of a trip up to this late. */
-const VERY_LATE_SEC = 2 * HOUR_SEC
+const VERY_LATE_SEC = 4 * HOUR_SEC
 
 export const areNightBefore = ({ arriveBy, atSec }: Planning, inTime: Journey[]) =>
   arriveBy && inTime.every(({ arriveSec }) => arriveSec < atSec - NIGHT_BEFORE_SEC)
