@@ -1,5 +1,5 @@
 import type { UserProfile } from '@halfpast/contract/accounts'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useDeferredValue, useState } from 'react'
 
 import { SignIn } from '@/components/account/SignIn'
 import { Welcome } from '@/components/account/Welcome'
@@ -19,6 +19,7 @@ export const AccountGate = ({ children, header }: Props) => {
   const passkeys = usePasskeys()
   const query = useProfile()
   const profile = query.data
+  const showsSignIn = useDeferredValue(query.signedOut) && query.signedOut
   const unnamed = profile?.displayName === null
 
   const [newUserId, setNewUserId] = useState<string | null>(null)
@@ -28,7 +29,7 @@ export const AccountGate = ({ children, header }: Props) => {
   if (profile && !unnamed && !offering) return children(profile)
   return (
     <Screen header={header}>
-      {query.signedOut ? (
+      {showsSignIn ? (
         <SignIn />
       ) : (
         <Loaded query={query}>

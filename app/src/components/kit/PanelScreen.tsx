@@ -11,7 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import { Afterwards } from '@/components/kit/Afterwards'
+import { Deferred } from '@/components/kit/Deferred'
 import { IconButton } from '@/components/kit/IconButton'
 import { Touchable } from '@/components/kit/Touchable'
 import { MOTION_MS } from '@/constants/motion'
@@ -70,9 +70,9 @@ export const PanelScreen = ({ backdrop, children, footer, header, middle = MIDDL
 
   return (
     <View className="bg-canvas flex-1 justify-end">
-      <Afterwards>
+      <Deferred>
         {backdrop({ bottom: Math.min(share, middle) * height, top: top + BACK_BUTTON_ROOM / 2 })}
-      </Afterwards>
+      </Deferred>
       <View
         className="absolute left-3"
         style={{ top: top + 12 }}
@@ -102,7 +102,7 @@ export const PanelScreen = ({ backdrop, children, footer, header, middle = MIDDL
             </View>
           </GestureDetector>
           <View className="flex-1 overflow-hidden">
-            <Afterwards>{children}</Afterwards>
+            <Deferred>{children}</Deferred>
           </View>
           {footer && share !== LOW ? <View className="gap-2 px-4 pt-2 pb-3">{footer}</View> : null}
         </View>

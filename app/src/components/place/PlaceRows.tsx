@@ -22,6 +22,9 @@ const KIND_ICONS = {
   venue: 'store',
 } satisfies Record<PlaceKind, IconName>
 
+/** Once the screen that it leads to has begun to open. */
+const rememberLater = (place: FoundPlace) => setTimeout(() => rememberPlace(place))
+
 interface Props {
   places: FoundPlace[]
   onPick: OnPlace
@@ -44,7 +47,7 @@ export const PlaceRows = ({ onPick, places, withDepartures }: Props) => {
             icon={KIND_ICONS[kind]}
             onPress={() => {
               onPick(barePlace(place))
-              rememberPlace(place)
+              rememberLater(place)
             }}
             title={name}
             trailing={false}
@@ -56,7 +59,7 @@ export const PlaceRows = ({ onPick, places, withDepartures }: Props) => {
             label={t('picker.departures')}
             onPress={() => {
               openStop(stopId)
-              rememberPlace(place)
+              rememberLater(place)
             }}
           />
         ) : null}

@@ -10,6 +10,7 @@ import { Caution } from '@/components/plan/Caution'
 import { LegBars } from '@/components/plan/LegBars'
 import { OptionStatus } from '@/components/plan/OptionStatus'
 import { useIsCramped } from '@/hooks/plan/useIsCramped'
+import { useShared } from '@/hooks/useShared'
 import type { Axis } from '@/utils/plan/axis'
 import { cardOf, type List } from '@/utils/plan/card'
 import type { Option } from '@/utils/plan/options'
@@ -26,7 +27,7 @@ const SMALL = 'text-sm/tight'
 export const OptionCard = ({ axis, compared, list, onPress }: Props) => {
   const { t } = useTranslation('plan')
   const isCramped = useIsCramped()
-  const text = cardOf(compared, list)
+  const text = useShared(cardOf(compared, list))
   const { recommended } = text
   const badge = text.badge ? (
     <Tag

@@ -1,8 +1,9 @@
 import type { RouteBadge } from '@halfpast/contract/network'
 import type { RouteLiveReply, RouteStop } from '@halfpast/contract/routeMap'
 import { LegendList } from '@legendapp/list/react-native'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
+import { Afterwards } from '@/components/kit/Afterwards'
 import { Deferred } from '@/components/kit/Deferred'
 import { ApproximateLocation } from '@/components/map/ApproximateLocation'
 import { LiveStop, RouteLiveContext } from '@/components/route/LiveStop'
@@ -20,6 +21,7 @@ interface Props {
 }
 
 export const RouteStops = ({ live, nearest, route, stops }: Props) => {
+  const { height, width } = useWindowDimensions()
   const renderItem = ({ index, item }: { index: number; item: RouteStop }) => (
     <View style={{ minHeight: ROW_HEIGHT }}>
       <Deferred>
@@ -36,22 +38,26 @@ export const RouteStops = ({ live, nearest, route, stops }: Props) => {
   return (
     <LineColors color={route.color}>
       <RouteLiveContext value={live}>
-        <LegendList
-          ListHeaderComponent={
-            <View className="px-4 pt-1">
-              <ApproximateLocation />
-            </View>
-          }
-          data={stops}
-          drawDistance={2 * ROW_HEIGHT}
-          estimatedItemSize={ROW_HEIGHT}
-          extraData={renderItem}
-          initialScrollIndex={Math.max(0, (nearest ?? 0) - ROWS_ABOVE_NEAREST)}
-          keyExtractor={({ key }) => key}
-          recycleItems
-          renderItem={renderItem}
-          style={{ flex: 1 }}
-        />
+        <Afterwards>
+          <LegendList
+            ListHeaderComponent={
+              <View className="px-4 pt-1">
+                <ApproximateLocation />
+              </View>
+            }
+            data={stops}
+            drawDistance={2 * ROW_HEIGHT}
+            estimatedItemSize={ROW_HEIGHT}
+            estimatedListSize={{ height: height / 2, width }}
+            extraData={renderItem}
+            initialScrollIndex={Math.max(0, (nearest ?? 0) - ROWS_ABOVE_NEAREST)}
+            keyExtractor={({ key }) => key}
+            recycleItems
+            renderItem={renderItem}
+            showImmediately
+            style={{ flex: 1 }}
+          />
+        </Afterwards>
       </RouteLiveContext>
     </LineColors>
   )

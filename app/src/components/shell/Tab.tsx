@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet, View } from 'react-native'
+import Animated from 'react-native-reanimated'
 
-import { Appear } from '@/components/kit/Appear'
 import { Icon } from '@/components/kit/Icon'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
+import { MOTION_MS } from '@/constants/motion'
 import type { TABS } from '@/constants/tabs'
 
 /** VoiceOver has no tab role, and would read a tab as plain text. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
+
+const FADE = { transitionDuration: MOTION_MS, transitionProperty: 'opacity' } as const
 
 interface Props {
   tab: (typeof TABS)[number]
@@ -28,11 +31,9 @@ export const Tab = ({ active, onChoose, tab: { icon, name } }: Props) => {
       role={TAB_ROLE}
     >
       <View className="h-8 w-14 items-center justify-center">
-        {active && (
-          <Appear style={StyleSheet.absoluteFill}>
-            <View className="bg-accent-soft flex-1 rounded-full" />
-          </Appear>
-        )}
+        <Animated.View style={[StyleSheet.absoluteFill, FADE, { opacity: Number(active) }]}>
+          <View className="bg-accent-soft flex-1 rounded-full" />
+        </Animated.View>
         <Icon
           name={icon}
           tone={tone}

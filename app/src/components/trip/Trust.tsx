@@ -3,12 +3,12 @@ import { View } from 'react-native'
 
 import { Text } from '@/components/kit/Text'
 import { useOutdated } from '@/hooks/useFreshness'
-import { useClock } from '@/hooks/useNow'
+import { useNow } from '@/hooks/useNow'
 import { likelyText, sourceText } from '@/utils/trip/tripText'
 
 /** How far to trust a coming arrival: its likely range, and what it rests on. */
 export const Trust = ({ stop, trip }: { trip: TripReply; stop: TripStop }) => {
-  const source = useClock((now) => sourceText(trip, now))
+  const source = sourceText(trip, useNow())
   const likely = useOutdated() ? null : likelyText(stop)
 
   return (

@@ -2,7 +2,6 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { Afterwards } from '@/components/kit/Afterwards'
 import { MapControls } from '@/components/map/MapControls'
 import { Nearby } from '@/components/map/Nearby'
 import { NetworkMap } from '@/components/map/NetworkMap'
@@ -27,15 +26,13 @@ const MapTab = () => {
       style={{ paddingTop: top + 16 }}
     >
       {view && (
-        <Afterwards>
-          <NetworkMap
-            area={view.area}
-            camera={view.camera}
-            covered={{ bottom: cardsHeight, top: top + SEARCH_BAR_HEIGHT }}
-            onSettle={settle}
-            rider={rider.exact}
-          />
-        </Afterwards>
+        <NetworkMap
+          area={view.area}
+          camera={view.camera}
+          covered={{ bottom: cardsHeight, top: top + SEARCH_BAR_HEIGHT }}
+          onSettle={settle}
+          rider={rider.exact}
+        />
       )}
       <View className="mb-auto">
         <WhereTo />
