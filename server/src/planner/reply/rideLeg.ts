@@ -1,4 +1,5 @@
 import { encodePolyline, type LatLon, METERS_PER_DEGREE_LAT } from '@halfpast/contract/geo'
+import { memoize } from '@halfpast/contract/memoize'
 import type { LegEnd, RideLeg, StopWarning } from '@halfpast/contract/plan'
 import { isoFromSec } from '@halfpast/contract/time'
 import simplify from 'simplify-js'
@@ -7,8 +8,9 @@ import { type LiveView, stopsAt, warningsAbout } from '../../live/read'
 import { arrivalTimeOf, departureTimeOf } from '../../rides/callTime'
 import { alightingOf, boardingOf, type Ride } from '../../rides/ride'
 import { pathBetween } from '../../timetable/shapes'
-import type { TimetableStop } from '../../timetable/timetable'
+import type { Timetable, TimetableStop } from '../../timetable/timetable'
 import { headsignAt, patternOfTrip, routeOfTrip } from '../../timetable/trips'
+import { derived } from '../../util/derived'
 import { type Stage, stopOfRide } from '../journey'
 
 /** A street's width. The feed's shapes are finer, and would make up half of a long reply. */
@@ -19,6 +21,17 @@ const polylineOf = (path: LatLon[]) => {
   const kept = simplify(points, SHAPE_TOLERANCE_METERS / METERS_PER_DEGREE_LAT)
   return encodePolyline(kept.map(({ x, y }) => ({ lat: y, lon: x })))
 }
+
+/** A reply gives the same ride at several times, and a polyline is about 300 bytes. */
+const REMEMBERED_POLYLINES = 512
+
+/** By "pattern, first call, last call". */
+const polylinesOf = derived((timetable: Timetable) =>
+  memoize((key: string) => {
+    const [pattern = 0, board = 0, alight = 0] = key.split(',').map(Number)
+    return polylineOf(pathBetween(timetable, pattern, board, alight))
+  }, REMEMBERED_POLYLINES),
+)
 
 const endOf = ({ name, code, lat, lon }: TimetableStop): LegEnd => ({
   name,
@@ -84,7 +97,7 @@ export const rideLegOf = (view: LiveView, ride: Ride, stage: Stage): RideLeg => 
     warnings: warningsOf(view, ride, stage),
     route: route.badge,
     headsign: headsignAt(timetable, trip, board),
-    polyline: polylineOf(pathBetween(timetable, patternOfTrip(timetable, trip), board, alight)),
+    polyline: polylinesOf(timetable)([patternOfTrip(timetable, trip), board, alight].join()),
     stopsBetween: callsBetween(ride).map((call) => {
       const sec = times.arrivals[call]!
       return { name: stopOf(call).name, at: isoFromSec(sec - (sec % 60)) }
