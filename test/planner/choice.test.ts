@@ -379,19 +379,29 @@ test('a crawl through the night is no later departure', async () => {
 })
 
 test.each([
-  [3000, 1],
-  [9000, 2],
-])(
-  'a last trip that takes 70 minutes in place of 25, for %i m, leaves %i',
-  async (meters, count) => {
-    const network = `
-    stop A
-    stop B near=A east=${meters}
-    route 1 days=tue \n A B \n 22:30 22:55
-    route 2 days=tue \n A B \n 22:45 23:55`
-    expect(await planOn(network, 'A to B at 22:10')).toHaveLength(count)
-  },
-)
+  ['25:17', 1],
+  ['24:15', 2],
+])('a last trip that arrives at %s, after one of 45 minutes, leaves %i', async (at, count) => {
+  const network = `
+    route 1 days=tue \n A B \n 22:30 23:15
+    route 2 days=tue \n A B \n 22:45 ${at}`
+  expect(await planOn(network, 'A to B at 22:10')).toHaveLength(count)
+})
+
+test('the next train shows the way to it that the first train’s card does not', async () => {
+  const network = `
+    stop Station
+    stop City near=Station north=20000
+    stop Work near=City north=700
+    route GAW train days=tue
+      Station City
+      08:00   08:30  every=15 until=09:00
+    route 99 days=tue
+      City  Work
+      08:42 08:47  every=15 until=09:42`
+  const lines = await planOn(network, 'Station to Work at 07:55')
+  expect(lines.map((line) => line.includes(' 99 '))).toEqual([false, true, false, false, false])
+})
 
 test.each([
   ['A 1600n to B at 07:55', 'no_stop_near_origin'],

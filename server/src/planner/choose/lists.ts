@@ -2,7 +2,6 @@ import type { Priority } from '@halfpast/contract/plan'
 import { ORDER } from '@halfpast/contract/ranking'
 
 import type { Planning } from '../planning'
-import { isCrawl } from './crawl'
 import { gainsTooLittle, type Judgement, paysTooMuchToWalkLess } from './judgements'
 import type { Option } from './option'
 import { fillPlaces, formsOf, shareAVehicle } from './places'
@@ -14,15 +13,11 @@ const TOO_EARLY_SEC = 45 * 60
 
 const isTooEarly: Judgement = (option, other) => option.arriveSec < other.arriveSec - TOO_EARLY_SEC
 
-/** How much longer than the first to arrive another trip may take, and a crawl. */
+/** A trip that takes this much longer than the first to arrive is no choice beside it, even as the night's last. */
 const TOO_SLOW_SEC = 60 * 60
-const TOO_SLOW_CRAWL_SEC = 30 * 60
 
-const isTooSlow =
-  (planning: Planning): Judgement =>
-  (option, other) =>
-    option.arriveSec - option.departSec - (other.arriveSec - other.departSec) >
-    (isCrawl(planning, option) ? TOO_SLOW_CRAWL_SEC : TOO_SLOW_SEC)
+const isTooSlow: Judgement = (option, other) =>
+  option.arriveSec - option.departSec > other.arriveSec - other.departSec + TOO_SLOW_SEC
 
 /** Drops what a priority does not list, whatever room there is. */
 const sieveFor = (
@@ -39,7 +34,7 @@ const sieveFor = (
   if (priority !== 'fastest') sieve.dropIf('outside_window', (option) => !isCompared(option))
   else if (planning.arriveBy)
     sieve.dropAtOnce('too_early', sparingFirst(isTooEarly), worthwhile.slice(0, 1))
-  if (first) sieve.dropAtOnce('too_slow', isTooSlow(planning), [first])
+  if (first) sieve.dropAtOnce('too_slow', isTooSlow, [first])
 
   if (priority === 'less_walking')
     sieve.dropAtOnce('saves_too_little_walking', paysTooMuchToWalkLess)
@@ -77,7 +72,7 @@ export const listOf = (
     .toSorted((a, b) => a.cost - b.cost)
   const forms = formsOf(priority, sieve.left(), among.first)
   const list = recommended
-    ? fillPlaces(planning, priority, { forms, recommended, runnersUp }, among)
+    ? fillPlaces(planning, priority, { eligible: sieve.left(), forms, runnersUp }, among)
     : []
 
   sieve.dropIf('no_room', (option) => forms.includes(option))

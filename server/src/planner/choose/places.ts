@@ -34,8 +34,9 @@ export const isAllOneWay = ({ timetable }: Planning, list: Option[]) =>
   list.every((option) => isSameMainRide(timetable, option, list[0]!))
 
 type Contenders = {
+  /** All that the priority could list, the recommended one first. */
+  eligible: Option[]
   forms: Option[]
-  recommended: Option
   /** Those that gain too little on a stand-in, with the least costly first. */
   runnersUp: Option[]
 }
@@ -44,10 +45,11 @@ type Contenders = {
 export const fillPlaces = (
   planning: Planning,
   priority: Priority,
-  { forms, recommended, runnersUp }: Contenders,
+  { eligible, forms, runnersUp }: Contenders,
   { isCompared }: Worthwhile,
 ) => {
   const { timetable } = planning
+  const recommended = eligible[0]!
   // The priority's own best and the recommended option always have places.
   const list = [...new Set([forms[0]!, recommended])]
   const hasCard = (option: Option) =>
@@ -75,6 +77,8 @@ export const fillPlaces = (
 
   admit(forms, isNewMain)
   admit(forms, isNewWay)
+  // A vehicle whose best form only repeats a listed way may have another form that is new.
+  admit(eligible, (option) => isNewWay(option) && !shareAVehicle(option, recommended))
   if (priority !== 'less_walking') admit(runnersUp, isFairAlternative)
   admit(forms, () => true)
   return list
