@@ -78,8 +78,12 @@ const byArrival = (planning: Planning, journeys: Journey[]) =>
 /**
  * Gives first the walk all the way and every sensible journey within 45 minutes of the first, and then,
  * each time that more are wanted, the next ones to arrive. A journey may be given twice.
+ * The windows stay wide until the caller `hasKeptAny`.
  */
-export function* sensibleJourneys(planning: Planning): Generator<Journey[]> {
+export function* sensibleJourneys(
+  planning: Planning,
+  hasKeptAny = () => true,
+): Generator<Journey[]> {
   let fromSec = startSecOf(planning)
   const walk = walkLeavingAt(planning, fromSec)
   const untilSec = walk ? walk.arriveSec + WALKER_PATIENCE_SEC : NEVER
@@ -93,7 +97,7 @@ export function* sensibleJourneys(planning: Planning): Generator<Journey[]> {
     if (found.journeys.length === 0) continue
     yield [...batch, ...found.journeys]
     batch = []
-    slackSec = NARROW_SEC
+    if (hasKeptAny()) slackSec = NARROW_SEC
   }
   if (batch.length > 0) yield batch
 }

@@ -51,7 +51,7 @@ const searchAndChoose = (planning: Planning, known: Option[]): Choice => {
   // Two journeys may settle into one option.
   const options = new Map(known.map((option) => [option.id, option]))
   let among = worthwhileAmong(planning, known)
-  for (const journeys of sensibleJourneys(planning)) {
+  for (const journeys of sensibleJourneys(planning, () => among.first !== undefined)) {
     for (const journey of journeys.filter((each) => !seen.has(keyOf(each)))) {
       seen.add(keyOf(journey))
       const option = optionOf(planning, journey)
