@@ -47,7 +47,7 @@ test.each([
 test('a tap on the note of a closed line shows all modes', () => {
   const note = noteOf({ kind: 'other_modes', modeFilter: 'train', replan: { modeFilter: 'both' } })
   expect(noteText(note, metric, at('23:30'))).toBe(
-    'No train then. Other modes leave 23:41, arrive 00:18',
+    'No train within an hour. Other modes leave 23:41, arrive 00:18',
   )
   expect(journeyAfter(note, { ...ASKED, modeFilter: 'train' })).toEqual(ASKED)
 })

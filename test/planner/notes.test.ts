@@ -203,33 +203,28 @@ describe('a cancelled service', () => {
   })
 })
 
-test('a walk that is too long to offer is mentioned, and shows up a ride that walks further', async () => {
-  const network = `
+describe('a walk that is too long to offer', () => {
+  const withSideTrips = (times) => `
     stop A
     stop B near=A north=1500
     stop Side near=A east=1000
     stop Side2 near=B east=1000
     route 1 days=tue
       Side  Side2
-      08:20 08:22
+      ${times}
       A     B
       09:00 09:05`
-  const { itineraries, longWalkMeters } = await replyOn(network, 'A to B at 08:00')
-  expect([itineraries.map(lineOf), longWalkMeters]).toEqual([['A 09:00 1 B 09:05'], 1950])
-  expect(await replyOn(network, 'A to B at 08:55')).toMatchObject({ longWalkMeters: null })
-})
 
-test('rides that walking shows up do not use up the search', async () => {
-  const network = `
-    stop A
-    stop B near=A north=1500
-    stop Side near=A east=1000
-    stop Side2 near=B east=1000
-    route 1 days=tue
-      Side  Side2
-      05:00 05:02  every=10 until=08:50
-      A     B
-      09:00 09:05`
-  const { itineraries } = await replyOn(network, 'A to B at 04:30')
-  expect(itineraries.map(lineOf)).toEqual(['A 09:00 1 B 09:05'])
+  test('is mentioned, and shows up a ride that walks further', async () => {
+    const network = withSideTrips('08:20 08:22')
+    const { itineraries, longWalkMeters } = await replyOn(network, 'A to B at 08:00')
+    expect([itineraries.map(lineOf), longWalkMeters]).toEqual([['A 09:00 1 B 09:05'], 1950])
+    expect(await replyOn(network, 'A to B at 08:55')).toMatchObject({ longWalkMeters: null })
+  })
+
+  test('leaves the search enough windows to get past hours of such rides', async () => {
+    const network = withSideTrips('05:00 05:02  every=10 until=08:50')
+    const { itineraries } = await replyOn(network, 'A to B at 04:30')
+    expect(itineraries.map(lineOf)).toEqual(['A 09:00 1 B 09:05'])
+  })
 })

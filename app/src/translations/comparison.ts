@@ -44,9 +44,9 @@ export const comparison = {
     longWalk: 'Walking is quicker: {{distance}}, {{duration}}',
     nearest_station: 'Plan {{ends}}',
     next_morning: 'Try {{time}}',
-    noBus: 'No bus then. Other modes leave {{time}}, arrive {{arrive}}',
+    noBus: 'No bus within an hour. Other modes leave {{time}}, arrive {{arrive}}',
     not_stopping: 'The {{time}} {{route}} is not stopping at {{stop}}',
-    noTrain: 'No train then. Other modes leave {{time}}, arrive {{arrive}}',
+    noTrain: 'No train within an hour. Other modes leave {{time}}, arrive {{arrive}}',
     skips_destination: 'The {{time}} {{route}} from {{stop}} skips your stop',
     station: {
       destination: 'to {{place}}, {{distance}} short',
