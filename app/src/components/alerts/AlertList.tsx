@@ -1,9 +1,9 @@
-import { LegendList } from '@legendapp/list/react-native'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { AlertCard } from '@/components/alerts/AlertCard'
 import { EmptyState } from '@/components/kit/EmptyState'
+import { LongList } from '@/components/kit/LongList'
 import { useAlerts } from '@/stores/alerts'
 
 export const AlertList = () => {
@@ -11,7 +11,7 @@ export const AlertList = () => {
   const alerts = useAlerts((state) => state.alerts)
 
   return (
-    <LegendList
+    <LongList
       data={alerts}
       estimatedItemSize={136}
       keyExtractor={({ id }) => id}
@@ -25,7 +25,6 @@ export const AlertList = () => {
       }
       recycleItems={false}
       renderItem={({ item }) => <AlertCard alert={item} />}
-      style={{ flex: 1 }}
     />
   )
 }

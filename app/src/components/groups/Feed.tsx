@@ -1,5 +1,5 @@
 import type { Group, Post } from '@halfpast/contract/groups'
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
+import type { LegendListRef } from '@legendapp/list/react-native'
 import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -10,6 +10,7 @@ import { WithheldPost } from '@/components/groups/WithheldPost'
 import { Button } from '@/components/kit/Button'
 import { EmptyState } from '@/components/kit/EmptyState'
 import { Loaded } from '@/components/kit/Loaded'
+import { LongList } from '@/components/kit/LongList'
 import { Skeleton } from '@/components/kit/Skeleton'
 import { useFeed } from '@/hooks/groups/useFeed'
 import { usePostActions } from '@/hooks/groups/usePostActions'
@@ -67,7 +68,7 @@ export const Feed = ({ group, userId }: { group: Group; userId: string }) => {
               />
             </View>
           )}
-          <LegendList
+          <LongList
             ref={list}
             ListEmptyComponent={
               <EmptyState
@@ -97,7 +98,6 @@ export const Feed = ({ group, userId }: { group: Group; userId: string }) => {
                 />
               )
             }
-            style={{ flex: 1 }}
             tabIndex={0}
           />
         </>

@@ -1,5 +1,5 @@
 import type { PlanReply } from '@halfpast/contract/plan'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 
 import { ItineraryHead } from '@/components/itinerary/ItineraryHead'
@@ -29,9 +29,12 @@ interface Props extends OpenedOptions {
 export const ItineraryView = ({ chosenId, journey, options: opened, plan, saved }: Props) => {
   const { options, query: times } = useLiveTimes(opened)
   const [turnedTo, setTurnedTo] = useState<string>()
-  const shown =
-    options.find(({ id }) => id === turnedTo) ?? options.find(({ id }) => id === chosenId)
-  if (!shown) return null
+  const optionOf = (turned: string | undefined) =>
+    options.find(({ id }) => id === turned) ?? options.find(({ id }) => id === chosenId)
+  const shown = optionOf(turnedTo)
+  // The heading answers a turn at once, and the steps and the map follow in slices.
+  const drawn = optionOf(useDeferredValue(turnedTo))
+  if (!shown || !drawn) return null
 
   const shownAt = options.indexOf(shown)
   const turnTo = (index: number) => setTurnedTo(options[index]?.id)
@@ -44,7 +47,7 @@ export const ItineraryView = ({ chosenId, journey, options: opened, plan, saved 
           <>
             <ItineraryMap
               covered={covered}
-              option={shown}
+              option={drawn}
             />
             <MapLabel
               option={shown}
@@ -84,7 +87,7 @@ export const ItineraryView = ({ chosenId, journey, options: opened, plan, saved 
               tabIndex={0}
               testID="steps"
             >
-              {option === shown && (
+              {option === drawn && (
                 <Setback
                   journey={journey}
                   option={option}
@@ -94,7 +97,7 @@ export const ItineraryView = ({ chosenId, journey, options: opened, plan, saved 
               <LiveBanner />
             </ScrollView>
           ))}
-          shownAt={shownAt}
+          shownAt={options.indexOf(drawn)}
         />
       </PanelScreen>
     </LiveScope>

@@ -14,8 +14,9 @@ export const Pager = ({ onTurn, pages, shownAt }: Props) => {
   const scrolledTo = useRef(shownAt)
 
   useEffect(() => {
-    if (scrolledTo.current !== shownAt)
-      scroller.current?.scrollTo({ animated: false, x: shownAt * width })
+    if (scrolledTo.current === shownAt) return
+    scrolledTo.current = shownAt
+    scroller.current?.scrollTo({ animated: false, x: shownAt * width })
   }, [shownAt, width])
 
   return (
@@ -31,7 +32,7 @@ export const Pager = ({ onTurn, pages, shownAt }: Props) => {
         const index = Math.round(contentOffset.x / layoutMeasurement.width)
         if (!(index in pages) || index === scrolledTo.current) return
         scrolledTo.current = index
-        if (index !== shownAt) onTurn(index)
+        onTurn(index)
       }}
       pagingEnabled
       scrollEventThrottle={16}

@@ -1,10 +1,10 @@
 import type { RouteBadge } from '@halfpast/contract/network'
 import type { RouteLiveReply, RouteStop } from '@halfpast/contract/routeMap'
-import { LegendList } from '@legendapp/list/react-native'
 import { useWindowDimensions, View } from 'react-native'
 
 import { Afterwards } from '@/components/kit/Afterwards'
 import { Deferred } from '@/components/kit/Deferred'
+import { LongList } from '@/components/kit/LongList'
 import { ApproximateLocation } from '@/components/map/ApproximateLocation'
 import { LiveStop, RouteLiveContext } from '@/components/route/LiveStop'
 import { LineColors } from '@/components/transit/LineColors'
@@ -39,7 +39,7 @@ export const RouteStops = ({ live, nearest, route, stops }: Props) => {
     <LineColors color={route.color}>
       <RouteLiveContext value={live}>
         <Afterwards>
-          <LegendList
+          <LongList
             ListHeaderComponent={
               <View className="px-4 pt-1">
                 <ApproximateLocation />
@@ -54,8 +54,6 @@ export const RouteStops = ({ live, nearest, route, stops }: Props) => {
             keyExtractor={({ key }) => key}
             recycleItems
             renderItem={renderItem}
-            showImmediately
-            style={{ flex: 1 }}
           />
         </Afterwards>
       </RouteLiveContext>

@@ -1,15 +1,12 @@
 import type { ListedStation, StationsReply } from '@halfpast/contract/trains'
-import { LegendList } from '@legendapp/list/react-native'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDebounce } from 'use-debounce'
 
-import { EmptyState } from '@/components/kit/EmptyState'
 import { Input } from '@/components/kit/Input'
-import { ListRow } from '@/components/kit/ListRow'
 import { Segmented } from '@/components/kit/Segmented'
-import { MODE_ICONS } from '@/constants/modes'
+import { StationList } from '@/components/trains/StationList'
 import { useNearestStation } from '@/hooks/trains/useNearestStation'
 import type { StationPair } from '@/stores/stationPairs'
 import { linesAt, searchStations, sharedLineIds } from '@/utils/trains/stationSearch'
@@ -49,6 +46,12 @@ export const PairEditor = ({ initial, list, onChosen }: Props) => {
       .join(' · ')
   }
 
+  // A key or a tap is answered first, and the new list follows in slices.
+  const shown = useDeferredValue({
+    key: `${end} ${text}`,
+    rows: found.map((each) => ({ detail: detailOf(each), station: each.station })),
+  })
+
   const choose = (station: ListedStation) => {
     const { from, to } = end === 'from' ? { ...draft, from: station } : { ...draft, to: station }
     if (from && to) return onChosen({ from, to })
@@ -82,31 +85,10 @@ export const PairEditor = ({ initial, list, onChosen }: Props) => {
         />
       </View>
       <View className="flex-1">
-        <LegendList
-          key={`${end} ${text}`}
-          data={found}
-          estimatedItemSize={58}
-          extraData={nearestId}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          keyExtractor={({ station }) => station.id}
-          ListEmptyComponent={
-            <EmptyState
-              body={t('picker.noMatchHint')}
-              icon="search"
-              title={t('picker.noMatch')}
-            />
-          }
-          recycleItems
-          renderItem={({ item }) => (
-            <ListRow
-              detail={detailOf(item)}
-              icon={MODE_ICONS[item.station.mode]}
-              onPress={() => choose(item.station)}
-              title={item.station.name}
-            />
-          )}
-          style={{ flex: 1 }}
+        <StationList
+          key={shown.key}
+          onChoose={choose}
+          rows={shown.rows}
         />
         {settledEnd !== end && (
           <View

@@ -1,5 +1,5 @@
 import type { TripReply, TripStop } from '@halfpast/contract/live'
-import { Fragment, useState } from 'react'
+import { Fragment, startTransition, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -34,8 +34,10 @@ export const CallList = ({ ends, onAlight, trip }: Props) => {
 
   const colorAt = (call: number) =>
     !cancelled && call >= next && call <= ends.alight ? stroke : grey
+  const setFold = (kind: keyof typeof open, opens: boolean) =>
+    startTransition(() => setOpen((before) => ({ ...before, [kind]: opens })))
   const choose = (call: number, stopId: string) => {
-    setOpen({ ...open, later: false })
+    setFold('later', false)
     onAlight(call, stopId)
   }
 
@@ -97,7 +99,7 @@ export const CallList = ({ ends, onAlight, trip }: Props) => {
                     : undefined
                 }
                 label={t(`fold.${fold.kind}`, { count: fold.to - fold.from })}
-                onChange={(opens) => setOpen({ ...open, [fold.kind]: opens })}
+                onChange={(opens) => setFold(fold.kind, opens)}
                 open={open[fold.kind]}
               />
             )}

@@ -1,4 +1,5 @@
 import type { TripReply } from '@halfpast/contract/live'
+import { useDeferredValue } from 'react'
 
 import { chooseDestination, useTripDestinations } from '@/stores/tripDestinations'
 import { runKey } from '@/utils/runs'
@@ -7,7 +8,9 @@ import { rideEnds, type RideParams } from '@/utils/trip/ride'
 /** The ends of the link, or the stop that the rider chose on this run unless a new link names another. */
 export const useRideEnds = (trip: TripReply, ride: RideParams) => {
   const run = runKey(trip)
-  const chosen = useTripDestinations((state) => state.chosen.find((each) => each.run === run))
+  const chosen = useDeferredValue(useTripDestinations((state) => state.chosen)).find(
+    (each) => each.run === run,
+  )
   const linked = rideEnds(trip.stops, ride)
   const holds =
     chosen !== undefined &&

@@ -32,7 +32,9 @@ export const vehiclesIn = ({ asOf, vehicles }: MarkersReply): MapVehicle[] => {
 }
 
 export const vehicleFreshness = ({ updatedAt }: MapVehicle, nowMs: number) =>
-  positionFreshness((nowMs - new Date(updatedAt).getTime()) / SECOND_MS)
+  positionFreshness(
+    (nowMs - (typeof updatedAt === 'string' ? Date.parse(updatedAt) : updatedAt)) / SECOND_MS,
+  )
 
 /** Each carries white text, on a light map and a dark one. */
 const STATUS_COLORS: Record<Status, string> = {

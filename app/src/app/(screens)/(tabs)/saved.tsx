@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router'
+import { useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -18,7 +19,8 @@ const LISTS = ['routes', 'alerts'] as const
 
 const SavedScreen = () => {
   const { t } = useTranslation('saved')
-  const showsAlerts = useLocalSearchParams().show === 'alerts'
+  const chosen = useLocalSearchParams().show === 'alerts' ? 'alerts' : 'routes'
+  const showsAlerts = useDeferredValue(chosen) === 'alerts'
   const isRead = useStoresRead()
 
   return (
@@ -37,7 +39,7 @@ const SavedScreen = () => {
           label={t('show.label')}
           onChange={(show) => router.setParams({ show })}
           options={LISTS.map((value) => ({ value, label: t(`show.${value}`) }))}
-          value={showsAlerts ? 'alerts' : 'routes'}
+          value={chosen}
         />
         <StorageBanner />
         {showsAlerts && <PermissionBanner />}

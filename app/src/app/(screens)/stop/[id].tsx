@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Header } from '@/components/kit/Header'
@@ -18,7 +18,8 @@ import type { BoardChoice } from '@/utils/stop/board'
 const BoardScreen = () => {
   const { t } = useTranslation('stop')
   const { id } = useLocalSearchParams<{ id: string }>()
-  const [choice, setChoice] = useState<BoardChoice>({})
+  const [tapped, setTapped] = useState<BoardChoice>({})
+  const choice = useDeferredValue(tapped)
   const { query, stop } = useChosenBoard(id, choice)
 
   const header = (
@@ -30,8 +31,8 @@ const BoardScreen = () => {
       />
       {stop && (
         <BoardChips
-          choice={choice}
-          onChange={setChoice}
+          choice={tapped}
+          onChange={setTapped}
           routes={stop.routes}
         />
       )}
@@ -61,7 +62,7 @@ const BoardScreen = () => {
             <Board
               board={board}
               choice={choice}
-              onChange={setChoice}
+              onChange={setTapped}
             />
           )}
         </Loaded>
