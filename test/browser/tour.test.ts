@@ -72,3 +72,8 @@ test.for([
     await arriveAt('assistant', /m walk/)
   },
 )
+
+test("the router's own list of screens is not offered", async () => {
+  const app = await openApp(stack, { path: '/_sitemap' })
+  await expect.poll(() => app.page.innerText('body')).toContain('That link leads nowhere')
+})

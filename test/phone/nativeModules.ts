@@ -56,7 +56,8 @@ jest.mock('expo-network', () => ({
 }))
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),
-  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse: () => {},
+  getLastNotificationResponse: jest.fn(() => null),
 }))
 
 // jest-expo's mocks are generated on iOS, which has no notification channels.

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
+import { getLastNotificationResponse } from 'expo-notifications'
 import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 
 import { connectPhoneTo, go, PATIENT, see, tap } from './driver'
@@ -22,6 +23,16 @@ test('the splash screen is held from the start until the first screen', async ()
   render(<ReleaseApp />)
   await see('Place, stop or route')
   expect(hide).toHaveBeenCalledTimes(1)
+})
+
+test('a reminder that starts the app opens its screen, with the map behind it', async () => {
+  const content = { data: { fireAt: 0, path: '/stop/6665' } }
+  getLastNotificationResponse.mockReturnValueOnce({ notification: { request: { content } } })
+
+  render(<ReleaseApp />)
+  await see('Set alert')
+  await tap('Back')
+  await see('Place, stop or route')
 })
 
 test('the release root renders every route', async () => {

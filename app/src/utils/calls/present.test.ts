@@ -1,8 +1,9 @@
 import '@/translations/i18n'
+import fc from 'fast-check'
 import { expect, test } from 'vitest'
 
 import { arrivalCall, isStillListed, pairCall } from './call'
-import { presentCall, spokenCall, waitText } from './present'
+import { presentCall, spokenCall, toShownMinutes, waitText } from './present'
 
 const at = (clock) => `2027-03-02T${clock}:00+10:30`
 const ms = (clock) => Date.parse(at(clock))
@@ -44,4 +45,23 @@ test("a pair's train and a trip's arrival read as a board's departure does", () 
   })
   for (const call of [pair, arrival])
     expect(presentCall(call, false)).toEqual(presentCall(LATE, false))
+})
+
+test('two replies for a call count as alike just when they are shown alike', () => {
+  const delay = fc.integer({ max: 250, min: 121 })
+  const lateBy = (delaySec, dueMs) => ({
+    delaySec,
+    expectedAt: new Date(dueMs + delaySec * 1000).toISOString(),
+    scheduledAt: new Date(dueMs).toISOString(),
+    status: 'late',
+  })
+
+  fc.assert(
+    fc.property(fc.nat(59), delay, delay, (second, ...delays) => {
+      const [a, b] = delays.map((delaySec) => lateBy(delaySec, ms('08:10') + second * 1000))
+      const areAlikeBy = (view) => JSON.stringify(view(a, false)) === JSON.stringify(view(b, false))
+      expect(areAlikeBy(toShownMinutes)).toBe(areAlikeBy(presentCall))
+    }),
+    { numRuns: 300, seed: 1 },
+  )
 })
