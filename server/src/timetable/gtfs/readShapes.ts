@@ -1,10 +1,10 @@
 import type { LatLon } from '@halfpast/contract/geo'
 
-import { sharedCopy } from '../../workers/shared'
+import { sharedArray } from '../../workers/shared'
 import type { Faults } from '../timetable'
-import { GrowingArray, groupRows, rowsInSequence, type Groups } from './columns'
+import { groupRows, rowsInSequence, type Groups } from './columns'
 import { noFaults } from './faults'
-import { readTable, type GtfsFiles } from './table'
+import { mostRowsIn, readTable, type GtfsFiles } from './table'
 import { parseDistance, parseLat, parseLon, parseWhole } from './values'
 
 /** `distance` is the feed's `shape_dist_traveled`, or NaN. */
@@ -13,7 +13,7 @@ export type MeasuredPoint = LatLon & { distance: number }
 /** A path whose points are made only when they are asked for, since all of them together would fill the heap. */
 export type Path = { length: number; points: () => MeasuredPoint[] }
 
-/** shapes.txt as columns, in the file's order. */
+/** shapes.txt as columns, in the file's order. A column may be longer than the rows in it. */
 export type ShapeRows = {
   indexById: Map<string, number>
   byShape: Groups
@@ -27,11 +27,13 @@ export type ShapeRows = {
 export const readShapes = (files: GtfsFiles): ShapeRows => {
   const faults = noFaults()
   const indexById = new Map<string, number>()
-  const shapes = new GrowingArray(Int32Array)
-  const sequences = new GrowingArray(Int32Array)
-  const lats = new GrowingArray(Float64Array)
-  const lons = new GrowingArray(Float64Array)
-  const distances = new GrowingArray(Float32Array)
+  const room = mostRowsIn(files, 'shapes.txt')
+  let count = 0
+  const shapes = sharedArray(Int32Array, room)
+  const sequences = sharedArray(Int32Array, room)
+  const lats = sharedArray(Float64Array, room)
+  const lons = sharedArray(Float64Array, room)
+  const distances = sharedArray(Float32Array, room)
 
   readTable(files, 'shapes.txt', faults, ({ required, optional }) => {
     const shapeId = required('shape_id')
@@ -47,21 +49,22 @@ export const readShapes = (files: GtfsFiles): ShapeRows => {
       const along = parseDistance(distance(row))
       let shape = indexById.get(id)
       if (shape === undefined) indexById.set(id, (shape = indexById.size))
-      shapes.push(shape)
-      sequences.push(order)
-      lats.push(pointLat)
-      lons.push(pointLon)
-      distances.push(along)
+      shapes[count] = shape
+      sequences[count] = order
+      lats[count] = pointLat
+      lons[count] = pointLon
+      distances[count] = along
+      count++
     }
   })
 
   return {
     indexById,
-    byShape: groupRows(shapes.filled(), indexById.size),
-    sequence: sharedCopy(Int32Array, sequences.filled()),
-    lat: sharedCopy(Float64Array, lats.filled()),
-    lon: sharedCopy(Float64Array, lons.filled()),
-    distance: sharedCopy(Float32Array, distances.filled()),
+    byShape: groupRows(shapes.subarray(0, count), indexById.size),
+    sequence: sequences,
+    lat: lats,
+    lon: lons,
+    distance: distances,
     faults,
   }
 }

@@ -1,6 +1,7 @@
+import { sharedArray } from '../../workers/shared'
 import { CallFlag, NONE, type Faults, type Timetable } from '../timetable'
-import { GrowingArray, groupRows, type Groups } from './columns'
-import { readTable, type GtfsFiles, type Row } from './table'
+import { groupRows, type Groups } from './columns'
+import { mostRowsIn, readTable, type GtfsFiles, type Row } from './table'
 import { lookUp, parseDistance, parseTime, parseWhole } from './values'
 
 /** stop_times.txt as columns, in the file's order. A time that the feed leaves out is `NONE`. */
@@ -28,14 +29,16 @@ const PHONE_AHEAD = 2
 const ASK_DRIVER = 3
 
 export const readStopTimes = (files: GtfsFiles, faults: Faults, known: Known): StopTimeRows => {
-  const trips = new GrowingArray(Int32Array)
-  const lines = new GrowingArray(Int32Array)
-  const sequences = new GrowingArray(Int32Array)
-  const stops = new GrowingArray(Int32Array)
-  const arrivals = new GrowingArray(Int32Array)
-  const departures = new GrowingArray(Int32Array)
-  const flags = new GrowingArray(Uint8Array)
-  const distances = new GrowingArray(Float32Array)
+  const room = mostRowsIn(files, 'stop_times.txt')
+  let count = 0
+  const trips = sharedArray(Int32Array, room)
+  const lines = sharedArray(Int32Array, room)
+  const sequences = sharedArray(Int32Array, room)
+  const stops = sharedArray(Int32Array, room)
+  const arrivals = sharedArray(Int32Array, room)
+  const departures = sharedArray(Int32Array, room)
+  const flags = sharedArray(Uint8Array, room)
+  const distances = sharedArray(Float32Array, room)
   const headsigns = new Map<number, string>()
   const damagedTripIds = new Set<string>()
   const onDemandTripIds = new Set<string>()
@@ -75,19 +78,19 @@ export const readStopTimes = (files: GtfsFiles, faults: Faults, known: Known): S
         pickUpBooking(row) !== '' ||
         dropOffBooking(row) !== ''
 
-      if (headsign(row) !== '') headsigns.set(trips.length, headsign(row))
-      trips.push(tripRow)
-      stops.push(platform)
-      lines.push(line)
-      sequences.push(order)
-      distances.push(along)
-      arrivals.push(arrivalSec)
-      departures.push(departureSec)
-      flags.push(
+      if (headsign(row) !== '') headsigns.set(count, headsign(row))
+      trips[count] = tripRow
+      stops[count] = platform
+      lines[count] = line
+      sequences[count] = order
+      distances[count] = along
+      arrivals[count] = arrivalSec
+      departures[count] = departureSec
+      flags[count] =
         (on === NOT_AVAILABLE ? 0 : CallFlag.board) |
-          (off === NOT_AVAILABLE ? 0 : CallFlag.alight) |
-          (booked ? CallFlag.booking : 0),
-      )
+        (off === NOT_AVAILABLE ? 0 : CallFlag.alight) |
+        (booked ? CallFlag.booking : 0)
+      count++
     }
     return (row, line) => {
       try {
@@ -101,14 +104,14 @@ export const readStopTimes = (files: GtfsFiles, faults: Faults, known: Known): S
   })
 
   return {
-    byTrip: groupRows(trips.filled(), known.tripRowById.size),
-    line: lines.values,
-    sequence: sequences.values,
-    stop: stops.values,
-    arrival: arrivals.values,
-    departure: departures.values,
-    flags: flags.values,
-    distance: distances.values,
+    byTrip: groupRows(trips.subarray(0, count), known.tripRowById.size),
+    line: lines,
+    sequence: sequences,
+    stop: stops,
+    arrival: arrivals,
+    departure: departures,
+    flags: flags,
+    distance: distances,
     headsigns,
     damagedTripIds,
     onDemandTripIds,

@@ -36,6 +36,16 @@ function* wholeLines(bytes: Uint8Array) {
   }
 }
 
+/** A file has no more rows than this. Columns of this length never grow, and what they leave unused takes no memory. */
+export const mostRowsIn = (files: GtfsFiles, file: string) => {
+  const { buffer, byteOffset, length } = files.get(file) ?? new Uint8Array()
+  const bytes = Buffer.from(buffer, byteOffset, length)
+  let count = 0
+  for (const end of [LINE_FEED, CARRIAGE_RETURN])
+    for (let at = bytes.indexOf(end); at >= 0; at = bytes.indexOf(end, at + 1)) count++
+  return count
+}
+
 const headerOf = (cells: Row): Header => {
   const names = cells.map((name) => name.trim().toLowerCase())
   return {
