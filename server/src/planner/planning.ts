@@ -10,6 +10,7 @@ import { modeBit } from './period/chains'
 import type { Period } from './period/period'
 import type { PlanQuery } from './query'
 import { mirrorSec, mirrorSpan } from './search/mirror'
+import { createNarrower } from './search/narrowed'
 import type { Span } from './search/rules'
 import { createSearch, type EndWalk } from './search/schedule'
 import type { TransitData } from './transitData'
@@ -34,17 +35,22 @@ export const usableWalks = ({ timetable, modeFilter }: Planning, walks: EndWalk[
   return walks.filter(({ stop }) => stopModes[stop]! & modes)
 }
 
+/** Trains make one connection in forty, so a search for them is spared the rest. */
+const onlyTrains = createNarrower(modesOf('train'))
+
 export const searchOf = (planning: Planning) => {
   const { forward, mirrored, served } = planning.period
-  // A search for an end that has only a school bus would scan the whole period in vain.
+  // A search for an end that has only a school bus would pack and scan the whole period in vain.
   const servedAmong = (walks: EndWalk[]) =>
     usableWalks(planning, walks).filter(({ stop }) => served[stop])
   const access = servedAmong(planning.access)
   const egress = servedAmong(planning.egress)
   const modes = modesOf(planning.modeFilter)
+  const whole = planning.arriveBy ? mirrored : forward
+  const schedule = planning.modeFilter === 'train' ? onlyTrains(whole) : whole
   return planning.arriveBy
-    ? createSearch(mirrored, egress, access, modes)
-    : createSearch(forward, access, egress, modes)
+    ? createSearch(schedule, egress, access, modes)
+    : createSearch(schedule, access, egress, modes)
 }
 
 /** The query's time as its search counts it. `| 0` keeps floats out of the search. */

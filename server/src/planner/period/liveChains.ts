@@ -2,8 +2,23 @@ import { type LiveSnapshot, runKey, type RunTimes } from '../../live/read'
 import { NO_STOP } from '../search/rules'
 import { type Chain, type ChainRun, joined } from './chains'
 
-/** A period's chains as the timetable has them, and the place among them of each run's, by `runKey`. */
-type Scheduled = { zeroSec: number; chains: Chain[]; chainOfRun: Map<string, number> }
+const NO_CHAIN = -1
+
+/** For each service date, the place of each trip's chain among some chains. */
+export const chainsOfTrips = (chains: Chain[], tripCount: number) => {
+  const byDate = new Map<string, Int32Array>()
+  chains.forEach(({ runs }, chain) => {
+    for (const { serviceDate, trip } of runs) {
+      if (!byDate.has(serviceDate))
+        byDate.set(serviceDate, new Int32Array(tripCount).fill(NO_CHAIN))
+      byDate.get(serviceDate)![trip] = chain
+    }
+  })
+  return byDate
+}
+
+/** A period's chains as the timetable has them. */
+type Scheduled = { zeroSec: number; chains: Chain[]; chainOfTrip: Map<string, Int32Array> }
 
 const unlessSkipped = (stops: Int32Array, { skippedCalls }: RunTimes) =>
   skippedCalls.reduce((open, call) => open.with(call, NO_STOP), stops)
@@ -40,8 +55,9 @@ const createRetimer = (liveRuns: LiveSnapshot['runs'], zeroSec: number) => {
 export const liveChainsOf = (scheduled: Scheduled, { runs }: LiveSnapshot) => {
   const retimed = createRetimer(runs, scheduled.zeroSec)
   const replaced = new Map<number, Chain[]>()
-  const touched = [...runs.keys()].flatMap((key) => scheduled.chainOfRun.get(key) ?? [])
-  for (const index of new Set(touched)) {
+  for (const { serviceDate, trip } of runs.values()) {
+    const index = scheduled.chainOfTrip.get(serviceDate)?.[trip] ?? NO_CHAIN
+    if (index === NO_CHAIN || replaced.has(index)) continue
     const chain = scheduled.chains[index]!
     replaced.set(index, joined(chain.mode, chain.runs.map(retimed)))
   }

@@ -1,7 +1,7 @@
 import { memoize } from '@halfpast/contract/memoize'
 import { addDays, adelaideDate, clockTime, serviceDayStartSec } from '@halfpast/contract/time'
 
-import { type LiveSnapshot, runKey } from '../../live/read'
+import type { LiveSnapshot } from '../../live/read'
 import { serviceDaysBetween } from '../../timetable/serviceDays'
 import type { Timetable } from '../../timetable/timetable'
 import { derived } from '../../util/derived'
@@ -11,7 +11,7 @@ import type { PackedSchedule } from '../search/schedule'
 import type { TransitData } from '../transitData'
 import { type Chain, chainsOn, stopsServedBy } from './chains'
 import { overlap, packHour, spanOfHour } from './connections'
-import { liveChainsOf } from './liveChains'
+import { chainsOfTrips, liveChainsOf } from './liveChains'
 
 const PERIOD_DAYS = 2
 
@@ -19,7 +19,7 @@ const PERIOD_DAYS = 2
 const LEAD_SEC = 3600
 
 const REMEMBERED_PERIODS = 3
-/** A busy hour takes about 0.4 MB on Adelaide's timetable. */
+/** A busy hour takes about 0.5 MB on Adelaide's timetable. */
 const REMEMBERED_HOURS = 64
 const HOURS_AT_HAND = 4
 
@@ -64,10 +64,8 @@ const scheduledChainsOf = derived((timetable: Timetable) =>
     const chains = serviceDaysBetween(timetable, zeroSec, lastStartSec)
       .flatMap((day) => chainsOn(timetable, day, zeroSec))
       .filter(({ arriveSec }) => arriveSec >= 0)
-    const chainOfRun = new Map(
-      chains.flatMap(({ runs }, chain) => runs.map((run) => [runKey(run), chain])),
-    )
-    return { zeroSec, chains, chainOfRun, served: stopsServedBy(chains, timetable.stops.length) }
+    const chainOfTrip = chainsOfTrips(chains, timetable.trips.count)
+    return { zeroSec, chains, chainOfTrip, served: stopsServedBy(chains, timetable.stops.length) }
   }, REMEMBERED_PERIODS),
 )
 

@@ -17,6 +17,7 @@ export type Hour = {
   rows: Indexes
 }
 
+// The bundler folds these into the scans only while this file imports no code.
 export const LEAVES = 0
 export const ARRIVES = 1
 export const FROM = 2

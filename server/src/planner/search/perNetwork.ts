@@ -8,8 +8,8 @@ const CHAIN_ROOM = 2 ** 18
 
 /**
  * Makes a scan once for each network, of which a planning thread has one. V8 compiles the arrays of
- * a closure that is made only once as constants. It checks any other at each step of a loop, and
- * that takes longer than the step.
+ * a closure that is made only once as constants. Any other is checked again at each step of a loop,
+ * which slows a search by about a seventh.
  */
 export const perNetwork = <Scan>(create: (changes: Changes, chainCount: number) => Scan) => {
   const scansOf = derived((changes: Changes) =>

@@ -65,7 +65,12 @@ export const withReach = <Result>(
   readySec.fill(NEVER)
   for (const { stop, seconds } of access) readySec[stop] = fromSec + seconds
 
-  const reach: Reach = { arriveSec: NEVER, untilSec: untilSec | 0, boardedSec, alightedSec }
+  const reach: Reach = {
+    arriveSec: NEVER,
+    untilSec: Math.min(untilSec, NEVER) | 0,
+    boardedSec,
+    alightedSec,
+  }
   for (const range of rangesBetween(schedule, fromSec, untilSec)) {
     scan(range, schedule.chainMode, modes)
     for (const { stop, seconds } of egress)

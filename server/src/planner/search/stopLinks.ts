@@ -53,6 +53,7 @@ export const createStopLinks = (changes: Changes) => {
       const readySec = sec + seconds[change]!
       const entry = recentFrom(recent, to, readySec)
       const walkWeight = changeWeight(meters[change]!)
+      // One variable for either table would stop `recent` from being compiled as a constant.
       if (recent[entry]! >= readySec) {
         arriveSec = least(arriveSec, recent[entry + RECENT_BOUND]!)
         transfers = least(transfers, recent[entry + RECENT_BOUND + 1]! + 1)
