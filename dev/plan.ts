@@ -76,7 +76,7 @@ try {
   const answers = answersTo(transitDataOf(timetable, streets), emptySnapshot(query.atSec), query)
   const answer = answers.find(({ planning }) => planning.modeFilter === query.modeFilter)!
   console.log(explainPlan(answer, query.priority).join('\n') || 'No options.')
-  for (const note of notesOn(answers))
+  for (const note of Object.values(notesOn(answers)).flat())
     if (note.modeFilter === query.modeFilter) console.log('Note:', note)
 } catch (error) {
   console.error(`${reasonOf(error)}\n${USAGE}`)

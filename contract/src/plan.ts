@@ -184,12 +184,6 @@ const planNoteSchema = z.discriminatedUnion('kind', [
     meters: z.object({ origin: z.int(), destination: z.int() }).partial(),
     replan: z.object({ origin: placeSchema, destination: placeSchema }).partial(),
   }),
-  /** The filter leaves nothing for over an hour, and this trip by other modes is over before it does. */
-  z.object({
-    kind: z.literal('other_modes'),
-    ...noteFields,
-    replan: z.object({ modeFilter: modeFilterSchema }),
-  }),
   /** The list is empty, but there is a trip on the next morning. */
   z.object({
     kind: z.literal('next_morning'),
@@ -199,6 +193,25 @@ const planNoteSchema = z.discriminatedUnion('kind', [
 ])
 export type PlanNote = z.infer<typeof planNoteSchema>
 
+const NOTE_KINDS: unknown[] = planNoteSchema.options.map(({ shape }) => shape.kind.value)
+
+/** A later server may know more kinds of note. The plan is good without them. */
+const knownNotesSchema = z.preprocess(
+  (notes) =>
+    Array.isArray(notes)
+      ? notes.filter((note?: { kind?: unknown }) => NOTE_KINDS.includes(note?.kind))
+      : notes,
+  z.array(planNoteSchema),
+)
+
+/** The filter leaves nothing for over an hour, and this trip by other modes is over before it does. */
+const otherModesNoteSchema = z.object({
+  kind: z.literal('other_modes'),
+  ...noteFields,
+  replan: z.object({ modeFilter: modeFilterSchema }),
+})
+export type OtherModesNote = z.infer<typeof otherModesNoteSchema>
+
 export const planReplySchema = liveStampSchema.extend({
   /** Why `itineraries` is empty; null when it is not. */
   emptyReason: emptyReasonSchema.nullable(),
@@ -206,7 +219,9 @@ export const planReplySchema = liveStampSchema.extend({
   itineraries: z.array(itinerarySchema),
   /** The rest of what the other priorities and filters show. */
   alternatives: z.array(itinerarySchema),
-  notes: z.array(planNoteSchema).default([]),
+  notes: knownNotesSchema.default([]),
+  /** Apart from `notes`, since the first apps refuse a reply with a kind there that they do not know. */
+  otherModes: z.array(otherModesNoteSchema).default([]),
   /** Set when walking all the way is over the limit for an itinerary, yet beats every option on time. */
   longWalkMeters: z.int().nullable().default(null),
 })

@@ -49,7 +49,9 @@ test('a tap on the note of a closed line shows all modes', () => {
   expect(noteText(note, metric, at('23:30'))).toBe(
     'No train within an hour. Other modes leave 23:41, arrive 00:18',
   )
-  expect(journeyAfter(note, { ...ASKED, modeFilter: 'train' })).toEqual(ASKED)
+  const byTrain = { ...ASKED, modeFilter: 'train' }
+  expect(shownNotes({ notes: [], otherModes: [note] }, byTrain, at('23:30'))).toEqual([note])
+  expect(journeyAfter(note, byTrain)).toEqual(ASKED)
 })
 
 test('a long walk that beats every option gives its length and time', () => {
@@ -58,6 +60,6 @@ test('a long walk that beats every option gives its length and time', () => {
 
 test('a note shows only under its own mode, and until its ride has gone', () => {
   const notes = [noteOf({ kind: 'cancelled' }), noteOf({ kind: 'cancelled', modeFilter: 'train' })]
-  expect(shownNotes({ notes }, ASKED, at('23:45'))).toEqual([notes[0]])
-  expect(shownNotes({ notes }, ASKED, at('23:46'))).toEqual([])
+  expect(shownNotes({ notes, otherModes: [] }, ASKED, at('23:45'))).toEqual([notes[0]])
+  expect(shownNotes({ notes, otherModes: [] }, ASKED, at('23:46'))).toEqual([])
 })

@@ -1,3 +1,4 @@
+import { planReplySchema } from '@halfpast/contract/plan'
 import bindings from 'gtfs-realtime-bindings'
 import { describe, expect, test } from 'vitest'
 
@@ -101,22 +102,35 @@ describe('Train only, on a day when buses replace the trains', () => {
   const buses = [{ kind: 'other_modes', departAt: at('11:05'), replan: { modeFilter: 'both' } }]
 
   test('tells of the buses, above tomorrow’s trains', async () => {
-    const { itineraries, notes } = await replyOn(
+    const { itineraries, notes, otherModes } = await replyOn(
       network('wed'),
       'Elizabeth to City at 11:00',
       train,
     )
     expect(itineraries[0].departAt).toBe(at('06:00', '2027-03-03'))
-    expect(notes).toMatchObject(buses)
+    expect({ notes, otherModes }).toMatchObject({ notes: [], otherModes: buses })
   })
 
   test('tells of them when only an alert says so, and not when trains run', async () => {
     const alert = { header: 'No trains', routeIds: ['GAW'], effect: NO_SERVICE }
     const question = 'Elizabeth to City at 11:01'
     const live = { at: '10:55', alerts: [alert] }
-    expect(await notesOn(network('tue'), question, { ...train, live })).toMatchObject(buses)
-    expect(await notesOn(network('tue'), question, train)).toEqual([])
+    expect((await replyOn(network('tue'), question, { ...train, live })).otherModes).toMatchObject(
+      buses,
+    )
+    expect((await replyOn(network('tue'), question, train)).otherModes).toEqual([])
   })
+})
+
+test('an app drops a note of a kind that it does not know, but not a faulty one of a kind that it does', async () => {
+  const reply = await replyOn('route 750 \n A B \n 05:27 07:02', 'A to B by 07:00')
+  const withNote = (note) => planReplySchema.safeParse({ ...reply, notes: [note, ...reply.notes] })
+  expect(reply.notes).not.toEqual([])
+  expect(withNote({ kind: 'ferry' }).data).toEqual(reply)
+  expect(withNote({ kind: 'just_late' }).success).toBe(false)
+  expect(
+    planReplySchema.parse({ ...reply, notes: undefined, otherModes: undefined }),
+  ).toMatchObject({ notes: [], otherModes: [] })
 })
 
 test('no note tells of a trip that an alert has withdrawn', async () => {

@@ -67,7 +67,7 @@ export const plan = (transit: TransitData, snapshot: LiveSnapshot, query: PlanQu
     emptyReason: itineraries.length > 0 ? null : emptyReasonOf(planning, all),
     itineraries,
     alternatives: all.filter((itinerary) => !itineraries.includes(itinerary)),
-    notes: notesOn(answers),
+    ...notesOn(answers),
     longWalkMeters: longWalkOf(answers[0]!),
   }
 }

@@ -1,4 +1,4 @@
-import type { PlanNote, PlanReply } from '@halfpast/contract/plan'
+import type { OtherModesNote, PlanNote, PlanReply } from '@halfpast/contract/plan'
 import { adelaideDate } from '@halfpast/contract/time'
 import { getFixedT } from 'i18next'
 
@@ -9,17 +9,18 @@ import { clockOf } from '@/utils/timeText'
 
 const t = getFixedT(null, 'plan')
 
-type NearMiss = Exclude<PlanNote, { kind: 'cancelled' }>
+type Note = PlanNote | OtherModesNote
+type NearMiss = Exclude<Note, { kind: 'cancelled' }>
 
 /** The notes for a journey's mode, less those whose ride has gone since the rider asked. */
-export const shownNotes = ({ notes }: PlanReply, journey: Journey, nowMs: number) =>
-  notes.filter(
+export const shownNotes = ({ notes, otherModes }: PlanReply, journey: Journey, nowMs: number) =>
+  [...notes, ...otherModes].filter(
     ({ modeFilter, ride }) =>
       modeFilter === journey.modeFilter &&
       (Date.parse(ride.startAt) >= nowMs || askedTimeMs(journey, nowMs) < nowMs),
   )
 
-export const noteText = (note: PlanNote, distanceText: DistanceText, nowMs: number) => {
+export const noteText = (note: Note, distanceText: DistanceText, nowMs: number) => {
   const trip = {
     arrive: clockOf(note.arriveAt),
     route: note.ride.route.name,

@@ -75,7 +75,7 @@ export const choose = (planning: Planning) => {
 export const withAnotherWay = (planning: Planning, choice: Choice, others: Option[]) => {
   const direct = others.filter(({ transfers }) => transfers === 0)
   const lists = choice.lists.map((listed) =>
-    listed.priority === 'fastest' && listed.list.length > 2 && isAllOneWay(planning, listed.list)
+    listed.priority === 'fastest' && listed.list.length > 3 && isAllOneWay(planning, listed.list)
       ? listOf(planning, 'fastest', choice, direct)
       : listed,
   )

@@ -30,8 +30,8 @@ const RIDERS: Record<Priority, { boardingSec: number; transferMeters: number }> 
   fewer_transfers: { boardingSec: 45 * 60, transferMeters: 400 },
 }
 
-/** Nobody adds a second change or more, and goes this many times as far, just to walk less. */
-const LONG_WAY_ROUND = 2
+/** Nobody adds a second change or more, and goes twice as far and this much further, just to walk less. */
+const LONG_WAY_ROUND_METERS = 5000
 
 /** A walk can start at any moment, so it is judged as leaving with the option beside it. */
 const spanBeside = ({ faced }: Option, other: Option): Span => {
@@ -51,7 +51,7 @@ const hasStandIn: Judgement = (option, other) =>
 
 const goesTheLongWayRound: Judgement = (option, other) =>
   option.transfers > Math.max(1, other.transfers) &&
-  option.courseMeters > LONG_WAY_ROUND * other.courseMeters
+  option.courseMeters - other.courseMeters > Math.max(other.courseMeters, LONG_WAY_ROUND_METERS)
 
 const savesWalking = (priority: Priority, option: Option, other: Option) => {
   const changedFor = (option.transfers - other.transfers) * RIDERS[priority].transferMeters

@@ -8,14 +8,13 @@ import { cancelledNote } from './cancelled'
 import { isCrawl } from './crawl'
 import { lastServiceNote } from './lastService'
 import { nearestStationNote } from './nearestStation'
+import { runningIn } from './note'
 import { otherModesNote } from './otherModes'
 import { firstTripNote, justLateNote, nextMorningNote } from './otherTimes'
 
-const runningIn = ({ offered }: Answer) => offered.filter(({ closed }) => !closed)
-
 /** One near miss is enough. */
 const notesUnder = (answer: Answer, byAnyMode: Answer) => {
-  const { planning: answered, offered } = answer
+  const answered = answer.planning
   // The options may be days away, but a note is about the time that was asked for.
   const planning = { ...answered, period: periodAround(answered, answered.snapshot, answered) }
   const isServed = [planning.access, planning.egress].every(
@@ -25,8 +24,7 @@ const notesUnder = (answer: Answer, byAnyMode: Answer) => {
   return [
     cancelledNote(planning, running),
     justLateNote(planning, running) ??
-      // An empty list has `other_modes_only` to say the same.
-      (offered.length > 0 ? otherModesNote(planning, running, runningIn(byAnyMode)) : undefined) ??
+      otherModesNote(answer, byAnyMode) ??
       (isServed ? lastServiceNote(planning, running) : undefined) ??
       nearestStationNote(planning, running) ??
       firstTripNote(planning, running) ??
@@ -42,7 +40,11 @@ export const notesOn = (answers: Answer[]) => {
   const isPlain = ({ options }: Answer) =>
     notes.length === 0 && options.length > 0 && options === byAnyMode.options
   const narrower = answers.slice(1).filter((answer) => !isPlain(answer))
-  return [...notes, ...narrower.flatMap((answer) => notesUnder(answer, byAnyMode))]
+  const all = [...notes, ...narrower.flatMap((answer) => notesUnder(answer, byAnyMode))]
+  return {
+    notes: all.filter((note) => note.kind !== 'other_modes'),
+    otherModes: all.filter((note) => note.kind === 'other_modes'),
+  }
 }
 
 /** Even beside a crawl, nobody thinks of walking further than this. */
