@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import { getLastNotificationResponse } from 'expo-notifications'
 import { hide, preventAutoHideAsync } from 'expo-splash-screen'
+import { View } from 'react-native'
 
 import { connectPhoneTo, go, PATIENT, see, tap } from './driver'
 
@@ -16,13 +17,24 @@ beforeAll(async () => {
 
 afterAll(() => server.stop())
 
+const textsIn = (node) => (typeof node === 'string' ? node : (node.children ?? []).flatMap(textsIn))
+
 test('the splash screen is held from the start until the first screen', async () => {
   expect(preventAutoHideAsync).toHaveBeenCalledTimes(1)
   expect(hide).not.toHaveBeenCalled()
 
-  render(<ReleaseApp />)
+  let uncovered
+  hide.mockImplementationOnce(() => {
+    uncovered = textsIn(screen.toJSON())
+  })
+  render(<View />).rerender(
+    <View>
+      <ReleaseApp />
+    </View>,
+  )
   await see('Place, stop or route')
   expect(hide).toHaveBeenCalledTimes(1)
+  expect(uncovered).toContain('Place, stop or route')
 })
 
 test('a reminder that starts the app opens its screen, with the map behind it', async () => {

@@ -1,8 +1,6 @@
 import { Sheet } from '@lodev09/react-native-true-sheet/navigation/expo-router'
 import { ThemeProvider } from 'expo-router'
-import { hide as hideSplash } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
-import { useEffect } from 'react'
 
 import { useSignOutDelivery } from '@/hooks/account/useSignOutDelivery'
 import { useReminderSync } from '@/hooks/reminders/useReminderSync'
@@ -17,7 +15,6 @@ export const unstable_settings = { anchor: '(screens)' }
 const AppLayout = () => {
   const theme = useNavigationTheme()
   const sheetOptions = useSheetOptions()
-  useEffect(hideSplash, [])
   useQueryWakeUps()
   useSignOutDelivery()
   useReminderSync()
