@@ -22,14 +22,15 @@ export const useComposer = (groupId: string, { userId }: UserProfile) => {
   const { t } = useTranslation('groups')
   const owner = { groupId, userId }
   const draft = useDrafts((state) => draftOf(state, owner))
-  const [allowedAt, setAllowedAt] = useState(0)
-  const waitSec = useClock(
-    (now) =>
-      Math.ceil(Math.max(0, allowedAt - now) / SECOND_MS / COUNTDOWN_STEP_SEC) * COUNTDOWN_STEP_SEC,
-  )
+  const [wait, setWait] = useState({ fromMs: 0, seconds: 0 })
+  const waitSec = useClock((now) => {
+    // Until its next tick, the screen's clock is behind the refusal.
+    const leftSec = wait.seconds - Math.max(0, now - wait.fromMs) / SECOND_MS
+    return Math.ceil(Math.max(0, leftSec) / COUNTDOWN_STEP_SEC) * COUNTDOWN_STEP_SEC
+  })
   const { error, isPending, mutate, reset } = useMutation({
     mutationFn: ({ draftId, tag, text }: NewPost) => sendPost(groupId, { draftId, tag, text }),
-    onError: (refusal) => setAllowedAt(trueNow() + (waitOf(refusal) ?? 0) * SECOND_MS),
+    onError: (refusal) => setWait({ fromMs: trueNow(), seconds: waitOf(refusal) ?? 0 }),
     onSuccess: settleDraft,
   })
 
