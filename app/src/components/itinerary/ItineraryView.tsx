@@ -32,7 +32,7 @@ export const ItineraryView = ({ chosenId, journey, options: opened, plan, saved 
   const optionOf = (turned: string | undefined) =>
     options.find(({ id }) => id === turned) ?? options.find(({ id }) => id === chosenId)
   const shown = optionOf(turnedTo)
-  // The heading answers a turn at once, and the steps and the map follow in slices.
+  // The heading and the steps answer a turn at once, and the map follows in slices.
   const drawn = optionOf(useDeferredValue(turnedTo))
   if (!shown || !drawn) return null
 
@@ -97,7 +97,7 @@ export const ItineraryView = ({ chosenId, journey, options: opened, plan, saved 
               <LiveBanner />
             </ScrollView>
           ))}
-          shownAt={options.indexOf(drawn)}
+          shownAt={shownAt}
         />
       </PanelScreen>
     </LiveScope>

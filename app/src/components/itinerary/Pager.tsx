@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react'
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 
 interface Props {
@@ -7,11 +7,12 @@ interface Props {
   onTurn: (index: number) => void
 }
 
-/** Pages side by side, which a swipe turns. */
+/** Pages side by side, which a swipe turns. The page beyond the next is drawn after a turn. */
 export const Pager = ({ onTurn, pages, shownAt }: Props) => {
   const [width, setWidth] = useState(useWindowDimensions().width)
   const scroller = useRef<ScrollView>(null)
   const scrolledTo = useRef(shownAt)
+  const drawnAt = useDeferredValue(shownAt)
 
   useEffect(() => {
     if (scrolledTo.current === shownAt) return
@@ -25,7 +26,7 @@ export const Pager = ({ onTurn, pages, shownAt }: Props) => {
       className="flex-1"
       horizontal
       onContentSizeChange={() =>
-        scroller.current?.scrollTo({ animated: false, x: shownAt * width })
+        scroller.current?.scrollTo({ animated: false, x: scrolledTo.current * width })
       }
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
@@ -46,7 +47,7 @@ export const Pager = ({ onTurn, pages, shownAt }: Props) => {
           importantForAccessibility={index === shownAt ? 'auto' : 'no-hide-descendants'}
           style={{ width }}
         >
-          {Math.abs(index - shownAt) <= 1 && page}
+          {Math.abs(index - drawnAt) <= 1 && page}
         </View>
       ))}
     </ScrollView>
