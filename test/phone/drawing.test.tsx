@@ -1,13 +1,22 @@
+import { HOUR_MS } from '@halfpast/contract/time'
 import { QueryClientProvider, skipToken } from '@tanstack/react-query'
 import { act, renderHook, waitFor } from '@testing-library/react-native'
+import Constants from 'expo-constants'
+import { getLinkingURL } from 'expo-linking'
 
 import { queryClient } from '@/api/queryClient'
 import { positionQuery } from '@/hooks/location/locate'
 import { useRiderLocation } from '@/hooks/location/useRiderLocation'
+import { useHeadStart } from '@/hooks/map/useHeadStart'
 import { InFrontContext } from '@/hooks/useInFront'
 import { useLiveQuery } from '@/hooks/useLiveQuery'
 import { useClock } from '@/hooks/useNow'
 import { useShared } from '@/hooks/useShared'
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
+}))
 
 const onScreen = (inFront = true) => ({
   wrapper: ({ children }) => (
@@ -63,6 +72,35 @@ test('a poll that finds the rider where they were draws nothing', async () => {
   expect(draw).not.toHaveBeenCalled()
 })
 
+test.each([
+  ['the phone has slept', HOUR_MS],
+  ['the clock was put back', -HOUR_MS],
+])('a position from before %s is dropped while the next is awaited', async (_, jumpMs) => {
+  jest.useFakeTimers()
+  const { result } = renderHook(useRiderLocation, onScreen())
+  await waitFor(() => expect(result.current.status).toBe('found'))
+  void queryClient.prefetchQuery({ ...positionQuery, queryFn: () => new Promise(() => {}) })
+
+  jest.setSystemTime(Date.now() + jumpMs)
+  await act(() => jest.advanceTimersByTimeAsync(1000))
+  expect(result.current).toMatchObject({ position: null, status: 'finding' })
+})
+
+test.each([
+  [null, true],
+  ['halfpast:///', true],
+  ['http://127.0.0.1:8081/', true],
+  ['halfpast://groups', false],
+  ['halfpast://stop/6665', false],
+  ['http://127.0.0.1:8081/groups', false],
+])("a start from the link %s looks for the map's departures: %s", (link, looks) => {
+  Constants.executionEnvironment = 'bare'
+  getLinkingURL.mockReturnValueOnce(link)
+  renderHook(useHeadStart)
+
+  expect(queryClient.isFetching() > 0).toBe(looks)
+})
+
 test('the time stands between ticks, but not after the phone has slept', () => {
   jest.useFakeTimers({ now: 60_000 })
   const { rerender, result } = renderHook(() => useClock((now) => now))
@@ -86,4 +124,13 @@ test('what is worked out afresh keeps the parts that have not changed', () => {
   rerender([{ minutes: 4 }, { minutes: 8 }])
   expect(result.current[0]).toBe(initialProps[0])
   expect(result.current[1]).toEqual({ minutes: 8 })
+})
+
+test('a value that never equals itself is not drawn over and over', () => {
+  const draw = jest.fn(() => useShared({ at: new Date(0), minutes: NaN }))
+  const { rerender, result } = renderHook(draw)
+
+  rerender()
+  expect(result.current).toEqual({ at: new Date(0), minutes: NaN })
+  expect(draw).toHaveBeenCalledTimes(2)
 })

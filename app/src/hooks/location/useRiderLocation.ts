@@ -3,10 +3,12 @@ import { inRegion } from '@halfpast/contract/region'
 import { MINUTE_MS } from '@halfpast/contract/time'
 import { useQuery } from '@tanstack/react-query'
 
+import { queryClient } from '@/api/queryClient'
 import { JUST_NOW_MS, LIVE_POLL_MS } from '@/constants/time'
 import { positionQuery } from '@/hooks/location/locate'
 import { useLocationAccess } from '@/hooks/location/useLocationAccess'
 import { useInFront } from '@/hooks/useInFront'
+import { useClock } from '@/hooks/useNow'
 import { sincePhoneTime } from '@/stores/clock'
 import type { Sighting } from '@/utils/facing'
 
@@ -26,24 +28,25 @@ export interface RiderLocation {
 const POSITION_LASTS_MS = 5 * MINUTE_MS
 const NOWHERE = { exact: null, position: null, rough: null, sighting: null }
 
-const unlessJustFound = ({ state }: { state: { dataUpdatedAt: number } }) =>
-  sincePhoneTime(state.dataUpdatedAt) > JUST_NOW_MS && 'always'
+/** A query's `isStale` goes by a timer, which misses a sleep and a clock that was put back. */
+const hasExpired = () =>
+  sincePhoneTime(queryClient.getQueryState(positionQuery.queryKey)?.dataUpdatedAt ?? 0) >
+  POSITION_LASTS_MS
 
 /** A poll that finds the rider where they were draws nothing again. */
 export const useRiderLocation = (): RiderLocation => {
   const access = useLocationAccess()
-  const { data, error, isStale } = useQuery({
+  const { data, error } = useQuery({
     ...positionQuery,
     enabled: access === 'granted',
     refetchInterval: LIVE_POLL_MS,
-    refetchOnMount: unlessJustFound,
-    refetchOnWindowFocus: unlessJustFound,
-    staleTime: POSITION_LASTS_MS,
+    staleTime: JUST_NOW_MS,
     subscribed: useInFront(),
   })
+  const expired = useClock(() => data !== undefined && hasExpired())
 
   if (access === 'denied') return { ...NOWHERE, status: 'denied' }
-  if (!data || isStale) return { ...NOWHERE, status: error ? 'unavailable' : 'finding' }
+  if (!data || expired) return { ...NOWHERE, status: error ? 'unavailable' : 'finding' }
   const { isExact, point, sighting } = data
   if (!isExact) return { ...NOWHERE, rough: point, status: 'approximate' }
   return inRegion(point)

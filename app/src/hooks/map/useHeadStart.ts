@@ -17,11 +17,17 @@ const fetchFirstCard = async () => {
   if (first) await queryClient.fetchQuery(cardQuery(first.id))
 }
 
+/** In `halfpast://trains`, the screen's name stands where a host's would. */
+const namesScreen = (link: string) => {
+  const { hostname, path, scheme } = parse(link)
+  return Boolean(path || (hostname && !scheme?.startsWith('http')))
+}
+
 /** While the app starts on the map, this asks for the departures that will be shown first. */
 export const useHeadStart = () => {
   useEffect(() => {
     const link = getLinkingURL()
     // The map shows a failure itself, since it reads the same queries.
-    if (!link || !parse(link).path) fetchFirstCard().catch(() => {})
+    if (!link || !namesScreen(link)) fetchFirstCard().catch(() => {})
   }, [])
 }
