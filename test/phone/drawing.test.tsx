@@ -105,7 +105,7 @@ test('the time stands between ticks, but not after the phone has slept', () => {
   jest.useFakeTimers({ now: 60_000 })
   const { rerender, result } = renderHook(() => useClock((now) => now))
   const readAfter = (step) => {
-    void act(step)
+    act(() => void step())
     rerender()
     return result.current
   }

@@ -18,22 +18,31 @@ const watchReminders = (platform: Platform) => {
     if (focusManager.isFocused()) checkReminders(platform).catch(platform.reportCrash)
   }
   const sync = () => void syncReminders(platform).catch(platform.reportCrash)
-  // Not at the start, where reading every kept timetable would hold up the first screen.
-  const keepRoutes = () => {
-    if (focusManager.isFocused()) renewRouteSchedules().catch(platform.reportCrash)
-  }
-  const timers = [check, keepRoutes].map((task) => setInterval(task, SCHEDULE_POLL_MS))
+  const timer = setInterval(check, SCHEDULE_POLL_MS)
   const subscriptions = [
     ...[useAlerts, focusManager, onlineManager].map((each) => each.subscribe(check)),
-    onSearch(keepRoutes),
     onSchedule(sync),
     useClockOffset.subscribe(sync),
   ]
   check()
 
   return () => {
-    for (const timer of timers) clearInterval(timer)
+    clearInterval(timer)
     for (const unsubscribe of subscriptions) unsubscribe()
+  }
+}
+
+/** It does nothing at the start, where reading every kept timetable would hold up the first screen. */
+const watchSavedRoutes = ({ reportCrash }: Platform) => {
+  const keepRoutes = () => {
+    if (focusManager.isFocused()) renewRouteSchedules().catch(reportCrash)
+  }
+  const timer = setInterval(keepRoutes, SCHEDULE_POLL_MS)
+  const unsubscribe = onSearch(keepRoutes)
+
+  return () => {
+    clearInterval(timer)
+    unsubscribe()
   }
 }
 
@@ -47,6 +56,8 @@ export const useReminderSync = () => {
   }, [platform])
 
   useEffect(() => platform.notifier.onOpen(openPath), [platform])
+
+  useEffect(() => watchSavedRoutes(platform), [platform])
 
   useEffect(() => (permission ? watchReminders(platform) : undefined), [platform, permission])
 }
