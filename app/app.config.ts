@@ -94,7 +94,6 @@ export const halfpastConfig = (assets: string, appId: string): ExpoConfig => {
     plugins: [
       ['expo-router', { sitemap: false }],
       ['expo-font', EMBEDDED_FONTS],
-      '@react-native-vector-icons/lucide',
       'expo-background-task',
       '@rnmapbox/maps',
       '@react-native-community/datetimepicker',

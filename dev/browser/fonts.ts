@@ -1,14 +1,12 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium'
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold'
-import Lucide from '@react-native-vector-icons/lucide/fonts/Lucide.ttf'
 import { Asset } from 'expo-asset'
 
 const FILES = {
   'Inter-Medium': Inter_500Medium,
   'Inter-Regular': Inter_400Regular,
   'Inter-SemiBold': Inter_600SemiBold,
-  Lucide,
 }
 
 /** Gives the page the fonts that are built into the app on a phone. */

@@ -37,16 +37,12 @@ const removeOthers = async (shelf: Shelf, wanted: string[]) => {
   )
 }
 
-/** An open screen keeps a new reply under the same key at each refresh. */
-let newestKey: string | undefined
-
 const makeRoomFor = async (key: string) => {
-  if (key === newestKey) return
   const before = (await readValue(RECENT_ORDER_KEY, orderSchema)) ?? []
+  if (before[0] === key) return
   const order = [...new Set([key, ...before])].slice(0, MOST_RECENT_REPLIES)
   if (!before.includes(key)) await removeOthers('recent', order)
   await AsyncStorage.setItem(RECENT_ORDER_KEY, JSON.stringify(order))
-  newestKey = key
 }
 
 /**
@@ -81,8 +77,5 @@ export const emptyShelf = (shelf: Shelf, except: QueryKey[] = []) =>
 export const emptyAllShelves = async () => {
   await emptyShelf('pinned')
   await emptyShelf('recent')
-  await inTurn(() => {
-    newestKey = undefined
-    return AsyncStorage.removeItem(RECENT_ORDER_KEY)
-  })
+  await inTurn(() => AsyncStorage.removeItem(RECENT_ORDER_KEY))
 }

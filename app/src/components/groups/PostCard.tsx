@@ -8,7 +8,7 @@ import { Card } from '@/components/kit/Card'
 import { IconButton } from '@/components/kit/IconButton'
 import { Tag } from '@/components/kit/Tag'
 import { Text } from '@/components/kit/Text'
-import { useNow } from '@/hooks/useNow'
+import { useClock } from '@/hooks/useNow'
 import { ageText } from '@/utils/timeText'
 
 const TAG_TONES = { cancelled: 'bad', crowded: 'accent', delay: 'warn', info: 'accent' } as const
@@ -24,8 +24,8 @@ export const PostCard = ({ moderating, onOptions, own, post }: Props) => {
   const { t } = useTranslation('groups')
   const name = post.displayName
   const postedAt = Date.parse(post.createdAt)
-  const now = useNow()
-  const age = now - postedAt < MINUTE_MS ? t('post.justNow') : ageText(postedAt, now)
+  const minutes = useClock((now) => Math.floor((now - postedAt) / MINUTE_MS))
+  const age = minutes < 1 ? t('post.justNow') : ageText(postedAt, postedAt + minutes * MINUTE_MS)
   const details = [
     age,
     moderating && post.reportCount > 0 && t('post.reports', { count: post.reportCount }),

@@ -1,4 +1,4 @@
-import { Lucide, type LucideIconName } from '@react-native-vector-icons/lucide/static'
+import { Lucide, type LucideIconName } from '@react-native-vector-icons/lucide'
 
 import type { Tone } from '@/components/kit/Text'
 import { useThemeColor } from '@/hooks/useThemeColor'

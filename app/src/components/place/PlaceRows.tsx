@@ -22,8 +22,11 @@ const KIND_ICONS = {
   venue: 'store',
 } satisfies Record<PlaceKind, IconName>
 
-/** Once the screen that it leads to has begun to open. */
-const rememberLater = (place: FoundPlace) => setTimeout(() => rememberPlace(place))
+/** Leaving the picker is the router's longest step, so it gets a task to itself. */
+const choose = (place: FoundPlace, leave: () => void) => {
+  rememberPlace(place)
+  setTimeout(leave)
+}
 
 interface Props {
   places: FoundPlace[]
@@ -45,10 +48,7 @@ export const PlaceRows = ({ onPick, places, withDepartures }: Props) => {
           <ListRow
             detail={detail}
             icon={KIND_ICONS[kind]}
-            onPress={() => {
-              onPick(barePlace(place))
-              rememberLater(place)
-            }}
+            onPress={() => choose(place, () => onPick(barePlace(place)))}
             title={name}
             trailing={false}
           />
@@ -57,10 +57,7 @@ export const PlaceRows = ({ onPick, places, withDepartures }: Props) => {
           <Chip
             aria-label={t('picker.departuresFrom', { name })}
             label={t('picker.departures')}
-            onPress={() => {
-              openStop(stopId)
-              rememberLater(place)
-            }}
+            onPress={() => choose(place, () => openStop(stopId))}
           />
         ) : null}
       </View>
