@@ -1,13 +1,11 @@
 import { HOUR_SEC } from '@halfpast/contract/time'
 
-import { sharedArray } from '../../workers/shared'
 import {
   ARRIVES,
   AT_POSITION,
   CONNECTION_LENGTH,
   FROM,
   type Hour,
-  type Indexes,
   indexesBelow,
   LEAVES,
   OF_CHAIN,
@@ -68,9 +66,9 @@ const emptyHour = (parts: Part[], stopCount: number, startSec: number, mirrored:
   })
   let total = 0
   const firstAt = lengths.map((length) => (total += length))
-  // No other thread reads these, but shared memory goes back to the system when this one ends.
-  const rows = sharedArray<Indexes>(indexesBelow(largest + 1), total)
-  return { stopCount, startSec, firstAt, rows }
+  // V8 does not count shared memory, and would let hundreds of old hours pile up between collections.
+  const Rows = indexesBelow(largest + 1)
+  return { stopCount, startSec, firstAt, rows: new Rows(total) }
 }
 
 /** A counting sort. Connections of one chain that leave in the same second stay in the order ridden. */
