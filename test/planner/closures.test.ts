@@ -60,6 +60,15 @@ test('an alert is read where the rider gets on, not where the run starts', async
   ])
 })
 
+test('a closure that begins and ends while a run is under way withdraws it meanwhile', async () => {
+  const live = liveWith({ routeIds: ['BEL'], from: '08:10', to: '08:28' })
+  expect(await cardsOn(belair, 'Mitcham to Adelaide at 08:15', live)).toEqual([
+    '!Mitcham 08:22 BEL Adelaide 08:38',
+    '*Mitcham 08:52 BEL Adelaide 09:08',
+    'Mitcham 09:22 BEL Adelaide 09:38',
+  ])
+})
+
 test('every priority shows the first trip after the closure, and a card repeats only while it runs', async () => {
   const question = 'Belair to Adelaide at 07:55'
   expect(await cardsOn(belair, question, until('08:40'), 'fewer_transfers')).toEqual([
@@ -76,6 +85,23 @@ test('a train that is seen running is planned, with the warning', async () => {
   expect(await cardsOn(withBus, 'Belair to Adelaide at 07:55', live)).toContain(
     '!*Belair 08:01 BEL Adelaide 08:39',
   )
+})
+
+test('a train that is seen running does not open a station that another alert closes', async () => {
+  const live = liveWith({ routeIds: ['BEL'] }, [{ tripId: 't1', stops: 'Belair 08:01' }])
+  live.alerts.push(...liveWith({ about: [{ routeId: 'BEL', stopId: 'Belair' }] }).alerts)
+  expect(await cardsOn(withBus, 'Belair to Adelaide at 07:55', live)).toEqual([
+    '!Belair 08:01 BEL Adelaide 08:39',
+    '*Belair 07:58 195 Adelaide 08:42',
+  ])
+})
+
+test('a rider who may miss a change is not promised a withdrawn ride', async () => {
+  const network = `${belair} \n route 171 days=tue \n Home Mitcham \n 08:10 08:19:30`
+  const { itineraries } = await replyOn(network, 'Home to Adelaide at 08:00', {
+    live: liveWith({ routeIds: ['BEL'], from: '08:40', to: '08:58' }),
+  })
+  expect(itineraries[0].legs.at(-1).tightChange.arriveAtIfMissed).toContain('09:38')
 })
 
 test.each(['at 07:55', 'by 09:10'])(

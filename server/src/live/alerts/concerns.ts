@@ -40,7 +40,7 @@ const routeIdsOf = (timetable: Timetable, { run, routeIds, stops = [] }: AlertSu
   return calling
 }
 
-const isInForce = ({ periods }: AlertTerms, sec: number) =>
+export const isInForce = ({ periods }: AlertTerms, sec: number) =>
   periods.some(({ startSec, endSec }) => (startSec ?? sec) <= sec && sec <= (endSec ?? sec))
 
 /** A scope can be narrower than its routes: one direction, or some trips. */
@@ -109,11 +109,14 @@ export const warningsAbout = (view: LiveView, subject: AlertSubject) =>
   )
 
 /**
- * The alert by which the agency says that a run, a route or a stop has no service. One about a
+ * The alerts by which the agency says that a run, a route or a stop has no service. One about a
  * single stop, trip or direction does not count for the whole of its route.
  */
-export const noServiceAlert = (view: LiveView, subject: AlertSubject & { atSec: number }) =>
+export const noServiceAlerts = (view: LiveView, subject: AlertSubject) =>
   alertsWhere(view, subject, ({ terms, scope }, namesStop) => {
     const isWhole = subject.run !== undefined || (scope.trips === null && scope.direction === null)
     return terms.noService && isWhole && (namesStop || scope.reach === 'everywhere')
-  }).at(0)
+  })
+
+export const noServiceAlert = (view: LiveView, subject: AlertSubject & { atSec: number }) =>
+  noServiceAlerts(view, subject).at(0)

@@ -1,8 +1,9 @@
 /** The one reading of the agency's no-service alerts, for a search and for what it finds. */
 import {
+  isInForce,
   type LiveSnapshot,
   type LiveView,
-  noServiceAlert,
+  noServiceAlerts,
   type Run,
   runTimes,
 } from '../../live/read'
@@ -20,6 +21,8 @@ const namedIn = derived(({ alertTerms }: LiveSnapshot) => {
   }
 })
 
+export const hasClosures = (snapshot: LiveSnapshot) => namedIn(snapshot).routeIds.size > 0
+
 /**
  * What a rider cannot do on a run, or null if no alert names its route. One who got on before a
  * route closed is taken to the end, and a run with live times is running whatever an alert says.
@@ -30,13 +33,15 @@ export const closuresOf = (view: LiveView, run: Run) => {
   if (!named.routeIds.has(routeOfTrip(timetable, run.trip).id)) return null
 
   const { arrivals, departures, estimate } = runTimes(timetable, snapshot, run)
-  const alertAt = (atSec: number, ...stops: number[]) => noServiceAlert(view, { run, stops, atSec })
-  const [atStart, atEnd] = [alertAt(departures[0]!), alertAt(departures.at(-1)!)]
+  const ofRun = noServiceAlerts(view, { run, stops: [] })
   const isWithdrawnAt = (call: number) =>
-    !estimate && (atStart === atEnd ? atStart : alertAt(departures[call]!)) !== undefined
-  const isStopShut = (call: number, sec: number) => {
+    !estimate && ofRun.some(({ id }) => isInForce(snapshot.alertTerms.get(id)!, departures[call]!))
+  const isStopShut = (call: number, atSec: number) => {
     const stop = stopAt(timetable, patternOfTrip(timetable, run.trip), call)
-    return named.stops.has(stop) && alertAt(sec, stop) !== alertAt(sec)
+    return (
+      named.stops.has(stop) &&
+      noServiceAlerts(view, { run, stops: [stop], atSec }).some((alert) => !ofRun.includes(alert))
+    )
   }
   return {
     stayingAboard: isWithdrawnAt(0),

@@ -2,7 +2,7 @@ import type { LiveView } from '../../live/read'
 import type { Planning } from '../planning'
 import { NO_STOP } from '../search/rules'
 import { type Chain, type ChainRun, joined } from './chains'
-import { closuresOf } from './closures'
+import { closuresOf, hasClosures } from './closures'
 import { amendedPeriod, type Period } from './period'
 
 /** A run without the calls that are closed, after a break if nobody may stay aboard for it. */
@@ -31,6 +31,7 @@ const openPeriods = new WeakMap<Period, Period>()
 
 /** The same planning, in a period where no search finds a ride that the agency says has no service. */
 export const withoutClosed = (planning: Planning): Planning => {
+  if (!hasClosures(planning.snapshot)) return planning
   const period = openPeriods.get(planning.period) ?? openPeriodOf(planning)
   openPeriods.set(planning.period, period)
   return { ...planning, period }

@@ -5,6 +5,7 @@ import { isoFromSec } from '@halfpast/contract/time'
 import type { Option } from '../choose/option'
 import { walksFromStop } from '../ends'
 import type { Stage } from '../journey'
+import { withoutClosed } from '../period/openPeriod'
 import { type Planning, searchOf, startSecOf } from '../planning'
 import { reachFrom } from '../search/reach'
 
@@ -14,7 +15,7 @@ const STRANDED_SEC = 4 * 3600
 /** When a rider who sees a stage leave without them arrives, by any mode or on foot. */
 const arrivalIfMissed = (planning: Planning, { from, departSec }: Stage) => {
   const leftBehind: Planning = {
-    ...planning,
+    ...withoutClosed(planning),
     access: walksFromStop(planning.changes, from),
     atSec: departSec,
     arriveBy: false,
