@@ -49,13 +49,18 @@ test('a tap on the note of a closed line shows all modes', () => {
   expect(noteText(note, metric, at('23:30'))).toBe(
     'No train within an hour. Other modes leave 23:41, arrive 00:18',
   )
+  const morning = { ...note, departAt: iso('05:10+'), arriveAt: iso('06:00+') }
+  expect(noteText(morning, metric, at('23:30'))).toContain('leave 05:10 tomorrow, arrive 06:00')
   const byTrain = { ...ASKED, modeFilter: 'train' }
   expect(shownNotes({ notes: [], otherModes: [note] }, byTrain, at('23:30'))).toEqual([note])
   expect(journeyAfter(note, byTrain)).toEqual(ASKED)
 })
 
-test('a long walk that beats every option gives its length and time', () => {
-  expect(longWalkText(2100, metric)).toBe('Walking is quicker: 2.1 km, 27 min')
+test.each([
+  ['depart', 'Walking arrives sooner: 2.1 km, 27 min'],
+  ['arrive', 'Walking lets you leave later: 2.1 km, 27 min'],
+])('a long walk, which may take longer than a ride, says how it wins (%s)', (kind, words) => {
+  expect(longWalkText(2100, { ...ASKED, when: { kind, atMs: at('23:30') } }, metric)).toBe(words)
 })
 
 test('a note shows only under its own mode, and until its ride has gone', () => {

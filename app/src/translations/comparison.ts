@@ -41,7 +41,6 @@ export const comparison = {
     cancelled: 'The {{time}} {{route}} from {{stop}} is cancelled',
     just_late: 'The {{time}} arrives at {{arrive}}',
     last_service: 'Tonight you can reach {{place}} at {{arrive}}, {{distance}} away',
-    longWalk: 'Walking is quicker: {{distance}}, {{duration}}',
     nearest_station: 'Plan {{ends}}',
     next_morning: 'Try {{time}}',
     noBus: 'No bus within an hour. Other modes leave {{time}}, arrive {{arrive}}',
@@ -52,6 +51,8 @@ export const comparison = {
       destination: 'to {{place}}, {{distance}} short',
       origin: 'from {{place}}, {{distance}} away',
     },
+    walkLater: 'Walking lets you leave later: {{distance}}, {{duration}}',
+    walkSooner: 'Walking arrives sooner: {{distance}}, {{duration}}',
   },
   tradeOff: {
     arrival: { less: '{{size}} sooner', more: '{{size}} later' },

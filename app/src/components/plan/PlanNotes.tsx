@@ -44,7 +44,7 @@ export const PlanNotes = ({ journey, reply }: { journey: Journey; reply: PlanRep
       {reply.longWalkMeters !== null && (
         <Banner
           icon="footprints"
-          text={longWalkText(reply.longWalkMeters, distanceText)}
+          text={longWalkText(reply.longWalkMeters, journey, distanceText)}
         />
       )}
     </>

@@ -3,7 +3,7 @@ import { adelaideDate } from '@halfpast/contract/time'
 import { getFixedT } from 'i18next'
 
 import type { DistanceText } from '@/utils/distanceText'
-import { askedTimeMs, type Journey } from '@/utils/plan/journey'
+import { askedTimeMs, isArriveBy, type Journey } from '@/utils/plan/journey'
 import { briefStopName, timeAndDay, walkTimeText } from '@/utils/plan/wording'
 import { clockOf } from '@/utils/timeText'
 
@@ -41,7 +41,7 @@ export const noteText = (note: Note, distanceText: DistanceText, nowMs: number) 
     case 'other_modes':
       return t(note.modeFilter === 'train' ? 'notes.noTrain' : 'notes.noBus', {
         arrive: trip.arrive,
-        time: clockOf(note.departAt),
+        time: timeAndDay(Date.parse(note.departAt), adelaideDate(nowMs)),
       })
     case 'next_morning':
       return t('notes.next_morning', {
@@ -59,8 +59,8 @@ export const noteText = (note: Note, distanceText: DistanceText, nowMs: number) 
   }
 }
 
-export const longWalkText = (meters: number, distanceText: DistanceText) =>
-  t('notes.longWalk', {
+export const longWalkText = (meters: number, journey: Journey, distanceText: DistanceText) =>
+  t(isArriveBy(journey) ? 'notes.walkLater' : 'notes.walkSooner', {
     distance: distanceText(meters),
     duration: walkTimeText(meters),
   })
