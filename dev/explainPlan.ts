@@ -8,7 +8,7 @@ import { routeOfTrip } from '@halfpast/server/timetable/trips'
 
 const REASONS: Record<Rejection['rule'], string> = {
   doubles_back: 'doubles back, and is not 5 minutes sooner than',
-  easier_to_walk: 'slower and heavier than walking all the way',
+  easier_to_walk: 'heavier than walking all the way',
   saves_too_little_walking: 'saves too little walking on',
   gains_too_little: 'gains too little on',
   outside_window: 'outside the comparison window',

@@ -75,6 +75,19 @@ describe('a rider whom the last bus has left', () => {
     ])
     expect(await notesOn(network, 'City to Home at 22:30')).toEqual([])
   })
+
+  test('is told so under a filter too, though other modes start sooner in the morning', async () => {
+    const byBus = `${network}
+      route 224 \n City Salisbury \n 23:40 24:30
+      route 225 \n City Home \n 07:30 08:30`
+    const reply = await replyOn(byBus, 'City to Home at 23:30')
+    expect(
+      [...reply.notes, ...reply.otherModes].filter(({ modeFilter }) => modeFilter === 'bus'),
+    ).toMatchObject([
+      { kind: 'last_service', arriveAt: at('00:30', '2027-03-03') },
+      { kind: 'other_modes', arriveAt: at('06:50', '2027-03-03') },
+    ])
+  })
 })
 
 test('a last trip that takes 152 minutes for 6 km comes with quicker ways on foot', async () => {
@@ -88,6 +101,19 @@ test('a last trip that takes 152 minutes for 6 km comes with quicker ways on foo
   expect(lineOf(itineraries[0])).toBe('A 23:10 N1 Home 01:42')
   expect(notes[0]).toMatchObject({ kind: 'last_service', arriveAt: at('23:30'), metersLeft: 1950 })
   expect(longWalkMeters).toBe(7800)
+})
+
+test('the morning’s first trip is listed, but not recommended, when it is a crawl', async () => {
+  const network = `
+    stop A
+    stop Home near=A north=4400
+    route N1 days=tue \n A Home \n 05:30 07:04
+    route 2 days=tue \n A Home \n 07:15 07:45`
+  const { itineraries } = await replyOn(network, 'A to Home at 02:34')
+  expect(itineraries.map((option) => [lineOf(option), option.preference])).toEqual([
+    ['A 05:30 N1 Home 07:04', 1],
+    ['A 07:15 2 Home 07:45', 0],
+  ])
 })
 
 describe('Train only, on a day when buses replace the trains', () => {
@@ -234,6 +260,38 @@ describe('a walk that is too long to offer', () => {
     const { itineraries, longWalkMeters } = await replyOn(network, 'A to B at 08:00')
     expect([itineraries.map(lineOf), longWalkMeters]).toEqual([['A 09:00 1 B 09:05'], 1950])
     expect(await replyOn(network, 'A to B at 08:55')).toMatchObject({ longWalkMeters: null })
+  })
+
+  test.each([
+    [720, []],
+    [690, ['walk 897 > Near 08:20 2 Near2 08:22 > walk 897']],
+  ])(
+    'is not worth a ride that saves under 100 m of it (%i m to each stop)',
+    async (north, lines) => {
+      const network = `
+      stop A
+      stop B near=A north=1500
+      stop Near near=A north=${north}
+      stop Near2 near=B north=${-north}
+      route 2 days=tue \n Near Near2 \n 08:20 08:22`
+      const { itineraries, longWalkMeters } = await replyOn(network, 'A to B at 08:00')
+      expect([itineraries.map(lineOf), longWalkMeters]).toEqual([lines, 1950])
+    },
+  )
+
+  test('does not make a note of a lift, or of no trains, where it shows them up', async () => {
+    const network = `
+      stop A
+      stop B near=A north=1500
+      stop Side near=A east=900
+      stop Side2 near=B east=900
+      route 2 days=tue \n A B \n 08:10 08:15
+      route GAW train days=tue \n Side Side2 \n 08:20 08:22
+      stop Far near=A east=-900
+      route BEL train days=tue \n Far B \n 13:00 13:02`
+    const reply = await replyOn(network, 'A to B at 08:00', { modeFilter: 'train' })
+    expect(reply.itineraries.map(lineOf)).toEqual(['walk 1170 > Far 13:00 BEL B 13:02'])
+    expect([...reply.notes, ...reply.otherModes]).toEqual([])
   })
 
   test('leaves the search enough windows to get past hours of such rides', async () => {

@@ -6,6 +6,7 @@ import { metersBetween } from '@halfpast/contract/geo'
 import { runKey } from '../../live/read'
 import type { Ride } from '../../rides/ride'
 import { arrivalsTheSameWay, spareIfTight } from '../changes'
+import { isCrawl } from '../crawl'
 import { type Journey, ridesOf, type Stage } from '../journey'
 import { isClosed } from '../period/closures'
 import { type Planning, sinceAsked } from '../planning'
@@ -43,7 +44,7 @@ const METER_COST = 0.6
 /** Trains and trams are smoother, and keep better time. */
 const RAIL_SEC_SAVING = 0.12
 const TIGHT_CHANGE_COST = 180
-/** Waiting at home, or at the far end, is easier than travelling. */
+/** Waiting at home, or at the far end, is easier than travelling, unless it is for a crawl. */
 const IDLE_SEC_COST = 0.75
 /** More than separates any two options that run. */
 const CLOSED_COST = 1e6
@@ -119,6 +120,6 @@ export const optionOf = (planning: Planning, found: Journey): Option => {
     tightSpareSec,
     weight: criteriaOf(journey).weight,
     effort,
-    cost: effort + faced.departSec * IDLE_SEC_COST,
+    cost: effort + faced.departSec * (isCrawl(planning, journey) ? 1 : IDLE_SEC_COST),
   }
 }

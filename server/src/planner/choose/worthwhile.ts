@@ -2,7 +2,7 @@ import { COMPARISON_WINDOW_SEC } from '@halfpast/contract/ranking'
 import { walkSeconds } from '@halfpast/contract/walk'
 
 import type { Planning } from '../planning'
-import { criteriaOf, dominates } from '../search/criteria'
+import { changeWeight, criteriaOf } from '../search/criteria'
 import { doublesBackInVain, isOutweighed, SAME_TIME_SEC } from './judgements'
 import type { Option } from './option'
 import { createSieve } from './sift'
@@ -22,12 +22,11 @@ export const firstToArrive = (options: Option[]) => {
   return easiest ?? first
 }
 
-/** A walk that is too long to offer still shows up a ride that takes longer and weighs more. */
+/** A walk that is too long to offer still shows up a ride that weighs more, with its first boarding counted. */
 const isEasierToWalk = ({ longWalkMeters: meters }: Planning, option: Option) => {
   if (meters === null) return false
-  const { departSec } = option
-  const walk = { departSec, arriveSec: departSec + walkSeconds(meters), transfers: 0, meters }
-  return dominates(criteriaOf(walk), criteriaOf(option))
+  const walk = { departSec: 0, arriveSec: walkSeconds(meters), transfers: 0, meters }
+  return criteriaOf(walk).weight <= option.weight + changeWeight(0)
 }
 
 /** The options that some priority might list, with the least costly first. */

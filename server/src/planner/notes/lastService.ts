@@ -10,12 +10,12 @@ import {
 } from '@halfpast/contract/time'
 
 import { walkBetween } from '../../streets/walk'
+import { isCrawl } from '../crawl'
 import { walksAtStation } from '../ends'
 import type { Journey } from '../journey'
 import { type Planning, searchOf, startSecOf } from '../planning'
 import { reachFrom } from '../search/reach'
 import { NEVER } from '../search/rules'
-import { isCrawl } from './crawl'
 import { firstOpenJourneys, noteOf, placeOfStop } from './note'
 
 const NIGHT = { from: '18:00', to: '04:00' }

@@ -2,10 +2,10 @@ import { walkSeconds } from '@halfpast/contract/walk'
 
 import { walkBetween } from '../../streets/walk'
 import type { Answer } from '../answers'
+import { isCrawl } from '../crawl'
 import { periodAround } from '../period/period'
 import { usableWalks } from '../planning'
 import { cancelledNote } from './cancelled'
-import { isCrawl } from './crawl'
 import { lastServiceNote } from './lastService'
 import { nearestStationNote } from './nearestStation'
 import { runningIn } from './note'
@@ -13,20 +13,19 @@ import { otherModesNote } from './otherModes'
 import { firstTripNote, justLateNote, nextMorningNote } from './otherTimes'
 
 /** One near miss is enough. */
-const notesUnder = (answer: Answer, byAnyMode: Answer) => {
+const notesUnder = (answer: Answer) => {
   const answered = answer.planning
   // The options may be days away, but a note is about the time that was asked for.
   const planning = { ...answered, period: periodAround(answered, answered.snapshot, answered) }
   const isServed = [planning.access, planning.egress].every(
     (walks) => usableWalks(planning, walks).length > 0,
   )
-  const running = runningIn(answer)
+  const running = runningIn(answer.offered)
   return [
     cancelledNote(planning, running),
     justLateNote(planning, running) ??
-      otherModesNote(answer, byAnyMode) ??
       (isServed ? lastServiceNote(planning, running) : undefined) ??
-      nearestStationNote(planning, running) ??
+      nearestStationNote(planning, runningIn(answer.options)) ??
       firstTripNote(planning, running) ??
       nextMorningNote(planning, running),
   ].filter((note) => note !== undefined)
@@ -35,15 +34,14 @@ const notesUnder = (answer: Answer, byAnyMode: Answer) => {
 /** What a rider should know under each filter, beyond its lists. */
 export const notesOn = (answers: Answer[]) => {
   const byAnyMode = answers[0]!
-  const notes = notesUnder(byAnyMode, byAnyMode)
+  const notes = notesUnder(byAnyMode)
   // A filter that takes nothing from a list that needs no note needs none either.
   const isPlain = ({ options }: Answer) =>
     notes.length === 0 && options.length > 0 && options === byAnyMode.options
   const narrower = answers.slice(1).filter((answer) => !isPlain(answer))
-  const all = [...notes, ...narrower.flatMap((answer) => notesUnder(answer, byAnyMode))]
   return {
-    notes: all.filter((note) => note.kind !== 'other_modes'),
-    otherModes: all.filter((note) => note.kind === 'other_modes'),
+    notes: [...notes, ...narrower.flatMap(notesUnder)],
+    otherModes: narrower.flatMap((answer) => otherModesNote(answer, byAnyMode) ?? []),
   }
 }
 
