@@ -47,7 +47,7 @@ test.each([
 test('a tap on the note of a closed line shows all modes', () => {
   const note = noteOf({ kind: 'other_modes', modeFilter: 'train', replan: { modeFilter: 'both' } })
   expect(noteText(note, metric, at('23:30'))).toBe(
-    'No train within an hour. Other modes leave 23:41, arrive 00:18',
+    'No train trip within an hour. Other modes leave 23:41, arrive 00:18',
   )
   const morning = { ...note, departAt: iso('05:10+'), arriveAt: iso('06:00+') }
   expect(noteText(morning, metric, at('23:30'))).toContain('leave 05:10 tomorrow, arrive 06:00')

@@ -43,9 +43,9 @@ export const comparison = {
     last_service: 'Tonight you can reach {{place}} at {{arrive}}, {{distance}} away',
     nearest_station: 'Plan {{ends}}',
     next_morning: 'Try {{time}}',
-    noBus: 'No bus within an hour. Other modes leave {{time}}, arrive {{arrive}}',
+    noBus: 'No bus trip within an hour. Other modes leave {{time}}, arrive {{arrive}}',
     not_stopping: 'The {{time}} {{route}} is not stopping at {{stop}}',
-    noTrain: 'No train within an hour. Other modes leave {{time}}, arrive {{arrive}}',
+    noTrain: 'No train trip within an hour. Other modes leave {{time}}, arrive {{arrive}}',
     skips_destination: 'The {{time}} {{route}} from {{stop}} skips your stop',
     station: {
       destination: 'to {{place}}, {{distance}} short',
