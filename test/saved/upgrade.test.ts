@@ -99,3 +99,21 @@ test('an old alert that is edited offline keeps its reminders, and gains the oth
     '2027-03-01 08:45 H22 to City leaves at 08:50',
   ])
 })
+
+test('an old alert that is edited offline keeps a delay that its route’s kept timetable lacks', async () => {
+  const phone = await upgraded()
+  await (await import('@/reminders/schedules')).renewRouteSchedules()
+  await phone.open('08:30', [{ tripId: 'H22-0850', stops: 'A 08:54' }])
+  phone.isOffline = true
+  const alert = { ...phone.app.useAlerts.getState().alerts[0], anyRoute: true, leadMin: 5 }
+
+  await (await import('@/reminders/schedules')).improviseSchedule(alert, [])
+  phone.app.putAlert(alert)
+  await phone.check()
+  expect(phone.pending()).toEqual(
+    expect.arrayContaining([
+      expect.stringMatching(/^2027-03-01 08:49 H22/),
+      '2027-03-02 08:15 H20 to City leaves at 08:20',
+    ]),
+  )
+})

@@ -14,7 +14,7 @@ import { isInWindow } from '@/utils/alerts/alertWindow'
 import type { DepartureAlert } from '@/utils/alerts/departureAlert'
 import { type Ride, scheduleKey } from '@/utils/alerts/ride'
 import { scheduleOfSeen, type SeenService } from '@/utils/alerts/seen'
-import { coversWeek, servicesOf } from '@/utils/alerts/services'
+import { coversWeek, servicesOf, withChangesOf } from '@/utils/alerts/services'
 import { distinctBy } from '@/utils/distinctBy'
 import { oneAtATime } from '@/utils/oneAtATime'
 import { ridesOfWay, waysOf } from '@/utils/saved/savedPlan'
@@ -93,13 +93,18 @@ export const renewRouteSchedules = oneAtATime(async () => {
 
 /**
  * Until a ride's timetable can be fetched, lets what the phone already has stand in for it: that of
- * its one route, or else the services that the rider has seen.
+ * its one route, or else the services that the rider has seen. A timetable that is kept already takes
+ * any later news of that route.
  */
 export const improviseSchedule = async (ride: Ride, seen: SeenService[]) => {
   const query = scheduleQuery(ride)
   const narrower = await lastReply(scheduleQuery({ ...ride, anyRoute: false }))
   const kept = (await lastReply(query))?.reply
-  if (kept && coversWeek(kept)) return
+  if (kept && coversWeek(kept)) {
+    if (narrower && Date.parse(narrower.reply.asOf) > Date.parse(kept.asOf))
+      await keepReply(query, withChangesOf(kept, narrower.reply), { provisional: true })
+    return
+  }
   const services = [...(kept ? servicesOf(kept) : []), ...seen]
   if (narrower && coversWeek(narrower.reply))
     await keepReply(query, { ...narrower.reply, edition: undefined }, { provisional: true })

@@ -84,5 +84,22 @@ export const serviceCall = (
 
 export const routeOf = (service: Service, ride: Ride) => service.ride?.variant.route ?? ride.route
 
+/** A schedule with what a later one, of some of the same runs, knows of those. */
+export const withChangesOf = (schedule: Schedule, later: Schedule): Schedule => {
+  const keyOf = (call?: Schedule['calls'][number]) => `${call?.tripId} ${call?.departureSec}`
+  const keys = schedule.calls.map(keyOf)
+  const renewed = new Set(later.calls.map(keyOf))
+  const moved = later.changes.map((change) => ({
+    ...change,
+    call: keys.indexOf(keyOf(later.calls[change.call])),
+    day: schedule.dates.indexOf(later.dates[change.day] ?? ''),
+  }))
+  const changes = [
+    ...schedule.changes.filter(({ call }) => !renewed.has(keyOf(schedule.calls[call]))),
+    ...moved.filter(({ call, day }) => call >= 0 && day >= 0),
+  ]
+  return { ...schedule, changes }
+}
+
 /** False for one that stands in for a timetable with a few services. */
 export const coversWeek = ({ dates }: Schedule) => dates.length > WEEK.length
