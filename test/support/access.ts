@@ -13,10 +13,18 @@ export const accessViolations = async (page: Page): Promise<string[]> => {
       .getAnimations()
       .filter(({ effect }) => effect.getTiming().iterations === 1)
     await Promise.allSettled(ending.map(({ finished }) => finished))
-    const { violations } = await axe.run({
-      runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
-      elementRef: true,
-    })
+    const scan = async () => {
+      const found = await axe.run({
+        runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+        elementRef: true,
+      })
+      // A card whose trip left during the scan has no lines of text to count.
+      const isOutdated = found.violations.some(({ nodes }) =>
+        nodes.some(({ element }) => !element.isConnected),
+      )
+      return isOutdated ? scan() : found.violations
+    }
+    const violations = await scan()
     // The one exception. A row or card of three or more texts is spoken as a sentence, which
     // cannot also repeat those texts word for word in the order in which they are drawn.
     const isSpokenRow = (rule, element) =>
