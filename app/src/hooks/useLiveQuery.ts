@@ -8,7 +8,7 @@ import {
 import { useDeferredValue } from 'react'
 
 import { queryClient } from '@/api/queryClient'
-import { JUST_NOW_MS, LIVE_POLL_MS } from '@/constants/time'
+import { LIVE_POLL_MS, SECOND_MS } from '@/constants/time'
 import { useInFront } from '@/hooks/useInFront'
 import { useClock } from '@/hooks/useNow'
 import { sincePhoneTime } from '@/stores/clock'
@@ -16,22 +16,26 @@ import { sincePhoneTime } from '@/stores/clock'
 /** How long after its refresh was due a reply still counts as current. */
 const GRACE_MS = 2 * LIVE_POLL_MS
 
+/** An answer this young is not asked for again when its screen comes to the front. */
+const JUST_NOW_MS = 5 * SECOND_MS
+
+/** The options of a query that polls while its screen is in front and the app is active. */
+export const usePolling = () => ({
+  refetchInterval: LIVE_POLL_MS,
+  staleTime: JUST_NOW_MS,
+  subscribed: useInFront(),
+})
+
 /**
- * A query that polls while its screen is in front and the app is active.
- * `outdated` means that the data is a leftover and must not be shown as live.
+ * Such a query. `outdated` means that the data is a leftover and must not be shown as live.
  */
 export const usePolledQuery = <Data, Key extends QueryKey>(
   options: UseQueryOptions<Data, Error, Data, Key>,
 ) => {
-  const inFront = useInFront()
-  const polled = {
-    refetchInterval: LIVE_POLL_MS,
-    staleTime: JUST_NOW_MS,
-    subscribed: inFront,
-    ...options,
-  }
+  const polling = usePolling()
+  const polled = { ...polling, ...options }
   // A new question is sent while its screen is being drawn. `useQuery` would wait until it has been.
-  const isAsked = inFront && options.enabled !== false && options.queryFn !== skipToken
+  const isAsked = polling.subscribed && options.enabled !== false && options.queryFn !== skipToken
   if (isAsked && !queryClient.getQueryState(options.queryKey))
     void queryClient.prefetchQuery(polled)
 

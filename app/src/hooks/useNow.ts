@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router'
 import { createContext, use, useLayoutEffect, useState, useSyncExternalStore } from 'react'
 
 import { SECOND_MS } from '@/constants/time'
@@ -45,9 +44,8 @@ const createTicker = () => {
 export const TickerContext = createContext(createTicker())
 
 /** Stops while its screen is hidden. Rows that watched the focus themselves would all be drawn on leaving. */
-export const useScreenTicker = () => {
+export const useScreenTicker = (focused: boolean) => {
   const [ticker] = useState(createTicker)
-  const focused = useIsFocused()
   useLayoutEffect(() => ticker.setInFront(focused), [focused, ticker])
   return ticker
 }

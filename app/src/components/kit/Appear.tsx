@@ -1,4 +1,4 @@
-import type { ViewProps } from 'react-native'
+import type { ReactNode } from 'react'
 import Animated, { css } from 'react-native-reanimated'
 
 import { MOTION_MS } from '@/constants/motion'
@@ -8,6 +8,6 @@ const motion = css.create({
 })
 
 /** Fades its content in when it mounts. */
-export const Appear = ({ children, style }: Pick<ViewProps, 'children' | 'style'>) => (
-  <Animated.View style={[motion.fadeIn, style]}>{children}</Animated.View>
+export const Appear = ({ children }: { children: ReactNode }) => (
+  <Animated.View style={motion.fadeIn}>{children}</Animated.View>
 )

@@ -17,10 +17,11 @@ const EndOfSplash = () => {
  * that, and the old one learns only then that it is hidden.
  */
 export const ScreenFrame = ({ children }: { children: ReactNode }) => {
-  const inFront = useDeferredValue(useIsFocused())
+  const focused = useIsFocused()
+  const inFront = useDeferredValue(focused)
   return (
     <InFrontContext value={inFront}>
-      <TickerContext value={useScreenTicker()}>
+      <TickerContext value={useScreenTicker(focused)}>
         <Deferred>
           {children}
           <EndOfSplash />

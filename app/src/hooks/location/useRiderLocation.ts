@@ -4,10 +4,9 @@ import { MINUTE_MS } from '@halfpast/contract/time'
 import { useQuery } from '@tanstack/react-query'
 
 import { queryClient } from '@/api/queryClient'
-import { JUST_NOW_MS, LIVE_POLL_MS } from '@/constants/time'
 import { positionQuery } from '@/hooks/location/locate'
 import { useLocationAccess } from '@/hooks/location/useLocationAccess'
-import { useInFront } from '@/hooks/useInFront'
+import { usePolling } from '@/hooks/useLiveQuery'
 import { useClock } from '@/hooks/useNow'
 import { sincePhoneTime } from '@/stores/clock'
 import type { Sighting } from '@/utils/facing'
@@ -37,11 +36,9 @@ const hasExpired = () =>
 export const useRiderLocation = (): RiderLocation => {
   const access = useLocationAccess()
   const { data, error } = useQuery({
+    ...usePolling(),
     ...positionQuery,
     enabled: access === 'granted',
-    refetchInterval: LIVE_POLL_MS,
-    staleTime: JUST_NOW_MS,
-    subscribed: useInFront(),
   })
   const expired = useClock(() => data !== undefined && hasExpired())
 

@@ -32,9 +32,7 @@ export const vehiclesIn = ({ asOf, vehicles }: MarkersReply): MapVehicle[] => {
 }
 
 export const vehicleFreshness = ({ updatedAt }: MapVehicle, nowMs: number) =>
-  positionFreshness(
-    (nowMs - (typeof updatedAt === 'string' ? Date.parse(updatedAt) : updatedAt)) / SECOND_MS,
-  )
+  positionFreshness((nowMs - new Date(updatedAt).getTime()) / SECOND_MS)
 
 /** Each carries white text, on a light map and a dark one. */
 const STATUS_COLORS: Record<Status, string> = {

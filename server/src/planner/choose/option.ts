@@ -39,6 +39,8 @@ export type Option = Journey & {
   cost: number
 }
 
+export const runningIn = (options: Option[]) => options.filter(({ closed }) => !closed)
+
 const BOARDING_COST = 300
 const METER_COST = 0.6
 /** Trains and trams are smoother, and keep better time. */

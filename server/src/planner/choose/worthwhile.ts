@@ -4,7 +4,7 @@ import { walkSeconds } from '@halfpast/contract/walk'
 import type { Planning } from '../planning'
 import { changeWeight, criteriaOf } from '../search/criteria'
 import { doublesBackInVain, isOutweighed, SAME_TIME_SEC } from './judgements'
-import type { Option } from './option'
+import { type Option, runningIn } from './option'
 import { createSieve } from './sift'
 
 const isEasier = (a: Option, b: Option) =>
@@ -37,8 +37,7 @@ export const worthwhileAmong = (planning: Planning, options: Option[]) => {
   // The search has applied this rule, but a journey may have been settled to walk further since.
   sieve.dropAtOnce('saves_too_little_walking', isOutweighed)
 
-  const first =
-    firstToArrive(sieve.left().filter(({ closed }) => !closed)) ?? firstToArrive(sieve.left())
+  const first = firstToArrive(runningIn(sieve.left())) ?? firstToArrive(sieve.left())
   const isCompared = ({ faced }: Option) =>
     faced.departSec <= first!.faced.departSec + COMPARISON_WINDOW_SEC
   return { options, worthwhile: sieve.left(), rejections: sieve.rejections, first, isCompared }

@@ -3,14 +3,11 @@ import { isoFromSec } from '@halfpast/contract/time'
 import type { Ride } from '../../rides/ride'
 import type { Timetable } from '../../timetable/timetable'
 import { routeOfTrip } from '../../timetable/trips'
-import type { Option } from '../choose/option'
 import { type Journey, stopOfRide } from '../journey'
 import { isClosed } from '../period/closures'
 import { withoutClosed } from '../period/openPeriod'
 import type { Planning } from '../planning'
 import { firstJourneys } from '../sensible'
-
-export const runningIn = (options: Option[]) => options.filter(({ closed }) => !closed)
 
 /** A note carries no warning, so it tells only of what the agency has not withdrawn. */
 export const firstOpenJourneys = (planning: Planning, withinSec: number) => {

@@ -2,7 +2,8 @@ import type { OtherModesNote } from '@halfpast/contract/plan'
 import { HOUR_SEC } from '@halfpast/contract/time'
 
 import type { Answer } from '../answers'
-import { noteOf, runningIn } from './note'
+import { runningIn } from '../choose/option'
+import { noteOf } from './note'
 
 /** A filter leaves nothing for over an hour, as when a line is closed, and other modes are there before it does. */
 export const otherModesNote = (filtered: Answer, byAnyMode: Answer): OtherModesNote | undefined => {
