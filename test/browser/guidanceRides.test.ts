@@ -131,7 +131,7 @@ test('with the voice off the first instruction is shown, and a double tap is one
     ['I got off', /to go$/],
     ['I’m there', 'You have arrived'],
   ]) {
-    await app.advance(2000)
+    await app.advance(10_000)
     await app.page.getByRole('button', { name }).dblclick({ delay: 40 })
     await app.see(next)
   }

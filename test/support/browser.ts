@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import { fileURLToPath } from 'node:url'
 
 import type { LatLon } from '@halfpast/contract/geo'
@@ -66,6 +67,8 @@ export const openApp = async (
     apiUrl: stack.url,
     basemapUrl: stack.basemapUrl,
   })
+  const replies: Promise<unknown>[] = []
+  context.on('request', (request) => replies.push(request.response().catch(() => {})))
   const pageErrors: string[] = []
   context.on('weberror', (event) => pageErrors.push(event.error().stack || event.error().message))
   const page = await context.newPage()
@@ -92,12 +95,19 @@ export const openApp = async (
     see: (text: string | RegExp) => visible(text).waitFor(),
     gone: (text: string | RegExp) => visible(text).waitFor({ state: 'hidden' }),
     /** Taps the first control that has exactly this accessible name, or matches this pattern. */
-    tap: (name: string | RegExp) =>
-      CONTROLS.map((role) => page.getByRole(role, { name, exact: true }))
+    tap: async (name: string | RegExp) => {
+      await CONTROLS.map((role) => page.getByRole(role, { name, exact: true }))
         .reduce((either, or) => either.or(or))
         .first()
-        .click(),
-    setOffline: (offline: boolean) => context.setOffline(offline),
+        .click()
+      // A move is drawn in slices, until which the old screen's controls would still be found.
+      await page.evaluate(`scheduler.postTask(() => {}, { priority: 'background' })`)
+    },
+    setOffline: async (offline: boolean) => {
+      await context.setOffline(offline)
+      // A request already sent is still answered. After `advance`, that would set the app's clock wrongly.
+      if (offline) await Promise.race([Promise.all(replies), sleep(2000)])
+    },
     moveTo: (point: LatLon) => context.setGeolocation(geolocationOf(point)),
     advance: async (ms: number) => {
       await stack.advance(ms)
