@@ -38,11 +38,11 @@ export const connectPhoneTo = async (script) => {
 }
 
 // A browser draws text anywhere, but a phone only inside a Text.
-const bareText = (node) =>
-  node.children.flatMap((child) => {
-    if (typeof child !== 'string') return bareText(child)
-    return node.type === 'Text' ? [] : [child]
-  })
+const bareText = (node, hostAbove) => {
+  if (typeof node === 'string') return hostAbove === 'Text' ? [] : [node]
+  const host = typeof node.type === 'string' ? node.type : hostAbove
+  return node.children.flatMap((child) => bareText(child, host))
+}
 
 export const see = async (text) => {
   await screen.findAllByText(text, undefined, PATIENT)

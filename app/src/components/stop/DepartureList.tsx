@@ -1,6 +1,7 @@
 import { Fragment, memo, type ComponentProps } from 'react'
 
 import { Divider } from '@/components/kit/Divider'
+import { CountdownContext } from '@/components/stop/Countdown'
 import { DepartureRow } from '@/components/stop/DepartureRow'
 import { useCountdown } from '@/hooks/useCall'
 import { toShownMinutes } from '@/utils/calls/present'
@@ -22,12 +23,17 @@ const ShownRow = memo(
   (before, after) => JSON.stringify(shownOf(before)) === JSON.stringify(shownOf(after)),
 )
 
-const Row = (props: { departure: ListedDeparture; brief?: boolean }) => (
-  <ShownRow
-    countdown={useCountdown(props.departure)}
-    {...props}
-  />
-)
+const Row = (props: { departure: ListedDeparture; brief?: boolean }) => {
+  const countdown = useCountdown(props.departure)
+  return (
+    <CountdownContext value={countdown}>
+      <ShownRow
+        countsDown={countdown !== null}
+        {...props}
+      />
+    </CountdownContext>
+  )
+}
 
 export const DepartureList = ({ brief, departures }: Props) =>
   departures.map((departure) => (

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { Tag } from '@/components/kit/Tag'
 import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
+import { Countdown } from '@/components/stop/Countdown'
 import { DetailLine } from '@/components/stop/DetailLine'
 import { RouteMark } from '@/components/stop/RouteMark'
 import { CallClock, StruckTime } from '@/components/transit/CallClock'
@@ -20,12 +21,12 @@ import { limitedText, standsOut, stoppingText } from '@/utils/trains/stoppingTex
 
 interface Props {
   departure: ListedDeparture
-  countdown: string | null
+  countsDown: boolean
   /** One line of text, for a card on the map. */
   brief?: boolean
 }
 
-export const DepartureRow = ({ brief, countdown, departure }: Props) => {
+export const DepartureRow = ({ brief, countsDown, departure }: Props) => {
   const { t } = useTranslation('stop')
   const { call, headsign, route, stopId } = departure
   const shown = useCall(departure)
@@ -39,7 +40,7 @@ export const DepartureRow = ({ brief, countdown, departure }: Props) => {
   const isBold = stopping !== null && standsOut(stopping)
   const date = adelaideDate(callMs(departure))
   const day = date > today ? dayName(date, today) : null
-  const details = [countdown ? time : day, ...notes].filter(Boolean).join(' · ')
+  const details = [countsDown ? time : day, ...notes].filter(Boolean).join(' · ')
   const numberOfLines = brief ? 1 : undefined
 
   return (
@@ -75,13 +76,13 @@ export const DepartureRow = ({ brief, countdown, departure }: Props) => {
               />
             ) : null}
           </View>
-          <CallClock call={departure}>{countdown}</CallClock>
+          <CallClock call={departure}>{countsDown ? <Countdown /> : null}</CallClock>
         </View>
         <DetailLine
           call={departure}
           numberOfLines={numberOfLines}
         >
-          {countdown && was && !isBold ? (
+          {countsDown && was && !isBold ? (
             <>
               <StruckTime call={departure} />{' '}
             </>
