@@ -3,6 +3,7 @@ import { QueryClientProvider, skipToken } from '@tanstack/react-query'
 import { act, renderHook, waitFor } from '@testing-library/react-native'
 import Constants from 'expo-constants'
 import { getLinkingURL } from 'expo-linking'
+import { getCurrentPositionAsync } from 'expo-location'
 
 import { queryClient } from '@/api/queryClient'
 import { positionQuery } from '@/hooks/location/locate'
@@ -58,18 +59,25 @@ test.each([
   })
 })
 
-test('a poll that finds the rider where they were draws nothing', async () => {
+test.each([
+  ['where they were', {}, 0],
+  ['3 m off, as a still phone wanders', { heading: 40, latitude: -34.92853, speed: 0.1 }, 0],
+  ['20 m on', { latitude: -34.92868 }, 1],
+  ['pulling away', { speed: 2 }, 1],
+])('a poll that finds the rider %s, with %j, draws %i times', async (_, change, times) => {
   const draw = jest.fn(useRiderLocation)
   const { result } = renderHook(draw, onScreen())
   await waitFor(() => expect(result.current.status).toBe('found'))
   draw.mockClear()
 
+  const fix = await getCurrentPositionAsync()
+  getCurrentPositionAsync.mockResolvedValueOnce({ ...fix, coords: { ...fix.coords, ...change } })
   await act(async () => {
     await queryClient.refetchQueries(positionQuery)
     await new Promise((resolve) => setTimeout(resolve))
   })
   expect(queryClient.getQueryState(positionQuery.queryKey).dataUpdateCount).toBe(2)
-  expect(draw).not.toHaveBeenCalled()
+  expect(draw).toHaveBeenCalledTimes(times)
 })
 
 test.each([

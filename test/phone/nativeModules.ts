@@ -39,7 +39,7 @@ jest.mock('expo-location', () => {
   const watching = { remove: () => {} }
   return {
     ...jest.requireActual('expo-location'),
-    getCurrentPositionAsync: async () => fix,
+    getCurrentPositionAsync: jest.fn(async () => fix),
     getForegroundPermissionsAsync: async () => ({ granted: true, status: 'granted' }),
     watchHeadingAsync: async () => watching,
     watchPositionAsync: async (_, onFix) => {

@@ -1,3 +1,4 @@
+import { metersBetween } from '@halfpast/contract/geo'
 import { MINUTE_MS } from '@halfpast/contract/time'
 import { queryOptions, type QueryFunctionContext } from '@tanstack/react-query'
 import {
@@ -8,6 +9,9 @@ import {
 } from 'expo-location'
 
 const EXACT_METERS = 200
+/** A phone that lies still gives fixes that wander about this far. */
+const WANDER_METERS = 10
+const STROLL_MPS = 0.5
 
 const isExact = ({ coords }: LocationObject) => (coords.accuracy ?? 0) <= EXACT_METERS
 
@@ -24,12 +28,22 @@ const newFix = async () => {
   return isExact(fix) ? fix : ((await recentFix()) ?? fix)
 }
 
-/** A new fix can take seconds, so the first answer is one that the phone already has. */
-const locate = async ({ client, queryKey }: QueryFunctionContext) => {
-  const isFirst = client.getQueryData(queryKey) === undefined
-  const fix = (isFirst && (await recentFix())) || (await newFix())
+const positionOf = (fix: LocationObject) => {
   const { heading, latitude: lat, longitude: lon, speed } = fix.coords
   return { isExact: isExact(fix), point: { lat, lon }, sighting: { heading, lat, lon, speed } }
+}
+type Position = ReturnType<typeof positionOf>
+
+const hasStoodStill = (before: Position, after: Position) =>
+  before.isExact === after.isExact &&
+  metersBetween(before.point, after.point) < WANDER_METERS &&
+  [before, after].every(({ sighting }) => (sighting.speed ?? 0) < STROLL_MPS)
+
+/** A new fix can take seconds, so the first answer is one that the phone already has. */
+const locate = async ({ client, queryKey }: QueryFunctionContext) => {
+  const before = client.getQueryData<Position>(queryKey)
+  const after = positionOf((!before && (await recentFix())) || (await newFix()))
+  return before && hasStoodStill(before, after) ? before : after
 }
 
 export const positionQuery = queryOptions({ queryFn: locate, queryKey: ['location', 'position'] })
