@@ -13,6 +13,9 @@ import { runKey } from '@/utils/runs'
 /** Passed through the list, a reply would have all its rows drawn in one task. */
 export const RouteLiveContext = createContext<RouteLiveReply | undefined>(undefined)
 
+const vehiclesAt = ({ asOf, vehicles, vehicleStops }: RouteLiveReply, { key }: RouteStop) =>
+  vehiclesIn({ asOf, vehicles: vehicles.filter((_, at) => vehicleStops[at] === key) })
+
 interface Props {
   stop: RouteStop
   stops: RouteStop[]
@@ -24,9 +27,9 @@ interface Props {
 export const LiveStop = ({ index, isNearest, stop, stops }: Props) => {
   const live = use(RouteLiveContext)
   const now = useReplyTime(live)
-  const marks = (live ? vehiclesIn(live) : []).flatMap((vehicle, at) => {
-    const freshness = live?.vehicleStops[at] === stop.key && vehicleFreshness(vehicle, now)
-    if (!freshness || freshness === 'hidden') return []
+  const marks = (live ? vehiclesAt(live, stop) : []).flatMap((vehicle) => {
+    const freshness = vehicleFreshness(vehicle, now)
+    if (freshness === 'hidden') return []
     return (
       <VehicleMark
         key={runKey(vehicle)}

@@ -21,7 +21,7 @@ export const TripMap = ({ ends, trip }: { ends: RideEnds; trip: TripReply }) => 
   const { height } = useWindowDimensions()
   const dark = useIsDark()
   const now = useNow()
-  const vehicles = vehicle ? [vehicle] : []
+  const vehicles = vehicle ? [{ ...vehicle, updatedAtMs: Date.parse(vehicle.updatedAt) }] : []
   // Set once, so that a refresh never takes the map from under the rider's finger.
   const [camera] = useState(() => cameraAround([...vehicles, ...stretchAhead(stops, ends)]))
 

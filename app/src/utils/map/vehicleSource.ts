@@ -12,11 +12,13 @@ export interface MapVehicle extends Omit<
   'headsign' | 'route' | 'routeId' | 'updatedAt'
 > {
   route: Pick<RouteBadge, 'mode' | 'name'>
-  /** An ISO instant, or epoch milliseconds. */
-  updatedAt: string | number
+  updatedAtMs: number
 }
 
-export const vehiclesIn = ({ asOf, vehicles }: MarkersReply): MapVehicle[] => {
+export const vehiclesIn = ({
+  asOf,
+  vehicles,
+}: Pick<MarkersReply, 'asOf' | 'vehicles'>): MapVehicle[] => {
   const asOfMs = Date.parse(asOf)
   return vehicles.map(([tripId, serviceDate, name, mode, lat, lon, bearing, ageSec, delaySec]) => ({
     bearing,
@@ -27,12 +29,12 @@ export const vehiclesIn = ({ asOf, vehicles }: MarkersReply): MapVehicle[] => {
     serviceDate,
     status: statusOf(delaySec),
     tripId,
-    updatedAt: asOfMs - ageSec * SECOND_MS,
+    updatedAtMs: asOfMs - ageSec * SECOND_MS,
   }))
 }
 
-export const vehicleFreshness = ({ updatedAt }: MapVehicle, nowMs: number) =>
-  positionFreshness((nowMs - new Date(updatedAt).getTime()) / SECOND_MS)
+export const vehicleFreshness = ({ updatedAtMs }: MapVehicle, nowMs: number) =>
+  positionFreshness((nowMs - updatedAtMs) / SECOND_MS)
 
 /** Each carries white text, on a light map and a dark one. */
 const STATUS_COLORS: Record<Status, string> = {
