@@ -32,3 +32,16 @@ test.each([
 
   expect(await request(z.unknown(), '/plan', { fetch }).catch(failureTitle)).toBe(title)
 })
+
+test('what is asked in an address stays text, and what is unset is left out', async () => {
+  connectApi('http://127.0.0.1')
+  const fetch = async ({ url }) => Response.json([...new URL(url).searchParams])
+  const asked = { at: '2027-03-02T08:00:00+10:30', limit: 0, stopId: 'a&b=c #é' }
+
+  expect(
+    await request(z.unknown(), '/departures', {
+      fetch,
+      searchParams: { ...asked, routeId: undefined },
+    }),
+  ).toEqual(Object.entries(asked).map(([name, value]) => [name, String(value)]))
+})

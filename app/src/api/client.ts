@@ -29,22 +29,31 @@ const readBody = (response: Response) =>
       .finally(() => clearTimeout(timer))
   })
 
-interface RequestOptions extends Omit<Options, 'headers'> {
+interface RequestOptions extends Omit<Options, 'headers' | 'searchParams'> {
+  searchParams?: Record<string, string | number | boolean | undefined>
   /** Sends the session's token. A 401 then ends the session, which brings up Sign-in where the rider is. */
   asUser?: boolean
   /** With `asUser`, in place of the session's. */
   token?: string | null
 }
 
+/** Given `searchParams`, ky would build each request twice. */
+const queryOf = (params: RequestOptions['searchParams'] = {}) => {
+  const query = Object.entries(params)
+    .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
+    .join('&')
+  return query && `?${query}`
+}
+
 /** The one way to call the server. The reply is checked against `schema`, and sets the app's clock. */
 export const request = async <Reply>(
   schema: z.ZodType<Reply>,
   path: string,
-  { asUser, token = useSession.getState().token, ...options }: RequestOptions = {},
+  { asUser, searchParams, token = useSession.getState().token, ...options }: RequestOptions = {},
 ) => {
   const sentAt = Date.now()
-  const response = await ky(apiUrl(path), {
-    headers: asUser ? { authorization: `Bearer ${token}` } : {},
+  const response = await ky(apiUrl(path) + queryOf(searchParams), {
+    ...(asUser && { headers: { authorization: `Bearer ${token}` } }),
     retry: 0,
     throwHttpErrors: false,
     timeout: TIMEOUT_MS,

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query'
+import { notifyManager, QueryClient } from '@tanstack/react-query'
 
 import { ApiRefusal, isRequestAtFault } from '@/api/failures'
 import { LIVE_POLL_MS, SECOND_MS } from '@/constants/time'
@@ -17,6 +17,13 @@ export const queryClient = new QueryClient({
       retryDelay: SECOND_MS / 2,
     },
   },
+})
+
+const news: (() => void)[] = []
+
+// By default each query tells its screen in a task of its own, and so has it drawn once more.
+notifyManager.setScheduler((tell) => {
+  if (news.push(tell) === 1) setTimeout(() => news.splice(0).forEach((each) => each()))
 })
 
 /** Reports each reply to the queries whose key starts with `name`, whoever asked. Returns its undoing. */

@@ -37,12 +37,16 @@ const removeOthers = async (shelf: Shelf, wanted: string[]) => {
   )
 }
 
+/** A screen that polls writes one key over and over. */
+let newestKey: string | null = null
+
 const makeRoomFor = async (key: string) => {
+  if (key === newestKey) return
   const before = (await readValue(RECENT_ORDER_KEY, orderSchema)) ?? []
-  if (before[0] === key) return
   const order = [...new Set([key, ...before])].slice(0, MOST_RECENT_REPLIES)
   if (!before.includes(key)) await removeOthers('recent', order)
   await AsyncStorage.setItem(RECENT_ORDER_KEY, JSON.stringify(order))
+  newestKey = key
 }
 
 /**
@@ -77,5 +81,8 @@ export const emptyShelf = (shelf: Shelf, except: QueryKey[] = []) =>
 export const emptyAllShelves = async () => {
   await emptyShelf('pinned')
   await emptyShelf('recent')
-  await inTurn(() => AsyncStorage.removeItem(RECENT_ORDER_KEY))
+  await inTurn(() => {
+    newestKey = null
+    return AsyncStorage.removeItem(RECENT_ORDER_KEY)
+  })
 }
