@@ -75,3 +75,11 @@ export const cardReplySchema = liveStampSchema.extend({
   alert: z.string().nullable(),
 })
 export type CardReply = z.infer<typeof cardReplySchema>
+
+/** With a `stopId`, one request renews both the map's markers and the card in view. */
+export const areaVehiclesQuerySchema = areaSchema.extend(cardQuerySchema.partial().shape)
+
+export const areaVehiclesReplySchema = markersReplySchema.extend({
+  /** Left out for a stop that the timetable does not have. */
+  card: cardReplySchema.optional(),
+})

@@ -80,6 +80,20 @@ test("school buses take none of a card's rows", async () => {
   })
 })
 
+test("a stop's card comes with the vehicles, which a stop that has gone does not hold back", async () => {
+  const path = `/map/vehicles?${new URLSearchParams(areaAround(HOME))}`
+  const vehicles = await stack.get(path)
+
+  expect(vehicles).not.toHaveProperty('card')
+  expect(await stack.get(`${path}&stopId=Gone`)).toEqual(vehicles)
+  for (const stopId of ['A', 'Gate']) {
+    const card = await stack.get(`/map/departures?stopId=${stopId}`)
+    const reply = await fetch(`${stack.url}${path}&stopId=${stopId}`)
+    expect(await reply.json()).toEqual({ ...vehicles, card })
+    expect(reply.headers.get('cache-control')).toBe('public, max-age=5')
+  }
+})
+
 test('nearer bus stops do not crowd out a railway station', async () => {
   const { stops } = await stack.post('/stops/nearby', HOME)
   expect(stops.map(({ id }) => id)).toEqual(['A', 'Gate', ...CROWD.slice(0, 9), 'Rail'])

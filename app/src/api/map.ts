@@ -1,9 +1,10 @@
 import type { LatLon } from '@halfpast/contract/geo'
 import {
   areaStopsReplySchema,
+  areaVehiclesReplySchema,
   cardReplySchema,
-  markersReplySchema,
   type Area,
+  type CardReply,
 } from '@halfpast/contract/map'
 import { nearbyStopsReplySchema } from '@halfpast/contract/network'
 import { DAY_MS, HOUR_MS } from '@halfpast/contract/time'
@@ -11,15 +12,6 @@ import { queryOptions } from '@tanstack/react-query'
 
 import { request } from '@/api/client'
 import { keptRecent } from '@/api/offline/cache'
-
-export const areaVehiclesQuery = (area: Area) =>
-  queryOptions({
-    queryFn: ({ signal }) =>
-      request(markersReplySchema, '/map/vehicles', { searchParams: area, signal }),
-    queryKey: ['areaVehicles', area],
-    // Nearly every vehicle has moved, so there is nothing to share with the last reply.
-    structuralSharing: false,
-  })
 
 export const areaStopsQuery = (area: Area) =>
   queryOptions({
@@ -54,4 +46,23 @@ export const cardQuery = (stopId: string) =>
     queryFn: ({ signal }) =>
       request(cardReplySchema, '/map/departures', { searchParams: { stopId }, signal }),
     queryKey: ['card', stopId],
+  })
+
+const CARD_IN_VIEW = { exact: false, queryKey: ['card'], type: 'active' } as const
+
+/** It also renews the card in view, which spares the phone a request and a drawing. */
+export const areaVehiclesQuery = (area: Area) =>
+  queryOptions({
+    queryFn: async ({ client, signal }) => {
+      const inView = client.getQueryCache().find<CardReply>(CARD_IN_VIEW)
+      const { card, ...markers } = await request(areaVehiclesReplySchema, '/map/vehicles', {
+        searchParams: { ...area, stopId: inView && String(inView.queryKey[1]) },
+        signal,
+      })
+      if (card) inView?.setData(card)
+      return markers
+    },
+    queryKey: ['areaVehicles', area],
+    // Nearly every vehicle has moved, so there is nothing to share with the last reply.
+    structuralSharing: false,
   })

@@ -1,9 +1,10 @@
 import {
   areaSchema,
   areaStopsReplySchema,
+  areaVehiclesQuerySchema,
+  areaVehiclesReplySchema,
   cardQuerySchema,
   cardReplySchema,
-  markersReplySchema,
 } from '@halfpast/contract/map'
 import { secFromMs } from '@halfpast/contract/time'
 
@@ -17,6 +18,8 @@ export const mapRoutes: Routes = async (app, { context }) => {
   const sendLasting = timetableReplies(context)
   const sendSnapshot = snapshotReplies(context)
   const sendLive = liveReplies(context)
+  const cardNow = (stopId: string) =>
+    cardOf({ nowSec: secFromMs(clock.now()), ...live.current() }, stopId)
 
   app.get(
     '/map/stops',
@@ -34,12 +37,17 @@ export const mapRoutes: Routes = async (app, { context }) => {
     '/map/vehicles',
     {
       schema: {
-        summary: 'The vehicles in an area',
-        querystring: areaSchema,
-        response: { 200: markersReplySchema },
+        summary: "The vehicles in an area, and optionally a stop's card",
+        querystring: areaVehiclesQuerySchema,
+        response: { 200: areaVehiclesReplySchema },
       },
     },
-    ({ query }, reply) => sendSnapshot(reply, () => vehiclesIn(live.current(), query)),
+    ({ query: { stopId, ...area } }, reply) => {
+      const vehicles = () => vehiclesIn(live.current(), area)
+      if (stopId !== undefined && timetable.current().stopIndexById.has(stopId))
+        sendLive(reply, () => ({ ...vehicles(), card: cardNow(stopId) }))
+      else sendSnapshot(reply, vehicles)
+    },
   )
 
   app.get(
@@ -51,9 +59,6 @@ export const mapRoutes: Routes = async (app, { context }) => {
         response: { 200: cardReplySchema },
       },
     },
-    ({ query }, reply) =>
-      sendLive(reply, () =>
-        cardOf({ nowSec: secFromMs(clock.now()), ...live.current() }, query.stopId),
-      ),
+    ({ query }, reply) => sendLive(reply, () => cardNow(query.stopId)),
   )
 }

@@ -14,18 +14,9 @@ interface Props {
   rows: number
 }
 
-export const NearbyDepartures = ({ board: { data, error, outdated }, rows }: Props) => {
+const NoRows = ({ board: { data, error, outdated }, rows }: Props) => {
   const { t } = useTranslation(['stop', 'map'])
-  const isListed = useIsListed()
-  const departures = data ? trainsOrBuses(data).filter(isListed) : []
 
-  if (departures.length > 0)
-    return (
-      <DepartureList
-        brief
-        departures={departures.slice(0, rows)}
-      />
-    )
   if (!error && (!data || outdated))
     return (
       <Skeleton
@@ -42,5 +33,22 @@ export const NearbyDepartures = ({ board: { data, error, outdated }, rows }: Pro
     >
       {error ? failureTitle(error) : t(data?.onlyReserved ? 'map:onlyReserved' : 'empty')}
     </Text>
+  )
+}
+
+export const NearbyDepartures = ({ board, rows }: Props) => {
+  const isListed = useIsListed()
+  const departures = board.data ? trainsOrBuses(board.data).filter(isListed) : []
+
+  return departures.length > 0 ? (
+    <DepartureList
+      brief
+      departures={departures.slice(0, rows)}
+    />
+  ) : (
+    <NoRows
+      board={board}
+      rows={rows}
+    />
   )
 }

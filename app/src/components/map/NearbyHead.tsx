@@ -9,25 +9,32 @@ import { Text } from '@/components/kit/Text'
 import { Touchable } from '@/components/kit/Touchable'
 import { Freshness } from '@/components/transit/Freshness'
 import { useDistanceText } from '@/hooks/useDistanceText'
-import { useFreshness, useOutdated } from '@/hooks/useFreshness'
+import { FreshnessContext } from '@/hooks/useFreshness'
 import { useClock } from '@/hooks/useNow'
 import { openStop } from '@/navigation/transit'
+import type { ReplyFreshness } from '@/utils/freshness'
 import { boardClosureText } from '@/utils/trains/closureText'
 
-interface Props {
+interface Props extends Partial<Pick<CardReply, 'alert' | 'substitute'>> {
   stop: StopDetail
   rider: LatLon | null
-  board: CardReply | undefined
+  liveNotice?: ReplyFreshness['notice']
+  /** Set while the card is outdated. */
+  lastKnown?: ReplyFreshness
 }
 
-export const NearbyHead = ({ board, rider, stop }: Props) => {
+export const NearbyHead = ({
+  alert,
+  lastKnown,
+  liveNotice,
+  rider,
+  stop,
+  substitute = null,
+}: Props) => {
   const { t } = useTranslation()
   const distance = useDistanceText()
-  const outdated = useOutdated()
-  const liveNotice = useFreshness()?.notice
-  const substitute = board?.substitute ?? null
   const closure = useClock((now) => boardClosureText({ stop, substitute }, now))
-  const notices = [closure ?? board?.alert, liveNotice && t(liveNotice)].filter(Boolean)
+  const notices = [closure ?? alert, liveNotice && t(liveNotice)].filter(Boolean)
 
   return (
     <Touchable
@@ -47,8 +54,12 @@ export const NearbyHead = ({ board, rider, stop }: Props) => {
           </Text>
         ))}
       </View>
-      {outdated && <Freshness />}
-      {!outdated && rider && (
+      {lastKnown && (
+        <FreshnessContext value={lastKnown}>
+          <Freshness />
+        </FreshnessContext>
+      )}
+      {!lastKnown && rider && (
         <Text
           size="detail"
           tone="faint"

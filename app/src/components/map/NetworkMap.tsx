@@ -2,7 +2,8 @@ import type { LatLon } from '@halfpast/contract/geo'
 import type { Area } from '@halfpast/contract/map'
 
 import { MapCanvas } from '@/components/map/MapCanvas'
-import { useArea } from '@/hooks/map/useArea'
+import { useAreaStops } from '@/hooks/map/useAreaStops'
+import { useAreaVehicles } from '@/hooks/map/useAreaVehicles'
 import { useStopSource } from '@/hooks/map/useStopSource'
 import { useVehicleSource } from '@/hooks/map/useVehicleSource'
 import type { MapViewProps } from '@/platform/map'
@@ -12,20 +13,27 @@ const STATIONS_FROM_ZOOM = 10
 
 interface Props extends Pick<MapViewProps, 'camera' | 'covered' | 'onSettle'> {
   area: Area
-  rider: LatLon | null
 }
 
-export const NetworkMap = ({ area, camera, covered, onSettle, rider }: Props) => {
-  const { stops, vehicles } = useArea(area)
-  const stopRings = useStopSource(stops, STATIONS_FROM_ZOOM)
-  const markers = useVehicleSource(vehicles)
+/** All that a refresh draws again. */
+const WithVehicles = ({ area, sources, ...view }: Props & Pick<MapViewProps, 'sources'>) => {
+  const markers = useVehicleSource(useAreaVehicles(area))
 
   return (
     <MapCanvas
-      camera={camera}
-      covered={covered}
-      onSettle={onSettle}
-      sources={[stopRings, riderSource(rider), markers]}
+      sources={[...sources, markers]}
+      {...view}
+    />
+  )
+}
+
+export const NetworkMap = ({ rider, ...view }: Props & { rider: LatLon | null }) => {
+  const stopRings = useStopSource(useAreaStops(view.area), STATIONS_FROM_ZOOM)
+
+  return (
+    <WithVehicles
+      sources={[stopRings, riderSource(rider)]}
+      {...view}
     />
   )
 }

@@ -1,5 +1,9 @@
 import { cardQuery } from '@/api/map'
+import { LIVE_POLL_MS, SECOND_MS } from '@/constants/time'
 import { usePolledQuery } from '@/hooks/useLiveQuery'
 
+/** The card comes with the map's vehicles. It is asked for by itself only when they are this late. */
+const OVERDUE_MS = 3 * SECOND_MS
+
 export const useCard = (stopId: string, enabled: boolean) =>
-  usePolledQuery({ ...cardQuery(stopId), enabled })
+  usePolledQuery({ ...cardQuery(stopId), enabled, refetchInterval: LIVE_POLL_MS + OVERDUE_MS })
