@@ -2,6 +2,7 @@ import { Sheet } from '@lodev09/react-native-true-sheet/navigation/expo-router'
 import { ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 
+import { renderInSlices } from '@/components/shell/renderInSlices'
 import { useSignOutDelivery } from '@/hooks/account/useSignOutDelivery'
 import { useReminderSync } from '@/hooks/reminders/useReminderSync'
 import { useNavigationTheme } from '@/hooks/shell/useNavigationTheme'
@@ -22,7 +23,10 @@ const AppLayout = () => {
   return (
     <ThemeProvider value={theme}>
       <StatusBar />
-      <Sheet screenOptions={sheetOptions}>
+      <Sheet
+        layout={renderInSlices}
+        screenOptions={sheetOptions}
+      >
         <Sheet.Screen name="(screens)" />
       </Sheet>
     </ThemeProvider>

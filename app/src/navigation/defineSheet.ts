@@ -14,7 +14,6 @@ export const defineSheet = <Question extends object>(path: Href) => {
     open: (question: Question) => {
       asked = question
       Keyboard.dismiss()
-      // Unlike `push`, this opens one sheet for a double tap.
       router.navigate(path)
     },
     question: () => asked,

@@ -3,10 +3,11 @@ import { router } from 'expo-router'
 
 import { defineSheet } from '@/navigation/defineSheet'
 
-export const openGroup = ({ id }: Group) => router.push({ params: { id }, pathname: '/group/[id]' })
+export const openGroup = ({ id }: Group) =>
+  router.navigate({ params: { id }, pathname: '/group/[id]' })
 
 export const openGroupDetails = ({ id }: Group) =>
-  router.push({ params: { id }, pathname: '/group/[id]/about' })
+  router.navigate({ params: { id }, pathname: '/group/[id]/about' })
 
 export const backToGroups = () => router.dismissTo('/groups')
 

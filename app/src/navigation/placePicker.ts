@@ -7,7 +7,7 @@ import type { JourneyEndName } from '@/utils/plan/journey'
 /** Opens the picker, which stays open until `onPick` leads somewhere else. */
 export const askForPlace = (question: PlaceQuestion) => {
   usePlacePicker.setState({ question })
-  router.push('/place')
+  router.navigate('/place')
 }
 
 /** Opens the picker, and comes back to this screen with the answer. */

@@ -46,7 +46,7 @@ export const openItinerary = (
   journey: Journey,
   options: Itinerary[],
   chosenId: string,
-  move: 'push' | 'replace' = 'push',
+  move: 'navigate' | 'replace' = 'navigate',
 ) => {
   useOpenedOptions.setState({ opened: { chosenId, journey, options } })
   router[move]('/itinerary')

@@ -29,12 +29,12 @@ const paramsOf = ({ id, isReturn }: DirectedRoute): SavedRouteParams => ({
 })
 
 export const openSavedRoute = (route: DirectedRoute) =>
-  router.push({ params: paramsOf(route), pathname: '/itinerary' })
+  router.navigate({ params: paramsOf(route), pathname: '/itinerary' })
 
 export const setAlertOnRoute = (route: DirectedRoute) =>
-  router.push({ params: paramsOf(route), pathname: '/alert' })
+  router.navigate({ params: paramsOf(route), pathname: '/alert' })
 
 export const setAlertOn = (subject: AlertSubject | null) => {
   useAlertSubject.setState({ subject })
-  router.push('/alert')
+  router.navigate('/alert')
 }

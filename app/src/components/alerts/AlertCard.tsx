@@ -22,7 +22,7 @@ export const AlertCard = ({ alert }: { alert: DepartureAlert }) => {
     <Card className="mx-4 mb-3 py-1">
       <Touchable
         className="gap-1 pt-2.5"
-        onPress={() => router.push({ params: { id }, pathname: '/alert' })}
+        onPress={() => router.navigate({ params: { id }, pathname: '/alert' })}
       >
         <RideSummary ride={alert} />
         <Text size="detail">{timingText(alert)}</Text>

@@ -19,7 +19,7 @@ export const StartGuidance = ({ journey, option }: { journey: Journey; option: I
       label={t('itinerary.start')}
       onPress={() => {
         startGuidance({ destination, itinerary: option, modeFilter, priority })
-        router.push('/guidance')
+        router.navigate('/guidance')
       }}
       stacked={useIsCramped()}
     />

@@ -51,7 +51,7 @@ export const MapControls = ({ onLocate, status }: Props) => {
           floating
           icon="settings"
           label={t('settings')}
-          onPress={() => router.push('/settings')}
+          onPress={() => router.navigate('/settings')}
         />
       </View>
     </>

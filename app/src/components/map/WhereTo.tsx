@@ -22,7 +22,7 @@ export const WhereTo = () => {
       <Button
         icon="message-circle"
         label={t('ask')}
-        onPress={() => router.push('/assistant')}
+        onPress={() => router.navigate('/assistant')}
         variant="plain"
       />
     </View>

@@ -17,7 +17,7 @@ export const PlanHead = ({ canLocate, children }: { canLocate: boolean; children
         <Button
           icon="message-circle"
           label={t('ask')}
-          onPress={() => router.push('/assistant')}
+          onPress={() => router.navigate('/assistant')}
           stacked
           variant="soft"
         />

@@ -9,6 +9,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { Afterwards } from '@/components/kit/Afterwards'
 import { Button } from '@/components/kit/Button'
 import { Divider } from '@/components/kit/Divider'
 import { IconButton } from '@/components/kit/IconButton'
@@ -92,11 +93,13 @@ export const WhenForm = ({ forBoard, initial, onDone }: Props) => {
           detail={t('when.zone')}
           title={t('when.time')}
           trailing={
-            <TimePicker
-              label={t('when.time')}
-              onChange={(chosen) => move({ time: chosen })}
-              value={time}
-            />
+            <Afterwards>
+              <TimePicker
+                label={t('when.time')}
+                onChange={(chosen) => move({ time: chosen })}
+                value={time}
+              />
+            </Afterwards>
           }
         />
       </View>

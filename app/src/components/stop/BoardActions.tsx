@@ -18,7 +18,9 @@ export const BoardActions = ({ route, stop }: { stop: StopDetail; route?: RouteB
         className="grow"
         icon="bell"
         label={t('setAlert')}
-        onPress={() => router.push({ params: { routeId: route?.id, stopId }, pathname: '/alert' })}
+        onPress={() =>
+          router.navigate({ params: { routeId: route?.id, stopId }, pathname: '/alert' })
+        }
         variant="soft"
       />
       <Button

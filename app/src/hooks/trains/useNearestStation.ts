@@ -1,4 +1,5 @@
 import type { ListedStation } from '@halfpast/contract/trains'
+import { useDeferredValue } from 'react'
 
 import { useRiderLocation } from '@/hooks/location/useRiderLocation'
 import { useStations } from '@/hooks/trains/useStations'
@@ -9,6 +10,6 @@ const isRailway = ({ mode }: ListedStation) => mode === 'train'
 /** Worked out on the phone, so the rider's position goes nowhere. */
 export const useNearestStation = (among = isRailway) => {
   const { position } = useRiderLocation()
-  const { data } = useStations()
+  const data = useDeferredValue(useStations().data)
   return position && data ? nearestStation(data.stations.filter(among), position) : undefined
 }

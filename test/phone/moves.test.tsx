@@ -1,0 +1,68 @@
+import { Sheet } from '@lodev09/react-native-true-sheet/navigation/expo-router'
+import { act, render, screen } from '@testing-library/react-native'
+import { ExpoRoot, Stack } from 'expo-router'
+import { useLayoutEffect } from 'react'
+import { ScreenStackItem } from 'react-native-screens'
+
+import { renderInSlices } from '@/components/shell/renderInSlices'
+import { openStop } from '@/navigation/transit'
+
+let openStops = 0
+/** How many Stop screens were drawn by the time that the router had answered each move. */
+let answers = []
+
+const Stop = () => {
+  useLayoutEffect(() => {
+    openStops++
+    return () => void openStops--
+  }, [])
+  return null
+}
+
+const Witness = (props) => {
+  useLayoutEffect(() => void answers.push(openStops), [props.state])
+  return renderInSlices(props)
+}
+
+const ROUTES = {
+  './(screens)/_layout.tsx': () => <Stack />,
+  './(screens)/index.tsx': () => null,
+  './(screens)/stop/[id].tsx': Stop,
+  './_layout.tsx': () => <Sheet layout={(props) => <Witness {...props} />} />,
+}
+const context = Object.assign((key) => ({ default: ROUTES[key] }), {
+  keys: () => Object.keys(ROUTES),
+})
+
+const move = async (step) => {
+  answers = []
+  await act(async () => step())
+  return { atOnce: answers[0], inTheEnd: openStops }
+}
+
+beforeEach(async () => {
+  render(<ExpoRoot context={context} />)
+  await act(() => new Promise((resolve) => setTimeout(resolve, 20)))
+})
+
+test('a new screen is drawn after its tap is answered', async () => {
+  expect(await move(() => openStop('A'))).toEqual({ atOnce: 0, inTheEnd: 1 })
+  expect(await move(() => openStop('B'))).toEqual({ atOnce: 1, inTheEnd: 2 })
+})
+
+test('a double tap opens one screen', async () => {
+  for (let taps = 0; taps < 2; taps++) await move(() => openStop('A'))
+  expect(openStops).toBe(1)
+})
+
+test('a screen that is swiped away goes at once, as the native stack requires', async () => {
+  const complain = jest.spyOn(console, 'error')
+  await move(() => openStop('A'))
+  const { onDismissed } = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props
+
+  expect(await move(() => onDismissed({ nativeEvent: { dismissCount: 1 } }))).toEqual({
+    atOnce: 0,
+    inTheEnd: 0,
+  })
+  expect(complain).not.toHaveBeenCalled()
+})
