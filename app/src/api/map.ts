@@ -55,11 +55,16 @@ export const areaVehiclesQuery = (area: Area) =>
   queryOptions({
     queryFn: async ({ client, signal }) => {
       const inView = client.getQueryCache().find<CardReply>(CARD_IN_VIEW)
+      const updates = inView?.state.dataUpdateCount
       const { card, ...markers } = await request(areaVehiclesReplySchema, '/map/vehicles', {
         searchParams: { ...area, stopId: inView && String(inView.queryKey[1]) },
         signal,
       })
-      if (card) inView?.setData(card)
+      // The card may have been asked for by itself too. Whichever answer comes first stands.
+      if (card && inView && inView.state.dataUpdateCount === updates) {
+        await inView.cancel({ revert: true })
+        inView.setData(card)
+      }
       return markers
     },
     queryKey: ['areaVehicles', area],

@@ -2,7 +2,7 @@ import { cardQuery } from '@/api/map'
 import { LIVE_POLL_MS, SECOND_MS } from '@/constants/time'
 import { usePolledQuery } from '@/hooks/useLiveQuery'
 
-/** The card comes with the map's vehicles. It is asked for by itself only when they are this late. */
+/** One card in view comes with the map's vehicles. Any that has not, by this margin, is asked for by itself. */
 const OVERDUE_MS = 3 * SECOND_MS
 
 export const useCard = (stopId: string, enabled: boolean) =>
