@@ -99,3 +99,14 @@ test('clearing leaves nothing, not even a reply that was being written', async (
 
   expect([...disk.items.keys()]).toEqual([])
 })
+
+test('a reply that comes again after clearing is not lost to the next', async () => {
+  installStorage({})
+  const app = await start()
+  await app.keepReply(app.boardQuery('A'), BOARD)
+  await app.clearReplies()
+  for (const stopId of ['A', 'B']) await app.keepReply(app.boardQuery(stopId), BOARD)
+
+  const restarted = await start()
+  expect(await restarted.lastReply(restarted.boardQuery('A'))).toMatchObject({ reply: BOARD })
+})

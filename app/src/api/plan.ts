@@ -8,6 +8,7 @@ import { rideKey, rideTimesReplySchema, rideTimesRequestOf } from '@halfpast/con
 import { hashKey, queryOptions, skipToken } from '@tanstack/react-query'
 
 import { request } from '@/api/client'
+import { queryClient } from '@/api/queryClient'
 import { NOW, type Journey } from '@/utils/plan/journey'
 import { barePlace } from '@/utils/plan/places'
 import { isoOf } from '@/utils/timeText'
@@ -39,6 +40,8 @@ export const planQuery = (journey: Journey | null) => {
     queryKey: ['journey', question, ends],
   })
 }
+
+export const hasSearched = () => queryClient.getQueriesData({ queryKey: ['journey'] }).length > 0
 
 /** Each search's times are a query of their own, so that none from before it can move its options. */
 export const rideTimesQuery = (options: readonly Itinerary[], searchedAt: string | undefined) => {

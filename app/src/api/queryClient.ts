@@ -1,4 +1,9 @@
-import { notifyManager, QueryClient } from '@tanstack/react-query'
+import {
+  notifyManager,
+  QueryClient,
+  type FetchQueryOptions,
+  type QueryKey,
+} from '@tanstack/react-query'
 
 import { ApiRefusal, isRequestAtFault } from '@/api/failures'
 import { LIVE_POLL_MS, SECOND_MS } from '@/constants/time'
@@ -23,8 +28,16 @@ const news: (() => void)[] = []
 
 // By default each query tells its screen in a task of its own, and so has it drawn once more.
 notifyManager.setScheduler((tell) => {
-  if (news.push(tell) === 1) setTimeout(() => news.splice(0).forEach((each) => each()))
+  if (news.push(tell) === 1)
+    setTimeout(() => news.splice(0).forEach((each) => queueMicrotask(each)))
 })
+
+/** Sends a question that has not been asked before. Any other has its last answer to show. */
+export const askIfNew = <Data, Key extends QueryKey>(
+  query: FetchQueryOptions<Data, Error, Data, Key>,
+) => {
+  if (!queryClient.getQueryState(query.queryKey)) void queryClient.prefetchQuery(query)
+}
 
 /** Reports each reply to the queries whose key starts with `name`, whoever asked. Returns its undoing. */
 export const onReply = (name: string, listener: (isFetched: boolean) => void) =>

@@ -2,9 +2,10 @@ import { Sheet } from '@lodev09/react-native-true-sheet/navigation/expo-router'
 import { ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 
-import { renderInSlices } from '@/components/shell/renderInSlices'
+import { renderMoves } from '@/components/shell/navigatorLayouts'
 import { useSignOutDelivery } from '@/hooks/account/useSignOutDelivery'
 import { useReminderSync } from '@/hooks/reminders/useReminderSync'
+import { useFirstRequests } from '@/hooks/shell/useFirstRequests'
 import { useNavigationTheme } from '@/hooks/shell/useNavigationTheme'
 import { useQueryWakeUps } from '@/hooks/shell/useQueryWakeUps'
 import { useSheetOptions } from '@/hooks/shell/useSheetOptions'
@@ -17,6 +18,7 @@ const AppLayout = () => {
   const theme = useNavigationTheme()
   const sheetOptions = useSheetOptions()
   useQueryWakeUps()
+  useFirstRequests()
   useSignOutDelivery()
   useReminderSync()
 
@@ -24,7 +26,7 @@ const AppLayout = () => {
     <ThemeProvider value={theme}>
       <StatusBar />
       <Sheet
-        layout={renderInSlices}
+        layout={renderMoves}
         screenOptions={sheetOptions}
       >
         <Sheet.Screen name="(screens)" />

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query'
 import { useDeferredValue } from 'react'
 
-import { queryClient } from '@/api/queryClient'
+import { askIfNew } from '@/api/queryClient'
 import { LIVE_POLL_MS, SECOND_MS } from '@/constants/time'
 import { useInFront } from '@/hooks/useInFront'
 import { useClock } from '@/hooks/useNow'
@@ -36,8 +36,7 @@ export const usePolledQuery = <Data, Key extends QueryKey>(
   const polled = { ...polling, ...options }
   // A new question is sent while its screen is being drawn. `useQuery` would wait until it has been.
   const isAsked = polling.subscribed && options.enabled !== false && options.queryFn !== skipToken
-  if (isAsked && !queryClient.getQueryState(options.queryKey))
-    void queryClient.prefetchQuery(polled)
+  if (isAsked) askIfNew(polled)
 
   const { data, dataUpdatedAt, error, failureCount, isPlaceholderData, refetch } = useQuery(polled)
   const pollMs =

@@ -93,13 +93,15 @@ export const WhenForm = ({ forBoard, initial, onDone }: Props) => {
           detail={t('when.zone')}
           title={t('when.time')}
           trailing={
-            <Afterwards>
-              <TimePicker
-                label={t('when.time')}
-                onChange={(chosen) => move({ time: chosen })}
-                value={time}
-              />
-            </Afterwards>
+            <View className="min-h-11 justify-center">
+              <Afterwards>
+                <TimePicker
+                  label={t('when.time')}
+                  onChange={(chosen) => move({ time: chosen })}
+                  value={time}
+                />
+              </Afterwards>
+            </View>
           }
         />
       </View>

@@ -32,7 +32,7 @@ const positionOf = (fix: LocationObject) => {
   const { heading, latitude: lat, longitude: lon, speed } = fix.coords
   return { isExact: isExact(fix), point: { lat, lon }, sighting: { heading, lat, lon, speed } }
 }
-type Position = ReturnType<typeof positionOf>
+export type Position = ReturnType<typeof positionOf>
 
 const hasStoodStill = (before: Position, after: Position) =>
   before.isExact === after.isExact &&

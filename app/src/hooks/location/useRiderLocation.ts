@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@halfpast/contract/time'
 import { useQuery } from '@tanstack/react-query'
 
 import { queryClient } from '@/api/queryClient'
-import { positionQuery } from '@/hooks/location/locate'
+import { positionQuery, type Position } from '@/hooks/location/locate'
 import { useLocationAccess } from '@/hooks/location/useLocationAccess'
 import { usePolling } from '@/hooks/useLiveQuery'
 import { useClock } from '@/hooks/useNow'
@@ -32,6 +32,19 @@ const hasExpired = () =>
   sincePhoneTime(queryClient.getQueryState(positionQuery.queryKey)?.dataUpdatedAt ?? 0) >
   POSITION_LASTS_MS
 
+const locationAt = ({ isExact, point, sighting }: Position): RiderLocation => {
+  if (!isExact) return { ...NOWHERE, rough: point, status: 'approximate' }
+  return inRegion(point)
+    ? { exact: point, position: point, rough: point, sighting, status: 'found' }
+    : { ...NOWHERE, exact: point, rough: point, status: 'outside' }
+}
+
+/** Where a journey could start now, without asking the phone. */
+export const knownPosition = () => {
+  const known = queryClient.getQueryData(positionQuery.queryKey)
+  return known && !hasExpired() ? locationAt(known).position : null
+}
+
 /** A poll that finds the rider where they were draws nothing again. */
 export const useRiderLocation = (): RiderLocation => {
   const access = useLocationAccess()
@@ -44,9 +57,5 @@ export const useRiderLocation = (): RiderLocation => {
 
   if (access === 'denied') return { ...NOWHERE, status: 'denied' }
   if (!data || expired) return { ...NOWHERE, status: error ? 'unavailable' : 'finding' }
-  const { isExact, point, sighting } = data
-  if (!isExact) return { ...NOWHERE, rough: point, status: 'approximate' }
-  return inRegion(point)
-    ? { exact: point, position: point, rough: point, sighting, status: 'found' }
-    : { ...NOWHERE, exact: point, rough: point, status: 'outside' }
+  return locationAt(data)
 }

@@ -4,8 +4,8 @@ import { useState } from 'react'
 
 import { useRiderLocation } from '@/hooks/location/useRiderLocation'
 import { useNow } from '@/hooks/useNow'
-import type { EndChoice, Journey, PlanForm } from '@/utils/plan/journey'
-import { currentLocationAt } from '@/utils/plan/places'
+import type { PlanForm } from '@/utils/plan/journey'
+import { journeyOf } from '@/utils/plan/places'
 
 /** A position wanders this far while its owner stands still. */
 const GPS_DRIFT_METERS = 40
@@ -25,12 +25,7 @@ const useSteadyPosition = (position: LatLon | null) => {
 /** A form as a journey, once both of its ends are known. */
 export const useJourney = (form: PlanForm) => {
   const { position, status } = useRiderLocation()
-  const steady = useSteadyPosition(position)
-
-  const placeOf = (end: EndChoice) => (end === 'here' ? steady && currentLocationAt(steady) : end)
-  const origin = placeOf(form.origin)
-  const destination = placeOf(form.destination)
-  const journey: Journey | null = origin && destination && { ...form, destination, origin }
+  const journey = journeyOf(form, useSteadyPosition(position))
   const locationProblem = status === 'found' || status === 'finding' ? null : status
 
   return { journey, locationProblem }

@@ -1,7 +1,7 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
 import { Fragment, type ReactNode } from 'react'
 
-import { renderInSlices } from '@/components/shell/renderInSlices'
+import { renderTabs } from '@/components/shell/navigatorLayouts'
 import { ScreenFrame } from '@/components/shell/ScreenFrame'
 import { TabBar } from '@/components/shell/TabBar'
 import { TABS } from '@/constants/tabs'
@@ -21,7 +21,7 @@ const renderTab = ({ children }: { children: ReactNode }) => (
 
 const MainTabs = () => (
   <Tabs
-    layout={renderInSlices}
+    layout={renderTabs}
     screenLayout={renderTab}
     screenOptions={{ headerShown: false }}
     tabBar={renderTabBar}
