@@ -7,19 +7,23 @@ import { startStack } from '../support/stack'
 const stack = await startStack()
 afterAll(stack.close)
 
-test('a tab is drawn after the task of its tap', async () => {
+test('a move is drawn after the task of its tap, and until then the old screen takes no touch', async () => {
   const app = await openApp(stack)
   const atOnce = await app.page.getByRole('tab', { name: 'Trains' }).evaluate(async (tab) => {
     tab.click()
     await Promise.resolve()
-    return tab.ariaSelected
+    const { x, y } = tab.getBoundingClientRect()
+    return {
+      isReached: tab.contains(document.elementFromPoint(x + 20, y + 20)),
+      selected: tab.ariaSelected,
+    }
   })
 
-  expect(atOnce).toBe('false')
+  expect(atOnce).toEqual({ isReached: false, selected: 'false' })
   await app.see('All lines')
 })
 
-test('a second tap on a screen that is about to be covered opens nothing more', async () => {
+test('a second tap that was already on its way opens nothing more', async () => {
   const app = await openApp(stack)
   await app.page
     .getByRole('button', { name: /leaves/ })

@@ -1,10 +1,11 @@
 import { Sheet } from '@lodev09/react-native-true-sheet/navigation/expo-router'
 import { act, render, screen } from '@testing-library/react-native'
-import { ExpoRoot, Stack } from 'expo-router'
+import { ExpoRoot, router } from 'expo-router'
 import { useLayoutEffect } from 'react'
 import { ScreenStackItem } from 'react-native-screens'
 
-import { renderMoves } from '@/components/shell/navigatorLayouts'
+import ScreenStack from '@/app/(screens)/_layout'
+import { renderMoves } from '@/components/shell/renderMoves'
 import { openStop } from '@/navigation/transit'
 
 let openStops = 0
@@ -25,7 +26,7 @@ const Witness = (props) => {
 }
 
 const ROUTES = {
-  './(screens)/_layout.tsx': () => <Stack />,
+  './(screens)/_layout.tsx': ScreenStack,
   './(screens)/index.tsx': () => null,
   './(screens)/stop/[id].tsx': Stop,
   './_layout.tsx': () => <Sheet layout={(props) => <Witness {...props} />} />,
@@ -45,9 +46,10 @@ beforeEach(async () => {
   await act(() => new Promise((resolve) => setTimeout(resolve, 20)))
 })
 
-test('a new screen is drawn after its tap is answered', async () => {
+test('a move is drawn after its tap is answered', async () => {
   expect(await move(() => openStop('A'))).toEqual({ atOnce: 0, inTheEnd: 1 })
   expect(await move(() => openStop('B'))).toEqual({ atOnce: 1, inTheEnd: 2 })
+  expect(await move(() => router.back())).toEqual({ atOnce: 2, inTheEnd: 1 })
 })
 
 test('a screen that is swiped away goes at once, as the native stack requires', async () => {

@@ -2,7 +2,7 @@ import { Sheet } from '@lodev09/react-native-true-sheet/navigation/expo-router'
 import { ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 
-import { renderMoves } from '@/components/shell/navigatorLayouts'
+import { renderMoves } from '@/components/shell/renderMoves'
 import { useSignOutDelivery } from '@/hooks/account/useSignOutDelivery'
 import { useReminderSync } from '@/hooks/reminders/useReminderSync'
 import { useFirstRequests } from '@/hooks/shell/useFirstRequests'

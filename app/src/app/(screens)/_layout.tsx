@@ -2,6 +2,7 @@ import { Stack } from 'expo-router'
 import type { ReactElement } from 'react'
 
 import { ScreenFrame } from '@/components/shell/ScreenFrame'
+import { SWIPE_LISTENERS } from '@/navigation/swipes'
 
 // Here as well as above, so that a screen's crash does not unmount an open sheet.
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen'
@@ -15,6 +16,7 @@ const renderScreen = ({ children, route }: { children: ReactElement; route: { na
 const ScreenStack = () => (
   <Stack
     screenLayout={renderScreen}
+    screenListeners={SWIPE_LISTENERS}
     screenOptions={{ headerShown: false }}
   />
 )

@@ -13,7 +13,7 @@ import { knownPosition } from '@/hooks/location/useRiderLocation'
 import { usePlanForm } from '@/stores/plan'
 import { journeyOf } from '@/utils/plan/places'
 
-/** After its first search the tab is mounted, and keeps to a position of its own. */
+/** A journey is set only on the way to Plan. After its first search, the tab keeps to a position of its own. */
 const askForFirstPlan = () => {
   const journey = journeyOf(usePlanForm.getState(), knownPosition())
   if (journey && !hasSearched()) askIfNew(planQuery(journey))
@@ -22,7 +22,6 @@ const askForFirstPlan = () => {
 /** What a screen cannot be drawn without, by the name of its route. */
 const FIRST_REQUESTS: Record<string, (params: { id: string; date?: string }) => void> = {
   'line/[id]': ({ id }) => askIfNew(diagramQuery(id)),
-  plan: askForFirstPlan,
   'route/[id]': ({ id }) => {
     askIfNew(routeQuery(lineKey(id)))
     askIfNew(routeLiveQuery(lineKey(id), 0))
@@ -43,6 +42,7 @@ export const useFirstRequests = () => {
     const send = () => {
       const route = navigation.getCurrentRoute() as Route<string> | undefined
       if (route) FIRST_REQUESTS[route.name]?.({ id: '', ...route.params })
+      askForFirstPlan()
     }
     return navigation.addListener('state', () => void setTimeout(send))
   }, [navigation])

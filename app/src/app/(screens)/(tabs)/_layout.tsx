@@ -1,7 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
 import { Fragment, type ReactNode } from 'react'
 
-import { renderTabs } from '@/components/shell/navigatorLayouts'
 import { ScreenFrame } from '@/components/shell/ScreenFrame'
 import { TabBar } from '@/components/shell/TabBar'
 import { TABS } from '@/constants/tabs'
@@ -21,7 +20,6 @@ const renderTab = ({ children }: { children: ReactNode }) => (
 
 const MainTabs = () => (
   <Tabs
-    layout={renderTabs}
     screenLayout={renderTab}
     screenOptions={{ headerShown: false }}
     tabBar={renderTabBar}
