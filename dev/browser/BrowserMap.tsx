@@ -102,9 +102,11 @@ const ThemedMap = ({ camera, covered, dark, onSettle, sources }: MapViewProps) =
     }
   }, [basemapUrl, dark])
 
+  // A map that is hidden in the middle of a glide ends up somewhere else.
+  const [opening] = useState(camera)
   useEffect(() => {
-    if (map) move(map, camera, CAMERA_MOVE_MS)
-  }, [camera, map])
+    if (map) move(map, camera, camera === opening ? 0 : CAMERA_MOVE_MS)
+  }, [camera, map, opening])
 
   return (
     <div style={{ inset: 0, position: 'absolute' }}>
