@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react'
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { DaysField } from '@/components/alerts/DaysField'
@@ -40,6 +40,7 @@ export const AlertForm = ({ alert: opened, children, isNew, onChangeRide, seen =
   const draft = useAlertDraft(opened)
   const { alert, change, isSearching, wrongFields } = draft
   const isSound = wrongFields.length === 0
+  const previewed = useDeferredValue(isSound && !isSearching ? alert : null)
   const leave = useDiscardGuard(draft.isChanged)
 
   const [first] = useState({ alert, seen })
@@ -67,7 +68,7 @@ export const AlertForm = ({ alert: opened, children, isNew, onChangeRide, seen =
       footer={
         <>
           <StorageBanner />
-          {isSound && !isSearching && <RemindersPerDay alert={alert} />}
+          {previewed && <RemindersPerDay alert={previewed} />}
           <Button
             busy={isSearching}
             disabled={!isSound}
@@ -114,9 +115,9 @@ export const AlertForm = ({ alert: opened, children, isNew, onChangeRide, seen =
           value={{ windowStart: alert.windowStart, windowEnd: alert.windowEnd }}
         />
       )}
-      {isSound && !isSearching && (
+      {previewed && (
         <ReminderPreview
-          alert={alert}
+          alert={previewed}
           onEnable={() => change({ enabled: true })}
         />
       )}

@@ -15,6 +15,8 @@ interface Props {
 
 export const DaysField = ({ days, isWrong, onChange }: Props) => {
   const { t } = useTranslation('saved')
+  const names = t('days.long', { returnObjects: true })
+  const shortNames = t('days.short', { returnObjects: true })
   const toggle = (tapped: number) =>
     onChange(WEEK.filter((day) => days.includes(day) !== (day === tapped)))
 
@@ -32,10 +34,10 @@ export const DaysField = ({ days, isWrong, onChange }: Props) => {
         {WEEK.map((day) => (
           <Chip
             key={day}
-            aria-label={t('days.long', { returnObjects: true })[day]}
+            aria-label={names[day]}
             checked={days.includes(day)}
             className="grow px-1 max-[364px]:basis-1/5"
-            label={t('days.short', { returnObjects: true })[day] ?? ''}
+            label={shortNames[day] ?? ''}
             onPress={() => toggle(day)}
           />
         ))}
