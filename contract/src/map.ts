@@ -59,7 +59,10 @@ const markerSchema = z.tuple([
 ])
 export type Marker = z.infer<typeof markerSchema>
 
-export const markersReplySchema = liveStampSchema.extend({ vehicles: z.array(markerSchema) })
+export const markersReplySchema = liveStampSchema.extend({
+  // Zod compiles objects by itself, but not tuples, which would be much of a refresh of the map.
+  vehicles: z.compile(z.array(markerSchema)),
+})
 export type MarkersReply = z.infer<typeof markersReplySchema>
 
 export const cardQuerySchema = z.object({ stopId: feedIdSchema })

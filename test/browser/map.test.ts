@@ -201,6 +201,28 @@ test('the card is renewed without the vehicles, goes grey offline, and is live a
   await app.see('late 6 min')
 })
 
+test('the last of twelve cards can be reached, and each rests where it would if all were drawn', async () => {
+  const stack = await startStack()
+  onTestFinished(stack.close)
+  const app = await openApp(stack)
+  const row = await app.page
+    .getByRole('button', { name: /leaves/ })
+    .first()
+    .evaluateHandle((node) => {
+      while (getComputedStyle(node).overflowX !== 'auto') node = node.parentElement
+      return node
+    })
+  const edgesAt = (index) =>
+    row.evaluate((node, left) => {
+      node.scrollLeft = left
+      return [...node.firstChild.children].map((card) => card.getBoundingClientRect().left)
+    }, index * 354)
+
+  await expect.poll(() => edgesAt(5)).toEqual([-342, 12, 366])
+  await expect.poll(() => edgesAt(11)).toEqual([-322, 32])
+  await expect.poll(() => edgesAt(0)).toEqual([12, 366])
+})
+
 test('an approximate location is called that, and starts no journey', async () => {
   const { app, map } = await open()
   await app.page

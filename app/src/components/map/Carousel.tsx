@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 
 const GAP = 8
+const GUTTER = 12
 const WIDEST_CARD = 420
 /** The gutter, and enough of the next card to show that there is one. */
 const BESIDE_CARD = 44
@@ -22,6 +23,9 @@ export const Carousel = ({ cards }: { cards: CarouselCard[] }) => {
   const indexAt = (x: number) => Math.floor(x / (width + GAP))
   const [first, setFirst] = useState(0)
   const [last, setLast] = useState(indexAt(window.width - IN_VIEW_FROM))
+  const to = Math.min(cards.length, last + 2)
+  const from = Math.max(0, Math.min(first, to) - 1)
+  const roomFor = (undrawn: number) => GUTTER + undrawn * (width + GAP)
   const keys = cards.map(({ key }) => key).join()
   const drawnKeys = useRef(keys)
 
@@ -34,7 +38,11 @@ export const Carousel = ({ cards }: { cards: CarouselCard[] }) => {
     <ScrollView
       ref={row}
       className="grow-0"
-      contentContainerClassName="items-end gap-2 px-3 pb-3"
+      contentContainerClassName="items-end gap-2 pb-3"
+      contentContainerStyle={{
+        paddingLeft: roomFor(from),
+        paddingRight: roomFor(cards.length - to),
+      }}
       decelerationRate="fast"
       horizontal
       onScroll={({ nativeEvent: { contentOffset } }) => {
@@ -45,12 +53,12 @@ export const Carousel = ({ cards }: { cards: CarouselCard[] }) => {
       showsHorizontalScrollIndicator={false}
       snapToInterval={width + GAP}
     >
-      {cards.map(({ key, render }, index) => (
+      {cards.slice(from, to).map(({ key, render }, index) => (
         <View
           key={key}
           style={{ width }}
         >
-          {index >= first - 1 && index <= last + 1 ? render(index >= first && index <= last) : null}
+          {render(from + index >= first && from + index <= last)}
         </View>
       ))}
     </ScrollView>

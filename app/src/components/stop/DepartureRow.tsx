@@ -42,6 +42,18 @@ export const DepartureRow = ({ brief, countsDown, departure }: Props) => {
   const day = date > today ? dayName(date, today) : null
   const details = [countsDown ? time : day, ...notes].filter(Boolean).join(' · ')
   const numberOfLines = brief ? 1 : undefined
+  const tag = brief ? null : limited
+  const destination = (
+    <Text
+      className={tag ? 'shrink' : 'flex-1'}
+      numberOfLines={numberOfLines}
+      struck={cancelled}
+      tone={cancelled ? 'faint' : 'ink'}
+      weight="medium"
+    >
+      {headsign}
+    </Text>
+  )
 
   return (
     <Touchable
@@ -59,23 +71,17 @@ export const DepartureRow = ({ brief, countsDown, departure }: Props) => {
       <RouteMark route={route} />
       <View className="flex-1">
         <View className="flex-row items-start gap-2">
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-            <Text
-              className="shrink"
-              numberOfLines={numberOfLines}
-              struck={cancelled}
-              tone={cancelled ? 'faint' : 'ink'}
-              weight="medium"
-            >
-              {headsign}
-            </Text>
-            {limited && !brief ? (
+          {tag ? (
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+              {destination}
               <Tag
-                label={limited}
+                label={tag}
                 tone="faint"
               />
-            ) : null}
-          </View>
+            </View>
+          ) : (
+            destination
+          )}
           <CallClock call={departure}>{countsDown ? <Countdown /> : null}</CallClock>
         </View>
         <DetailLine
