@@ -1,12 +1,17 @@
 import { Sheet } from '@lodev09/react-native-true-sheet/navigation/expo-router'
-import { act, render, screen } from '@testing-library/react-native'
+import { act, render, screen, waitFor } from '@testing-library/react-native'
 import { ExpoRoot, router } from 'expo-router'
 import { useLayoutEffect } from 'react'
 import { ScreenStackItem } from 'react-native-screens'
 
+import { request } from '@/api/client'
+import { queryClient } from '@/api/queryClient'
 import ScreenStack from '@/app/(screens)/_layout'
 import { renderMoves } from '@/components/shell/renderMoves'
+import { useFirstRequests } from '@/hooks/shell/useFirstRequests'
 import { openStop } from '@/navigation/transit'
+
+jest.mock('@/api/client', () => ({ request: jest.fn(async () => ({})) }))
 
 let openStops = 0
 /** How many Stop screens were drawn by the time that the router had answered each move. */
@@ -25,11 +30,16 @@ const Witness = (props) => {
   return renderMoves(props)
 }
 
+const Layout = () => {
+  useFirstRequests()
+  return <Sheet layout={(props) => <Witness {...props} />} />
+}
+
 const ROUTES = {
   './(screens)/_layout.tsx': ScreenStack,
   './(screens)/index.tsx': () => null,
   './(screens)/stop/[id].tsx': Stop,
-  './_layout.tsx': () => <Sheet layout={(props) => <Witness {...props} />} />,
+  './_layout.tsx': Layout,
 }
 const context = Object.assign((key) => ({ default: ROUTES[key] }), {
   keys: () => Object.keys(ROUTES),
@@ -44,6 +54,18 @@ const move = async (step) => {
 beforeEach(async () => {
   render(<ExpoRoot context={context} />)
   await act(() => new Promise((resolve) => setTimeout(resolve, 20)))
+})
+
+afterEach(() => queryClient.clear())
+
+test("a stop's board is asked for by the move, without waiting for its screen to ask", async () => {
+  await move(() => openStop('C'))
+  await waitFor(() =>
+    expect(request.mock.lastCall?.slice(1)).toMatchObject([
+      '/departures',
+      { searchParams: { stopId: 'C' } },
+    ]),
+  )
 })
 
 test('a move is drawn after its tap is answered', async () => {
