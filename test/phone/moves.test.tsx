@@ -20,7 +20,9 @@ let answers = []
 const Stop = () => {
   useLayoutEffect(() => {
     openStops++
-    return () => void openStops--
+    return () => {
+      openStops--
+    }
   }, [])
   return null
 }
