@@ -10,7 +10,7 @@ interface Props {
 }
 
 const MovesInSlices = ({ children, state }: Props) => {
-  const latest = { children, state, swipes: useSwipes() }
+  const latest = { children, state, swipes: useSwipes().count }
   const deferred = useDeferredValue(latest)
   // A swipe has already taken its screen off the native stack, which must not be handed it again.
   const drawn = deferred.swipes === latest.swipes ? deferred : latest
