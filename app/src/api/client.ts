@@ -39,10 +39,10 @@ interface RequestOptions extends Omit<Options, 'headers' | 'searchParams'> {
 
 /** Given `searchParams`, ky would build each request twice. */
 const queryOf = (params: RequestOptions['searchParams'] = {}) => {
-  const query = Object.entries(params)
-    .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
-    .join('&')
-  return query && `?${query}`
+  const given = Object.entries(params).flatMap(([name, value]) =>
+    value === undefined ? [] : [[name, String(value)]],
+  )
+  return given.length > 0 ? `?${new URLSearchParams(given).toString()}` : ''
 }
 
 /** The one way to call the server. The reply is checked against `schema`, and sets the app's clock. */

@@ -45,7 +45,7 @@ const makeRoomFor = async (key: string) => {
   const before = (await readValue(RECENT_ORDER_KEY, orderSchema)) ?? []
   const order = [...new Set([key, ...before])].slice(0, MOST_RECENT_REPLIES)
   if (!before.includes(key)) await removeOthers('recent', order)
-  await AsyncStorage.setItem(RECENT_ORDER_KEY, JSON.stringify(order))
+  if (before[0] !== key) await AsyncStorage.setItem(RECENT_ORDER_KEY, JSON.stringify(order))
   newestKey = key
 }
 

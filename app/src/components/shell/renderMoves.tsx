@@ -1,7 +1,7 @@
 import type { NavigationState } from 'expo-router/react-navigation'
 import { useDeferredValue, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
 
+import { TouchShield } from '@/components/kit/TouchShield'
 import { useSwipes } from '@/navigation/swipes'
 
 interface Props {
@@ -20,10 +20,7 @@ const MovesInSlices = ({ children, state }: Props) => {
       {drawn.children}
       {drawn.state !== state && (
         // A tap on the old screen would act on the new one.
-        <View
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-        />
+        <TouchShield />
       )}
     </>
   )

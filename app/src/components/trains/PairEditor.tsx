@@ -6,6 +6,7 @@ import { useDebounce } from 'use-debounce'
 
 import { Input } from '@/components/kit/Input'
 import { Segmented } from '@/components/kit/Segmented'
+import { TouchShield } from '@/components/kit/TouchShield'
 import { StationList } from '@/components/trains/StationList'
 import { useNearestStation } from '@/hooks/trains/useNearestStation'
 import type { StationPair } from '@/stores/stationPairs'
@@ -90,12 +91,7 @@ export const PairEditor = ({ initial, list, onChosen }: Props) => {
           onChoose={choose}
           rows={shown.rows}
         />
-        {settledEnd !== end && (
-          <View
-            className="absolute inset-0"
-            collapsable={false}
-          />
-        )}
+        {settledEnd !== end && <TouchShield />}
       </View>
     </>
   )
